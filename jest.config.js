@@ -1,0 +1,21 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native(-community|-async-storage|-vector-icons)?',
+  '@react-navigation',
+  '@shopify',
+  'expo',
+  '@expo',
+  'roughjs',
+  'standard-navigation',
+]
+
+/** jest-expo resolves the `@/` prefix from the `paths` of tsconfig.json. */
+module.exports = {
+  preset: 'jest-expo',
+  testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+  testMatch: ['<rootDir>/{src,dev,testing}/**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+  testTimeout: 60_000,
+}

@@ -1,0 +1,30 @@
+import type { Billing } from './billing'
+import type { Camera } from './camera'
+import type { Clock, Device, Haptics } from './device'
+import type { FileStorage } from './files'
+import type { FontLoader } from './fonts'
+import type { ImageProcessor } from './images'
+import type { DirectoryPicker, Gallery, Printer, Sharing } from './outputs'
+import type { DatePicker, DocumentPicker, PhotoPicker } from './pickers'
+import type { RecordStorage } from './records'
+
+/** Every device capability that the app uses. An entry point passes these to `App`. */
+export interface Services {
+  billing: Billing
+  camera: Camera
+  clock: Clock
+  datePicker: DatePicker
+  device: Device
+  /** Null where the share sheet already offers saving to a directory. */
+  directoryPicker: DirectoryPicker | null
+  documentPicker: DocumentPicker
+  files: FileStorage
+  fonts: FontLoader
+  gallery: Gallery
+  haptics: Haptics
+  images: ImageProcessor
+  photoPicker: PhotoPicker
+  printer: Printer
+  records: RecordStorage
+  sharing: Sharing
+}

@@ -1,0 +1,46 @@
+import type { ComponentType } from 'react'
+
+export interface PickedPhoto {
+  /** An unmodified copy in the cache directory, which the caller deletes. */
+  uri: string
+  fileName: string | null
+  /** EXIF `DateTimeOriginal` as stored: `YYYY:MM:DD HH:MM:SS`. */
+  exifDateTime: string | null
+  /** EXIF `OffsetTimeOriginal` as stored: `+HH:MM`. */
+  exifOffset: string | null
+}
+
+export interface PhotoPicker {
+  /** Resolves with an empty list on cancellation. One unavailable item can reject the batch. */
+  pickPhotos(maxCount: number): Promise<PickedPhoto[]>
+}
+
+export interface PickedDocument {
+  /** A copy in the cache directory, which the caller deletes. */
+  uri: string
+  fileName: string
+}
+
+export interface DocumentPicker {
+  /** Resolves with null on cancellation, and rejects when the copy fails. */
+  pickDocument(): Promise<PickedDocument | null>
+}
+
+export interface DatePickerProps {
+  mode: 'date' | 'datetime'
+  value: Date
+  /** Not enforced for the time of day on every platform, so validate the result. */
+  maximumDate: Date
+  accessibilityLabel: string
+  colorScheme: 'light' | 'dark'
+  accentColor: string
+  onChange: (date: Date) => void
+  /** Called by a dialog picker after it closes, with or without a change. */
+  onClose: () => void
+}
+
+export interface DatePicker {
+  /** True when `Picker` renders in the layout; false when mounting it opens a system dialog. */
+  readonly isInline: boolean
+  Picker: ComponentType<DatePickerProps>
+}

@@ -1,0 +1,9 @@
+export type RecordEntry = readonly [key: string, value: string]
+
+/** Key-value storage for records. Writing or removing several keys is not atomic. */
+export interface RecordStorage {
+  /** Rejects if any key cannot be read. */
+  readAll(): Promise<RecordEntry[]>
+  write(entries: readonly RecordEntry[]): Promise<void>
+  remove(keys: readonly string[]): Promise<void>
+}

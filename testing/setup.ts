@@ -1,0 +1,9 @@
+import fc from 'fast-check'
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'))
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+)
+
+fc.configureGlobal({ seed: 20270110 })
