@@ -1,0 +1,31 @@
+import { getDayNumber, getElapsedTime } from '@/domain/day-count'
+
+import { formatShortDate } from './formats'
+import { strings } from './strings'
+
+export interface PrintCaption {
+  title: string
+  date: string | null
+}
+
+export function formatDayCaption(dayNumber: number): string {
+  return dayNumber < 1 ? strings.time.beforeDayOne : strings.time.formatDay(dayNumber)
+}
+
+export function getPrintCaption(dayOneDate: string, takenAt: string): PrintCaption {
+  const title = formatDayCaption(getDayNumber(dayOneDate, takenAt))
+  return { title, date: formatShortDate(takenAt) }
+}
+
+/** Formats "3 weeks" or "1 year 2 months", and returns null for less than a week. */
+export function formatElapsedTime(startDate: string, endDate: string): string | null {
+  const { dayCount, monthCount } = getElapsedTime(startDate, endDate)
+  if (dayCount < 7) return null
+  if (monthCount < 2) return strings.time.formatWeeks(Math.floor(dayCount / 7))
+  return strings.time.formatYearsAndMonths(Math.floor(monthCount / 12), monthCount % 12)
+}
+
+/** Joins the parts of a subtitle, skipping absent ones. */
+export function joinDetails(...details: (string | null)[]): string {
+  return details.filter(detail => detail !== null).join(' · ')
+}

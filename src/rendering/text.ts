@@ -1,0 +1,60 @@
+import { Skia, TextAlign, type SkCanvas, type SkParagraph } from '@shopify/react-native-skia'
+
+import type { Rect } from '@/domain/geometry'
+import type { FontSet } from '@/services/fonts'
+
+export interface TextOptions {
+  font: 'handwriting' | 'label'
+  /** The largest size: the text shrinks until it fits. */
+  fontSize: number
+  color: string
+  align?: 'left' | 'center' | 'right'
+  maxLineCount?: number
+  /** As a fraction of the font size. */
+  letterSpacing?: number
+}
+
+const SHRINK_FACTOR = 0.88
+const MAX_SHRINK_STEP_COUNT = 14
+const TEXT_ALIGNS = { left: TextAlign.Left, center: TextAlign.Center, right: TextAlign.Right }
+
+/** A paragraph, unlike Skia's `Text`, falls back to system fonts for other scripts and emoji. */
+function createParagraph(
+  fonts: FontSet,
+  text: string,
+  width: number,
+  options: TextOptions
+): SkParagraph {
+  const paragraphStyle = { textAlign: TEXT_ALIGNS[options.align ?? 'left'] }
+  const builder = Skia.ParagraphBuilder.Make(paragraphStyle, fonts.provider)
+  builder.pushStyle({
+    color: Skia.Color(options.color),
+    fontFamilies: options.font === 'handwriting' ? fonts.handwritingFamilies : fonts.labelFamilies,
+    fontSize: options.fontSize,
+    letterSpacing: (options.letterSpacing ?? 0) * options.fontSize,
+  })
+  builder.addText(text)
+  const paragraph = builder.build()
+  paragraph.layout(width)
+  return paragraph
+}
+
+/** Draws `text` vertically centered in `bounds`, wrapping up to `maxLineCount` lines (default 1). */
+export function drawText(
+  canvas: SkCanvas,
+  fonts: FontSet,
+  text: string,
+  bounds: Rect,
+  options: TextOptions
+): void {
+  let paragraph = createParagraph(fonts, text, bounds.width, options)
+  for (let step = 1; step <= MAX_SHRINK_STEP_COUNT; step++) {
+    const lineCount = paragraph.getLineMetrics().length
+    if (lineCount <= (options.maxLineCount ?? 1) && paragraph.getHeight() <= bounds.height) break
+    paragraph.dispose()
+    const fontSize = options.fontSize * SHRINK_FACTOR ** step
+    paragraph = createParagraph(fonts, text, bounds.width, { ...options, fontSize })
+  }
+  paragraph.paint(canvas, bounds.x, bounds.y + (bounds.height - paragraph.getHeight()) / 2)
+  paragraph.dispose()
+}

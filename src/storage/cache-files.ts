@@ -1,0 +1,41 @@
+import type { Services } from '@/services'
+import type { FileStorage } from '@/services/files'
+
+type CacheServices = Pick<Services, 'clock' | 'device' | 'files'>
+
+/** A share recipient can read an export after the share sheet closes, so it is kept this long. */
+const EXPORT_RETENTION_MS = 24 * 60 * 60 * 1000
+
+function getTemporaryDirectoryUri(files: FileStorage): string {
+  return `${files.cacheDirectoryUri}temporary/`
+}
+
+function getExportDirectoryUri(files: FileStorage): string {
+  return `${files.cacheDirectoryUri}exports/`
+}
+
+export function getRenditionDirectoryUri(files: FileStorage): string {
+  return `${files.cacheDirectoryUri}renditions/`
+}
+
+/** Returns an unused URI for a file that lives only during one operation. */
+export function createTemporaryUri({ device, files }: CacheServices, extension: string): string {
+  return `${getTemporaryDirectoryUri(files)}${device.createUuid()}.${extension}`
+}
+
+/** Returns an unused URI that ends with `fileName`. Its directory's name holds the current time. */
+export function createExportUri({ clock, device, files }: CacheServices, fileName: string): string {
+  const directoryName = `${clock.getCurrentTime().getTime()}-${device.createUuid()}`
+  return `${getExportDirectoryUri(files)}${directoryName}/${encodeURIComponent(fileName)}`
+}
+
+/** Deletes expired exports and every temporary file. Call it at start-up only. */
+export async function deleteExpiredCacheFiles({ clock, files }: CacheServices): Promise<void> {
+  await files.deleteDirectory(getTemporaryDirectoryUri(files))
+  const now = clock.getCurrentTime().getTime()
+  const exportDirectoryUri = getExportDirectoryUri(files)
+  for (const { name } of files.listDirectory(exportDirectoryUri)) {
+    const ageMs = Math.abs(now - Number.parseInt(name, 10))
+    if (ageMs > EXPORT_RETENTION_MS) await files.deleteDirectory(`${exportDirectoryUri}${name}/`)
+  }
+}
