@@ -53,7 +53,7 @@ export function createKittenPose(seed: number, growth: number): KittenPose {
     seat: getCyclicItem(SEATS, seed),
     paletteIndex: seed,
     headOrigin: { x: getRandomValue(494, 506), y: getRandomValue(416, 424) },
-    headScale: interpolateGrowth({ growth: clampedGrowth }, 0.88, 1.02),
+    headScale: interpolateGrowth({ growth: clampedGrowth }, 0.86, 1),
     headTiltDegrees: getRandomValue(-7, 7),
     tailDirection: getRandomValue(0, 1) < 0.5 ? 1 : -1,
   }
