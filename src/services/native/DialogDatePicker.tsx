@@ -1,0 +1,52 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
+import { useEffect, useEffectEvent } from 'react'
+
+import { ignoreError } from '@/utils/async'
+
+import type { DatePickerProps } from '../pickers'
+
+/** Resolves with null when the dialog is dismissed or fails to open. */
+function openDialog(mode: 'date' | 'time', value: Date, maximumDate?: Date): Promise<Date | null> {
+  return new Promise(resolve => {
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      maximumDate,
+      onValueChange: (_event, date) => resolve(date),
+      onDismiss: () => resolve(null),
+      onError: () => resolve(null),
+    })
+  })
+}
+
+/** Android has no combined dialog, so `datetime` asks for the date and then the time. */
+async function pickDate({ mode, value, maximumDate }: DatePickerProps): Promise<Date | null> {
+  const date = await openDialog('date', value, maximumDate)
+  return date !== null && mode === 'datetime' ? openDialog('time', date) : date
+}
+
+/** Opens the Android dialog once per mount. The library's component reopens it on a new prop. */
+export function DialogDatePicker(props: DatePickerProps): null {
+  const openPicker = useEffectEvent(() => pickDate(props))
+  const reportResult = useEffectEvent((date: Date | null) => {
+    if (date !== null) props.onChange(date)
+    props.onClose()
+  })
+
+  useEffect(() => {
+    let isOpen = true
+    void openPicker().then(date => {
+      if (!isOpen) return
+      isOpen = false
+      reportResult(date)
+    })
+    return () => {
+      if (!isOpen) return
+      isOpen = false
+      DateTimePickerAndroid.dismiss('date').catch(ignoreError)
+      DateTimePickerAndroid.dismiss('time').catch(ignoreError)
+    }
+  }, [])
+
+  return null
+}

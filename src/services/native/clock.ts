@@ -1,0 +1,5 @@
+import type { Clock } from '../device'
+
+export const clock: Clock = {
+  getCurrentTime: () => new Date(),
+}

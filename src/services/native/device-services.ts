@@ -1,0 +1,39 @@
+import { Platform } from 'react-native'
+
+import type { Services } from '..'
+import { camera } from './camera'
+import { clock } from './clock'
+import { createDatePicker } from './date-picker'
+import { createDevice } from './device'
+import { directoryPicker } from './directory-picker'
+import { documentPicker } from './document-picker'
+import { createFileStorage } from './files'
+import { fontLoader } from './fonts'
+import { gallery } from './gallery'
+import { haptics } from './haptics'
+import { createImageProcessor } from './images'
+import { photoPicker } from './photo-picker'
+import { printer } from './printer'
+import { recordStorage } from './records'
+import { createSharing } from './sharing'
+
+/** Every native service except billing. This module never imports expo-iap, which Expo Go lacks. */
+export function createDeviceServices(): Omit<Services, 'billing'> {
+  return {
+    camera,
+    clock,
+    datePicker: createDatePicker(),
+    device: createDevice(),
+    directoryPicker: Platform.OS === 'android' ? directoryPicker : null,
+    documentPicker,
+    files: createFileStorage(),
+    fonts: fontLoader,
+    gallery,
+    haptics,
+    images: createImageProcessor(),
+    photoPicker,
+    printer,
+    records: recordStorage,
+    sharing: createSharing(),
+  }
+}
