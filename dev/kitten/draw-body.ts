@@ -1,6 +1,5 @@
-import type { SkCanvas } from '@shopify/react-native-skia'
-
 import { drawSvgPath } from '@/rendering/primitives'
+import type { SkCanvas } from '@shopify/react-native-skia'
 
 import { drawFurOutline, drawFurTexture } from './draw-fur'
 import { interpolateGrowth, type KittenPose } from './kitten-pose'
@@ -109,7 +108,8 @@ function drawFrontLeg(canvas: SkCanvas, coat: CoatColors): void {
   })
 }
 
-function drawTorso(canvas: SkCanvas, coat: CoatColors): void {
+function drawTorso(canvas: SkCanvas, pose: KittenPose): void {
+  const coat = COAT_COLORS[pose.coat]
   drawFurOutline(canvas, TORSO_PATH, coat)
   drawGradient(canvas, TORSO_PATH, { startY: -170, endY: -40, colors: [coat.base, coat.stripe] })
   drawMirrored(canvas, () => drawFrontLeg(canvas, coat))
@@ -123,10 +123,9 @@ function drawTorso(canvas: SkCanvas, coat: CoatColors): void {
       color: coat.light,
       strokeWidth: 3.5,
     })
-    drawSvgPath(canvas, createEllipsePath(0, -372, 150, 78), {
+    drawSvgPath(canvas, createEllipsePath(0, -372, 150, interpolateGrowth(pose, 122, 76)), {
       color: coat.outline,
-      opacity: 0.28,
-      blurSigma: 10,
+      opacity: 0.16,
     })
   })
 }
@@ -145,13 +144,12 @@ function drawCollar(canvas: SkCanvas, pose: KittenPose): void {
 /** Draws in body units: the origin is between the front paws, and the neck is at y = -400. */
 export function drawBody(canvas: SkCanvas, pose: KittenPose): void {
   const coat = COAT_COLORS[pose.coat]
-  drawSvgPath(canvas, createEllipsePath(0, -4, 236, 32), {
+  drawSvgPath(canvas, createEllipsePath(0, -4, 226, 28), {
     color: SHADOW_COLOR,
-    opacity: 0.26,
-    blurSigma: 9,
+    opacity: 0.18,
   })
   drawTail(canvas, pose)
   drawMirrored(canvas, () => drawHindLeg(canvas, coat))
-  drawTorso(canvas, coat)
+  drawTorso(canvas, pose)
   if (pose.growth >= MIN_COLLAR_GROWTH) drawCollar(canvas, pose)
 }

@@ -1,6 +1,5 @@
-import type { SkCanvas } from '@shopify/react-native-skia'
-
 import { drawSvgPath } from '@/rendering/primitives'
+import type { SkCanvas } from '@shopify/react-native-skia'
 
 import { EYE_OFFSET, interpolateGrowth, type KittenPose } from './kitten-pose'
 import { COAT_COLORS, PINK, WHITE } from './palettes'
@@ -45,7 +44,7 @@ function drawEye(canvas: SkCanvas, pose: KittenPose, direction: number): void {
     createCirclePath(-radiusY * 0.38 * direction, -radiusY * 0.42, radiusY * 0.27) +
     createCirclePath(radiusY * 0.36 * direction, radiusY * 0.34, radiusY * 0.11)
 
-  drawSvgPath(canvas, eyePath, { color: coat.cream, strokeWidth: 22, blurSigma: 4, opacity: 0.85 })
+  drawSvgPath(canvas, eyePath, { color: coat.cream, strokeWidth: 18, opacity: 0.6 })
   drawGradient(canvas, eyePath, { startY: -radiusY, endY: radiusY, colors: irisColors })
   drawSvgPath(canvas, pupilPath, { color: PUPIL_COLOR })
   drawSvgPath(canvas, eyePath, { color: PUPIL_COLOR, strokeWidth: 4 })

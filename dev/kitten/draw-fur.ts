@@ -1,7 +1,6 @@
-import type { SkCanvas } from '@shopify/react-native-skia'
-
 import type { Rect } from '@/domain/geometry'
 import { drawSvgPath } from '@/rendering/primitives'
+import type { SkCanvas } from '@shopify/react-native-skia'
 
 import type { CoatColors } from './palettes'
 import { createSeededRandom } from './seeded-random'
@@ -22,10 +21,10 @@ export function drawFurTexture(canvas: SkCanvas, bounds: Rect, coat: CoatColors)
     const y = getRandomValue(bounds.y, bounds.y + bounds.height)
     const slant = x / 16
     const length = getRandomValue(12, 22)
-    return `M${x} ${y}q${slant / 2 + 3} ${length / 2} ${slant} ${length}q${-slant / 2 - 3} ${-length / 2} ${-slant} ${-length}Z`
+    return `M${x} ${y}h3l${slant} ${length}Z`
   }
   for (const color of [coat.cream, coat.stripe]) {
     const svgPath = Array.from({ length: hairCount }, createHairPath).join('')
-    drawSvgPath(canvas, svgPath, { color, opacity: 0.26 })
+    drawSvgPath(canvas, svgPath, { color, opacity: 0.34 })
   }
 }

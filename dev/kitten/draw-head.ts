@@ -1,6 +1,5 @@
-import type { SkCanvas } from '@shopify/react-native-skia'
-
 import { drawSvgPath } from '@/rendering/primitives'
+import type { SkCanvas } from '@shopify/react-native-skia'
 
 import { drawFace } from './draw-face'
 import { drawFurOutline, drawFurTexture } from './draw-fur'
@@ -34,7 +33,7 @@ const EAR_TUFT_PATH =
 const CROWN_TUFT_PATH =
   'M-38 8Q-40 -12 -28 -24Q-24 -12 -14 -8Q-12 -28 6 -38Q4 -20 12 -8Q22 -20 38 -20Q30 -8 34 8'
 const FOREHEAD_STRIPES_PATH =
-  'M-1 -200H15Q17 -130 -1 -78Z' +
+  'M0 -200H15Q17 -130 0 -78Z' +
   'M36 -200H68Q66 -140 40 -96Q44 -150 36 -200Z' +
   'M92 -190L122 -178Q112 -142 88 -120Q98 -156 92 -190Z'
 const CHEEK_STRIPES_PATH =

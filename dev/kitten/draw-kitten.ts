@@ -1,6 +1,5 @@
-import type { SkCanvas } from '@shopify/react-native-skia'
-
 import { getCenterSquare, type Rect, type Size } from '@/domain/geometry'
+import type { SkCanvas } from '@shopify/react-native-skia'
 
 import { drawBody } from './draw-body'
 import { drawHead } from './draw-head'

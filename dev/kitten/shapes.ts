@@ -1,3 +1,4 @@
+import { drawWithPaint } from '@/rendering/primitives'
 import {
   ClipOp,
   interpolateColors,
@@ -6,9 +7,7 @@ import {
   type SkPaint,
 } from '@shopify/react-native-skia'
 
-import { drawWithPaint } from '@/rendering/primitives'
-
-const BAND_HEIGHT = 6
+const BAND_COUNT = 28
 /** No path reaches this far from its origin. */
 const MAX_EXTENT = 600
 
@@ -86,14 +85,14 @@ export function drawGradient(canvas: SkCanvas, svgPath: string, gradient: Vertic
   const { startY, endY } = gradient
   const colors = gradient.colors.map(color => Skia.Color(color))
   const stops = colors.map((_, index) => index / (colors.length - 1))
-  const bandCount = Math.ceil((endY - startY) / BAND_HEIGHT)
+  const bandHeight = (endY - startY) / BAND_COUNT
   const drawBands = (paint: SkPaint): void => {
     // Antialiasing would leave a seam between bands.
     paint.setAntiAlias(false)
-    for (let index = 0; index <= bandCount; index++) {
-      const top = index === 0 ? -MAX_EXTENT : startY + index * BAND_HEIGHT
-      const bottom = index === bandCount ? MAX_EXTENT : startY + (index + 1) * BAND_HEIGHT
-      paint.setColor(Float32Array.from(interpolateColors(index / bandCount, stops, colors)))
+    for (let index = 0; index <= BAND_COUNT; index++) {
+      const top = index === 0 ? -MAX_EXTENT : startY + index * bandHeight
+      const bottom = index === BAND_COUNT ? MAX_EXTENT : startY + (index + 1) * bandHeight
+      paint.setColor(Float32Array.from(interpolateColors(index / BAND_COUNT, stops, colors)))
       canvas.drawRect(
         { x: -MAX_EXTENT, y: top, width: 2 * MAX_EXTENT, height: bottom - top },
         paint

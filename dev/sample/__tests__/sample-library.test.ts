@@ -1,0 +1,76 @@
+import { getDayNumber } from '@/domain/day-count'
+import { getPhotoUri } from '@/storage/photo-files'
+import { readRecords, removeRecords, writeRecords } from '@/storage/records'
+
+import { createFakeServices } from '../../services.fake'
+import { loadSampleLibrary } from '../sample-library'
+
+async function createLoadedLibrary() {
+  const services = createFakeServices()
+  await loadSampleLibrary(services)
+  return { services, ...(await readRecords(services.records)) }
+}
+
+describe('the loaded sample library', () => {
+  let library
+
+  beforeAll(async () => {
+    library = await createLoadedLibrary()
+  })
+
+  test('passes the record schemas', () => {
+    expect(library.unreadableKeys).toEqual([])
+    expect(library.records.cats.map(cat => cat.name)).toEqual(['Miso', 'Biscuit'])
+    expect(library.records.photos).toHaveLength(18)
+    expect(library.records.rooms).toHaveLength(1)
+    expect(library.records.logs).toHaveLength(41)
+    expect(library.records.books).toHaveLength(2)
+  })
+
+  test('dates the photos of Miso from Day 38 to Day 314', () => {
+    const [miso] = library.records.cats
+    const dayNumbers = library.records.photos
+      .filter(photo => photo.catId === miso.id)
+      .map(photo => getDayNumber(miso.startDate, photo.takenAt))
+
+    expect([dayNumbers[0], dayNumbers.at(-1)]).toEqual([38, 314])
+  })
+
+  test('has a file with the recorded hash for each photo', async () => {
+    const { files } = library.services
+    const { photos } = library.records
+
+    const hashes = await Promise.all(photos.map(({ id }) => files.getHash(getPhotoUri(files, id))))
+
+    expect(hashes).toEqual(photos.map(photo => photo.contentHash))
+  })
+
+  test('has no log in the future', () => {
+    const logTimes = library.records.logs.map(log => Date.parse(log.loggedAt))
+
+    expect(Math.max(...logTimes)).toBeLessThan(library.services.clock.getCurrentTime().getTime())
+  })
+})
+
+describe('a second load', () => {
+  test('changes no record, including an edited one', async () => {
+    const { services, records } = await createLoadedLibrary()
+    await writeRecords(services.records, { cats: [{ ...records.cats[0], name: 'Mochi' }] })
+    const expectedEntries = await services.records.readAll()
+    services.clock.advanceTime(60_000)
+
+    await loadSampleLibrary(services)
+
+    expect(await services.records.readAll()).toEqual(expectedEntries)
+  })
+
+  test('restores a photo whose file has no record', async () => {
+    const { services, records } = await createLoadedLibrary()
+    const [removedPhoto] = records.photos
+    await removeRecords(services.records, { photos: [removedPhoto] })
+
+    await loadSampleLibrary(services)
+
+    expect((await readRecords(services.records)).records.photos).toContainEqual(removedPhoto)
+  })
+})

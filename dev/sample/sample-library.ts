@@ -1,0 +1,76 @@
+import type { Size } from '@/domain/geometry'
+import type { Photo } from '@/domain/schemas'
+import { renderJpeg } from '@/rendering/offscreen'
+import type { Services } from '@/services'
+import { createTemporaryUri } from '@/storage/cache-files'
+import { discardFile, writeFile } from '@/storage/file-writes'
+import { getPhotoUri, storePhotoFile } from '@/storage/photo-files'
+import { readRecords, writeRecords } from '@/storage/records'
+
+import {
+  BISCUIT,
+  createSampleBooks,
+  createSampleCat,
+  listPhotoPlans,
+  MISO,
+  type PhotoPlan,
+} from './sample-cats'
+import { createSampleLogs, createSampleRoom } from './sample-room'
+import { drawKitten } from '../kitten/draw-kitten'
+
+const PHOTO_SIZE: Size = { width: 1080, height: 1080 }
+const CAT_PROFILES = [MISO, BISCUIT]
+
+function excludeStored<T extends { id: string }>(
+  candidates: readonly T[],
+  storedRecords: readonly { id: string }[]
+): T[] {
+  const storedIds = new Set(storedRecords.map(record => record.id))
+  return candidates.filter(candidate => !storedIds.has(candidate.id))
+}
+
+/** Draws the photo, stores its file, and returns its record. */
+async function storeSamplePhoto(services: Services, plan: PhotoPlan): Promise<Photo> {
+  const { files } = services
+  const { id, catId, takenAt, pose } = plan
+  const temporaryUri = createTemporaryUri(services, 'jpg')
+  const bytes = renderJpeg(PHOTO_SIZE, canvas => drawKitten(canvas, PHOTO_SIZE, pose))
+  await writeFile(files, temporaryUri, bytes)
+  // A failed earlier load can have left this file without a record.
+  await discardFile(files, getPhotoUri(files, id))
+  const storedFile = await storePhotoFile(files, temporaryUri, id)
+  return {
+    id,
+    catId,
+    takenAt,
+    ...PHOTO_SIZE,
+    ...storedFile,
+    rotationDegrees: 0,
+    alignment: null,
+    sourceHash: null,
+    createdAt: takenAt,
+  }
+}
+
+/**
+ * Adds the sample records that storage lacks, dated relative to `services.clock`. It writes to
+ * storage only, so a running app must hydrate again to show them.
+ */
+export async function loadSampleLibrary(services: Services): Promise<void> {
+  const now = services.clock.getCurrentTime()
+  const { records: stored } = await readRecords(services.records)
+  const cats = CAT_PROFILES.map(profile => createSampleCat(profile, now))
+  const photoPlans = CAT_PROFILES.flatMap(profile => listPhotoPlans(profile, now))
+
+  const photos: Photo[] = []
+  for (const plan of excludeStored(photoPlans, stored.photos)) {
+    photos.push(await storeSamplePhoto(services, plan))
+  }
+  await writeRecords(services.records, {
+    cats: excludeStored(cats, stored.cats),
+    photos,
+    rooms: excludeStored([createSampleRoom(MISO.id, now)], stored.rooms),
+    logs: excludeStored(createSampleLogs(now), stored.logs),
+    books: excludeStored(createSampleBooks(now), stored.books),
+  })
+}
