@@ -1,4 +1,3 @@
-
 import { StorageFullError } from '@/domain/errors'
 import type { Size } from '@/domain/geometry'
 import { renderJpeg } from '@/rendering/offscreen'

@@ -2,7 +2,6 @@ import type { DatePicker, DatePickerProps } from '@/services/pickers'
 import type { ReactElement } from 'react'
 import { TextInput } from 'react-native'
 
-
 import { formatDateInput, parseDateInput } from './date-input'
 
 /** A text field for `YYYY-MM-DD` or `YYYY-MM-DDTHH:MM`. It does not enforce `maximumDate`. */

@@ -1,11 +1,13 @@
-
 import type { FontLoader, FontSet } from '@/services/fonts'
-import { HANDWRITING_FONT_FAMILY } from '@/theme/tokens'
+import { createFontSet } from '@/services/native/font-set'
+import { Skia, type SkData } from '@shopify/react-native-skia'
 import { readFileSync } from 'node:fs'
 
-import { createFontSet, LABEL_FONT_FAMILY } from './font-set'
-
 let cachedFontSet: FontSet | undefined
+
+function readFontData(modulePath: string): SkData {
+  return Skia.Data.fromBytes(readFileSync(require.resolve(modulePath)))
+}
 
 /** Reads the fonts from `node_modules`. It needs Node, so the dev entry must not import it. */
 export class FakeFontLoader implements FontLoader {
@@ -13,14 +15,10 @@ export class FakeFontLoader implements FontLoader {
 
   async loadFonts(): Promise<FontSet> {
     if (this.mode === 'fail') throw new Error('font loading failed: mode=fail')
-    cachedFontSet ??= createFontSet({
-      [HANDWRITING_FONT_FAMILY]: readFileSync(
-        require.resolve('@expo-google-fonts/caveat/600SemiBold/Caveat_600SemiBold.ttf')
-      ),
-      [LABEL_FONT_FAMILY]: readFileSync(
-        require.resolve('@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf')
-      ),
-    })
+    cachedFontSet ??= createFontSet(
+      readFontData('@expo-google-fonts/caveat/600SemiBold/Caveat_600SemiBold.ttf'),
+      readFontData('@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf')
+    )
     return cachedFontSet
   }
 }

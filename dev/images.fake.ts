@@ -1,4 +1,3 @@
-
 import { StorageFullError } from '@/domain/errors'
 import { loadImage, renderJpeg } from '@/rendering/offscreen'
 import type { ImageFile, ImageProcessor } from '@/services/images'

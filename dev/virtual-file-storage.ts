@@ -8,7 +8,6 @@ import type {
 import { md5 } from '@noble/hashes/legacy'
 import { bytesToHex } from '@noble/hashes/utils'
 
-
 export interface VirtualFile extends FileInfo {
   /** Returns a copy, which is shorter when the range passes the end of the file. */
   readRange(offset: number, byteCount: number): Promise<Uint8Array>

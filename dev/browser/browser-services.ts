@@ -1,0 +1,41 @@
+import type { Services } from '@/services'
+
+import { FakeHaptics } from '../device.fake'
+import { BrowserCamera } from './camera'
+import { DateInput } from './DateInput'
+import { BrowserClock, BrowserDevice } from './device'
+import { BrowserFileStorage } from './files'
+import { fontLoader } from './fonts'
+import { BrowserImageProcessor } from './images'
+import { createOutputs } from './outputs'
+import { createDocumentPicker, createPhotoPicker } from './pickers'
+import { createRecordStorage } from './records'
+
+export interface BrowserServices extends Omit<Services, 'billing'> {
+  camera: BrowserCamera
+  clock: BrowserClock
+  device: BrowserDevice
+  files: BrowserFileStorage
+  haptics: FakeHaptics
+  images: BrowserImageProcessor
+}
+
+export async function createBrowserServices(): Promise<BrowserServices> {
+  const clock = new BrowserClock()
+  const files = new BrowserFileStorage(clock)
+  await files.loadIndex()
+  return {
+    ...createOutputs(files),
+    camera: new BrowserCamera(files),
+    clock,
+    datePicker: { isInline: true, Picker: DateInput },
+    device: new BrowserDevice(),
+    documentPicker: createDocumentPicker(files),
+    files,
+    fonts: fontLoader,
+    haptics: new FakeHaptics(),
+    images: new BrowserImageProcessor(files),
+    photoPicker: createPhotoPicker(files),
+    records: createRecordStorage(),
+  }
+}

@@ -1,0 +1,49 @@
+import { registerRootComponent } from 'expo'
+import { createElement } from 'react'
+
+import { clearLibrary, createDevSession, type DevSession } from '../dev-session'
+import { DevApp } from '../DevApp'
+import type { Faults } from '../faults'
+import { createBrowserServices, type BrowserServices } from './browser-services'
+import { seedLibrary, type LibrarySeed, type SeedResult } from './seed-library'
+import { loadSampleLibrary } from '../sample/sample-library'
+
+/** What the phone frame and the end-to-end tests reach through `window.purrlapse`. */
+export interface BrowserSession extends DevSession {
+  /** The stand-ins themselves, without faults. */
+  standIns: BrowserServices
+  clearLibrary(): Promise<void>
+  loadSampleLibrary(): Promise<void>
+  /** `imagesBase64` holds the JPEGs to use in rotation. When it is empty, a kitten is drawn. */
+  seedLibrary(seed: LibrarySeed, imagesBase64: string[]): Promise<SeedResult>
+}
+
+declare global {
+  interface Window {
+    purrlapse?: BrowserSession
+  }
+}
+
+const FAULTS_KEY = 'faults'
+
+export async function mountApp(): Promise<void> {
+  const standIns = await createBrowserServices()
+  const session = createDevSession(standIns)
+
+  // Faults survive a reload, so that they can apply to start-up.
+  session.faults.setState(JSON.parse(sessionStorage.getItem(FAULTS_KEY) ?? '{}') as Partial<Faults>)
+  session.faults.subscribe(faults => sessionStorage.setItem(FAULTS_KEY, JSON.stringify(faults)))
+
+  document.documentElement.classList.toggle('framed', window.parent !== window)
+  const hasMenuButton = !new URLSearchParams(window.location.search).has('hideMenuButton')
+  registerRootComponent(() => createElement(DevApp, { session, hasMenuButton }))
+
+  window.purrlapse = {
+    ...session,
+    standIns,
+    clearLibrary: () => session.restartApp(clearLibrary),
+    loadSampleLibrary: () => session.restartApp(loadSampleLibrary),
+    seedLibrary: (seed, imagesBase64) =>
+      session.restartApp(() => seedLibrary(standIns, seed, imagesBase64)),
+  }
+}

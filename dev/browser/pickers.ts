@@ -1,0 +1,60 @@
+import type { DocumentPicker, PhotoPicker, PickedPhoto } from '@/services/pickers'
+import { load as loadExifTags } from 'exifreader'
+
+import type { BrowserFileStorage } from './files'
+
+/** Opens the browser's file dialog. Resolves with an empty list on cancellation. */
+function chooseFiles(options: { accept: string; multiple: boolean }): Promise<File[]> {
+  const input = Object.assign(document.createElement('input'), options, {
+    type: 'file',
+    hidden: true,
+  })
+  document.body.append(input)
+  return new Promise<File[]>(resolve => {
+    input.addEventListener('change', () => resolve(Array.from(input.files ?? [])))
+    input.addEventListener('cancel', () => resolve([]))
+    input.click()
+  }).finally(() => input.remove())
+}
+
+async function readExifDate(file: Blob): Promise<Pick<PickedPhoto, 'exifDateTime' | 'exifOffset'>> {
+  try {
+    const { exif } = loadExifTags(await file.arrayBuffer(), { expanded: true })
+    return {
+      exifDateTime: exif?.DateTimeOriginal?.description ?? null,
+      exifOffset: exif?.OffsetTimeOriginal?.description ?? null,
+    }
+  } catch {
+    // A file that is not an image has no date; the image processor reports it.
+    return { exifDateTime: null, exifOffset: null }
+  }
+}
+
+/** A `File` refers to the original on disk, which can change, so its bytes are copied. */
+async function copyToCache(files: BrowserFileStorage, file: File): Promise<string> {
+  const extension = /\.(\w+)$/.exec(file.name)?.[1] ?? 'bin'
+  return files.writeCacheFile(await new Response(file.stream()).blob(), extension)
+}
+
+export function createPhotoPicker(files: BrowserFileStorage): PhotoPicker {
+  return {
+    async pickPhotos(maxCount) {
+      const chosenFiles = await chooseFiles({ accept: 'image/*,.heic', multiple: maxCount > 1 })
+      const photos: PickedPhoto[] = []
+      for (const file of chosenFiles.slice(0, maxCount)) {
+        const uri = await copyToCache(files, file)
+        photos.push({ uri, fileName: file.name, ...(await readExifDate(file)) })
+      }
+      return photos
+    },
+  }
+}
+
+export function createDocumentPicker(files: BrowserFileStorage): DocumentPicker {
+  return {
+    async pickDocument() {
+      const [file] = await chooseFiles({ accept: '', multiple: false })
+      return file ? { uri: await copyToCache(files, file), fileName: file.name } : null
+    },
+  }
+}

@@ -1,0 +1,16 @@
+import type { RecordStorage } from '@/services/records'
+import { createStore, delMany, entries, setMany } from 'idb-keyval'
+
+/** Uses IndexedDB, because AsyncStorage in a browser is limited to about 5 MB. */
+export function createRecordStorage(): RecordStorage {
+  const store = createStore('purrlapse-records', 'records')
+  return {
+    readAll: () => entries<string, string>(store),
+    write: records =>
+      setMany(
+        records.map(([key, value]) => [key, value]),
+        store
+      ),
+    remove: keys => delMany([...keys], store),
+  }
+}

@@ -1,0 +1,10 @@
+import { createDeviceServices } from '@/services/native/device-services'
+import { registerRootComponent } from 'expo'
+import { createElement } from 'react'
+
+import { createDevSession } from './dev-session'
+import { DevApp } from './DevApp'
+
+const session = createDevSession(createDeviceServices())
+
+registerRootComponent(() => createElement(DevApp, { session, hasMenuButton: true }))
