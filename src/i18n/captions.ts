@@ -1,6 +1,6 @@
 import { getDayNumber, getElapsedTime } from '@/domain/day-count'
 
-import { formatShortDate } from './formats'
+import { formatLongDate, formatShortDate } from './formats'
 import { strings } from './strings'
 
 export interface PrintCaption {
@@ -12,9 +12,17 @@ export function formatDayCaption(dayNumber: number): string {
   return dayNumber < 1 ? strings.time.beforeDayOne : strings.time.formatDay(dayNumber)
 }
 
+export function formatPhotoDay(dayOneDate: string, takenAt: string): string {
+  return formatDayCaption(getDayNumber(dayOneDate, takenAt))
+}
+
 export function getPrintCaption(dayOneDate: string, takenAt: string): PrintCaption {
-  const title = formatDayCaption(getDayNumber(dayOneDate, takenAt))
-  return { title, date: formatShortDate(takenAt) }
+  return { title: formatPhotoDay(dayOneDate, takenAt), date: formatShortDate(takenAt) }
+}
+
+/** The accessibility label of a print, whose caption a screen reader cannot see. */
+export function formatPhotoLabel(dayOneDate: string, takenAt: string): string {
+  return `${formatPhotoDay(dayOneDate, takenAt)}, ${formatLongDate(takenAt)}`
 }
 
 /** Formats "3 weeks" or "1 year 2 months", and returns null for less than a week. */

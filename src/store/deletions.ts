@@ -53,8 +53,12 @@ export function startDeletion(context: AppContext, deletion: Deletion): void {
  */
 export async function finishDeletions(context: AppContext): Promise<void> {
   for (const unfinished of [...context.unfinishedDeletions]) {
-    await removeStoredRecords(context, unfinished)
-    await removePhotoFiles(context, unfinished.deletion.photoIds)
+    try {
+      await removeStoredRecords(context, unfinished)
+    } finally {
+      // On a full disk, this frees the space that the next attempt needs for the records.
+      await removePhotoFiles(context, unfinished.deletion.photoIds)
+    }
     await removeRecords(context.services.records, { pendingDeletions: [unfinished.deletion] })
     context.unfinishedDeletions.shift()
   }

@@ -15,6 +15,7 @@ export const unlock = {
   freeMessage: 'Whole books, no watermark and more rooms with one purchase',
   unlockedTitle: 'Full version unlocked',
   unlockedMessage: 'Whole books, no watermark and unlimited rooms. Thank you!',
+  thanks: 'Thank you for supporting Purrlapse.',
   open: 'Unlock full version',
   title: 'Unlock the full version',
   subtitle: 'Pay once. No subscription.',

@@ -1,0 +1,56 @@
+import type { JSX } from 'react'
+import { StyleSheet } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+
+import { ErrorBoundary } from '@/components/ui/ErrorBoundary'
+import { ErrorState } from '@/components/ui/ErrorState'
+import { OverlayProvider } from '@/components/ui/OverlayProvider'
+import { AppReactContext } from '@/hooks/use-app-context'
+import { useStartup } from '@/hooks/use-startup'
+import { strings } from '@/i18n/strings'
+import { RootNavigator } from '@/navigation/RootNavigator'
+import { StartupErrorScreen } from '@/screens/StartupErrorScreen'
+import type { Services } from '@/services'
+import { ThemeProvider, useTheme } from '@/theme/ThemeProvider'
+
+interface AppProps {
+  services: Services
+}
+
+export function App({ services }: AppProps): JSX.Element {
+  return (
+    <SafeAreaProvider>
+      <ThemeProvider>
+        <AppContent services={services} />
+      </ThemeProvider>
+    </SafeAreaProvider>
+  )
+}
+
+function AppContent({ services }: AppProps): JSX.Element {
+  const { background } = useTheme()
+  const startup = useStartup(services)
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: background }]}>
+      {startup.status === 'failed' && (
+        <StartupErrorScreen error={startup.error} onRetry={startup.retry} />
+      )}
+      {startup.status === 'ready' && (
+        <ErrorBoundary
+          renderFallback={retry => <ErrorState {...strings.errors.crash} onRetry={retry} />}
+        >
+          <AppReactContext value={startup.context}>
+            <OverlayProvider>
+              <RootNavigator />
+            </OverlayProvider>
+          </AppReactContext>
+        </ErrorBoundary>
+      )}
+    </GestureHandlerRootView>
+  )
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+})

@@ -1,0 +1,5 @@
+declare module '*.png' {
+  /** The bundler's id of the asset. */
+  const assetId: number
+  export default assetId
+}

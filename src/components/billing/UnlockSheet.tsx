@@ -1,0 +1,93 @@
+import type { JSX } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useAppState } from '@/hooks/use-app-context'
+import { strings } from '@/i18n/strings'
+import { isUnlocked } from '@/store/app-context'
+import { spacing } from '@/theme/tokens'
+
+import { UnlockArtwork } from './UnlockArtwork'
+import { usePurchaseFlow } from './use-purchase-flow'
+import { usePurchaseRestore } from './use-purchase-restore'
+import { AppText } from '../ui/AppText'
+import { Banner } from '../ui/Banner'
+import { Button } from '../ui/Button'
+import { IconBadge } from '../ui/Icon'
+import { SheetContent } from '../ui/SheetContent'
+
+const BENEFITS = [
+  { icon: 'book-open-page-variant-outline', ...strings.unlock.benefits.books },
+  { icon: 'water-off-outline', ...strings.unlock.benefits.watermark },
+  { icon: 'floor-plan', ...strings.unlock.benefits.rooms },
+] as const
+
+export function UnlockSheet({ close }: { close: () => void }): JSX.Element {
+  const hasUnlock = useAppState(isUnlocked)
+  return (
+    <SheetContent>
+      <UnlockArtwork />
+      <View aria-live="polite" style={styles.heading}>
+        <AppText role="heading" variant="headline" isCentered>
+          {hasUnlock ? strings.unlock.unlockedTitle : strings.unlock.title}
+        </AppText>
+        <AppText color="onSurfaceVariant" isCentered>
+          {hasUnlock ? strings.unlock.thanks : strings.unlock.subtitle}
+        </AppText>
+      </View>
+      {BENEFITS.map(({ icon, title, detail }) => (
+        <View key={title} style={styles.benefit}>
+          <IconBadge name={hasUnlock ? 'check' : icon} />
+          <View style={styles.benefitText}>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="detail" color="onSurfaceVariant">
+              {detail}
+            </AppText>
+          </View>
+        </View>
+      ))}
+      <View style={styles.actions}>
+        {hasUnlock ? <Button label={strings.common.done} onPress={close} /> : <PurchaseActions />}
+      </View>
+    </SheetContent>
+  )
+}
+
+function PurchaseActions(): JSX.Element {
+  const { price, reloadPrice, purchase, notice } = usePurchaseFlow()
+  const restore = usePurchaseRestore()
+  return (
+    <>
+      {notice && (
+        <Banner icon="information-outline" title={notice.message} message={notice.detail} />
+      )}
+      {price.status === 'ready' ? (
+        <Button
+          label={purchase.isRunning ? strings.unlock.buying : strings.unlock.formatBuy(price.text)}
+          isBusy={purchase.isRunning}
+          isDisabled={restore.isRunning}
+          onPress={purchase.run}
+        />
+      ) : (
+        <Button
+          label={price.status === 'loading' ? strings.unlock.loadingPrice : strings.common.tryAgain}
+          isBusy={price.status === 'loading'}
+          onPress={reloadPrice}
+        />
+      )}
+      <Button
+        variant="text"
+        label={strings.unlock.restore}
+        isBusy={restore.isRunning}
+        isDisabled={purchase.isRunning}
+        onPress={restore.run}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: { marginVertical: spacing.xs },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  benefitText: { flex: 1 },
+  actions: { gap: spacing.sm, marginTop: spacing.sm },
+})

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native'
+import type { JSX } from 'react'
+
+import { useAsyncAction } from '@/hooks/use-async-action'
+import { useCatTimeline } from '@/hooks/use-records'
+import { formatElapsedTime, formatPhotoDay, joinDetails } from '@/i18n/captions'
+import { strings } from '@/i18n/strings'
+
+import { IconButton } from '../ui/IconButton'
+import { ScreenHeader } from '../ui/ScreenHeader'
+import { useMenu, type MenuItem } from '../ui/use-menu'
+
+export function CatHeader({ catId }: { catId: string }): JSX.Element {
+  const navigation = useNavigation()
+  const { cat, dayOneDate, hasDayCount, today } = useCatTimeline(catId)
+  const showMenu = useMenu()
+
+  const menuItems: MenuItem[] = [
+    {
+      icon: 'compare',
+      title: strings.cats.comparison,
+      onSelect: () => navigation.navigate('Comparison', { catId }),
+    },
+    {
+      icon: 'pencil-outline',
+      title: strings.cats.formatEdit(cat.name),
+      onSelect: () => navigation.navigate('CatForm', { catId }),
+    },
+  ]
+  const openMenu = useAsyncAction(() => showMenu(cat.name, menuItems))
+  const dayCount = joinDetails(
+    formatPhotoDay(dayOneDate, today),
+    formatElapsedTime(dayOneDate, today)
+  )
+
+  return (
+    <ScreenHeader
+      title={cat.name}
+      subtitle={hasDayCount ? dayCount : null}
+      trailing={
+        <IconButton
+          icon="dots-horizontal"
+          label={strings.cats.formatMenuLabel(cat.name)}
+          onPress={openMenu.run}
+        />
+      }
+    />
+  )
+}

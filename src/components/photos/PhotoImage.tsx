@@ -1,0 +1,62 @@
+import { Image } from 'expo-image'
+import type { JSX } from 'react'
+import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native'
+
+import type { Photo } from '@/domain/schemas'
+import { useRendition } from '@/hooks/use-rendition'
+import { strings } from '@/i18n/strings'
+import { DISPLAY_SIZE, type RenditionSize } from '@/rendering/rendition-files'
+import { paperColors } from '@/theme/colors'
+import { typography } from '@/theme/tokens'
+
+import { Icon } from '../ui/Icon'
+
+interface PhotoImageProps {
+  photo: Photo
+  size: RenditionSize
+  fadeMs?: number
+  style?: StyleProp<ViewStyle>
+  /** Called when the image is on screen. */
+  onDisplay?: () => void
+}
+
+/** Fills its frame with a photo's rendition, or says that the file is missing. */
+export function PhotoImage(props: PhotoImageProps): JSX.Element {
+  const { photo, size, fadeMs = 0, style, onDisplay } = props
+  const { rendition, reload } = useRendition(photo, size)
+  return (
+    <View style={[styles.frame, style]}>
+      {rendition.status === 'ready' && (
+        <Image
+          source={{ uri: rendition.imageUri }}
+          recyclingKey={photo.id}
+          cachePolicy="memory"
+          contentFit="cover"
+          transition={fadeMs}
+          accessibilityLabel=""
+          onDisplay={onDisplay}
+          onError={reload}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {rendition.status === 'unreadable' && (
+        <>
+          <Icon name="image-broken-variant" size={32} color="link" />
+          {size === DISPLAY_SIZE && (
+            <Text style={styles.missing}>{strings.timeline.photoMissing}</Text>
+          )}
+        </>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: paperColors.photoPlaceholder,
+  },
+  missing: { ...typography.detail, color: paperColors.ink },
+})

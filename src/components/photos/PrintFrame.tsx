@@ -1,0 +1,50 @@
+import type { SkCanvas } from '@shopify/react-native-skia'
+import { useCallback, type JSX, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useAppContext } from '@/hooks/use-app-context'
+import type { PrintCaption } from '@/i18n/captions'
+import { drawPrintFrame } from '@/rendering/print'
+import { getPrintLayout } from '@/rendering/print-layout'
+
+import { SkiaPicture } from '../ui/SkiaPicture'
+
+interface PrintFrameProps {
+  width: number
+  caption: PrintCaption
+  hasTape?: boolean
+  tiltDegrees?: number
+  /** Fills the photo window. */
+  children: ReactNode
+}
+
+/** An instant-film frame drawn by Skia, exactly as exports draw it. */
+export function PrintFrame(props: PrintFrameProps): JSX.Element {
+  const { width, caption, hasTape = false, tiltDegrees = 0, children } = props
+  const { fonts } = useAppContext()
+  const { frame, photo, overflow } = getPrintLayout(width)
+  const { title, date } = caption
+  const draw = useCallback(
+    (canvas: SkCanvas) => {
+      canvas.translate(overflow, overflow)
+      drawPrintFrame(canvas, fonts, { width, caption: { title, date }, hasTape })
+    },
+    [date, fonts, hasTape, overflow, title, width]
+  )
+  const photoWindow = { left: photo.x, top: photo.y, width: photo.width, height: photo.height }
+  return (
+    <View style={{ width, height: frame.height, transform: [{ rotate: `${tiltDegrees}deg` }] }}>
+      <SkiaPicture
+        width={Math.ceil(width + 2 * overflow)}
+        height={Math.ceil(frame.height + 2 * overflow)}
+        draw={draw}
+        style={[styles.layer, { left: -overflow, top: -overflow }]}
+      />
+      <View style={[styles.layer, photoWindow]}>{children}</View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute' },
+})

@@ -1,0 +1,59 @@
+import type { JSX } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useTheme } from '@/theme/ThemeProvider'
+import { radii, sizes, spacing } from '@/theme/tokens'
+
+import { AppText } from './AppText'
+import { Icon, type IconName } from './Icon'
+import { ScalingPressable } from './ScalingPressable'
+
+interface BannerProps {
+  icon: IconName
+  title?: string
+  message?: string
+  action?: { label: string; onPress: () => void }
+}
+
+export function Banner({ icon, title, message, action }: BannerProps): JSX.Element {
+  const { warningContainer } = useTheme()
+  return (
+    <View aria-live="polite" style={[styles.banner, { backgroundColor: warningContainer }]}>
+      <Icon name={icon} />
+      <View style={styles.content}>
+        <View style={styles.text}>
+          {title !== undefined && <AppText variant="detailStrong">{title}</AppText>}
+          {message !== undefined && <AppText variant="detail">{message}</AppText>}
+        </View>
+        {action && (
+          <ScalingPressable onPress={action.onPress} style={styles.action}>
+            <AppText variant="detailStrong" style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </ScalingPressable>
+        )}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md - 2,
+    borderRadius: radii.card,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: 2 },
+  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+})

@@ -1,0 +1,89 @@
+import type { JSX } from 'react'
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
+
+import { useTheme } from '@/theme/ThemeProvider'
+import { radii, sizes, spacing } from '@/theme/tokens'
+
+import { AppText, type ThemeColor } from './AppText'
+import { Icon, type IconName } from './Icon'
+import { ScalingPressable } from './ScalingPressable'
+
+const VARIANTS = {
+  primary: { background: 'primary', foreground: 'onPrimary' },
+  secondary: { background: 'surfaceVariant', foreground: 'onSurface' },
+  destructive: { background: 'error', foreground: 'onError' },
+  text: { background: null, foreground: 'link' },
+  destructiveText: { background: null, foreground: 'error' },
+} satisfies Record<string, { background: ThemeColor | null; foreground: ThemeColor }>
+
+export interface ButtonProps {
+  label: string
+  onPress: () => void
+  variant?: keyof typeof VARIANTS
+  icon?: IconName
+  isDisabled?: boolean
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean
+  maxFontScale?: number
+  style?: StyleProp<ViewStyle>
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isDisabled = false,
+  isBusy = false,
+  maxFontScale,
+  style,
+}: ButtonProps): JSX.Element {
+  const theme = useTheme()
+  const { background, foreground } = VARIANTS[variant]
+  return (
+    <ScalingPressable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isDisabled}
+      onPress={() => {
+        if (!isBusy) onPress()
+      }}
+      style={[
+        styles.button,
+        background && [styles.filled, { backgroundColor: theme[background] }],
+        style,
+      ]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={theme[foreground]} />}
+      {!isBusy && icon && <Icon name={icon} size={20} color={foreground} />}
+      <AppText
+        variant="bodyStrong"
+        color={foreground}
+        isCentered
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </ScalingPressable>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  filled: {
+    minHeight: sizes.control,
+    borderRadius: radii.control,
+    paddingHorizontal: spacing.lg,
+  },
+  label: { flexShrink: 1 },
+})

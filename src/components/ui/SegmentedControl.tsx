@@ -1,0 +1,71 @@
+import type { JSX } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useServices } from '@/hooks/use-app-context'
+import { useTheme } from '@/theme/ThemeProvider'
+import { MAX_BAR_FONT_SCALE, radii, shadows, sizes, spacing } from '@/theme/tokens'
+
+import { AppText } from './AppText'
+import { ScalingPressable } from './ScalingPressable'
+
+interface SegmentedControlProps<T> {
+  label: string
+  options: readonly { value: T; label: string }[]
+  value: T
+  onChange: (value: T) => void
+}
+
+export function SegmentedControl<T>(props: SegmentedControlProps<T>): JSX.Element {
+  const { label, options, value, onChange } = props
+  const theme = useTheme()
+  const { haptics } = useServices()
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.control, { backgroundColor: theme.surfaceVariant }]}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value
+        return (
+          <ScalingPressable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => {
+              haptics.play('selection')
+              onChange(option.value)
+            }}
+            style={styles.segment}
+          >
+            {isSelected && (
+              <View style={[styles.indicator, { backgroundColor: theme.surfaceSelected }]} />
+            )}
+            <AppText
+              variant="detailStrong"
+              color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
+              {option.label}
+            </AppText>
+          </ScalingPressable>
+        )
+      })}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  control: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderRadius: radii.control },
+  segment: { flex: 1, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  indicator: {
+    position: 'absolute',
+    top: spacing.xs,
+    bottom: spacing.xs,
+    left: 0,
+    right: 0,
+    borderRadius: radii.control - 3,
+    boxShadow: shadows.card,
+  },
+})

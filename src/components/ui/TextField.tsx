@@ -1,0 +1,79 @@
+import { useState, type JSX } from 'react'
+import { StyleSheet, TextInput } from 'react-native'
+
+import { getTextLength } from '@/domain/text'
+import { strings } from '@/i18n/strings'
+import { useTheme } from '@/theme/ThemeProvider'
+import { sizes, spacing, typography } from '@/theme/tokens'
+
+import { AppText } from './AppText'
+import { FieldFrame, type FieldProps } from './FieldFrame'
+
+interface TextFieldProps extends FieldProps {
+  value: string
+  onChangeText: (text: string) => void
+  /** In code points. Longer text is kept, and flagged at once. */
+  maxLength: number
+  placeholder?: string
+  autoFocus?: boolean
+  autoCapitalize?: 'words' | 'sentences'
+  onSubmit?: () => void
+}
+
+export function TextField({
+  value,
+  onChangeText,
+  maxLength,
+  placeholder,
+  autoFocus,
+  autoCapitalize = 'sentences',
+  onSubmit,
+  ...fieldProps
+}: TextFieldProps): JSX.Element {
+  const theme = useTheme()
+  const [isFocused, setIsFocused] = useState(false)
+  const length = getTextLength(value)
+  const isTooLong = length > maxLength
+  const error = isTooLong ? strings.common.formatTooLong(maxLength) : fieldProps.error
+  return (
+    <FieldFrame {...fieldProps} error={error} isActive={isFocused}>
+      <TextInput
+        aria-label={fieldProps.label}
+        value={value}
+        onChangeText={onChangeText}
+        placeholder={placeholder}
+        placeholderTextColor={theme.onSurfaceVariant}
+        selectionColor={theme.primary}
+        keyboardAppearance={theme.colorScheme}
+        autoFocus={autoFocus}
+        autoCapitalize={autoCapitalize}
+        returnKeyType="done"
+        onSubmitEditing={onSubmit}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, { color: theme.onSurface }]}
+      />
+      <AppText
+        variant="caption"
+        color={isTooLong ? 'error' : 'onSurfaceVariant'}
+        style={styles.counter}
+      >
+        {length}/{maxLength}
+      </AppText>
+    </FieldFrame>
+  )
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.control - 2,
+    paddingLeft: spacing.lg,
+    fontSize: typography.body.fontSize,
+    // The frame shows focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  counter: { paddingHorizontal: spacing.md },
+})

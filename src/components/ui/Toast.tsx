@@ -1,0 +1,84 @@
+import { useEffect, type JSX } from 'react'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import Animated, { useSharedValue, withTiming } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import type { ToastMessage } from '@/hooks/use-overlays'
+import { ThemeProvider, useTheme } from '@/theme/ThemeProvider'
+import { motion, radii, shadows, sizes, spacing } from '@/theme/tokens'
+
+import { AppText } from './AppText'
+import { Button } from './Button'
+import { Icon } from './Icon'
+
+/** Clears a tab bar with a floating button above it, and a screen's bottom buttons. */
+const BOTTOM_OFFSET = 152
+
+interface ToastProps {
+  toast: ToastMessage
+  placement: 'top' | 'bottom'
+}
+
+export function Toast({ toast, placement }: ToastProps): JSX.Element {
+  const insets = useSafeAreaInsets()
+  const opacity = useSharedValue(0)
+  const offset =
+    placement === 'top'
+      ? { top: insets.top + spacing.sm }
+      : { bottom: insets.bottom + BOTTOM_OFFSET }
+
+  useEffect(() => {
+    opacity.set(withTiming(1, { duration: motion.transitionMs }))
+    AccessibilityInfo.announceForAccessibility([toast.message, toast.detail].join(' '))
+  }, [opacity, toast])
+
+  return (
+    <Animated.View
+      style={[
+        toast.action ? styles.interactive : styles.passive,
+        styles.container,
+        offset,
+        { opacity },
+      ]}
+    >
+      <ThemeProvider isAlwaysDark>
+        <ToastContent {...toast} />
+      </ThemeProvider>
+    </Animated.View>
+  )
+}
+
+function ToastContent({ message, detail, tone = 'success', action }: ToastMessage): JSX.Element {
+  const { surfaceVariant, outline } = useTheme()
+  return (
+    <View
+      role="alert"
+      style={[styles.toast, { backgroundColor: surfaceVariant, borderColor: outline }]}
+    >
+      <Icon name={tone === 'error' ? 'alert-circle' : 'check-circle'} size={22} color="link" />
+      <View style={styles.text}>
+        <AppText variant="detailStrong">{message}</AppText>
+        {detail !== undefined && <AppText variant="detail">{detail}</AppText>}
+      </View>
+      {action && <Button variant="text" {...action} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  interactive: { pointerEvents: 'auto' },
+  passive: { pointerEvents: 'none' },
+  toast: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radii.control,
+    boxShadow: shadows.floating,
+  },
+  text: { flex: 1, paddingVertical: spacing.xs },
+})

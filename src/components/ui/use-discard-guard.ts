@@ -1,0 +1,31 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native'
+import { useRef } from 'react'
+
+import { useAsyncAction } from '@/hooks/use-async-action'
+import { strings } from '@/i18n/strings'
+
+import { useConfirmation } from './use-confirmation'
+
+/**
+ * Asks before the screen closes with unsaved edits. Returns the function that lifts the guard, to
+ * call after saving and before navigating away.
+ */
+export function useDiscardGuard(hasUnsavedEdits: boolean): () => void {
+  const navigation = useNavigation()
+  const requestConfirmation = useConfirmation()
+  const isLiftedRef = useRef(false)
+
+  const confirmDiscard = useAsyncAction(async (action: NavigationAction) => {
+    const confirmation = { ...strings.common.discard, isDestructive: true }
+    if (await requestConfirmation(confirmation)) navigation.dispatch(action)
+  })
+
+  usePreventRemove(hasUnsavedEdits, ({ data }) => {
+    if (isLiftedRef.current) navigation.dispatch(data.action)
+    else confirmDiscard.run(data.action)
+  })
+
+  return () => {
+    isLiftedRef.current = true
+  }
+}

@@ -1,0 +1,60 @@
+import { useState, type JSX } from 'react'
+
+import { getTextError } from '@/domain/text'
+import { useOverlays, type CloseSheet } from '@/hooks/use-overlays'
+import { strings } from '@/i18n/strings'
+
+import { Button } from './Button'
+import { useDismissHandler } from './Sheet'
+import { SheetContent } from './SheetContent'
+import { TextField } from './TextField'
+
+interface TextPrompt {
+  label: string
+  initialText: string
+  maxLength: number
+  placeholder?: string
+  /** Accepts empty text. */
+  isOptional?: boolean
+}
+
+/** Returns a function that edits one line in a sheet, and resolves with it trimmed, if saved. */
+export function useTextPrompt(): (prompt: TextPrompt) => Promise<string | undefined> {
+  const { showSheet } = useOverlays()
+  return prompt => showSheet<string>(close => <TextPromptContent {...prompt} close={close} />)
+}
+
+function TextPromptContent(props: TextPrompt & { close: CloseSheet<string> }): JSX.Element {
+  const { label, initialText, maxLength, placeholder, isOptional = false, close } = props
+  const [text, setText] = useState(initialText)
+  const [hint, setHint] = useState<string>()
+  const [isSubmitted, setIsSubmitted] = useState(false)
+  const textError = getTextError(text, maxLength)
+  const isMissing = textError === 'empty' && !isOptional
+
+  useDismissHandler(text === initialText ? null : () => setHint(strings.common.saveOrCancel))
+
+  function submitText(): void {
+    setIsSubmitted(true)
+    if (!isMissing && textError !== 'tooLong') close(text.trim())
+  }
+
+  return (
+    <SheetContent title={label}>
+      <TextField
+        label={label}
+        isLabelHidden
+        value={text}
+        onChangeText={setText}
+        maxLength={maxLength}
+        placeholder={placeholder}
+        hint={hint}
+        error={isSubmitted && isMissing ? strings.common.formatRequired(label) : null}
+        autoFocus
+        onSubmit={submitText}
+      />
+      <Button label={strings.common.save} onPress={submitText} />
+      <Button variant="text" label={strings.common.cancel} onPress={() => close()} />
+    </SheetContent>
+  )
+}

@@ -1,0 +1,44 @@
+import { useRef, useState } from 'react'
+
+import { CancellationError } from '@/domain/errors'
+import { getErrorMessage } from '@/i18n/error-messages'
+
+import { useOverlays } from './use-overlays'
+
+export interface AsyncAction<Arguments extends unknown[]> {
+  run: (...args: Arguments) => void
+  isRunning: boolean
+}
+
+/** Returns a rejection handler that shows an error in a toast, and ignores a cancellation. */
+export function useErrorReporter(): (error: unknown) => void {
+  const { showToast } = useOverlays()
+  return error => {
+    if (error instanceof CancellationError) return
+    showToast({ ...getErrorMessage(error), tone: 'error' })
+  }
+}
+
+/** Adapts `action` to a press handler that ignores presses while it runs and reports failure. */
+export function useAsyncAction<Arguments extends unknown[]>(
+  action: (...args: Arguments) => Promise<unknown>
+): AsyncAction<Arguments> {
+  const reportError = useErrorReporter()
+  const [isRunning, setIsRunning] = useState(false)
+  // A second press can arrive before the state above has rendered.
+  const isRunningRef = useRef(false)
+
+  function run(...args: Arguments): void {
+    if (isRunningRef.current) return
+    isRunningRef.current = true
+    setIsRunning(true)
+    action(...args)
+      .catch(reportError)
+      .finally(() => {
+        isRunningRef.current = false
+        setIsRunning(false)
+      })
+  }
+
+  return { run, isRunning }
+}

@@ -1,0 +1,38 @@
+import { createContext, type ReactNode } from 'react'
+
+import { useRequiredContext } from './use-app-context'
+
+export interface ToastMessage {
+  message: string
+  detail?: string
+  tone?: 'success' | 'error'
+  action?: { label: string; onPress: () => void }
+}
+
+export type CloseSheet<T> = (result?: T) => void
+
+export interface SheetOptions {
+  /** Set it to false when the content has a list of its own, whose scrolling a swipe would take. */
+  isSwipeable?: boolean
+}
+
+export interface Overlays {
+  showToast: (toast: ToastMessage) => void
+  /**
+   * Presents a bottom sheet, after any that is open. Resolves with the value passed to `close`, or
+   * undefined on dismissal, once the sheet is gone and another modal can be presented.
+   *
+   * The content renders outside the calling screen: it has no navigation context, and it follows
+   * changes only through its own hooks.
+   */
+  showSheet: <T = void>(
+    renderContent: (close: CloseSheet<T>) => ReactNode,
+    options?: SheetOptions
+  ) => Promise<T | undefined>
+}
+
+export const OverlayContext = createContext<Overlays | null>(null)
+
+export function useOverlays(): Overlays {
+  return useRequiredContext(OverlayContext, 'OverlayProvider')
+}

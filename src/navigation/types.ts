@@ -1,0 +1,50 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
+import type { CompositeScreenProps } from '@react-navigation/native'
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+
+import type { PickedPhoto } from '@/services/pickers'
+
+export type RootStackParamList = {
+  CatList: undefined
+  /** Without `catId` the form adds a cat. */
+  CatForm: { catId?: string }
+  CatDetail: { catId: string }
+  Camera: { catId: string }
+  PhotoViewer: { catId: string; photoId: string }
+  PhotoSelection: { catId: string; initialPhotoId?: string }
+  /** Without `photoIds` it plays every photo. */
+  Playback: { catId: string; photoIds?: string[] }
+  Comparison: { catId: string }
+  PhotoImport: { catId: string; pickedPhotos: PickedPhoto[] }
+  Alignment: { catId: string; photoIds: string[] }
+  /** Without `bookId` it starts a draft, from `photoIds` when they are given. */
+  BookBuilder: { catId: string; bookId?: string; photoIds?: string[] }
+  /** Without `roomId` the editor starts a new room. */
+  RoomEditor: { catId: string; roomId?: string }
+  Room: { catId: string; roomId: string }
+  Settings: undefined
+}
+
+export type CatTabParamList = {
+  Timeline: { catId: string }
+  Map: { catId: string }
+  Books: { catId: string }
+}
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>
+
+export type CatTabScreenProps<Name extends keyof CatTabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<CatTabParamList, Name>,
+  RootScreenProps<'CatDetail'>
+>
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- It types `useNavigation`.
+    interface RootParamList extends RootStackParamList {}
+  }
+}

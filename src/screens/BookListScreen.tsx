@@ -1,0 +1,3 @@
+export function BookListScreen(): null {
+  return null
+}

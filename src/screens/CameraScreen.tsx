@@ -1,0 +1,45 @@
+import type { JSX } from 'react'
+
+import { AlignCamera } from '@/components/camera/AlignCamera'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { STATE_ICON_SIZE } from '@/components/ui/ErrorState'
+import { IconBadge } from '@/components/ui/Icon'
+import { Screen } from '@/components/ui/Screen'
+import { ScreenHeader } from '@/components/ui/ScreenHeader'
+import { useServices } from '@/hooks/use-app-context'
+import { useAsyncAction } from '@/hooks/use-async-action'
+import { useCameraPermission } from '@/hooks/use-camera-permission'
+import { useCatTimeline } from '@/hooks/use-records'
+import { formatPhotoDay } from '@/i18n/captions'
+import { strings } from '@/i18n/strings'
+import type { RootScreenProps } from '@/navigation/types'
+
+export function CameraScreen({ route }: RootScreenProps<'Camera'>): JSX.Element {
+  const { catId } = route.params
+  const { device } = useServices()
+  const { cat, dayOneDate, today } = useCatTimeline(catId)
+  const permission = useCameraPermission()
+  const openSettings = useAsyncAction(() => device.openAppSettings())
+
+  if (permission === 'denied') {
+    const { title, message, action } = strings.camera.denied
+    return (
+      <Screen>
+        <ScreenHeader leading="close" />
+        <EmptyState
+          illustration={<IconBadge name="camera-off-outline" size={STATE_ICON_SIZE} />}
+          title={title}
+          message={message}
+          action={{ label: action, onPress: openSettings.run }}
+        />
+      </Screen>
+    )
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader leading="close" title={cat.name} subtitle={formatPhotoDay(dayOneDate, today)} />
+      {permission === 'granted' && <AlignCamera catId={catId} />}
+    </Screen>
+  )
+}

@@ -1,0 +1,96 @@
+import { FlashList } from '@shopify/flash-list'
+import { useCallback, type JSX } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { CatCard } from '@/components/cats/CatCard'
+import { MascotPrints } from '@/components/cats/MascotPrints'
+import { UnreadableRecordsBanner } from '@/components/cats/UnreadableRecordsBanner'
+import { AppText } from '@/components/ui/AppText'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { IconButton } from '@/components/ui/IconButton'
+import { Screen } from '@/components/ui/Screen'
+import { useAppState } from '@/hooks/use-app-context'
+import { strings } from '@/i18n/strings'
+import type { RootScreenProps } from '@/navigation/types'
+import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
+
+export function CatListScreen({ navigation }: RootScreenProps<'CatList'>): JSX.Element {
+  const cats = useAppState(state => state.library.cats)
+  const insets = useSafeAreaInsets()
+  const openCatForm = (): void => navigation.navigate('CatForm', {})
+  const openCat = useCallback(
+    (catId: string) => navigation.navigate('CatDetail', { catId }),
+    [navigation]
+  )
+  const banners = (
+    <View style={styles.banners}>
+      <UnreadableRecordsBanner />
+    </View>
+  )
+
+  return (
+    <Screen isBottomInsetHandled={cats.length > 0}>
+      <View style={styles.header}>
+        <AppText
+          role="heading"
+          variant="display"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.title}
+        >
+          {strings.cats.listTitle}
+        </AppText>
+        {cats.length > 0 && (
+          <IconButton
+            variant="primary"
+            icon="plus"
+            label={strings.cats.add}
+            onPress={openCatForm}
+          />
+        )}
+        <IconButton
+          icon="cog-outline"
+          label={strings.settings.title}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </View>
+      {cats.length === 0 ? (
+        <>
+          {banners}
+          <EmptyState
+            illustration={<MascotPrints />}
+            {...strings.cats.empty}
+            action={{ label: strings.cats.add, icon: 'plus', onPress: openCatForm }}
+          />
+        </>
+      ) : (
+        <FlashList
+          data={cats}
+          keyExtractor={cat => cat.id}
+          renderItem={({ item }) => (
+            <View style={styles.card}>
+              <CatCard catId={item.id} onPress={openCat} />
+            </View>
+          )}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={banners}
+          contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+        />
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  title: { flex: 1 },
+  banners: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  card: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+})

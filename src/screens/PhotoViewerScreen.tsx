@@ -1,0 +1,12 @@
+import type { JSX } from 'react'
+
+import { Screen } from '@/components/ui/Screen'
+import { ScreenHeader } from '@/components/ui/ScreenHeader'
+
+export function PhotoViewerScreen(): JSX.Element {
+  return (
+    <Screen>
+      <ScreenHeader />
+    </Screen>
+  )
+}

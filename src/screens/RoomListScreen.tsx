@@ -1,0 +1,3 @@
+export function RoomListScreen(): null {
+  return null
+}

@@ -1,0 +1,45 @@
+import type { JSX } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
+
+import { UnlockCard } from '@/components/billing/UnlockCard'
+import { AppText } from '@/components/ui/AppText'
+import { ListGroup } from '@/components/ui/ListGroup'
+import { ListRow } from '@/components/ui/ListRow'
+import { Screen } from '@/components/ui/Screen'
+import { ScreenHeader } from '@/components/ui/ScreenHeader'
+import { useServices } from '@/hooks/use-app-context'
+import { strings } from '@/i18n/strings'
+import { spacing } from '@/theme/tokens'
+
+export function SettingsScreen(): JSX.Element {
+  const { device } = useServices()
+  return (
+    <Screen>
+      <ScreenHeader title={strings.settings.title} />
+      <ScrollView contentContainerStyle={styles.content}>
+        <UnlockCard />
+        <ListGroup heading={strings.settings.dataHeading}>
+          <ListRow
+            icon="shield-lock-outline"
+            title={strings.settings.storageTitle}
+            detail={strings.settings.storageMessage}
+          />
+          {device.hasSystemBackup && (
+            <ListRow
+              icon="cloud-outline"
+              title={strings.settings.systemBackupTitle}
+              detail={strings.settings.systemBackupMessage}
+            />
+          )}
+        </ListGroup>
+        <AppText variant="caption" color="onSurfaceVariant" isCentered>
+          {strings.settings.formatVersion(device.appVersion)}
+        </AppText>
+      </ScrollView>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg + 4, padding: spacing.lg, paddingTop: spacing.sm },
+})

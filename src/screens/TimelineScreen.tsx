@@ -1,0 +1,98 @@
+import { useCallback, type JSX } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import { MascotPrints } from '@/components/cats/MascotPrints'
+import { TimelineList } from '@/components/photos/TimelineList'
+import { Chip } from '@/components/ui/Chip'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { FloatingButton } from '@/components/ui/FloatingButton'
+import { IconButton } from '@/components/ui/IconButton'
+import type { Photo } from '@/domain/schemas'
+import { useAppContext, useAppState } from '@/hooks/use-app-context'
+import { useAsyncAction } from '@/hooks/use-async-action'
+import { useCatTimeline } from '@/hooks/use-records'
+import { strings } from '@/i18n/strings'
+import type { CatTabScreenProps } from '@/navigation/types'
+import { updateSettings } from '@/store/settings-actions'
+import { spacing } from '@/theme/tokens'
+
+export function TimelineScreen({ navigation, route }: CatTabScreenProps<'Timeline'>): JSX.Element {
+  const { catId } = route.params
+  const context = useAppContext()
+  const { cat, photos, dayOneDate } = useCatTimeline(catId)
+  const layout = useAppState(state => state.settings.timelineLayout)
+  const toggleLayout = useAsyncAction(() =>
+    updateSettings(context, { timelineLayout: layout === 'list' ? 'grid' : 'list' })
+  )
+  const openCamera = (): void => navigation.navigate('Camera', { catId })
+  const openViewer = useCallback(
+    (photo: Photo) => navigation.navigate('PhotoViewer', { catId, photoId: photo.id }),
+    [catId, navigation]
+  )
+  const startSelection = useCallback(
+    (photo: Photo) => {
+      context.services.haptics.play('selection')
+      navigation.navigate('PhotoSelection', { catId, initialPhotoId: photo.id })
+    },
+    [catId, context, navigation]
+  )
+
+  if (photos.length === 0) {
+    const { title, formatMessage, action } = strings.timeline.empty
+    return (
+      <EmptyState
+        illustration={<MascotPrints />}
+        title={title}
+        message={formatMessage(cat.name)}
+        action={{ label: action, icon: 'camera', onPress: openCamera }}
+      />
+    )
+  }
+
+  return (
+    <View style={styles.screen}>
+      <View style={styles.toolbar}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+        >
+          <Chip
+            icon="play"
+            label={strings.timeline.play}
+            onPress={() => navigation.navigate('Playback', { catId })}
+          />
+          <Chip
+            icon="check-circle-outline"
+            label={strings.timeline.select}
+            onPress={() => navigation.navigate('PhotoSelection', { catId })}
+          />
+        </ScrollView>
+        <IconButton
+          icon={layout === 'list' ? 'view-grid-outline' : 'view-agenda-outline'}
+          label={layout === 'list' ? strings.timeline.showGrid : strings.timeline.showList}
+          onPress={toggleLayout.run}
+        />
+      </View>
+      <TimelineList
+        photos={photos}
+        dayOneDate={dayOneDate}
+        layout={layout}
+        onPress={openViewer}
+        onLongPress={startSelection}
+      />
+      <FloatingButton
+        icon="camera"
+        label={strings.timeline.camera}
+        isLabelVisible
+        onPress={openCamera}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  toolbar: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  chips: { gap: spacing.sm, paddingLeft: spacing.lg },
+})
