@@ -1,0 +1,138 @@
+import { listRecords } from '@/domain/library'
+import { getPhotoFilePath } from '@/domain/schemas'
+import { UNLOCK_PRODUCT_ID } from '@/services/billing'
+import { createTemporaryUri } from '@/storage/cache-files'
+import { storePhotoFile } from '@/storage/photo-files'
+import { readRecords, writeRecords } from '@/storage/records'
+import { loadAppContext } from '@/store/hydration'
+
+import { createSolidFrame } from '../dev/camera.fake'
+
+const CREATION_TIME = '2025-01-01T12:00:00.000Z'
+
+let idCount = 0
+
+/** Ids ascend, so records with equal timestamps sort in creation order. */
+export function createId() {
+  idCount += 1
+  return `00000000-0000-4000-8000-${String(idCount).padStart(12, '0')}`
+}
+
+export function createCat(fields = {}) {
+  return {
+    id: createId(),
+    name: 'Miso',
+    startDate: '2025-03-01',
+    createdAt: CREATION_TIME,
+    ...fields,
+  }
+}
+
+/** Returns a record without a file. */
+export function createPhoto(fields = {}) {
+  const id = fields.id ?? createId()
+  return {
+    id,
+    catId: createId(),
+    filePath: getPhotoFilePath(id),
+    takenAt: '2025-03-05T12:00:00.000Z',
+    width: 64,
+    height: 64,
+    byteCount: 1,
+    rotationDegrees: 0,
+    alignment: null,
+    contentHash: 'unhashed',
+    sourceHash: null,
+    createdAt: CREATION_TIME,
+    ...fields,
+  }
+}
+
+export function createRoom(fields = {}) {
+  const timestamps = { createdAt: CREATION_TIME, updatedAt: CREATION_TIME }
+  return {
+    id: createId(),
+    catId: createId(),
+    name: 'Our home',
+    shapes: [],
+    ...timestamps,
+    ...fields,
+  }
+}
+
+export function createLog(fields = {}) {
+  const loggedAt = '2025-03-05T12:00:00.000Z'
+  return { id: createId(), roomId: createId(), x: 500, y: 500, loggedAt, note: null, ...fields }
+}
+
+export function createBook(photos, fields = {}) {
+  return {
+    id: createId(),
+    catId: photos[0]?.catId ?? createId(),
+    title: 'Tiny days',
+    catName: 'Miso',
+    coverPhotoId: photos[0]?.id ?? null,
+    photoIds: photos.map(photo => photo.id),
+    updatedAt: CREATION_TIME,
+    ...fields,
+  }
+}
+
+/** Stores a photo with a real JPEG: `frame`, or a small square of its own color. */
+export async function seedPhoto(services, fields, frame = undefined) {
+  const { bytes, width, height } = frame ?? createSolidFrame(idCount, { width: 64, height: 64 })
+  const id = createId()
+  const sourceUri = createTemporaryUri(services, 'jpg')
+  services.files.setBytes(sourceUri, bytes)
+  const storedFile = await storePhotoFile(services.files, sourceUri, id)
+  const photo = createPhoto({ id, width, height, ...storedFile, ...fields })
+  await writeRecords(services.records, { photos: [photo] })
+  return photo
+}
+
+/** Stores a cat, with one photo at noon UTC on each `YYYY-MM-DD` of `photoDates`. */
+export async function seedCat(services, { photoDates = [], ...fields } = {}) {
+  const cat = createCat(fields)
+  await writeRecords(services.records, { cats: [cat] })
+  const photos = []
+  for (const date of photoDates) {
+    photos.push(await seedPhoto(services, { catId: cat.id, takenAt: `${date}T12:00:00.000Z` }))
+  }
+  return { cat, photos }
+}
+
+export function seedEntitlement(services) {
+  return writeRecords(services.records, {
+    entitlement: {
+      unlocked: true,
+      productId: UNLOCK_PRODUCT_ID,
+      transactionId: '1',
+      verifiedAt: null,
+    },
+  })
+}
+
+export async function readStoredRecords(services) {
+  return (await readRecords(services.records)).records
+}
+
+export function listPhotoFileNames({ files }) {
+  return files.listDirectory(`${files.documentDirectoryUri}photos/`).map(({ name }) => name)
+}
+
+export function getStateRecords(context) {
+  return listRecords(context.store.getState().library)
+}
+
+/** Resolves once the queued transactions, such as the removal after a deletion, have settled. */
+export function waitForTransactions(context) {
+  return context.writeQueue.run(async () => undefined)
+}
+
+/** Starts the store as a new process does, and lets it finish its pending deletions. */
+export async function restartStore(services) {
+  services.disk.restart()
+  const context = await loadAppContext(services)
+  await waitForTransactions(context)
+  return context
+}
