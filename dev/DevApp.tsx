@@ -1,9 +1,8 @@
+import { App } from '@/App'
 import { ThemeProvider } from '@/theme/ThemeProvider'
 import type { ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
-
-import { App } from '@/App'
 
 import type { DevSession } from './dev-session'
 import { DevMenu } from './menu/DevMenu'
