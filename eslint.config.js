@@ -58,6 +58,7 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'dev/public', '{e2e,bench}/output', 'android', 'ios']),
   expoConfig,
   {
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       // The compiler and Jest report unresolved imports, and these rules parse every dependency.
       'import/namespace': 'off',
@@ -68,7 +69,6 @@ module.exports = defineConfig([
         'error',
         {
           groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },

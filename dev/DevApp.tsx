@@ -1,8 +1,9 @@
-import { App } from '@/App'
-import { ThemeProvider } from '@/theme/ThemeProvider'
 import type { ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
+
+import { App } from '@/App'
+import { ThemeProvider } from '@/theme/ThemeProvider'
 
 import type { DevSession } from './dev-session'
 import { DevMenu } from './menu/DevMenu'

@@ -1,11 +1,12 @@
+import { Skia } from '@shopify/react-native-skia'
+import { useEffect, useEffectEvent, useImperativeHandle, type ReactElement } from 'react'
+import { View } from 'react-native'
+
 import { StorageFullError } from '@/domain/errors'
 import type { Size } from '@/domain/geometry'
 import { renderJpeg } from '@/rendering/offscreen'
 import type { Camera, CameraFacing, CameraPermission, CameraPreviewProps } from '@/services/camera'
 import type { ImageFile } from '@/services/images'
-import { Skia } from '@shopify/react-native-skia'
-import { useEffect, useEffectEvent, useImperativeHandle, type ReactElement } from 'react'
-import { View } from 'react-native'
 
 import type { FakeFileStorage } from './files.fake'
 

@@ -1,5 +1,6 @@
-import type { DatePickerProps } from '@/services/pickers'
 import { lightFormat } from 'date-fns/lightFormat'
+
+import type { DatePickerProps } from '@/services/pickers'
 
 const FORMATS_BY_MODE = { date: 'yyyy-MM-dd', datetime: "yyyy-MM-dd'T'HH:mm" }
 const DATE_INPUT_PATTERN = /^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d))?$/

@@ -1,6 +1,7 @@
-import type { DatePicker, DatePickerProps } from '@/services/pickers'
 import type { ReactElement } from 'react'
 import { TextInput } from 'react-native'
+
+import type { DatePicker, DatePickerProps } from '@/services/pickers'
 
 import { formatDateInput, parseDateInput } from './date-input'
 

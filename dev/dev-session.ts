@@ -1,6 +1,7 @@
+import { createStore, type StoreApi } from 'zustand'
+
 import type { Services } from '@/services'
 import { yieldToEventLoop } from '@/utils/async'
-import { createStore, type StoreApi } from 'zustand'
 
 import { FakeBilling } from './billing.fake'
 import { injectFaults, NO_FAULTS, type Faults } from './faults'

@@ -1,8 +1,9 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react'
+import type { StoreApi } from 'zustand'
+
 import { StorageFullError } from '@/domain/errors'
 import type { Services } from '@/services'
 import type { Camera, CameraPreviewProps } from '@/services/camera'
-import { useEffect, useEffectEvent, type ReactElement } from 'react'
-import type { StoreApi } from 'zustand'
 
 import type { BillingMode } from './billing.fake'
 

@@ -1,7 +1,8 @@
-import type { FontLoader, FontSet } from '@/services/fonts'
-import { createFontSet } from '@/services/native/font-set'
 import { Skia, type SkData } from '@shopify/react-native-skia'
 import { readFileSync } from 'node:fs'
+
+import type { FontLoader, FontSet } from '@/services/fonts'
+import { createFontSet } from '@/services/native/font-set'
 
 let cachedFontSet: FontSet | undefined
 

@@ -1,7 +1,8 @@
+import { FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia'
+
 import { StorageFullError } from '@/domain/errors'
 import { loadImage, renderJpeg } from '@/rendering/offscreen'
 import type { ImageFile, ImageProcessor } from '@/services/images'
-import { FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia'
 
 import type { FakeFileStorage } from './files.fake'
 import { getImageConversion, type ConversionKind } from './image-conversion'

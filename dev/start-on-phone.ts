@@ -1,6 +1,7 @@
-import { createDeviceServices } from '@/services/native/device-services'
 import { registerRootComponent } from 'expo'
 import { createElement } from 'react'
+
+import { createDeviceServices } from '@/services/native/device-services'
 
 import { createDevSession } from './dev-session'
 import { DevApp } from './DevApp'

@@ -1,3 +1,6 @@
+import { md5 } from '@noble/hashes/legacy'
+import { bytesToHex } from '@noble/hashes/utils'
+
 import type {
   DirectoryEntry,
   FileInfo,
@@ -5,8 +8,6 @@ import type {
   FileStorage,
   FileWriter,
 } from '@/services/files'
-import { md5 } from '@noble/hashes/legacy'
-import { bytesToHex } from '@noble/hashes/utils'
 
 export interface VirtualFile extends FileInfo {
   /** Returns a copy, which is shorter when the range passes the end of the file. */

@@ -1,9 +1,9 @@
-import { StorageFullError, UnreadableImageError } from '@/domain/errors'
 import { PDFDocument } from '@cantoo/pdf-lib'
 import { fireEvent, render, screen } from '@testing-library/react-native'
 import piexif from 'piexifjs'
 import { createRef } from 'react'
 
+import { StorageFullError, UnreadableImageError } from '@/domain/errors'
 
 import { createSolidFrame } from '../camera.fake'
 import { createFakeServices } from '../services.fake'

@@ -1,6 +1,3 @@
-import { getCenterSquare } from '@/domain/geometry'
-import type { CameraPreviewProps } from '@/services/camera'
-import type { ImageFile } from '@/services/images'
 import {
   useEffect,
   useEffectEvent,
@@ -10,6 +7,10 @@ import {
   type CSSProperties,
   type ReactElement,
 } from 'react'
+
+import { getCenterSquare } from '@/domain/geometry'
+import type { CameraPreviewProps } from '@/services/camera'
+import type { ImageFile } from '@/services/images'
 
 /** A webcam stream or a still image. */
 export type FrameSource = MediaStream | Blob

@@ -1,6 +1,7 @@
+import type { ReactElement } from 'react'
+
 import type { DatePickerProps } from '@/services/pickers'
 import { radii, sizes, spacing } from '@/theme/tokens'
-import type { ReactElement } from 'react'
 
 import { formatDateInput, parseDateInput } from '../date-input'
 

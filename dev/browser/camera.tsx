@@ -1,6 +1,7 @@
+import type { ReactElement } from 'react'
+
 import type { Camera, CameraPermission, CameraPreviewProps } from '@/services/camera'
 import type { ImageFile } from '@/services/images'
-import type { ReactElement } from 'react'
 
 import { CameraPreview, type FrameSource } from './CameraPreview'
 import type { BrowserFileStorage } from './files'

@@ -19,6 +19,8 @@ export class BrowserClock implements Clock {
 }
 
 export class BrowserDevice extends FakeDevice {
+  override hasSystemBackup = false
+
   constructor() {
     super()
     document.addEventListener('visibilitychange', () => this.setForeground(!document.hidden))

@@ -1,7 +1,8 @@
+import { createStore, delMany, entries, promisifyRequest, set } from 'idb-keyval'
+
 import type { Clock } from '@/services/device'
 import type { FileWriter } from '@/services/files'
 import { createSerialQueue } from '@/utils/async'
-import { createStore, delMany, entries, promisifyRequest, set } from 'idb-keyval'
 
 import { getFilePath, VirtualFileStorage, type VirtualFile } from '../virtual-file-storage'
 

@@ -1,12 +1,13 @@
-import type { FontLoader, FontSet } from '@/services/fonts'
-import { createFontSet } from '@/services/native/font-set'
-import { HANDWRITING_FONT_FAMILY } from '@/theme/tokens'
 import { Caveat_600SemiBold } from '@expo-google-fonts/caveat/600SemiBold'
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium'
 import { NotoEmoji_500Medium } from '@expo-google-fonts/noto-emoji/500Medium'
 import { NotoSansJP_500Medium } from '@expo-google-fonts/noto-sans-jp/500Medium'
 import { loadData, Skia, type SkData } from '@shopify/react-native-skia'
 import { loadAsync } from 'expo-font'
+
+import type { FontLoader, FontSet } from '@/services/fonts'
+import { createFontSet } from '@/services/native/font-set'
+import { HANDWRITING_FONT_FAMILY } from '@/theme/tokens'
 
 /** A phone falls back to its system fonts, which Skia cannot read in a browser. */
 const FALLBACK_ASSETS_BY_FAMILY = {

@@ -5,6 +5,7 @@ import { clearLibrary, createDevSession, type DevSession } from '../dev-session'
 import { DevApp } from '../DevApp'
 import type { Faults } from '../faults'
 import { createBrowserServices, type BrowserServices } from './browser-services'
+import { startNamingDialogs } from './dialog-names'
 import { seedLibrary, type LibrarySeed, type SeedResult } from './seed-library'
 import { loadSampleLibrary } from '../sample/sample-library'
 
@@ -36,6 +37,7 @@ export async function mountApp(): Promise<void> {
 
   document.documentElement.classList.toggle('framed', window.parent !== window)
   const hasMenuButton = !new URLSearchParams(window.location.search).has('hideMenuButton')
+  startNamingDialogs()
   registerRootComponent(() => createElement(DevApp, { session, hasMenuButton }))
 
   window.purrlapse = {

@@ -1,5 +1,6 @@
-import type { DocumentPicker, PhotoPicker, PickedPhoto } from '@/services/pickers'
 import { load as loadExifTags } from 'exifreader'
+
+import type { DocumentPicker, PhotoPicker, PickedPhoto } from '@/services/pickers'
 
 import type { BrowserFileStorage } from './files'
 

@@ -1,5 +1,6 @@
-import type { RecordStorage } from '@/services/records'
 import { createStore, delMany, entries, setMany } from 'idb-keyval'
+
+import type { RecordStorage } from '@/services/records'
 
 /** Uses IndexedDB, because AsyncStorage in a browser is limited to about 5 MB. */
 export function createRecordStorage(): RecordStorage {

@@ -1,3 +1,6 @@
+import { subDays } from 'date-fns/subDays'
+import { subMinutes } from 'date-fns/subMinutes'
+
 import type { RecordSet } from '@/domain/library'
 import { getPhotoFilePath, type Cat, type Photo, type RoamLog, type Room } from '@/domain/schemas'
 import { createTimestamp, getWallClockDate } from '@/domain/timestamps'
@@ -5,8 +8,6 @@ import { UNLOCK_PRODUCT_ID } from '@/services/billing'
 import { getPhotoUri, storePhotoFile } from '@/storage/photo-files'
 import type { RecordChanges } from '@/storage/record-format'
 import { writeRecords } from '@/storage/records'
-import { subDays } from 'date-fns/subDays'
-import { subMinutes } from 'date-fns/subMinutes'
 
 import type { BrowserServices } from './browser-services'
 import { createKittenBlob, decodeBase64 } from './image-blobs'

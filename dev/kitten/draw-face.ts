@@ -1,5 +1,6 @@
-import { drawSvgPath } from '@/rendering/primitives'
 import type { SkCanvas } from '@shopify/react-native-skia'
+
+import { drawSvgPath } from '@/rendering/primitives'
 
 import { EYE_OFFSET, interpolateGrowth, type KittenPose } from './kitten-pose'
 import { COAT_COLORS, PINK, WHITE } from './palettes'

@@ -1,6 +1,7 @@
+import type { SkCanvas } from '@shopify/react-native-skia'
+
 import type { Rect } from '@/domain/geometry'
 import { drawSvgPath } from '@/rendering/primitives'
-import type { SkCanvas } from '@shopify/react-native-skia'
 
 import type { CoatColors } from './palettes'
 import { createSeededRandom } from './seeded-random'

@@ -1,5 +1,6 @@
-import { drawSvgPath } from '@/rendering/primitives'
 import type { SkCanvas } from '@shopify/react-native-skia'
+
+import { drawSvgPath } from '@/rendering/primitives'
 
 import { drawFace } from './draw-face'
 import { drawFurOutline, drawFurTexture } from './draw-fur'

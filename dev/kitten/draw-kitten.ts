@@ -1,5 +1,6 @@
-import { getCenterSquare, type Rect, type Size } from '@/domain/geometry'
 import type { SkCanvas } from '@shopify/react-native-skia'
+
+import { getCenterSquare, type Rect, type Size } from '@/domain/geometry'
 
 import { drawBody } from './draw-body'
 import { drawHead } from './draw-head'

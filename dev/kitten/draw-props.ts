@@ -1,5 +1,6 @@
-import { drawSvgPath } from '@/rendering/primitives'
 import type { SkCanvas } from '@shopify/react-native-skia'
+
+import { drawSvgPath } from '@/rendering/primitives'
 
 import type { KittenPose } from './kitten-pose'
 import { getRoomColors, SHADOW_COLOR, WHITE, type RoomColors } from './palettes'

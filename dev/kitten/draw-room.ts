@@ -1,6 +1,7 @@
+import type { SkCanvas } from '@shopify/react-native-skia'
+
 import type { Rect } from '@/domain/geometry'
 import { drawRoundedRect, drawSvgPath } from '@/rendering/primitives'
-import type { SkCanvas } from '@shopify/react-native-skia'
 
 import type { KittenPose } from './kitten-pose'
 import { getRoomColors, SHADOW_COLOR, WHITE, type RoomColors } from './palettes'

@@ -1,4 +1,3 @@
-import { drawWithPaint } from '@/rendering/primitives'
 import {
   ClipOp,
   interpolateColors,
@@ -6,6 +5,8 @@ import {
   type SkCanvas,
   type SkPaint,
 } from '@shopify/react-native-skia'
+
+import { drawWithPaint } from '@/rendering/primitives'
 
 const BAND_COUNT = 28
 /** No path reaches this far from its origin. */

@@ -1,9 +1,10 @@
-import type { Services } from '@/services'
-import { useTheme } from '@/theme/ThemeProvider'
-import { radii, sizes, spacing, typography } from '@/theme/tokens'
 import { useState, type ReactElement } from 'react'
 import { Modal, Pressable, ScrollView, StyleSheet, Switch, Text, View } from 'react-native'
 import { useStore } from 'zustand'
+
+import type { Services } from '@/services'
+import { useTheme } from '@/theme/ThemeProvider'
+import { radii, sizes, spacing, typography } from '@/theme/tokens'
 
 import { BILLING_MODES } from '../billing.fake'
 import { clearLibrary, type DevSession } from '../dev-session'

@@ -1,7 +1,8 @@
-import { useTheme } from '@/theme/ThemeProvider'
-import { radii, sizes, spacing, typography } from '@/theme/tokens'
 import type { ReactElement } from 'react'
 import { Pressable, StyleSheet, Text } from 'react-native'
+
+import { useTheme } from '@/theme/ThemeProvider'
+import { radii, sizes, spacing, typography } from '@/theme/tokens'
 
 interface MenuButtonProps {
   label: string

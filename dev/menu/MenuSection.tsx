@@ -1,7 +1,8 @@
-import { useTheme } from '@/theme/ThemeProvider'
-import { typography } from '@/theme/tokens'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, Text, View } from 'react-native'
+
+import { useTheme } from '@/theme/ThemeProvider'
+import { typography } from '@/theme/tokens'
 
 interface MenuSectionProps {
   title: string

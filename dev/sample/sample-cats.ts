@@ -1,8 +1,9 @@
-import type { Book, Cat } from '@/domain/schemas'
-import { createCalendarDate, createTimestamp } from '@/domain/timestamps'
 import { addDays } from 'date-fns/addDays'
 import { set } from 'date-fns/set'
 import { subDays } from 'date-fns/subDays'
+
+import type { Book, Cat } from '@/domain/schemas'
+import { createCalendarDate, createTimestamp } from '@/domain/timestamps'
 
 import { createSampleId } from './sample-ids'
 import { createKittenPose, type KittenPose } from '../kitten/kitten-pose'

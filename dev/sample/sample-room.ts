@@ -1,8 +1,9 @@
-import type { RoamLog, Room, Shape, StampType } from '@/domain/schemas'
-import { createTimestamp } from '@/domain/timestamps'
 import { set } from 'date-fns/set'
 import { subDays } from 'date-fns/subDays'
 import { subMinutes } from 'date-fns/subMinutes'
+
+import type { RoamLog, Room, Shape, StampType } from '@/domain/schemas'
+import { createTimestamp } from '@/domain/timestamps'
 
 import { createSampleId } from './sample-ids'
 import { createSeededRandom, getCyclicItem } from '../kitten/seeded-random'

@@ -1,19 +1,35 @@
+import { alignment } from './en/alignment'
+import { backup } from './en/backup'
+import { books } from './en/books'
 import { camera } from './en/camera'
 import { cats } from './en/cats'
 import { common, errors, progress, time } from './en/common'
+import { comparison } from './en/comparison'
+import { photoImport } from './en/photo-import'
+import { playback } from './en/playback'
+import { rooms } from './en/rooms'
 import { settings, unlock } from './en/settings'
 import { timeline } from './en/timeline'
+import { viewer } from './en/viewer'
 
 /** Every string that the user reads. */
 export const strings = {
   appName: 'Purrlapse',
+  alignment,
+  backup,
+  books,
   camera,
   cats,
   common,
+  comparison,
   errors,
+  photoImport,
+  playback,
   progress,
+  rooms,
   settings,
   time,
   timeline,
   unlock,
+  viewer,
 }

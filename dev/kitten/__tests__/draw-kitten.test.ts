@@ -1,7 +1,8 @@
-import { EYE_TARGETS } from '@/domain/geometry'
-import { renderOffscreen } from '@/rendering/offscreen'
 import { AlphaType, ColorType } from '@shopify/react-native-skia'
 import fc from 'fast-check'
+
+import { EYE_TARGETS } from '@/domain/geometry'
+import { renderOffscreen } from '@/rendering/offscreen'
 
 import { drawKitten } from '../draw-kitten'
 import { createKittenPose, getKittenEyePoints } from '../kitten-pose'

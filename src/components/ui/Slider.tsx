@@ -48,14 +48,14 @@ export function Slider(props: SliderProps): JSX.Element {
     return [Math.min(value, anchor ?? value), Math.max(value, anchor ?? value)]
   }
 
+  function updateDrag({ x }: { x: number }): void {
+    onChange(...getRange(getExactValue(x), anchorRef.current))
+  }
+
   function beginDrag({ x }: { x: number }): void {
     const isLowerNearer = upperThumb && getExactValue(x) < (lowerThumb.value + upperThumb.value) / 2
     anchorRef.current = upperThumb && (isLowerNearer ? upperThumb.value : lowerThumb.value)
     updateDrag({ x })
-  }
-
-  function updateDrag({ x }: { x: number }): void {
-    onChange(...getRange(getExactValue(x), anchorRef.current))
   }
 
   function endDrag({ x }: { x: number }): void {

@@ -1,0 +1,11 @@
+/**
+ * Names each open dialog after its first heading. The sheet library passes no label to its modal,
+ * which a phone's screen reader does not need and a browser's does.
+ */
+export function startNamingDialogs(): void {
+  new MutationObserver(() => {
+    for (const dialog of document.querySelectorAll('[aria-modal]')) {
+      dialog.ariaLabel = dialog.querySelector('[role="heading"]')?.textContent ?? null
+    }
+  }).observe(document.body, { childList: true, subtree: true })
+}
