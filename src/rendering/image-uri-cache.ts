@@ -1,0 +1,54 @@
+import { ImageFormat } from '@shopify/react-native-skia'
+
+import type { Size } from '@/domain/geometry'
+import { createSerialQueue, throwIfCancelled, yieldToEventLoop } from '@/utils/async'
+
+import { renderOffscreen, type DrawFunction } from './offscreen'
+
+const JPEG_QUALITY = 88
+
+/** Returns the drawing as a data URI. Only `png` keeps transparency; `jpeg` suits photos. */
+export function renderDataUri(size: Size, draw: DrawFunction, format: 'png' | 'jpeg'): string {
+  const base64 = renderOffscreen(size, draw, image =>
+    format === 'png' ? image.encodeToBase64() : image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY)
+  )
+  return `data:image/${format};base64,${base64}`
+}
+
+export interface ImageUriCache {
+  getCachedUri(key: string): string | undefined
+  /** Runs one `render` at a time. Aborting `signal` skips a render that has not started. */
+  loadUri(key: string, render: () => Promise<string> | string, signal: AbortSignal): Promise<string>
+}
+
+/** Evicts the least recently loaded URIs once their total length exceeds `maxCharacterCount`. */
+export function createImageUriCache(maxCharacterCount: number): ImageUriCache {
+  const queue = createSerialQueue()
+  const urisByKey = new Map<string, string>()
+
+  function storeUri(key: string, uri: string): string {
+    urisByKey.delete(key)
+    urisByKey.set(key, uri)
+    let characterCount = [...urisByKey.values()].reduce((sum, { length }) => sum + length, 0)
+    for (const [oldestKey, oldestUri] of urisByKey) {
+      if (characterCount <= maxCharacterCount) break
+      urisByKey.delete(oldestKey)
+      characterCount -= oldestUri.length
+    }
+    return uri
+  }
+
+  return {
+    getCachedUri: key => urisByKey.get(key),
+    loadUri(key, render, signal) {
+      const cachedUri = urisByKey.get(key)
+      if (cachedUri !== undefined) return Promise.resolve(storeUri(key, cachedUri))
+      return queue.run(async () => {
+        throwIfCancelled(signal)
+        await yieldToEventLoop()
+        throwIfCancelled(signal)
+        return storeUri(key, urisByKey.get(key) ?? (await render()))
+      })
+    },
+  }
+}
