@@ -1,3 +1,6 @@
+// Tests compare dates and numbers with US English text. Worker processes inherit this.
+process.env.LC_ALL = 'en_US.UTF-8'
+
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native(-community|-async-storage|-vector-icons)?',
@@ -12,7 +15,7 @@ const TRANSFORMED_PACKAGES = [
 /** jest-expo resolves the `@/` prefix from the `paths` of tsconfig.json. */
 module.exports = {
   preset: 'jest-expo',
-  testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+  testEnvironment: '<rootDir>/testing/environment.js',
   testMatch: ['<rootDir>/{src,dev,testing}/**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],

@@ -1,50 +1,59 @@
 import { FlashList } from '@shopify/flash-list'
-import { useMemo, type JSX } from 'react'
+import { useMemo, type JSX, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 
 import type { Photo } from '@/domain/schemas'
 import { spacing } from '@/theme/tokens'
 
+import type { PhotoPressHandlers } from './photo-press-props'
 import { GRID_COLUMN_COUNT, GRID_PADDING, PhotoTile } from './PhotoTile'
+import { useScrollToNewest } from './use-scroll-to-newest'
 
-interface PhotoGridProps {
+/** A photo within this many rows is visible without scrolling. */
+const VISIBLE_ROW_COUNT = 3
+
+interface PhotoGridProps extends PhotoPressHandlers {
   /** Oldest first; the grid shows them newest first. */
   photos: readonly Photo[]
   dayOneDate: string
-  selectedIds: ReadonlySet<string>
-  /** Keep it stable with `useCallback`, so that only a changed tile renders again. */
-  onPress: (photo: Photo) => void
+  /** Gives each tile a tick. */
+  selectedIds?: ReadonlySet<string>
   /** The photo to scroll to at first. */
   initialPhotoId?: string
+  header?: ReactElement | null
+  bottomPadding?: number
 }
 
-/** A grid of prints with ticks. */
 export function PhotoGrid(props: PhotoGridProps): JSX.Element {
-  const { photos, dayOneDate, selectedIds, onPress, initialPhotoId } = props
+  const { photos, selectedIds, initialPhotoId, header, bottomPadding, ...tileProps } = props
+  const listRef = useScrollToNewest<Photo>(photos)
   const newestFirst = useMemo(() => photos.slice().reverse(), [photos])
   const initialIndex = useMemo(
     () => newestFirst.findIndex(photo => photo.id === initialPhotoId),
     [newestFirst, initialPhotoId]
   )
+  const isInitialPhotoVisible = initialIndex < VISIBLE_ROW_COUNT * GRID_COLUMN_COUNT
   return (
     <FlashList
+      ref={listRef}
       data={newestFirst}
       numColumns={GRID_COLUMN_COUNT}
-      initialScrollIndex={initialIndex >= 3 * GRID_COLUMN_COUNT ? initialIndex : undefined}
+      initialScrollIndex={isInitialPhotoVisible ? undefined : initialIndex}
       keyExtractor={photo => photo.id}
       renderItem={({ item }) => (
-        <PhotoTile
-          photo={item}
-          dayOneDate={dayOneDate}
-          isChecked={selectedIds.has(item.id)}
-          onPress={onPress}
-        />
+        <PhotoTile photo={item} isChecked={selectedIds?.has(item.id)} {...tileProps} />
       )}
-      contentContainerStyle={styles.content}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      contentContainerStyle={{
+        paddingHorizontal: GRID_PADDING,
+        paddingBottom: bottomPadding ?? spacing.lg,
+      }}
     />
   )
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GRID_PADDING, paddingBottom: spacing.lg },
+  header: { marginHorizontal: -GRID_PADDING },
 })

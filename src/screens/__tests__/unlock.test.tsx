@@ -1,0 +1,157 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+
+import { createFakeServices } from '../../../dev/services.fake'
+import { flushAsyncWork, pressControl, renderApp } from '../../../testing/app'
+import { readStoredRecords, seedCat, seedEntitlement } from '../../../testing/library'
+
+const BUY_LABEL = 'Unlock for $4.99'
+
+let services
+
+beforeEach(() => {
+  services = createFakeServices()
+})
+
+async function openSettings() {
+  await renderApp(services)
+  await pressControl('Settings')
+}
+
+async function buyUnlock(billingMode) {
+  await openSettings()
+  await pressControl('Unlock full version')
+  await screen.findByRole('button', { name: BUY_LABEL })
+  services.billing.mode = billingMode
+  await pressControl(BUY_LABEL)
+}
+
+const readEntitlement = async () => (await readStoredRecords(services)).entitlement
+const findUnlockedHeading = () => screen.findByRole('heading', { name: 'Full version unlocked' })
+
+describe('purchase', () => {
+  test('stores the entitlement', async () => {
+    await buyUnlock('ok')
+    await findUnlockedHeading()
+
+    expect(await readEntitlement()).toEqual({
+      unlocked: true,
+      productId: 'purrlapse.full_version',
+      transactionId: 'fake-transaction-1',
+      verifiedAt: '2025-03-10T12:00:00.000Z',
+    })
+  })
+
+  test.each([
+    ['refuse', 'The store declined the purchase'],
+    ['pending', 'Waiting for approval'],
+    ['offline', "Can't reach the store, try again"],
+  ])('stays locked with a message in %s mode', async (mode, message) => {
+    await buyUnlock(mode)
+
+    expect(await screen.findByText(message)).toBeOnTheScreen()
+    expect(await readEntitlement()).toBeNull()
+  })
+
+  test('changes nothing when cancelled', async () => {
+    await buyUnlock('cancel')
+
+    expect(screen.getByRole('button', { name: BUY_LABEL })).toBeOnTheScreen()
+    expect(await readEntitlement()).toBeNull()
+  })
+
+  test('unlocks when the store confirms a pending purchase', async () => {
+    await buyUnlock('pending')
+
+    await act(async () => services.billing.approvePendingPurchase())
+
+    expect(await findUnlockedHeading()).toBeOnTheScreen()
+  })
+
+  test('buys once for a double tap', async () => {
+    services.billing.delayMs = 50
+    await openSettings()
+    await pressControl('Unlock full version')
+    const button = await screen.findByRole('button', { name: BUY_LABEL })
+    services.billing.mode = 'slow'
+
+    fireEvent.press(button)
+    fireEvent.press(button)
+    await findUnlockedHeading()
+
+    expect(services.billing.purchaseCallCount).toBe(1)
+  })
+
+  test('leaves the transaction unfinished when the entitlement cannot be stored', async () => {
+    services.disk.fault = 'full'
+    await buyUnlock('ok')
+
+    expect(await screen.findByText(/Your purchase is safe/)).toBeOnTheScreen()
+    expect(services.billing.finishedPurchases).toEqual([])
+  })
+
+  test('loads the price on a retry after the store was unreachable', async () => {
+    services.billing.mode = 'offline'
+    await openSettings()
+    await pressControl('Unlock full version')
+    await screen.findByText("Can't reach the store, try again")
+
+    services.billing.mode = 'ok'
+    await pressControl('Try again')
+
+    expect(await screen.findByRole('button', { name: BUY_LABEL })).toBeOnTheScreen()
+  })
+})
+
+describe('restore', () => {
+  test('acceptance 11: restoring offline says so and leaves the data unchanged', async () => {
+    await seedCat(services, { photoDates: ['2025-03-02'] })
+    const expectedValues = new Map(services.records.values)
+    services.billing.mode = 'offline'
+    await openSettings()
+    await pressControl('Restore purchase')
+
+    expect(await screen.findByText("Can't reach the store, try again")).toBeOnTheScreen()
+    expect(services.records.values).toEqual(expectedValues)
+  })
+
+  test('unlocks for an owned purchase', async () => {
+    await openSettings()
+    services.billing.addOwnedPurchase()
+    await pressControl('Restore purchase')
+
+    expect(await screen.findByText('Full version unlocked')).toBeOnTheScreen()
+  })
+
+  test('says when there is nothing to restore', async () => {
+    await openSettings()
+    await pressControl('Restore purchase')
+
+    expect(await screen.findByText('Nothing to restore')).toBeOnTheScreen()
+  })
+})
+
+describe('launch', () => {
+  test('finishes a purchase that an earlier run left unfinished', async () => {
+    const purchase = services.billing.addOwnedPurchase()
+    await renderApp(services)
+    await flushAsyncWork()
+
+    expect(await readEntitlement()).toMatchObject({ unlocked: true })
+    expect(services.billing.finishedPurchases).toEqual([purchase])
+  })
+
+  test('shows the first screen while the store has not answered', async () => {
+    services.billing.getOwnedPurchases = () => new Promise(() => undefined)
+    await renderApp(services)
+
+    expect(screen.getByText('Add your first cat')).toBeOnTheScreen()
+  })
+
+  test.each(['offline', 'ok'])('trusts a stored entitlement that %s mode omits', async mode => {
+    await seedEntitlement(services)
+    services.billing.mode = mode
+    await openSettings()
+
+    expect(screen.getByText('Full version unlocked')).toBeOnTheScreen()
+  })
+})
