@@ -1,6 +1,8 @@
 import type { JSX } from 'react'
 
 import { AlignCamera } from '@/components/camera/AlignCamera'
+import { usePhotoPicker } from '@/components/import/use-photo-picker'
+import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { STATE_ICON_SIZE } from '@/components/ui/ErrorState'
 import { IconBadge } from '@/components/ui/Icon'
@@ -14,12 +16,15 @@ import { formatPhotoDay } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
 import type { RootScreenProps } from '@/navigation/types'
 
-export function CameraScreen({ route }: RootScreenProps<'Camera'>): JSX.Element {
+export function CameraScreen({ navigation, route }: RootScreenProps<'Camera'>): JSX.Element {
   const { catId } = route.params
   const { device } = useServices()
   const { cat, dayOneDate, today } = useCatTimeline(catId)
   const permission = useCameraPermission()
   const openSettings = useAsyncAction(() => device.openAppSettings())
+  const photoPicker = usePhotoPicker(pickedPhotos =>
+    navigation.replace('PhotoImport', { catId, pickedPhotos })
+  )
 
   if (permission === 'denied') {
     const { title, message, action } = strings.camera.denied
@@ -31,7 +36,14 @@ export function CameraScreen({ route }: RootScreenProps<'Camera'>): JSX.Element 
           title={title}
           message={message}
           action={{ label: action, onPress: openSettings.run }}
-        />
+        >
+          <Button
+            variant="text"
+            label={strings.photoImport.insteadOfCamera}
+            isBusy={photoPicker.isRunning}
+            onPress={photoPicker.run}
+          />
+        </EmptyState>
       </Screen>
     )
   }

@@ -1,12 +1,61 @@
 import type { JSX } from 'react'
+import { StyleSheet, View } from 'react-native'
 
+import { ReviewList } from '@/components/import/ReviewList'
+import { useImportReview } from '@/components/import/use-import-review'
+import { useImportTask } from '@/components/import/use-import-task'
+import { Button, type ButtonProps } from '@/components/ui/Button'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenHeader } from '@/components/ui/ScreenHeader'
+import { useDiscardGuard } from '@/components/ui/use-discard-guard'
+import { listImportSources } from '@/domain/import-review'
+import { strings } from '@/i18n/strings'
+import type { RootScreenProps } from '@/navigation/types'
+import { spacing } from '@/theme/tokens'
 
-export function PhotoImportScreen(): JSX.Element {
+export function PhotoImportScreen(props: RootScreenProps<'PhotoImport'>): JSX.Element {
+  const { navigation, route } = props
+  const { catId, pickedPhotos } = route.params
+  const review = useImportReview(catId, pickedPhotos)
+  const liftDiscardGuard = useDiscardGuard(review.hasEditedDates)
+
+  function leaveScreen(): void {
+    if (navigation.isFocused()) navigation.goBack()
+  }
+
+  const importTask = useImportTask(catId, review, photoIds => {
+    liftDiscardGuard()
+    if (photoIds.length > 0) navigation.replace('Alignment', { catId, photoIds })
+    else leaveScreen()
+  })
+
+  function getButtonProps(): ButtonProps {
+    const text = strings.photoImport
+    if (review.inspectedCount < pickedPhotos.length) {
+      const label = text.formatChecking(review.inspectedCount, pickedPhotos.length)
+      return { label, variant: 'secondary', isBusy: true, onPress: importTask.run }
+    }
+    if (!review.hasNewItems) return { label: strings.common.done, onPress: leaveScreen }
+    const sourceCount = listImportSources(review.items).length
+    return {
+      label: sourceCount === 0 ? text.title : text.formatAction(sourceCount),
+      isDisabled: sourceCount === 0,
+      isBusy: importTask.isRunning,
+      onPress: importTask.run,
+    }
+  }
+
   return (
     <Screen>
-      <ScreenHeader />
+      <ScreenHeader leading="cancel" title={strings.photoImport.title} />
+      <ReviewList review={review} />
+      <View style={styles.footer}>
+        <Button {...getButtonProps()} />
+      </View>
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+})

@@ -1,8 +1,11 @@
 import { useCallback, type JSX } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
+import { AlignmentPrompt } from '@/components/alignment/AlignmentPrompt'
 import { MascotPrints } from '@/components/cats/MascotPrints'
+import { usePhotoPicker } from '@/components/import/use-photo-picker'
 import { TimelineList } from '@/components/photos/TimelineList'
+import { Button } from '@/components/ui/Button'
 import { Chip } from '@/components/ui/Chip'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { FloatingButton } from '@/components/ui/FloatingButton'
@@ -23,6 +26,9 @@ export function TimelineScreen({ navigation, route }: CatTabScreenProps<'Timelin
   const layout = useAppState(state => state.settings.timelineLayout)
   const toggleLayout = useAsyncAction(() =>
     updateSettings(context, { timelineLayout: layout === 'list' ? 'grid' : 'list' })
+  )
+  const photoPicker = usePhotoPicker(pickedPhotos =>
+    navigation.navigate('PhotoImport', { catId, pickedPhotos })
   )
   const openCamera = (): void => navigation.navigate('Camera', { catId })
   const openViewer = useCallback(
@@ -45,7 +51,14 @@ export function TimelineScreen({ navigation, route }: CatTabScreenProps<'Timelin
         title={title}
         message={formatMessage(cat.name)}
         action={{ label: action, icon: 'camera', onPress: openCamera }}
-      />
+      >
+        <Button
+          variant="text"
+          label={strings.photoImport.title}
+          isBusy={photoPicker.isRunning}
+          onPress={photoPicker.run}
+        />
+      </EmptyState>
     )
   }
 
@@ -67,6 +80,12 @@ export function TimelineScreen({ navigation, route }: CatTabScreenProps<'Timelin
             label={strings.timeline.select}
             onPress={() => navigation.navigate('PhotoSelection', { catId })}
           />
+          <Chip
+            icon="image-plus-outline"
+            label={strings.photoImport.chip}
+            isDisabled={photoPicker.isRunning}
+            onPress={photoPicker.run}
+          />
         </ScrollView>
         <IconButton
           icon={layout === 'list' ? 'view-grid-outline' : 'view-agenda-outline'}
@@ -78,6 +97,7 @@ export function TimelineScreen({ navigation, route }: CatTabScreenProps<'Timelin
         photos={photos}
         dayOneDate={dayOneDate}
         layout={layout}
+        header={<AlignmentPrompt catId={catId} photos={photos} />}
         onPress={openViewer}
         onLongPress={startSelection}
       />

@@ -1,5 +1,5 @@
+import { getNextRotation } from '@/domain/alignment'
 import { RecordNotFoundError } from '@/domain/errors'
-import { addQuarterTurn } from '@/domain/geometry'
 import { getCatPhotos } from '@/domain/library'
 import type { Photo } from '@/domain/schemas'
 import type { ImageFile } from '@/services/images'
@@ -80,10 +80,9 @@ export function updatePhoto(
   })
 }
 
+/** Turns a photo clockwise by a quarter turn, or by a half turn when it is aligned. */
 export function rotatePhoto(context: AppContext, photo: PhotoReference): Promise<void> {
-  return updatePhoto(context, photo, ({ rotationDegrees }) => ({
-    rotationDegrees: addQuarterTurn(rotationDegrees),
-  }))
+  return updatePhoto(context, photo, current => ({ rotationDegrees: getNextRotation(current) }))
 }
 
 export function deletePhoto(context: AppContext, photoId: string): Promise<void> {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { JSX } from 'react'
 
+import { listUnalignedPhotos } from '@/domain/alignment'
 import { useAsyncAction } from '@/hooks/use-async-action'
 import { useCatTimeline } from '@/hooks/use-records'
 import { formatElapsedTime, formatPhotoDay, joinDetails } from '@/i18n/captions'
@@ -12,7 +13,7 @@ import { useMenu, type MenuItem } from '../ui/use-menu'
 
 export function CatHeader({ catId }: { catId: string }): JSX.Element {
   const navigation = useNavigation()
-  const { cat, dayOneDate, hasDayCount, today } = useCatTimeline(catId)
+  const { cat, photos, dayOneDate, hasDayCount, today } = useCatTimeline(catId)
   const showMenu = useMenu()
 
   const menuItems: MenuItem[] = [
@@ -27,7 +28,21 @@ export function CatHeader({ catId }: { catId: string }): JSX.Element {
       onSelect: () => navigation.navigate('CatForm', { catId }),
     },
   ]
-  const openMenu = useAsyncAction(() => showMenu(cat.name, menuItems))
+
+  function listAlignmentItems(): MenuItem[] {
+    const photoIds = listUnalignedPhotos(photos).map(photo => photo.id)
+    if (photoIds.length === 0) return []
+    return [
+      {
+        icon: 'image-filter-center-focus',
+        title: strings.alignment.title,
+        detail: strings.alignment.formatUnalignedCount(photoIds.length),
+        onSelect: () => navigation.navigate('Alignment', { catId, photoIds }),
+      },
+    ]
+  }
+
+  const openMenu = useAsyncAction(() => showMenu(cat.name, [...listAlignmentItems(), ...menuItems]))
   const dayCount = joinDetails(
     formatPhotoDay(dayOneDate, today),
     formatElapsedTime(dayOneDate, today)

@@ -1,0 +1,58 @@
+import type { JSX } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { strings } from '@/i18n/strings'
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '@/theme/tokens'
+
+import type { AlignmentDraft } from './use-alignment-draft'
+import { Button } from '../ui/Button'
+import { IconButton } from '../ui/IconButton'
+
+interface AlignmentActionsProps {
+  draft: AlignmentDraft
+  hasNextPhoto: boolean
+  isSaving: boolean
+  onSave: () => void
+}
+
+export function AlignmentActions(props: AlignmentActionsProps): JSX.Element {
+  const { draft, hasNextPhoto, isSaving, onSave } = props
+  const saveLabel = hasNextPhoto ? strings.alignment.saveAndNext : strings.common.save
+  return (
+    <View style={styles.actions}>
+      <IconButton
+        icon="rotate-right"
+        label={strings.alignment.rotate}
+        variant="tonal"
+        size={sizes.control}
+        onPress={draft.rotateClockwise}
+      />
+      <Button
+        variant="secondary"
+        label={strings.alignment.reset}
+        maxFontScale={MAX_BAR_FONT_SCALE}
+        isDisabled={draft.eyePoints.length === 0}
+        onPress={() => draft.setEyePoints([])}
+      />
+      <Button
+        label={draft.status === 'cleared' ? strings.alignment.remove : saveLabel}
+        maxFontScale={MAX_BAR_FONT_SCALE}
+        isDisabled={!draft.canSave}
+        isBusy={isSaving}
+        onPress={onSave}
+        style={styles.save}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  save: { flex: 1, paddingHorizontal: spacing.xs },
+})

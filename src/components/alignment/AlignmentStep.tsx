@@ -1,0 +1,105 @@
+import type { JSX } from 'react'
+import { useWindowDimensions } from 'react-native'
+
+import type { Photo } from '@/domain/schemas'
+import { useAppContext } from '@/hooks/use-app-context'
+import { useAsyncAction } from '@/hooks/use-async-action'
+import { formatPhotoDay, formatPhotoLabel } from '@/i18n/captions'
+import { strings } from '@/i18n/strings'
+import { updatePhoto } from '@/store/photo-actions'
+
+import { AlignmentActions } from './AlignmentActions'
+import { AlignmentPanel } from './AlignmentPanel'
+import { AlignmentPreview } from './AlignmentPreview'
+import { EyePointEditor } from './EyePointEditor'
+import { useAlignmentDraft } from './use-alignment-draft'
+import { usePhotoImage } from './use-photo-image'
+import { ErrorState } from '../ui/ErrorState'
+import { HeaderTextButton, ScreenHeader } from '../ui/ScreenHeader'
+import { useDiscardGuard } from '../ui/use-discard-guard'
+
+const MAX_COMPACT_WINDOW_HEIGHT = 700
+const COMPACT_LAYOUT = { previewWidth: 92, panelHeight: 144 }
+const REGULAR_LAYOUT = { previewWidth: 120, panelHeight: 184 }
+
+/** `unchanged` covers a skipped photo and one that was only rotated. */
+export type StepOutcome = 'aligned' | 'removed' | 'unchanged'
+
+interface AlignmentStepProps {
+  photo: Photo
+  dayOneDate: string
+  stepIndex: number
+  stepCount: number
+  onFinished: (outcome: StepOutcome) => void
+}
+
+/** Aligns one photo of a sequence. Key it by the photo's id. */
+export function AlignmentStep(props: AlignmentStepProps): JSX.Element {
+  const { photo, dayOneDate, stepIndex, stepCount, onFinished } = props
+  const context = useAppContext()
+  const draft = useAlignmentDraft(photo)
+  const { image, isUnreadable } = usePhotoImage(photo.id)
+  const liftDiscardGuard = useDiscardGuard(draft.isEdited)
+  const isCompact = useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT
+  const { previewWidth, panelHeight } = isCompact ? COMPACT_LAYOUT : REGULAR_LAYOUT
+  const isSequence = stepCount > 1
+
+  function finishStep(outcome: StepOutcome): void {
+    liftDiscardGuard()
+    onFinished(outcome)
+  }
+
+  const save = useAsyncAction(async () => {
+    const { alignment, rotationDegrees, status } = draft
+    await updatePhoto(context, photo, () => ({ alignment, rotationDegrees }))
+    if (alignment !== null) finishStep('aligned')
+    else finishStep(status === 'cleared' ? 'removed' : 'unchanged')
+  })
+
+  const skipButton = (
+    <HeaderTextButton
+      label={strings.alignment.skip}
+      isDisabled={save.isRunning}
+      onPress={() => finishStep('unchanged')}
+    />
+  )
+  const preview = (
+    <AlignmentPreview
+      image={image}
+      imageSize={photo}
+      title={formatPhotoDay(dayOneDate, photo.takenAt)}
+      width={previewWidth}
+      draft={draft}
+    />
+  )
+  const { message, detail } = strings.errors.unreadablePhoto
+
+  return (
+    <>
+      <ScreenHeader
+        leading="close"
+        title={strings.alignment.title}
+        subtitle={isSequence ? strings.alignment.formatPosition(stepIndex + 1, stepCount) : null}
+        trailing={isSequence && skipButton}
+      />
+      {isUnreadable ? (
+        <ErrorState icon="image-broken-variant" title={message} message={detail} />
+      ) : (
+        <>
+          <EyePointEditor
+            photo={photo}
+            label={formatPhotoLabel(dayOneDate, photo.takenAt)}
+            draft={draft}
+          />
+          <AlignmentPanel draft={draft} preview={preview} height={panelHeight} />
+          <AlignmentActions
+            draft={draft}
+            hasNextPhoto={stepIndex + 1 < stepCount}
+            isSaving={save.isRunning}
+            onSave={save.run}
+          />
+        </>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,108 @@
+import { StorageFullError, UnreadableImageError } from '@/domain/errors'
+import {
+  getSourceHashes,
+  MAX_IMPORT_COUNT,
+  type ImportSource,
+  type Inspection,
+} from '@/domain/import-review'
+import { getCatPhotos } from '@/domain/library'
+import type { Photo } from '@/domain/schemas'
+import { convertPickedImage } from '@/rendering/import-conversion'
+import type { PickedPhoto } from '@/services/pickers'
+import { createTemporaryUri } from '@/storage/cache-files'
+import { discardFile } from '@/storage/file-writes'
+import { ignoreError, throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
+
+import type { AppContext } from './app-context'
+import { addPhoto } from './photo-actions'
+
+const MAX_IMPORT_SIZE = 2732
+const REVIEW_THUMBNAIL_SIZE = 320
+
+export interface ImportResult {
+  photos: Photo[]
+  unreadableNames: string[]
+  /** The cancellation or failure that ended the import early, or null. */
+  stopReason: unknown
+}
+
+/**
+ * Start-up empties the temporary directory, so a file there does not outlive a killed app.
+ * Returns the file's new URI, or `uri` when the move fails.
+ */
+async function moveToTemporaryDirectory({ services }: AppContext, uri: string): Promise<string> {
+  const temporaryUri = createTemporaryUri(services, /\.(\w+)$/.exec(uri)?.[1] ?? 'jpg')
+  return services.files.move(uri, temporaryUri).then(
+    () => temporaryUri,
+    () => uri
+  )
+}
+
+/** Opens the system picker. The copies carry GPS tags, so pass them to `discardImportFiles`. */
+export async function pickPhotos(context: AppContext): Promise<PickedPhoto[]> {
+  const pickedPhotos = await context.services.photoPicker.pickPhotos(MAX_IMPORT_COUNT)
+  return Promise.all(
+    pickedPhotos.map(async photo => ({
+      ...photo,
+      uri: await moveToTemporaryDirectory(context, photo.uri),
+    }))
+  )
+}
+
+async function createThumbnail(context: AppContext, uri: string): Promise<string | null> {
+  try {
+    const thumbnail = await convertPickedImage(context.services, uri, REVIEW_THUMBNAIL_SIZE)
+    return await moveToTemporaryDirectory(context, thumbnail.uri)
+  } catch (error) {
+    if (error instanceof StorageFullError) return null
+    throw error
+  }
+}
+
+/** Hashes a picked file and decodes a thumbnail of it. It never rejects. */
+export async function inspectPickedFile(context: AppContext, uri: string): Promise<Inspection> {
+  try {
+    const sourceHash = await context.services.files.getHash(uri)
+    return { isReadable: true, sourceHash, thumbnailUri: await createThumbnail(context, uri) }
+  } catch {
+    return { isReadable: false }
+  }
+}
+
+/** Deletes picked files and their thumbnails, and the image library's copies of them. */
+export async function discardImportFiles(
+  { services }: AppContext,
+  uris: readonly string[]
+): Promise<void> {
+  for (const uri of uris) await discardFile(services.files, uri)
+  await services.images.clearCache().catch(ignoreError)
+}
+
+/**
+ * Saves `sources` one at a time, skipping files that the cat already has. It never rejects: the
+ * photos that were saved before a cancellation or a failure stay, and are in the result.
+ */
+export async function importPhotos(
+  context: AppContext,
+  catId: string,
+  sources: readonly ImportSource[],
+  { signal, onProgress }: TaskOptions
+): Promise<ImportResult> {
+  const importedHashes = getSourceHashes(getCatPhotos(context.store.getState().library, catId))
+  const result: ImportResult = { photos: [], unreadableNames: [], stopReason: null }
+  for (const [index, { uri, name, takenAt, sourceHash }] of sources.entries()) {
+    if (importedHashes.has(sourceHash)) continue
+    onProgress({ completedCount: index, totalCount: sources.length })
+    await yieldToEventLoop()
+    try {
+      throwIfCancelled(signal)
+      const image = await convertPickedImage(context.services, uri, MAX_IMPORT_SIZE)
+      result.photos.push(await addPhoto(context, image, { catId, takenAt, sourceHash }))
+      importedHashes.add(sourceHash)
+    } catch (error) {
+      if (!(error instanceof UnreadableImageError)) return { ...result, stopReason: error }
+      result.unreadableNames.push(name)
+    }
+  }
+  return result
+}
