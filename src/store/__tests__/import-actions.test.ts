@@ -1,0 +1,173 @@
+import { ImageFormat, Skia } from '@shopify/react-native-skia'
+import piexif from 'piexifjs'
+
+import { CancellationError, StorageFullError } from '@/domain/errors'
+import { renderJpeg, renderOffscreen } from '@/rendering/offscreen'
+import { drawRoundedRect } from '@/rendering/primitives'
+import { getPhotoUri } from '@/storage/photo-files'
+
+import { createSolidFrame } from '../../../dev/camera.fake'
+import { createFakeServices } from '../../../dev/services.fake'
+import { getStateRecords, restartStore, seedCat } from '../../../testing/library'
+import { decodePixels, matchColor } from '../../../testing/pixels'
+import { importPhotos, inspectPickedFile, pickPhotos } from '../import-actions'
+
+const UPRIGHT_SIZE = { width: 96, height: 64 }
+/** For each EXIF orientation, the stored corners of the upright top left and top right. */
+const STORED_CORNERS = [
+  [1, [0, 0], [1, 0]],
+  [2, [1, 0], [0, 0]],
+  [3, [1, 1], [0, 1]],
+  [4, [0, 1], [1, 1]],
+  [5, [0, 0], [0, 1]],
+  [6, [0, 1], [0, 0]],
+  [7, [1, 1], [1, 0]],
+  [8, [1, 0], [1, 1]],
+]
+
+let services
+let context
+let catId
+
+beforeEach(async () => {
+  services = createFakeServices()
+  catId = (await seedCat(services)).cat.id
+  context = await restartStore(services)
+})
+
+function createJpegs(count) {
+  return Array.from({ length: count }, (_, index) => createSolidFrame(index).bytes)
+}
+
+async function pickSources(fileContents) {
+  services.photoPicker.queuedResults.push(fileContents.map(bytes => ({ bytes })))
+  return Promise.all(
+    (await pickPhotos(context)).map(async ({ uri }, index) => ({
+      uri,
+      name: `${index}.jpg`,
+      takenAt: '2025-03-05T12:00:00.000Z',
+      sourceHash: await services.files.getHash(uri),
+    }))
+  )
+}
+
+function runImport(sources, options = {}) {
+  const defaults = { signal: new AbortController().signal, onProgress: () => undefined }
+  return importPhotos(context, catId, sources, { ...defaults, ...options })
+}
+
+async function importPixels(bytes) {
+  const { photos } = await runImport(await pickSources([bytes]))
+  return decodePixels(services.files.getBytes(getPhotoUri(services.files, photos[0].id)))
+}
+
+function createOrientedJpeg(orientation, cornersByColor) {
+  const { width, height } = UPRIGHT_SIZE
+  const size = orientation >= 5 ? { width: height, height: width } : UPRIGHT_SIZE
+  const bytes = renderJpeg(size, canvas => {
+    canvas.drawColor(Skia.Color('white'))
+    for (const [color, [column, row]] of Object.entries(cornersByColor)) {
+      const quadrant = { width: size.width / 2, height: size.height / 2 }
+      const origin = { x: column * quadrant.width, y: row * quadrant.height }
+      drawRoundedRect(canvas, { ...origin, ...quadrant }, 0, { color })
+    }
+  })
+  const exif = piexif.dump({ '0th': { [piexif.ImageIFD.Orientation]: orientation } })
+  const jpeg = piexif.insert(exif, String.fromCharCode(...bytes))
+  return Uint8Array.from(jpeg, character => character.charCodeAt(0))
+}
+
+test('reported case 16: after termination at 40 of 100 photos, a retry adds no duplicates', async () => {
+  const jpegs = createJpegs(100)
+  await runImport(await pickSources(jpegs), {
+    onProgress: ({ completedCount }) => completedCount === 40 && services.disk.stopAtWrite(1),
+  })
+  context = await restartStore(services)
+  expect(getStateRecords(context).photos).toHaveLength(40)
+
+  await runImport(await pickSources(jpegs))
+
+  const sourceHashes = getStateRecords(context).photos.map(photo => photo.sourceHash)
+  expect(sourceHashes).toHaveLength(100)
+  expect(new Set(sourceHashes).size).toBe(100)
+})
+
+test.each(STORED_CORNERS)(
+  'reported case 17: stores EXIF orientation %d upright',
+  async (orientation, red, blue) => {
+    const pixels = await importPixels(createOrientedJpeg(orientation, { red, blue }))
+
+    expect(pixels).toMatchObject(UPRIGHT_SIZE)
+    expect(pixels.getColor(10, 10)).toEqual(matchColor(255, 0, 0))
+    expect(pixels.getColor(86, 10)).toEqual(matchColor(0, 0, 255))
+  }
+)
+
+test('keeps the whole frame, at most 2732 px wide', async () => {
+  const pixels = await importPixels(createSolidFrame(0, { width: 5464, height: 200 }).bytes)
+
+  expect(pixels).toMatchObject({ width: 2732, height: 100 })
+})
+
+test('puts a transparent PNG on white', async () => {
+  const png = renderOffscreen(
+    UPRIGHT_SIZE,
+    canvas => drawRoundedRect(canvas, { x: 0, y: 0, width: 48, height: 64 }, 0, { color: 'black' }),
+    image => image.encodeToBytes(ImageFormat.PNG)
+  )
+
+  const pixels = await importPixels(png)
+
+  expect(pixels.getColor(10, 10)).toEqual(matchColor(0, 0, 0))
+  expect(pixels.getColor(86, 10)).toEqual(matchColor(255, 255, 255))
+})
+
+test('names an unreadable file and imports the files after it', async () => {
+  const result = await runImport(await pickSources([new Uint8Array(64), ...createJpegs(2)]))
+
+  expect(result.unreadableNames).toEqual(['0.jpg'])
+  expect(result.photos).toHaveLength(2)
+})
+
+test('keeps the finished photos after a cancellation', async () => {
+  const controller = new AbortController()
+
+  const result = await runImport(await pickSources(createJpegs(5)), {
+    signal: controller.signal,
+    onProgress: ({ completedCount }) => completedCount === 2 && controller.abort(),
+  })
+
+  expect(result.stopReason).toBeInstanceOf(CancellationError)
+  expect(getStateRecords(context).photos).toHaveLength(2)
+})
+
+test.each(['full', 'truncatedJpeg', 'rejectedRecordWrite'])(
+  'stops without a photo on the disk fault %s',
+  async fault => {
+    const sources = await pickSources(createJpegs(2))
+    services.disk.fault = fault
+
+    const result = await runImport(sources)
+
+    expect(result.stopReason).toBeInstanceOf(StorageFullError)
+    expect(services.files.listFiles(`${services.files.documentDirectoryUri}photos/`)).toEqual([])
+  }
+)
+
+test('does not call a file unreadable when its thumbnail cannot be saved', async () => {
+  const [{ uri }] = await pickSources(createJpegs(1))
+  services.disk.fault = 'full'
+
+  expect(await inspectPickedFile(context, uri)).toMatchObject({
+    isReadable: true,
+    thumbnailUri: null,
+  })
+})
+
+test('deletes the picked files at the next start when the app was terminated', async () => {
+  await pickSources(createJpegs(2))
+
+  await restartStore(services)
+
+  expect(services.files.listFiles(services.files.cacheDirectoryUri)).toEqual([])
+})
