@@ -36,7 +36,6 @@ export function AlignmentScreen({ navigation, route }: RootScreenProps<'Alignmen
   return (
     <Screen>
       <AlignmentStep
-        key={photo.id}
         photo={photo}
         dayOneDate={dayOneDate}
         stepIndex={stepIndex}

@@ -33,7 +33,7 @@ interface AlignmentStepProps {
   onFinished: (outcome: StepOutcome) => void
 }
 
-/** Aligns one photo of a sequence. Key it by the photo's id. */
+/** Aligns one photo of a sequence. It stays mounted for the next, which reuses its Skia canvas. */
 export function AlignmentStep(props: AlignmentStepProps): JSX.Element {
   const { photo, dayOneDate, stepIndex, stepCount, onFinished } = props
   const context = useAppContext()
@@ -43,9 +43,10 @@ export function AlignmentStep(props: AlignmentStepProps): JSX.Element {
   const isCompact = useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT
   const { previewWidth, panelHeight } = isCompact ? COMPACT_LAYOUT : REGULAR_LAYOUT
   const isSequence = stepCount > 1
+  const hasNextPhoto = stepIndex + 1 < stepCount
 
   function finishStep(outcome: StepOutcome): void {
-    liftDiscardGuard()
+    if (!hasNextPhoto) liftDiscardGuard()
     onFinished(outcome)
   }
 
@@ -94,7 +95,7 @@ export function AlignmentStep(props: AlignmentStepProps): JSX.Element {
           <AlignmentPanel draft={draft} preview={preview} height={panelHeight} />
           <AlignmentActions
             draft={draft}
-            hasNextPhoto={stepIndex + 1 < stepCount}
+            hasNextPhoto={hasNextPhoto}
             isSaving={save.isRunning}
             onSave={save.run}
           />

@@ -106,11 +106,12 @@ export function EyePointEditor({ photo, label, draft }: EyePointEditorProps): JS
           onAccessibilityAction={placeMissingPoints}
           style={StyleSheet.absoluteFill}
         >
-          <ViewportImage imageUri={imageUri} viewport={viewport} />
+          <ViewportImage key={photo.id} imageUri={imageUri} viewport={viewport} />
         </View>
         <EyeRing pointIndex={0} viewport={viewport} draft={draft} />
         <EyeRing pointIndex={1} viewport={viewport} draft={draft} />
         <Magnifier
+          key={photo.id}
           imageUri={imageUri}
           viewport={viewport}
           position={magnifierPosition}

@@ -1,9 +1,9 @@
-import { useState } from 'react'
+import { useLayoutEffect, useState } from 'react'
 import { useSharedValue, type SharedValue } from 'react-native-reanimated'
 
 import { createAlignment, getEyePointStatus, type EyePointStatus } from '@/domain/alignment'
 import { addQuarterTurn, type Point } from '@/domain/geometry'
-import type { Photo } from '@/domain/schemas'
+import type { Photo, RotationDegrees } from '@/domain/schemas'
 import { useAppContext, useAppState } from '@/hooks/use-app-context'
 import { updateSettings } from '@/store/settings-actions'
 import { ignoreError } from '@/utils/async'
@@ -25,26 +25,43 @@ export interface AlignmentDraft extends Pick<Photo, 'alignment' | 'rotationDegre
   toggleScaleMatching: () => void
 }
 
-/** Holds the unsaved alignment of `photo`. Key the caller by the photo's id. */
+interface DraftValues {
+  photoId: string
+  eyePoints: readonly Point[]
+  isScaleMatched: boolean
+  rotationDegrees: RotationDegrees
+}
+
+/** Holds the unsaved alignment of `photo`, and starts over when `photo` is another one. */
 export function useAlignmentDraft(photo: Photo): AlignmentDraft {
   const context = useAppContext()
   const isScaleMatchedByDefault = useAppState(state => state.settings.isScaleMatched)
-  const [initial] = useState({
+  const storedValues: DraftValues = {
+    photoId: photo.id,
     eyePoints: photo.alignment?.eyePoints ?? [],
     isScaleMatched: photo.alignment?.isScaleMatched ?? isScaleMatchedByDefault,
     rotationDegrees: photo.rotationDegrees,
-  })
-  const [eyePoints, commitEyePoints] = useState<readonly Point[]>(initial.eyePoints)
-  const liveEyePoints = useSharedValue<readonly Point[]>(initial.eyePoints)
-  const [isScaleMatched, setIsScaleMatched] = useState(initial.isScaleMatched)
-  const [rotationDegrees, setRotationDegrees] = useState(initial.rotationDegrees)
+  }
+  const [initial, setInitial] = useState(storedValues)
+  const [values, setValues] = useState(storedValues)
+  if (initial.photoId !== photo.id) {
+    setInitial(storedValues)
+    setValues(storedValues)
+  }
+  const liveEyePoints = useSharedValue(initial.eyePoints)
+  useLayoutEffect(() => liveEyePoints.set(initial.eyePoints), [initial, liveEyePoints])
 
+  const { eyePoints, isScaleMatched, rotationDegrees } = values
   const pointStatus = getEyePointStatus(eyePoints, photo)
   const wasAligned = initial.eyePoints.length > 0
   const isEdited =
     JSON.stringify(eyePoints) !== JSON.stringify(initial.eyePoints) ||
     rotationDegrees !== initial.rotationDegrees ||
     (wasAligned && isScaleMatched !== initial.isScaleMatched)
+
+  function updateValues(changes: Partial<DraftValues>): void {
+    setValues(previous => ({ ...previous, ...changes }))
+  }
 
   return {
     alignment: createAlignment(eyePoints, photo, isScaleMatched),
@@ -55,14 +72,14 @@ export function useAlignmentDraft(photo: Photo): AlignmentDraft {
     status: pointStatus === 'empty' && wasAligned ? 'cleared' : pointStatus,
     isEdited,
     canSave: pointStatus === 'complete' || (pointStatus === 'empty' && isEdited),
-    commitEyePoints,
+    commitEyePoints: points => updateValues({ eyePoints: points }),
     setEyePoints(points) {
       liveEyePoints.set(points)
-      commitEyePoints(points)
+      updateValues({ eyePoints: points })
     },
-    rotateClockwise: () => setRotationDegrees(addQuarterTurn),
+    rotateClockwise: () => updateValues({ rotationDegrees: addQuarterTurn(rotationDegrees) }),
     toggleScaleMatching() {
-      setIsScaleMatched(!isScaleMatched)
+      updateValues({ isScaleMatched: !isScaleMatched })
       // A failed write loses only the default for the next photo.
       updateSettings(context, { isScaleMatched: !isScaleMatched }).catch(ignoreError)
     },

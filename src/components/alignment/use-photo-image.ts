@@ -11,16 +11,24 @@ interface PhotoImageState {
   isUnreadable: boolean
 }
 
-/** Loads a stored photo for Skia, and disposes it on unmount. Key the caller by `photoId`. */
+/** Loads a stored photo for Skia. */
 export function usePhotoImage(photoId: string): PhotoImageState {
   const { files } = useServices()
-  const [state, setState] = useState<PhotoImageState>({ image: null, isUnreadable: false })
+  const [result, setResult] = useState<{ photoId: string; image: SkImage | null } | null>(null)
 
   useEffect(() => {
-    const loading = loadImage(files, getPhotoUri(files, photoId)).catch(() => null)
-    void loading.then(image => setState({ image, isUnreadable: image === null }))
-    return () => void loading.then(image => image?.dispose())
+    let isCurrent = true
+    void loadImage(files, getPhotoUri(files, photoId))
+      .catch(() => null)
+      .then(image => (isCurrent ? setResult({ photoId, image }) : image?.dispose()))
+    return () => {
+      isCurrent = false
+    }
   }, [files, photoId])
 
-  return state
+  // A canvas updates after its parent, so an image is disposed only once the next has loaded.
+  useEffect(() => () => result?.image?.dispose(), [result])
+
+  if (result?.photoId !== photoId) return { image: null, isUnreadable: false }
+  return { image: result.image, isUnreadable: result.image === null }
 }
