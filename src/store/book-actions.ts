@@ -1,0 +1,28 @@
+import type { Library } from '@/domain/library'
+import type { Book } from '@/domain/schemas'
+
+import { getCurrentTimestamp, type AppContext } from './app-context'
+import { requireCat } from './cat-actions'
+import { commitDeletion } from './deletions'
+import { commitChanges, runTransaction } from './transactions'
+
+export type BookChanges = Partial<Pick<Book, 'title' | 'catName' | 'coverPhotoId' | 'photoIds'>>
+
+export function getBook(library: Library, bookId: string): Book | undefined {
+  return library.books.find(book => book.id === bookId)
+}
+
+/** Applies `changes` to the stored book with the id of `draft`, or to `draft` if none is stored. */
+export function saveBook(context: AppContext, draft: Book, changes: BookChanges): Promise<void> {
+  return runTransaction(context, ({ library }) => {
+    requireCat(library, draft.catId)
+    const book = getBook(library, draft.id) ?? draft
+    const updatedAt = getCurrentTimestamp(context)
+    return commitChanges(context, { books: [{ ...book, ...changes, updatedAt }] })
+  })
+}
+
+/** Deletes the book, but none of its photos. */
+export function deleteBook(context: AppContext, bookId: string): Promise<void> {
+  return runTransaction(context, () => commitDeletion(context, { bookIds: [bookId] }))
+}
