@@ -7,7 +7,12 @@ import { strings } from '@/i18n/strings'
 import { drawBookPage } from '@/rendering/book'
 import { disposePageImages, loadPageImages } from '@/rendering/book-images'
 import { getPageHeight } from '@/rendering/book-layout'
-import { getBookPage, listPagePhotos, type BookContent, type BookPage } from '@/rendering/book-pages'
+import {
+  getBookPage,
+  listPagePhotos,
+  type BookContent,
+  type BookPage,
+} from '@/rendering/book-pages'
 import { renderOffscreen } from '@/rendering/offscreen'
 import type { RenditionCache } from '@/rendering/rendition-cache'
 import type { Services } from '@/services'

@@ -23,7 +23,10 @@ function createPagesHtml(pageImages: readonly string[]): string {
 }
 
 /** Deletes the printer's file even when the caller has stopped waiting for it. */
-async function renderPdfBytes({ files, printer }: PrintServices, html: string): Promise<Uint8Array> {
+async function renderPdfBytes(
+  { files, printer }: PrintServices,
+  html: string
+): Promise<Uint8Array> {
   try {
     const uri = await printer.renderPdf(html)
     return await files.readBytes(uri).finally(() => discardFile(files, uri))
@@ -36,7 +39,8 @@ async function renderPdfBytes({ files, printer }: PrintServices, html: string): 
 /** Rejects with `CancellationError` as soon as `signal` aborts, without waiting for `promise`. */
 function applyCancellation<T>(promise: Promise<T>, signal: AbortSignal): Promise<T> {
   return new Promise((resolve, reject) => {
-    const cancel = (): void => reject(new CancellationError('printing cancelled: signal.aborted=true'))
+    const cancel = (): void =>
+      reject(new CancellationError('printing cancelled: signal.aborted=true'))
     signal.addEventListener('abort', cancel)
     promise.finally(() => signal.removeEventListener('abort', cancel)).then(resolve, reject)
   })

@@ -5,6 +5,8 @@ import { useReducedMotion } from 'react-native-reanimated'
 
 import { AlignmentScreen } from '@/screens/AlignmentScreen'
 import { BookBuilderScreen } from '@/screens/BookBuilderScreen'
+import { BookPhotosScreen } from '@/screens/BookPhotosScreen'
+import { BookPreviewScreen } from '@/screens/BookPreviewScreen'
 import { CameraScreen } from '@/screens/CameraScreen'
 import { CatFormScreen } from '@/screens/CatFormScreen'
 import { CatListScreen } from '@/screens/CatListScreen'
@@ -57,12 +59,14 @@ export function RootNavigator(): JSX.Element {
           options={{ animation: 'fade' }}
         />
         <Stack.Group screenOptions={modalOptions}>
+          <Stack.Screen name="BookPhotos" component={BookPhotosScreen} />
           <Stack.Screen name="CatForm" component={CatFormScreen} />
           <Stack.Screen name="Comparison" component={ComparisonScreen} />
           <Stack.Screen name="PhotoImport" component={PhotoImportScreen} />
           <Stack.Screen name="RoomEditor" component={RoomEditorScreen} />
         </Stack.Group>
         <Stack.Group screenOptions={modalOptions} screenLayout={renderDarkRouteLayout}>
+          <Stack.Screen name="BookPreview" component={BookPreviewScreen} />
           <Stack.Screen name="Camera" component={CameraScreen} />
           <Stack.Screen name="Playback" component={PlaybackScreen} />
           <Stack.Screen name="Alignment" component={AlignmentScreen} />

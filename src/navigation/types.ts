@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
 import type { CompositeScreenProps } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
+import type { Book } from '@/domain/schemas'
 import type { PickedPhoto } from '@/services/pickers'
 
 export type RootStackParamList = {
@@ -19,6 +20,9 @@ export type RootStackParamList = {
   Alignment: { catId: string; photoIds: string[] }
   /** Without `bookId` it starts a draft, from `photoIds` when they are given. */
   BookBuilder: { catId: string; bookId?: string; photoIds?: string[] }
+  /** `book` is passed whole, because a new draft is not stored yet. */
+  BookPhotos: { book: Book }
+  BookPreview: { book: Book; pageIndex: number }
   /** Without `roomId` the editor starts a new room. */
   RoomEditor: { catId: string; roomId?: string }
   Room: { catId: string; roomId: string }

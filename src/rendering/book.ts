@@ -62,7 +62,12 @@ function drawPrints(canvas: SkCanvas, fonts: FontSet, { page, images }: BookPage
     canvas.translate(center.x, center.y)
     canvas.rotate(tiltDegrees, 0, 0)
     canvas.translate(-width / 2, -layout.frame.height / 2)
-    drawPrintFrame(canvas, fonts, { width, caption: print.caption, edge: 'outline', hasTape: page.kind === 'cover' })
+    drawPrintFrame(canvas, fonts, {
+      width,
+      caption: print.caption,
+      edge: 'outline',
+      hasTape: page.kind === 'cover',
+    })
     drawPrintPhoto(canvas, fonts, print, images, layout.photo)
     canvas.restore()
   })

@@ -16,6 +16,8 @@ export interface TextOptions {
 
 const SHRINK_FACTOR = 0.88
 const MAX_SHRINK_STEP_COUNT = 14
+/** A word that is still wider than the bounds after this many steps is split across lines. */
+const WHOLE_WORD_STEP_COUNT = 6
 const TEXT_ALIGNS = { left: TextAlign.Left, center: TextAlign.Center, right: TextAlign.Right }
 
 /** A paragraph, unlike Skia's `Text`, falls back to system fonts for other scripts and emoji. */
@@ -50,7 +52,10 @@ export function drawText(
   let paragraph = createParagraph(fonts, text, bounds.width, options)
   for (let step = 1; step <= MAX_SHRINK_STEP_COUNT; step++) {
     const lineCount = paragraph.getLineMetrics().length
-    if (lineCount <= (options.maxLineCount ?? 1) && paragraph.getHeight() <= bounds.height) break
+    const isInBounds =
+      lineCount <= (options.maxLineCount ?? 1) && paragraph.getHeight() <= bounds.height
+    const isWordSplit = lineCount > 1 && paragraph.getMinIntrinsicWidth() > bounds.width
+    if (isInBounds && (!isWordSplit || step > WHOLE_WORD_STEP_COUNT)) break
     paragraph.dispose()
     const fontSize = options.fontSize * SHRINK_FACTOR ** step
     paragraph = createParagraph(fonts, text, bounds.width, { ...options, fontSize })

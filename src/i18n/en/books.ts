@@ -37,7 +37,7 @@ export const books = {
     week: 'One a week',
     month: 'One a month',
     none: 'None',
-    required: 'Choose at least one photo',
+    required: 'Choose at least one',
     formatLimit: (maxCount: number): string => `A book holds up to ${maxCount} photos.`,
     formatSpread: (maxCount: number): string => `Spread ${maxCount} evenly`,
   },
@@ -66,6 +66,10 @@ export const books = {
     formatUnreadablePhoto: (photoLabel: string): string =>
       `A photo is missing or damaged: ${photoLabel}`,
     unreadablePhotoDetail: 'Take it out of this book, or restore a backup from Settings.',
+    truncated: {
+      message: 'That PDF has the cover and page 1',
+      detail: 'Unlock the full version to export every page.',
+    },
     failure: {
       message: 'The PDF couldn’t be made',
       detail: 'Your book is unchanged. Check that this phone has free space, then try again.',

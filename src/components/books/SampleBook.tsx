@@ -1,0 +1,30 @@
+import type { JSX } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import { strings } from '@/i18n/strings'
+import type { CoverPage } from '@/rendering/book-pages'
+
+import { BookCover } from './BookCover'
+
+const MAX_WIDTH = 172
+
+/** The illustration of the empty Books tab: a cover with the mascot and the cat's name. */
+export function SampleBook({ catName }: { catName: string }): JSX.Element {
+  const { height } = useWindowDimensions()
+  const page: CoverPage = {
+    kind: 'cover',
+    title: strings.books.empty.sampleTitle,
+    dateRange: null,
+    prints: [{ photo: null, caption: { title: catName, date: null } }],
+    hasWatermark: false,
+  }
+  return (
+    <View style={styles.tilted}>
+      <BookCover page={page} width={Math.round(Math.min(MAX_WIDTH, (height - 380) * 0.5))} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  tilted: { transform: [{ rotate: '-4deg' }] },
+})

@@ -1,0 +1,102 @@
+import { useCallback, useState, type JSX } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { QuickChoices } from '@/components/books/QuickChoices'
+import { formatBookSize } from '@/components/books/book-size'
+import { PhotoGrid } from '@/components/photos/PhotoGrid'
+import { Banner } from '@/components/ui/Banner'
+import { Screen } from '@/components/ui/Screen'
+import { HeaderTextButton, ScreenHeader } from '@/components/ui/ScreenHeader'
+import { useDiscardGuard } from '@/components/ui/use-discard-guard'
+import { createPhotoFields, filterPhotosByIds, MAX_BOOK_PHOTO_COUNT } from '@/domain/book'
+import { sampleEvenly } from '@/domain/record-lists'
+import type { Photo } from '@/domain/schemas'
+import { useAppContext } from '@/hooks/use-app-context'
+import { useAsyncAction } from '@/hooks/use-async-action'
+import { useCatTimeline } from '@/hooks/use-records'
+import { strings } from '@/i18n/strings'
+import type { RootScreenProps } from '@/navigation/types'
+import { saveBook } from '@/store/book-actions'
+import { spacing } from '@/theme/tokens'
+
+function createIdSet(photos: readonly Photo[]): ReadonlySet<string> {
+  return new Set(photos.map(photo => photo.id))
+}
+
+function formatSelectionSize(photoCount: number): string {
+  if (photoCount === 0) return strings.books.photoChoice.required
+  if (photoCount > MAX_BOOK_PHOTO_COUNT) return strings.common.formatPhotoCount(photoCount)
+  return formatBookSize(photoCount)
+}
+
+export function BookPhotosScreen({
+  navigation,
+  route,
+}: RootScreenProps<'BookPhotos'>): JSX.Element {
+  const { book } = route.params
+  const context = useAppContext()
+  const { photos, dayOneDate } = useCatTimeline(book.catId)
+  const [initialIds] = useState(() => createIdSet(filterPhotosByIds(photos, book.photoIds)))
+  const [selectedIds, setSelectedIds] = useState(initialIds)
+  const isChanged =
+    selectedIds.size !== initialIds.size || [...initialIds].some(id => !selectedIds.has(id))
+  const isOverLimit = selectedIds.size > MAX_BOOK_PHOTO_COUNT
+  const liftDiscardGuard = useDiscardGuard(isChanged)
+  const text = strings.books.photoChoice
+
+  const togglePhoto = useCallback(({ id }: Photo) => {
+    setSelectedIds(previousIds => {
+      const ids = new Set(previousIds)
+      if (!ids.delete(id)) ids.add(id)
+      return ids
+    })
+  }, [])
+  const selectPhotos = (chosen: readonly Photo[]): void => setSelectedIds(createIdSet(chosen))
+  const sampleSelection = (): void =>
+    selectPhotos(sampleEvenly(filterPhotosByIds(photos, selectedIds), MAX_BOOK_PHOTO_COUNT))
+  const submission = useAsyncAction(async () => {
+    if (isChanged) {
+      const selectedPhotos = filterPhotosByIds(photos, selectedIds)
+      await saveBook(context, book, createPhotoFields(selectedPhotos, book.coverPhotoId))
+    }
+    liftDiscardGuard()
+    if (navigation.isFocused()) navigation.goBack()
+  })
+
+  return (
+    <Screen>
+      <ScreenHeader
+        leading="cancel"
+        title={strings.books.builder.photos}
+        subtitle={formatSelectionSize(selectedIds.size)}
+        trailing={
+          <HeaderTextButton
+            label={strings.common.done}
+            isDisabled={selectedIds.size === 0 || isOverLimit}
+            onPress={submission.run}
+          />
+        }
+      />
+      <QuickChoices photos={photos} dayOneDate={dayOneDate} onChoose={selectPhotos} />
+      <PhotoGrid
+        photos={photos}
+        dayOneDate={dayOneDate}
+        selectedIds={selectedIds}
+        onPress={togglePhoto}
+      />
+      {isOverLimit && (
+        <View style={styles.notice}>
+          <Banner
+            icon="information-outline"
+            message={text.formatLimit(MAX_BOOK_PHOTO_COUNT)}
+            action={{ label: text.formatSpread(MAX_BOOK_PHOTO_COUNT), onPress: sampleSelection }}
+          />
+        </View>
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+})
