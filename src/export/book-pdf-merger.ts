@@ -28,8 +28,9 @@ function hasPageImage(resources: PdfLib.PDFDict | undefined): boolean {
   const { PDFDict, PDFName, PDFNumber, PDFStream } = loadPdfLib()
   const objects = resources?.lookupMaybe(PDFName.of('XObject'), PDFDict)
   if (!objects) return false
-  return objects.keys().some(key => {
-    const { dict } = objects.lookup(key, PDFStream)
+  const names = objects.keys()
+  return names.some(name => {
+    const { dict } = objects.lookup(name, PDFStream)
     const width = dict.lookupMaybe(PDFName.of('Width'), PDFNumber)?.asNumber() ?? 0
     return (
       width >= MIN_PAGE_IMAGE_WIDTH ||

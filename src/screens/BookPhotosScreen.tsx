@@ -1,8 +1,8 @@
 import { useCallback, useState, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { QuickChoices } from '@/components/books/QuickChoices'
 import { formatBookSize } from '@/components/books/book-size'
+import { QuickChoices } from '@/components/books/QuickChoices'
 import { PhotoGrid } from '@/components/photos/PhotoGrid'
 import { Banner } from '@/components/ui/Banner'
 import { Screen } from '@/components/ui/Screen'
