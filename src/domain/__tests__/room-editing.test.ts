@@ -1,0 +1,134 @@
+import fc from 'fast-check'
+
+import { createId } from '../../../testing/library'
+import { createShape } from '../../../testing/shapes'
+import { hasOverlap } from '../room-bounds'
+import { createRoomDraft, reduceRoomDraft } from '../room-draft'
+import { beginShapeDrag, CORNERS, findTouchedShape, getDragBounds } from '../room-drag'
+import { getLabelBounds } from '../room-labels'
+import { createRectShape, createStampShape, rotateShape } from '../room-shapes'
+import { STAMP_TYPES } from '../schemas'
+
+const TOUCH_SIZE = 120
+
+const coordinate = fc.integer({ min: -500, max: 1500 })
+const point = fc.record({ x: coordinate, y: coordinate })
+const edit = fc.record({
+  type: fc.constantFrom('stamp', 'draw', 'move', 'resize', 'rotate', 'delete', 'undo', 'redo'),
+  shapeIndex: fc.nat(),
+  stampType: fc.constantFrom(...STAMP_TYPES),
+  corner: fc.constantFrom(...CORNERS),
+  start: point,
+  end: point,
+})
+const edits = fc.array(edit, { maxLength: 40, size: 'max' })
+
+function applyEdit(draft, { type, shapeIndex, stampType, corner, start, end }) {
+  const applyAction = action => reduceRoomDraft(draft, action)
+  if (type === 'undo' || type === 'redo') return applyAction({ type })
+  if (type === 'stamp') {
+    return applyAction({
+      type: 'add',
+      shape: createStampShape(createId(), stampType, draft.shapes),
+    })
+  }
+  if (type === 'draw') {
+    const bounds = getDragBounds({ type, start }, end)
+    return bounds ? applyAction({ type: 'add', shape: createRectShape(createId(), bounds) }) : draft
+  }
+  const shape = draft.shapes[shapeIndex % draft.shapes.length]
+  if (!shape) return draft
+  if (type === 'delete') return applyAction({ type, shapeId: shape.id })
+  const changes =
+    type === 'rotate' ? rotateShape(shape) : getDragBounds({ type, start, shape, corner }, end)
+  return applyAction({ type: 'update', shapeId: shape.id, changes })
+}
+
+const applyEdits = list => list.reduce(applyEdit, createRoomDraft([]))
+
+test('keeps every shape inside the canvas', () => {
+  fc.assert(
+    fc.property(edits, list => {
+      for (const { x, y, w, h } of applyEdits(list).shapes) {
+        expect(Math.min(x, y)).toBeGreaterThanOrEqual(0)
+        expect(Math.min(w, h)).toBeGreaterThan(0)
+        expect(Math.max(x + w, y + h)).toBeLessThanOrEqual(1000)
+      }
+    })
+  )
+})
+
+test('keeps every shape on the grid', () => {
+  fc.assert(
+    fc.property(edits, list =>
+      applyEdits(list).shapes.every(({ x, y, w, h }) => [x, y, w, h].every(n => n % 10 === 0))
+    )
+  )
+})
+
+test('undo restores the shapes before the last edit', () => {
+  fc.assert(
+    fc.property(edits, edit, (list, lastEdit) => {
+      const before = applyEdits(list)
+      const after = applyEdit(before, lastEdit)
+      fc.pre(lastEdit.type !== 'undo' && after !== before)
+      expect(reduceRoomDraft(after, { type: 'undo' }).shapes).toBe(before.shapes)
+    })
+  )
+})
+
+test('redo restores the shapes before an undo', () => {
+  fc.assert(
+    fc.property(edits, list => {
+      const draft = applyEdits(list)
+      fc.pre(draft.undoStack.length > 0)
+      const undone = reduceRoomDraft(draft, { type: 'undo' })
+      expect(reduceRoomDraft(undone, { type: 'redo' }).shapes).toBe(draft.shapes)
+    })
+  )
+})
+
+test('adds no undo step for a drag that ends where it began', () => {
+  const shape = createShape()
+  const action = { type: 'update', shapeId: shape.id, changes: { x: shape.x, y: shape.y } }
+
+  expect(reduceRoomDraft(createRoomDraft([shape]), action).undoStack).toEqual([])
+})
+
+test('returns a shape to its position after four quarter turns', () => {
+  const shape = createShape({ x: 400, y: 400, w: 250, h: 80 })
+
+  expect(rotateShape(rotateShape(rotateShape(rotateShape(shape))))).toEqual(shape)
+})
+
+test('draws a single wall for a nearly straight drag', () => {
+  const drag = { type: 'draw', start: { x: 100, y: 100 } }
+
+  expect(getDragBounds(drag, { x: 600, y: 120 })).toEqual({ x: 100, y: 100, w: 500, h: 10 })
+})
+
+test('positions a new stamp clear of the others', () => {
+  const first = createStampShape('first', 'plant', [])
+
+  expect(hasOverlap(first, createStampShape('second', 'plant', [first]))).toBe(false)
+})
+
+test('gives a small shape a full touch target over a larger one', () => {
+  const smallShape = createShape({ x: 180, y: 150, w: 40, h: 40 })
+  const shapes = [smallShape, createShape()]
+
+  expect(findTouchedShape(shapes, { x: 255, y: 170 }, TOUCH_SIZE)).toBe(smallShape)
+})
+
+test('moves a small selected shape from its center, although its handles are close', () => {
+  const shape = createShape({ x: 180, y: 180, w: 40, h: 40 })
+
+  expect(beginShapeDrag([shape], shape, { x: 240, y: 240 }, TOUCH_SIZE).type).toBe('move')
+})
+
+test('puts a label above a shape that has a wall below it', () => {
+  const shape = createShape({ y: 700 })
+  const walls = createRectShape('walls', { x: 50, y: 50, w: 900, h: 820 })
+
+  expect(getLabelBounds(shape, 'sofa', [walls, shape]).y).toBeLessThan(shape.y)
+})

@@ -1,0 +1,108 @@
+import { clampValue } from './geometry'
+import { findPartitionIndex, groupByKey } from './record-lists'
+import type { RoamLog } from './schemas'
+import { getCalendarDate, getEpochDay } from './timestamps'
+
+/** Epoch days, both inclusive. */
+export interface DayRange {
+  startDay: number
+  endDay: number
+}
+
+export interface HistogramBin extends DayRange {
+  logCount: number
+}
+
+export type LogRow =
+  | { type: 'heading'; key: string; date: string }
+  | { type: 'log'; key: string; log: RoamLog; isFirst: boolean; isLast: boolean }
+
+/** An infinite end follows the span as logs are added and days pass. */
+export const UNBOUNDED_RANGE: DayRange = { startDay: -Infinity, endDay: Infinity }
+
+const MAX_BIN_COUNT = 45
+
+/** Returns the `YYYY-MM-DD` date of an epoch day. */
+export function getEpochDayDate(epochDay: number): string {
+  return getCalendarDate(new Date(Date.UTC(1970, 0, 1 + epochDay)).toISOString())
+}
+
+/**
+ * Sorts `logs`, given by instant, by their written day. The orders differ only after a change of
+ * time zone. The other functions of this module need this order.
+ */
+export function sortLogsByDay(logs: readonly RoamLog[]): readonly RoamLog[] {
+  let previousDate = ''
+  const isSorted = logs.every(({ loggedAt }) => {
+    const isInOrder = loggedAt > previousDate
+    previousDate = getCalendarDate(loggedAt)
+    return isInOrder
+  })
+  if (isSorted) return logs
+  const logsByDate = groupByKey(logs, log => getCalendarDate(log.loggedAt))
+  return [...logsByDate.keys()].sort().flatMap(date => logsByDate.get(date) ?? [])
+}
+
+/** Returns the range that covers every log and `today`. */
+export function getLogSpan(logs: readonly RoamLog[], today: string): DayRange {
+  const days = [logs[0]?.loggedAt, logs.at(-1)?.loggedAt].map(date => getEpochDay(date ?? today))
+  const todayDay = getEpochDay(today)
+  return { startDay: Math.min(...days, todayDay), endDay: Math.max(...days, todayDay) }
+}
+
+export function clampRange(range: DayRange, span: DayRange): DayRange {
+  return {
+    startDay: clampValue(range.startDay, span.startDay, span.endDay),
+    endDay: clampValue(range.endDay, span.startDay, span.endDay),
+  }
+}
+
+/** Makes each end of `range` that touches the same end of `span` infinite. */
+export function openRangeEnds(range: DayRange, span: DayRange): DayRange {
+  return {
+    startDay: range.startDay <= span.startDay ? -Infinity : range.startDay,
+    endDay: range.endDay >= span.endDay ? Infinity : range.endDay,
+  }
+}
+
+export function extendRange(range: DayRange, timestamp: string): DayRange {
+  const day = getEpochDay(timestamp)
+  return { startDay: Math.min(range.startDay, day), endDay: Math.max(range.endDay, day) }
+}
+
+function countLogsBefore(logs: readonly RoamLog[], epochDay: number): number {
+  return findPartitionIndex(logs, log => getEpochDay(log.loggedAt) < epochDay)
+}
+
+export function filterLogsByDateRange(logs: readonly RoamLog[], range: DayRange): RoamLog[] {
+  return logs.slice(countLogsBefore(logs, range.startDay), countLogsBefore(logs, range.endDay + 1))
+}
+
+/** Returns one bin per day, or bins of equally many days for a long `span`, oldest first. */
+export function createHistogram(logs: readonly RoamLog[], span: DayRange): HistogramBin[] {
+  const dayCount = span.endDay - span.startDay + 1
+  const daysPerBin = Math.ceil(dayCount / MAX_BIN_COUNT)
+  const binCount = Math.ceil(dayCount / daysPerBin)
+  return Array.from({ length: binCount }, (_, index) => {
+    const endDay = span.endDay - (binCount - 1 - index) * daysPerBin
+    const startDay = endDay - daysPerBin + 1
+    const logCount = countLogsBefore(logs, endDay + 1) - countLogsBefore(logs, startDay)
+    return { startDay, endDay, logCount }
+  })
+}
+
+/** Lists the newest `maxLogCount` logs, newest first, under one heading per day. */
+export function createLogRows(logs: readonly RoamLog[], maxLogCount: number): LogRow[] {
+  const newestLogs = logs.slice(-maxLogCount).reverse()
+  const logsByDate = groupByKey(newestLogs, log => getCalendarDate(log.loggedAt))
+  return [...logsByDate].flatMap(([date, dayLogs]): LogRow[] => [
+    { type: 'heading', key: date, date },
+    ...dayLogs.map((log, index) => ({
+      type: 'log' as const,
+      key: log.id,
+      log,
+      isFirst: index === 0,
+      isLast: index === dayLogs.length - 1,
+    })),
+  ])
+}

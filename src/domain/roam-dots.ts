@@ -1,0 +1,66 @@
+import type { Point } from './geometry'
+import { mergeSorted } from './record-lists'
+import { getDistance } from './room-bounds'
+import { ROOM_CANVAS_SIZE, type RoamLog } from './schemas'
+
+/** One or more logs, shown at the position of the newest. */
+export interface LogDot extends Point {
+  logCount: number
+  logGroups: RoamLog[][]
+}
+
+type LogGroup = [RoamLog, ...RoamLog[]]
+
+/** Groups `logs`, newest first, by grid cells so small that all the dots of a cell overlap. */
+function groupLogsByCell(logs: readonly RoamLog[], diameter: number): LogGroup[] {
+  const cellSize = diameter / Math.SQRT2
+  const columnCount = Math.floor(ROOM_CANVAS_SIZE / cellSize) + 1
+  const groupsByCell = new Array<LogGroup | undefined>(columnCount * columnCount)
+  const groups: LogGroup[] = []
+  for (const log of [...logs].reverse()) {
+    const cellIndex = Math.floor(log.y / cellSize) * columnCount + Math.floor(log.x / cellSize)
+    const group = groupsByCell[cellIndex]
+    if (group) {
+      group.push(log)
+    } else {
+      const newGroup: LogGroup = [log]
+      groupsByCell[cellIndex] = newGroup
+      groups.push(newGroup)
+    }
+  }
+  return groups
+}
+
+/** Merges `logs`, given oldest first, into dots at least `diameter` canvas units apart. */
+export function createLogDots(logs: readonly RoamLog[], diameter: number): LogDot[] {
+  const dots: LogDot[] = []
+  const squaredDiameter = diameter * diameter
+  for (const group of groupLogsByCell(logs, diameter)) {
+    const { x, y } = group[0]
+    const overlappingDot = dots.find(
+      dot => (dot.x - x) * (dot.x - x) + (dot.y - y) * (dot.y - y) < squaredDiameter
+    )
+    if (overlappingDot) {
+      overlappingDot.logCount += group.length
+      overlappingDot.logGroups.push(group)
+    } else {
+      dots.push({ x, y, logCount: group.length, logGroups: [group] })
+    }
+  }
+  return dots
+}
+
+/** Returns the dot's logs, newest first. */
+export function listDotLogs(dot: LogDot): RoamLog[] {
+  return [...mergeSorted([], dot.logGroups.flat(), log => log.loggedAt)].reverse()
+}
+
+export function findNearestDot(
+  dots: readonly LogDot[],
+  point: Point,
+  maxDistance: number
+): LogDot | undefined {
+  return dots
+    .filter(dot => getDistance(dot, point) <= maxDistance)
+    .sort((first, second) => getDistance(first, point) - getDistance(second, point))[0]
+}

@@ -1,0 +1,65 @@
+import { addQuarterTurn, type Point } from './geometry'
+import {
+  CANVAS_BOUNDS,
+  centerBounds,
+  getCenter,
+  getDistance,
+  hasOverlap,
+  type Bounds,
+} from './room-bounds'
+import type { Shape, StampType } from './schemas'
+
+export const MAX_SHAPE_COUNT = 300
+
+export const STAMP_SIZES: Record<StampType, Pick<Bounds, 'w' | 'h'>> = {
+  bed: { w: 200, h: 260 },
+  sofa: { w: 300, h: 140 },
+  table: { w: 180, h: 140 },
+  litter: { w: 120, h: 120 },
+  window: { w: 240, h: 40 },
+  door: { w: 120, h: 120 },
+  plant: { w: 100, h: 100 },
+  shelf: { w: 240, h: 80 },
+}
+
+const CANVAS_CENTER = getCenter(CANVAS_BOUNDS)
+const PLACEMENT_COORDINATES = [500, 350, 650, 200, 800]
+/** The candidate centers of a new stamp, nearest to the canvas center first. */
+const PLACEMENT_POINTS: Point[] = PLACEMENT_COORDINATES.flatMap(x =>
+  PLACEMENT_COORDINATES.map(y => ({ x, y }))
+).sort((first, second) => getDistance(first, CANVAS_CENTER) - getDistance(second, CANVAS_CENTER))
+
+export function createRectShape(id: string, bounds: Bounds): Shape {
+  return { id, kind: 'rect', stampType: null, ...bounds, rotationDegrees: 0, label: null }
+}
+
+/** Positions the stamp where it overlaps no other stamp, or else at the canvas center. */
+export function createStampShape(
+  id: string,
+  stampType: StampType,
+  shapes: readonly Shape[]
+): Shape {
+  const size = STAMP_SIZES[stampType]
+  const stamps = shapes.filter(shape => shape.kind === 'stamp')
+  const freePoint = PLACEMENT_POINTS.find(point => {
+    const candidate = centerBounds(size, point)
+    return !stamps.some(stamp => hasOverlap(stamp, candidate))
+  })
+  const bounds = centerBounds(size, freePoint ?? CANVAS_CENTER)
+  return { id, kind: 'stamp', stampType, ...bounds, rotationDegrees: 0, label: null }
+}
+
+/** Turns a shape clockwise around its center, shifting it to stay inside the canvas. */
+export function rotateShape(shape: Shape): Shape {
+  const rotationDegrees = addQuarterTurn(shape.rotationDegrees)
+  // A center between grid lines rounds up and down in turn, so that repeated turns do not drift.
+  const roundingBias = rotationDegrees % 180 === 0 ? -1 : 1
+  const { x, y } = getCenter(shape)
+  const center = { x: x + roundingBias, y: y + roundingBias }
+  return { ...shape, ...centerBounds({ w: shape.h, h: shape.w }, center), rotationDegrees }
+}
+
+/** Sorts the largest shape first, which is the drawing order: no shape hides a smaller one. */
+export function sortShapesByArea(shapes: readonly Shape[]): Shape[] {
+  return [...shapes].sort((first, second) => second.w * second.h - first.w * first.h)
+}
