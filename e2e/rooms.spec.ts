@@ -1,0 +1,151 @@
+import type { Locator, Page } from '@playwright/test'
+
+import { expect, test } from './support/test'
+
+type Position = [x: number, y: number]
+
+const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true })
+const getEditorCanvas = (page: Page) => page.getByRole('img', { name: /^Floor plan/ })
+const getMap = (page: Page) => page.getByRole('img', { name: /^Map of/ })
+
+/** Converts thousandths of the element's box, which are canvas units, to page coordinates. */
+async function getPagePosition(element: Locator, [x, y]: Position): Promise<Position> {
+  const box = await element.boundingBox()
+  return [box.x + (box.width * x) / 1000, box.y + (box.height * y) / 1000]
+}
+
+/** `hover` waits until the element is stable and no sheet covers it. */
+async function dragBetween(element: Locator, start: Position, end: Position) {
+  const { mouse } = element.page()
+  await element.hover()
+  await mouse.move(...(await getPagePosition(element, start)))
+  await mouse.down()
+  await mouse.move(...(await getPagePosition(element, end)), { steps: 6 })
+  await mouse.up()
+}
+
+/** The map ignores taps until the previous sheet has closed, so the tap is retried. */
+async function tapMap(page: Page, position: Position) {
+  await expect(page.getByRole('dialog')).toHaveCount(0)
+  await getMap(page).hover()
+  await expect(async () => {
+    await page.mouse.click(...(await getPagePosition(getMap(page), position)))
+    await expect(page.getByRole('dialog').first()).toBeAttached({ timeout: 5000 })
+  }).toPass()
+}
+
+async function openMapTab(page: Page) {
+  await getButton(page, /^Miso,/).click()
+  await page.getByRole('tab', { name: 'Map' }).click()
+}
+
+async function saveSheet(page: Page) {
+  await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click()
+  await expect(page.getByRole('dialog')).toHaveCount(0)
+}
+
+test.beforeEach(({ app }) => app.setTime('2027-01-10T09:41'))
+
+test('draws a room, logs, filters, and keeps it all after a restart', async ({ app, page }) => {
+  await app.seedLibrary({ cats: [{ name: 'Miso' }] })
+  await openMapTab(page)
+  await app.saveScreen('map-empty')
+  await getButton(page, 'Draw a room').click()
+  await app.saveScreen('room-editor-empty')
+
+  const canvas = getEditorCanvas(page)
+  await dragBetween(canvas, [100, 100], [900, 900])
+  await dragBetween(canvas, [700, 100], [710, 600])
+  await getButton(page, 'Add sofa').click()
+  await dragBetween(canvas, [500, 500], [300, 300])
+  await dragBetween(canvas, [470, 390], [570, 430])
+  await getButton(page, 'Label').click()
+  await page.getByRole('textbox', { name: 'Label' }).fill('nap corner')
+  await saveSheet(page)
+  await getButton(page, 'Add bed').click()
+  await getButton(page, 'Rotate').click()
+  await app.saveScreen('room-editor-drawn')
+  await getButton(page, 'Save').click()
+  await expect(page.getByText('Tap where you saw Miso')).toBeVisible()
+  await app.saveScreen('room-no-logs')
+
+  await tapMap(page, [300, 300])
+  await saveSheet(page)
+  await tapMap(page, [800, 800])
+  await getButton(page, /^Time,/).click()
+  await page.getByLabel('Choose a date').fill('2027-01-07T18:30')
+  await saveSheet(page)
+  await expect(page.getByTestId('log-dot')).toHaveCount(2)
+  await dragBetween(page.getByTestId('date-slider'), [30, 500], [650, 500])
+  await expect(page.getByTestId('log-dot')).toHaveCount(1)
+
+  await app.reload()
+  await openMapTab(page)
+  await getButton(page, /^Our home, Last seen: nap corner/).click()
+  await expect(page.getByTestId('log-dot')).toHaveCount(2)
+  const records = Object.entries(await app.readRecords())
+  const [, roomJson] = records.find(([key]) => key.startsWith('room:'))
+  expect(JSON.parse(roomJson).shapes).toMatchObject([
+    { kind: 'rect', x: 100, y: 100, w: 800, h: 800 },
+    { kind: 'rect', x: 700, y: 100, w: 10, h: 500 },
+    { stampType: 'sofa', x: 150, y: 230, w: 400, h: 180, label: 'nap corner' },
+    { stampType: 'bed', rotationDegrees: 90 },
+  ])
+})
+
+test('shows the sample room with its sheets', async ({ app, page }) => {
+  await app.loadSampleLibrary()
+  await openMapTab(page)
+  await app.saveScreen('map-rooms')
+  await getButton(page, /^Our home,/).click()
+  await dragBetween(page.getByTestId('date-slider'), [30, 500], [650, 500])
+  await expect(page.getByText(/^\d+ of 41 sightings$/)).toBeVisible()
+  await app.saveScreen('room')
+
+  await tapMap(page, [770, 480])
+  await app.saveScreen('room-log-sheet')
+  await saveSheet(page)
+  await tapMap(page, [770, 480])
+  await app.saveScreen('room-log-edit-sheet')
+  await getButton(page, 'Log here again').click()
+  await expect(getButton(page, 'Log here again')).toHaveCount(0)
+  await saveSheet(page)
+  await tapMap(page, [770, 480])
+  await expect(page.getByRole('heading', { name: '2 sightings' })).toBeVisible()
+  await app.saveScreen('room-dot-sheet')
+})
+
+test('edits and deletes the sample room', async ({ app, page }) => {
+  await app.loadSampleLibrary()
+  await openMapTab(page)
+  await getButton(page, /^Our home,/).click()
+  await getButton(page, 'Choose a spot from a list').click()
+  await app.saveScreen('room-spot-sheet')
+  await getButton(page, 'Sofa').click()
+  await saveSheet(page)
+  await getButton(page, 'Edit room').click()
+  await dragBetween(getEditorCanvas(page), [320, 360], [320, 340])
+  await app.saveScreen('room-editor')
+
+  await getButton(page, 'Delete room').click()
+  await app.saveScreen('room-delete-sheet')
+  await getButton(page, 'Delete').click()
+  await expect(page.getByText('Draw your home')).toBeVisible()
+})
+
+test('fits years of logs and the longest names', async ({ app, page }) => {
+  const name = 'Miso, Duchess of the Windowsill the Third'.slice(0, 40)
+  await app.seedLibrary({ cats: [{ name, generatedLogCount: 4000 }] })
+  await openMapTab(page)
+  await getButton(page, /^Our home,/).click()
+  await getButton(page, 'Edit room').click()
+  await getButton(page, 'Rename Our home').click()
+  await page.getByRole('textbox', { name: 'Room name' }).fill('Grandmother’s summer house two')
+  await saveSheet(page)
+  await app.saveScreen('room-editor-long-name')
+  await getButton(page, 'Save').click()
+  await dragBetween(page.getByTestId('date-slider'), [970, 500], [400, 500])
+  await expect(page.getByText(/of 4,000 sightings$/)).toBeVisible()
+  await app.saveScreen('room-years')
+})

@@ -1,0 +1,87 @@
+import type { JSX } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { rotateShape } from '@/domain/room-shapes'
+import type { Shape } from '@/domain/schemas'
+import { MAX_SHAPE_LABEL_LENGTH } from '@/domain/text'
+import { useAsyncAction } from '@/hooks/use-async-action'
+import { strings } from '@/i18n/strings'
+import { spacing } from '@/theme/tokens'
+
+import type { RoomEditor } from './use-room-editor'
+import { Chip } from '../ui/Chip'
+import { IconButton } from '../ui/IconButton'
+import { useTextPrompt } from '../ui/use-text-prompt'
+
+export function EditorToolbar({ editor }: { editor: RoomEditor }): JSX.Element {
+  const { draft, selectedShape: shape, dispatch } = editor
+  const labels = strings.rooms.editor
+  const promptForText = useTextPrompt()
+
+  const editLabel = useAsyncAction(async ({ id, label }: Shape) => {
+    const text = await promptForText({
+      label: labels.label,
+      initialText: label ?? '',
+      maxLength: MAX_SHAPE_LABEL_LENGTH,
+      placeholder: labels.labelPlaceholder,
+      isOptional: true,
+    })
+    if (text === undefined) return
+    dispatch({ type: 'update', shapeId: id, changes: { label: text || null } })
+  })
+
+  return (
+    <View style={styles.toolbar}>
+      <View style={styles.group}>
+        <IconButton
+          variant="tonal"
+          icon="undo"
+          label={labels.undo}
+          isDisabled={draft.undoStack.length === 0}
+          onPress={() => dispatch({ type: 'undo' })}
+        />
+        <IconButton
+          variant="tonal"
+          icon="redo"
+          label={labels.redo}
+          isDisabled={draft.redoStack.length === 0}
+          onPress={() => dispatch({ type: 'redo' })}
+        />
+      </View>
+      <View style={styles.group}>
+        <IconButton
+          variant="tonal"
+          icon="rotate-right"
+          label={labels.rotate}
+          isDisabled={!shape}
+          onPress={() =>
+            shape && dispatch({ type: 'update', shapeId: shape.id, changes: rotateShape(shape) })
+          }
+        />
+        <Chip
+          icon="label-outline"
+          label={labels.label}
+          isDisabled={!shape}
+          onPress={() => shape && editLabel.run(shape)}
+        />
+        <IconButton
+          variant="tonal"
+          icon="trash-can-outline"
+          label={labels.deleteShape}
+          isDisabled={!shape}
+          onPress={() => shape && dispatch({ type: 'delete', shapeId: shape.id })}
+        />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.sm,
+  },
+  group: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+})

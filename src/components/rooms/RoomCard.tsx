@@ -1,0 +1,63 @@
+import { memo, useMemo, type JSX } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { getRoomLogs } from '@/domain/library'
+import { createShapeIndex, findShapeAt } from '@/domain/room-shape-index'
+import type { Room } from '@/domain/schemas'
+import { useAppState } from '@/hooks/use-app-context'
+import { useToday } from '@/hooks/use-today'
+import { joinDetails } from '@/i18n/captions'
+import { formatLogTime, getShapeName } from '@/i18n/room-captions'
+import { strings } from '@/i18n/strings'
+import { paperColors } from '@/theme/colors'
+import { spacing } from '@/theme/tokens'
+
+import { RoomImage } from './RoomImage'
+import { Card } from '../ui/Card'
+
+const PICTURE_SIDE = 250
+
+interface RoomCardProps {
+  room: Room
+  onPress: (roomId: string) => void
+}
+
+export const RoomCard = memo(function RoomCard({ room, onPress }: RoomCardProps): JSX.Element {
+  const lastLog = useAppState(state => getRoomLogs(state.library, room.id).at(-1))
+  const shapeIndex = useMemo(() => createShapeIndex(room.shapes), [room.shapes])
+  const today = useToday()
+  const detail = lastLog
+    ? joinDetails(
+        strings.rooms.formatLastLog(getShapeName(findShapeAt(shapeIndex, lastLog))),
+        formatLogTime(lastLog.loggedAt, today)
+      )
+    : strings.rooms.noLogs
+  return (
+    <Card
+      picture={
+        <View style={styles.picture}>
+          <RoomImage
+            key={room.id}
+            shapes={room.shapes}
+            cacheKey={`${room.id}:${room.updatedAt}`}
+            side={PICTURE_SIDE}
+            pawPoint={lastLog}
+          />
+        </View>
+      }
+      title={room.name}
+      detail={detail}
+      onPress={() => onPress(room.id)}
+    />
+  )
+})
+
+const styles = StyleSheet.create({
+  picture: {
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: paperColors.edge,
+    backgroundColor: paperColors.paper,
+  },
+})

@@ -1,0 +1,41 @@
+import type { JSX } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import type { Bounds } from '@/domain/room-bounds'
+import { createRectShape, createStampShape } from '@/domain/room-shapes'
+import type { Shape, StampType } from '@/domain/schemas'
+
+import { RoomImage } from './RoomImage'
+import { RoomPaper } from './RoomPaper'
+
+const MAX_SIDE = 240
+
+function createStamp(stampType: StampType, bounds: Bounds): Shape {
+  return { ...createStampShape(stampType, stampType, []), ...bounds }
+}
+
+const SHAPES = [
+  createRectShape('walls', { x: 90, y: 100, w: 820, h: 800 }),
+  createStamp('window', { x: 220, y: 70, w: 360, h: 60 }),
+  createStamp('plant', { x: 700, y: 140, w: 170, h: 170 }),
+  createStamp('sofa', { x: 170, y: 290, w: 460, h: 200 }),
+  createStamp('table', { x: 270, y: 570, w: 260, h: 190 }),
+  createStamp('door', { x: 660, y: 720, w: 180, h: 180 }),
+]
+const PAW_POINT = { x: 490, y: 420 }
+
+/** The illustration of the empty Map tab. */
+export function RoomIllustration(): JSX.Element {
+  const side = Math.round(Math.min(MAX_SIDE, useWindowDimensions().height * 0.27))
+  return (
+    <View style={styles.tilt}>
+      <RoomPaper side={side}>
+        <RoomImage shapes={SHAPES} cacheKey="illustration" side={side} pawPoint={PAW_POINT} />
+      </RoomPaper>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  tilt: { transform: [{ rotate: '-3deg' }] },
+})

@@ -1,0 +1,57 @@
+import type { JSX } from 'react'
+import { StyleSheet, Text, View } from 'react-native'
+
+import { STAMP_TYPES, type StampType } from '@/domain/schemas'
+import { strings } from '@/i18n/strings'
+import { renderDataUri } from '@/rendering/image-uri-cache'
+import { drawStampIcon } from '@/rendering/room'
+import { paperColors } from '@/theme/colors'
+import { MAX_BAR_FONT_SCALE, radii, spacing, typography } from '@/theme/tokens'
+
+import { OffscreenImage } from '../ui/OffscreenImage'
+import { ScalingPressable } from '../ui/ScalingPressable'
+
+const ICON_SIZE = { width: 62, height: 48 }
+
+export function StampPalette({ onSelect }: { onSelect: (type: StampType) => void }): JSX.Element {
+  return (
+    <View style={styles.palette}>
+      {STAMP_TYPES.map(stampType => (
+        <ScalingPressable
+          key={stampType}
+          aria-label={strings.rooms.editor.formatAddStamp(strings.rooms.stampNames[stampType])}
+          onPress={() => onSelect(stampType)}
+          style={styles.tile}
+        >
+          <OffscreenImage
+            {...ICON_SIZE}
+            cacheKey={`stamp:${stampType}`}
+            render={size =>
+              renderDataUri(size, canvas => drawStampIcon(canvas, stampType, size), 'png')
+            }
+          />
+          <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.name}>
+            {strings.rooms.stampNames[stampType]}
+          </Text>
+        </ScalingPressable>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  palette: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: {
+    // Four tiles fit a row, and grow to fill it.
+    flexBasis: '21%',
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radii.control,
+    borderColor: paperColors.edge,
+    backgroundColor: paperColors.paper,
+  },
+  name: { ...typography.captionStrong, textAlign: 'center', color: paperColors.ink },
+})

@@ -1,0 +1,151 @@
+import {
+  createPicture,
+  PathVerb,
+  Skia,
+  type SkCanvas,
+  type SkPicture,
+} from '@shopify/react-native-skia'
+import type { OpSet, ResolvedOptions } from 'roughjs/bin/core'
+
+import type { Point, Size } from '@/domain/geometry'
+import { getLabelBounds, getLabelSize, LABEL_FONT_SIZE } from '@/domain/room-labels'
+import { sortShapesByArea, STAMP_SIZES } from '@/domain/room-shapes'
+import { ROOM_CANVAS_SIZE, type Shape, type StampType } from '@/domain/schemas'
+import { getTextSeed } from '@/domain/seed'
+import type { FontSet } from '@/services/fonts'
+import { paperColors } from '@/theme/colors'
+import { roomColors } from '@/theme/room-colors'
+
+import { drawSvgPath, drawWithPaint, type PaintOptions } from './primitives'
+import { createSketch } from './room-sketches'
+import { drawText } from './text'
+
+const PATH_VERBS = { move: PathVerb.Move, lineTo: PathVerb.Line, bcurveTo: PathVerb.Cubic }
+const GRID_DOT_SPACING = 50
+const GRID_COORDINATES = Array.from(
+  { length: ROOM_CANVAS_SIZE / GRID_DOT_SPACING - 1 },
+  (_, index) => (index + 1) * GRID_DOT_SPACING
+)
+const GRID_PATH = GRID_COORDINATES.flatMap(x => GRID_COORDINATES.map(y => `M${x} ${y}h0.1`)).join(
+  ''
+)
+/** Sketched lines stray outside their shape by less than this many canvas units. */
+const SKETCH_MARGIN = 20
+/** The longer side of a stamp in the palette, in canvas units. It sets the weight of the lines. */
+const STAMP_ICON_SIZE = 150
+
+// Shapes are immutable, so each is sketched once, and its pictures are collected with it.
+const shapePictures = new WeakMap<Shape, SkPicture>()
+const labelPictures = new WeakMap<Shape, SkPicture>()
+
+function getPaintOptions({ type }: OpSet, options: ResolvedOptions): PaintOptions {
+  const fillColor = options.fill ?? paperColors.paper
+  if (type === 'fillPath') return { color: fillColor }
+  if (type === 'fillSketch') return { color: fillColor, strokeWidth: options.fillWeight }
+  return { color: options.stroke, strokeWidth: options.strokeWidth }
+}
+
+function drawSketch(canvas: SkCanvas, stampType: StampType | null, size: Size, seed: number): void {
+  for (const { sets, options } of createSketch(stampType, size, seed)) {
+    for (const set of sets.filter(({ ops }) => ops.length > 0)) {
+      const path = Skia.Path.MakeFromCmds(set.ops.map(({ op, data }) => [PATH_VERBS[op], ...data]))
+      if (!path) throw new Error(`invalid sketch path: stampType=${stampType} seed=${seed}`)
+      drawWithPaint(getPaintOptions(set, options), paint => canvas.drawPath(path, paint))
+      path.dispose()
+    }
+  }
+}
+
+function getCachedPicture(
+  cache: WeakMap<Shape, SkPicture>,
+  shape: Shape,
+  draw: (canvas: SkCanvas) => void
+): SkPicture {
+  const side = ROOM_CANVAS_SIZE + 2 * SKETCH_MARGIN
+  const picture =
+    cache.get(shape) ??
+    createPicture(draw, { x: -SKETCH_MARGIN, y: -SKETCH_MARGIN, width: side, height: side })
+  cache.set(shape, picture)
+  return picture
+}
+
+/** The picture has the shape's top left corner at the origin, so its lines survive a move. */
+export function getShapePicture(shape: Shape): SkPicture {
+  return getCachedPicture(shapePictures, shape, canvas => {
+    const isSideways = shape.rotationDegrees % 180 !== 0
+    const [width, height] = isSideways ? [shape.h, shape.w] : [shape.w, shape.h]
+    canvas.translate(shape.w / 2, shape.h / 2)
+    canvas.rotate(shape.rotationDegrees, 0, 0)
+    canvas.translate(-width / 2, -height / 2)
+    drawSketch(canvas, shape.stampType, { width, height }, getTextSeed(shape.id))
+  })
+}
+
+function drawPictureAt(canvas: SkCanvas, picture: SkPicture, { x, y }: Point): void {
+  canvas.save()
+  canvas.translate(x, y)
+  canvas.drawPicture(picture)
+  canvas.restore()
+}
+
+export function drawGrid(canvas: SkCanvas): void {
+  drawSvgPath(canvas, GRID_PATH, { color: roomColors.grid, strokeWidth: 4 })
+}
+
+export function drawShapes(canvas: SkCanvas, shapes: readonly Shape[]): void {
+  for (const shape of shapes) drawPictureAt(canvas, getShapePicture(shape), shape)
+}
+
+/** Draws the labels of `shapes`, clear of `allShapes` where there is space. */
+export function drawLabels(
+  canvas: SkCanvas,
+  fonts: FontSet,
+  shapes: readonly Shape[],
+  allShapes: readonly Shape[]
+): void {
+  for (const shape of shapes) {
+    const { label } = shape
+    if (label === null) continue
+    const picture = getCachedPicture(labelPictures, shape, labelCanvas => {
+      const { w, h } = getLabelSize(label)
+      drawText(
+        labelCanvas,
+        fonts,
+        label,
+        { x: 0, y: 0, width: w, height: h },
+        { font: 'handwriting', fontSize: LABEL_FONT_SIZE, color: paperColors.ink, align: 'center' }
+      )
+    })
+    drawPictureAt(canvas, picture, getLabelBounds(shape, label, allShapes))
+  }
+}
+
+/** Draws a room's layout, without a background, in a square of `side` at the origin. */
+export function drawRoom(
+  canvas: SkCanvas,
+  fonts: FontSet,
+  shapes: readonly Shape[],
+  side: number
+): void {
+  canvas.save()
+  canvas.scale(side / ROOM_CANVAS_SIZE, side / ROOM_CANVAS_SIZE)
+  drawGrid(canvas)
+  drawShapes(canvas, sortShapesByArea(shapes))
+  drawLabels(canvas, fonts, shapes, shapes)
+  canvas.restore()
+}
+
+/** Draws a stamp with its default proportions, centered in `size`. */
+export function drawStampIcon(canvas: SkCanvas, stampType: StampType, size: Size): void {
+  const { w, h } = STAMP_SIZES[stampType]
+  const scale = size.width / (STAMP_ICON_SIZE + SKETCH_MARGIN)
+  const maxHeight = size.height / scale - SKETCH_MARGIN / 2
+  const fitScale = Math.min(STAMP_ICON_SIZE / w, maxHeight / h)
+  const sketchSize = { width: w * fitScale, height: Math.max(h * fitScale, maxHeight / 3) }
+  canvas.save()
+  canvas.translate(size.width / 2, size.height / 2)
+  canvas.scale(scale, scale)
+  canvas.translate(-sketchSize.width / 2, -sketchSize.height / 2)
+  drawSketch(canvas, stampType, sketchSize, getTextSeed(stampType))
+  canvas.restore()
+}

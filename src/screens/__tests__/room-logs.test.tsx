@@ -1,0 +1,176 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import { createFakeServices } from '../../../dev/services.fake'
+import {
+  adjustSlider,
+  flushAsyncWork,
+  pickDate,
+  pressControl,
+  typeText,
+  waitUntilSheetCloses,
+} from '../../../testing/app'
+import { readStoredRecords } from '../../../testing/library'
+import { countDots, openRoom, seedRoom, tapMap } from '../../../testing/rooms'
+
+const SOFA_POINT = { x: 200, y: 200 }
+const FLOOR_POINT = { x: 800, y: 800 }
+const EARLIER_LOG = { x: 500, y: 500, loggedAt: '2025-03-08T12:00:00Z', note: 'Earlier' }
+const LATER_LOG = { ...SOFA_POINT, loggedAt: '2025-03-09T12:00:00Z', note: 'Later' }
+
+let services
+
+beforeEach(() => {
+  services = createFakeServices()
+})
+
+async function openRoomWithLogs(...logs) {
+  const records = await seedRoom(services, { logs })
+  await openRoom(services)
+  return records.logs
+}
+
+async function saveSheet() {
+  await pressControl('Save')
+  await waitUntilSheetCloses()
+}
+
+async function readLogs() {
+  return (await readStoredRecords(services)).logs
+}
+
+test('logs the current time in two taps', async () => {
+  await openRoomWithLogs()
+  await tapMap(SOFA_POINT)
+  await saveSheet()
+
+  expect(await readLogs()).toMatchObject([
+    { ...SOFA_POINT, note: null, loggedAt: expect.stringMatching(/^2025-03-10T12:00:00/) },
+  ])
+})
+
+test('acceptance 10: the slider hides the dots of an excluded date', async () => {
+  await openRoomWithLogs(EARLIER_LOG, LATER_LOG)
+  await tapMap(FLOOR_POINT)
+  await saveSheet()
+  expect(countDots()).toBe(3)
+
+  await adjustSlider('From', 'increment')
+
+  expect(countDots()).toBe(2)
+  expect(screen.queryByText('Earlier')).toBeNull()
+  expect(screen.getByText('Later')).toBeOnTheScreen()
+})
+
+test('widens the date range to show a new log', async () => {
+  await openRoomWithLogs(EARLIER_LOG)
+  await adjustSlider('To', 'decrement', 2)
+  await tapMap(FLOOR_POINT)
+  await saveSheet()
+
+  expect(countDots()).toBe(2)
+})
+
+test('offers all days when the range has no log', async () => {
+  await openRoomWithLogs(EARLIER_LOG)
+  await adjustSlider('From', 'increment')
+  await pressControl('Show all days')
+
+  expect(countDots()).toBe(1)
+})
+
+test('ignores a tap outside the canvas', async () => {
+  await openRoomWithLogs()
+  await tapMap({ x: 1020, y: 500 })
+
+  expect(screen.queryByText('Spotted Miso')).toBeNull()
+})
+
+test('saves one log for two presses of Save', async () => {
+  await openRoomWithLogs()
+  await tapMap(SOFA_POINT)
+  const saveButton = await screen.findByRole('button', { name: 'Save' })
+  fireEvent.press(saveButton)
+  await flushAsyncWork()
+  fireEvent.press(saveButton)
+  await waitUntilSheetCloses()
+
+  expect(await readLogs()).toHaveLength(1)
+})
+
+test('refuses a future time', async () => {
+  await openRoomWithLogs()
+  await tapMap(SOFA_POINT)
+  await pressControl(/^Time,/)
+  await pickDate('2025-03-10T12:01')
+  await pressControl('Save')
+
+  expect(screen.getByText('Choose now or an earlier time.')).toBeOnTheScreen()
+  expect(await readLogs()).toEqual([])
+})
+
+test('refuses a note of 121 characters', async () => {
+  await openRoomWithLogs()
+  await tapMap(SOFA_POINT)
+  await typeText('Note', 'a'.repeat(121))
+  await pressControl('Save')
+
+  expect(screen.getByText('Use 120 characters or fewer.')).toBeOnTheScreen()
+  expect(await readLogs()).toEqual([])
+})
+
+test('keeps the typed note when saving fails', async () => {
+  await openRoomWithLogs()
+  await tapMap(SOFA_POINT)
+  await typeText('Note', 'Asleep')
+  services.disk.fault = 'full'
+  await pressControl('Save')
+
+  expect(await screen.findByText('Not enough storage')).toBeOnTheScreen()
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Asleep')
+})
+
+test('keeps the timestamp and its offset when only the note changes', async () => {
+  const [log] = await openRoomWithLogs({ ...SOFA_POINT, loggedAt: '2025-03-09T08:00:12.345+13:00' })
+  await pressControl(/^Sofa,/)
+  await typeText('Note', 'Asleep')
+  await saveSheet()
+
+  expect(await readLogs()).toEqual([{ ...log, note: 'Asleep' }])
+})
+
+test('deletes a log from its dot', async () => {
+  await openRoomWithLogs(LATER_LOG)
+  await tapMap(SOFA_POINT)
+  await pressControl('Delete sighting')
+  await pressControl('Delete')
+  await screen.findByText('Sighting deleted')
+
+  expect(countDots()).toBe(0)
+})
+
+test('logs again at the position of a dot', async () => {
+  await openRoomWithLogs(LATER_LOG)
+  await tapMap({ x: 210, y: 210 })
+  await pressControl('Log here again')
+  await screen.findByText(/^Today, 12:00/)
+  await saveSheet()
+
+  expect(await readLogs()).toMatchObject([SOFA_POINT, SOFA_POINT])
+})
+
+test('lists the logs of a merged dot', async () => {
+  await openRoomWithLogs(LATER_LOG, { ...EARLIER_LOG, x: 205, y: 205 })
+  await tapMap(SOFA_POINT)
+
+  expect(await screen.findByText('Sofa · Earlier')).toBeOnTheScreen()
+  expect(screen.getByText('Sofa · Later')).toBeOnTheScreen()
+})
+
+test('logs at a shape chosen from the list', async () => {
+  await openRoomWithLogs()
+  await pressControl('Choose a spot from a list')
+  await pressControl('Sofa')
+  await saveSheet()
+
+  expect(screen.getByText('Favorite spot: Sofa')).toBeOnTheScreen()
+})
