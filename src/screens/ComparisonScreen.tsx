@@ -1,12 +1,41 @@
-import type { JSX } from 'react'
+import { useMemo, useState, type JSX } from 'react'
 
+import { MascotPrints } from '@/components/cats/MascotPrints'
+import { ComparisonEditor } from '@/components/comparison/ComparisonEditor'
+import { EmptyState } from '@/components/ui/EmptyState'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenHeader } from '@/components/ui/ScreenHeader'
+import { getPairIntervalDays, getPhotoPair } from '@/domain/comparison'
+import { useCatTimeline } from '@/hooks/use-records'
+import { strings } from '@/i18n/strings'
+import type { RootScreenProps } from '@/navigation/types'
 
-export function ComparisonScreen(): JSX.Element {
+export function ComparisonScreen(props: RootScreenProps<'Comparison'>): JSX.Element {
+  const { catId } = props.route.params
+  const timeline = useCatTimeline(catId)
+  const { cat, photos } = timeline
+  const [chosenIds, setChosenIds] = useState<string[]>([])
+  const pair = useMemo(() => getPhotoPair(photos, chosenIds), [photos, chosenIds])
+  const { title, formatInterval, empty } = strings.comparison
+  const openCamera = (): void => props.navigation.navigate('Camera', { catId })
+
   return (
     <Screen>
-      <ScreenHeader />
+      <ScreenHeader
+        leading="close"
+        title={title}
+        subtitle={pair && formatInterval(getPairIntervalDays(pair))}
+      />
+      {pair ? (
+        <ComparisonEditor timeline={timeline} pair={pair} onChange={setChosenIds} />
+      ) : (
+        <EmptyState
+          illustration={<MascotPrints />}
+          title={empty.title}
+          message={empty.formatMessage(cat.name, photos.length)}
+          action={{ label: empty.action, icon: 'camera', onPress: openCamera }}
+        />
+      )}
     </Screen>
   )
 }

@@ -1,12 +1,58 @@
-import type { JSX } from 'react'
+import { useEffect, type JSX } from 'react'
 
+import { IconButton } from '@/components/ui/IconButton'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenHeader } from '@/components/ui/ScreenHeader'
+import { PhotoPager } from '@/components/viewer/PhotoPager'
+import { useIsPhotoUnreadable } from '@/components/viewer/use-is-photo-unreadable'
+import { usePhotoCursor } from '@/components/viewer/use-photo-cursor'
+import { usePhotoDeletion } from '@/components/viewer/use-photo-editing'
+import { ViewerActions } from '@/components/viewer/ViewerActions'
+import { useAsyncAction } from '@/hooks/use-async-action'
+import { useCatTimeline } from '@/hooks/use-records'
+import { formatElapsedTime } from '@/i18n/captions'
+import { formatLongDate } from '@/i18n/formats'
+import { strings } from '@/i18n/strings'
+import type { RootScreenProps } from '@/navigation/types'
 
-export function PhotoViewerScreen(): JSX.Element {
+export function PhotoViewerScreen(props: RootScreenProps<'PhotoViewer'>): JSX.Element {
+  const { navigation, route } = props
+  const { cat, photos, dayOneDate } = useCatTimeline(route.params.catId)
+  const { moveToIndex, ...cursor } = usePhotoCursor(photos, route.params.photoId)
+  const { photo } = cursor
+  const isUnreadable = useIsPhotoUnreadable(photo) && photos.length > 0
+  const confirmDeletion = usePhotoDeletion(dayOneDate)
+  const deletePhoto = useAsyncAction(() => confirmDeletion(photo))
+
+  useEffect(() => {
+    if (photos.length === 0 && navigation.isFocused()) navigation.goBack()
+  }, [navigation, photos])
+
   return (
     <Screen>
-      <ScreenHeader />
+      <ScreenHeader
+        title={formatLongDate(photo.takenAt)}
+        subtitle={formatElapsedTime(dayOneDate, photo.takenAt)}
+        trailing={
+          <IconButton
+            icon="trash-can-outline"
+            label={strings.viewer.deletePhoto}
+            onPress={deletePhoto.run}
+          />
+        }
+      />
+      <PhotoPager
+        photos={photos}
+        cursor={cursor}
+        dayOneDate={dayOneDate}
+        notice={isUnreadable ? strings.viewer.missing.message : null}
+        onIndexChange={moveToIndex}
+      />
+      <ViewerActions
+        photo={photo}
+        subject={{ catName: cat.name, dayOneDate }}
+        isUnreadable={isUnreadable}
+      />
     </Screen>
   )
 }

@@ -1,1 +1,61 @@
-export const viewer = {}
+import { formatCount, formatNumber } from '../formats'
+
+export const viewer = {
+  sharePrint: 'Share print',
+  saveToGallery: 'Save to gallery',
+  editDate: 'Edit date',
+  lineUp: 'Line up',
+  rotate: 'Rotate',
+  deletePhoto: 'Delete photo',
+  nextPhoto: 'Next photo',
+  previousPhoto: 'Previous photo',
+  formatPosition: (photoNumber: number, photoCount: number): string =>
+    `${formatNumber(photoNumber)} of ${formatNumber(photoCount)}`,
+  datePrompt: { title: 'Date taken', message: 'The day count and the order follow this date.' },
+  dateChanged: 'Date changed',
+  missing: { message: 'Photo missing or damaged', action: 'Restore from a backup' },
+  deletion: {
+    title: 'Delete this photo?',
+    formatMessage: (photoLabel: string, bookCount: number): string => {
+      const books = bookCount === 0 ? '' : ` and from ${formatCount(bookCount, 'book')}`
+      return `${photoLabel} will be removed from the timeline${books}. This can’t be undone.`
+    },
+    done: 'Photo deleted',
+  },
+  gallery: {
+    progressTitle: 'Saving to your gallery',
+    stopped: 'Saving stopped',
+    formatSaved: (count: number): string =>
+      count === 1
+        ? 'Saved to your gallery'
+        : `${formatCount(count, 'photo')} saved to your gallery`,
+    formatPartlySaved: (savedCount: number, totalCount: number): string =>
+      `${formatNumber(savedCount)} of ${formatCount(totalCount, 'photo')} saved, oldest first.`,
+    denied: {
+      title: 'No access to your gallery',
+      message: 'Allow Purrlapse to add photos in your phone’s settings, or share them instead.',
+      share: 'Share instead',
+      openSettings: 'Open settings',
+    },
+  },
+  archive: {
+    print: { progressTitle: 'Making your prints', description: 'Prints' },
+    original: { progressTitle: 'Packing your photos', description: 'Photos' },
+    tooLarge: 'Too many for one zip file',
+  },
+  formatLimit: (maxCount: number): string => `Select up to ${formatCount(maxCount, 'photo')}.`,
+  formatSkipped: (count: number): string =>
+    `Left out ${formatCount(count, 'missing or damaged photo')}`,
+  selection: {
+    formatTitle: (count: number): string =>
+      count === 0 ? 'Select photos' : `${formatNumber(count)} selected`,
+    all: 'All',
+    none: 'None',
+    play: 'Play',
+    book: 'Book',
+    export: 'Export',
+    formatExportTitle: (count: number): string => `Export ${formatCount(count, 'photo')}`,
+    sharePrints: { title: 'Share prints', detail: 'One zip file, with frames and captions' },
+    saveOriginals: { title: 'Save to gallery', detail: 'The original photos, with their dates' },
+  },
+}

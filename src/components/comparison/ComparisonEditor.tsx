@@ -1,0 +1,92 @@
+import { useMemo, type JSX } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { OPPOSITE_SLOTS, type ComparisonSlot, type PhotoPair } from '@/domain/comparison'
+import { renderComparisonImage } from '@/export/comparison-image'
+import { getExportBaseName } from '@/export/export-files'
+import { useAppContext, useAppState } from '@/hooks/use-app-context'
+import { useAsyncAction } from '@/hooks/use-async-action'
+import type { CatTimeline } from '@/hooks/use-records'
+import { strings } from '@/i18n/strings'
+import { isUnlocked } from '@/store/app-context'
+import { spacing } from '@/theme/tokens'
+
+import { ComparisonStage } from './ComparisonStage'
+import { useStoredImage } from './use-stored-image'
+import { usePhotoChooser } from '../photos/use-photo-chooser'
+import { AppText } from '../ui/AppText'
+import { Button } from '../ui/Button'
+import { useJpegSharing } from '../viewer/use-jpeg-sharing'
+
+interface ComparisonEditorProps {
+  timeline: CatTimeline
+  pair: PhotoPair
+  /** Receives the ids of the new pair, in either order. */
+  onChange: (photoIds: string[]) => void
+}
+
+export function ComparisonEditor({ timeline, pair, onChange }: ComparisonEditorProps): JSX.Element {
+  const { cat, photos, dayOneDate } = timeline
+  const { fonts, services } = useAppContext()
+  const choosePhoto = usePhotoChooser()
+  const shareJpeg = useJpegSharing()
+  const hasWatermark = !useAppState(isUnlocked)
+  const earlier = useStoredImage(pair.earlier.id)
+  const later = useStoredImage(pair.later.id)
+  const comparison = useMemo(
+    () => ({ pair, images: { earlier, later }, dayOneDate, hasWatermark }),
+    [dayOneDate, earlier, hasWatermark, later, pair]
+  )
+  const hasAlternatives = photos.length > 2
+  const hasUnreadablePhoto = earlier === 'unreadable' || later === 'unreadable'
+
+  const replacePhoto = useAsyncAction(async (slot: ComparisonSlot) => {
+    const keptPhoto = pair[OPPOSITE_SLOTS[slot]]
+    const chosenPhoto = await choosePhoto({
+      title: strings.comparison.slots[slot].chooserTitle,
+      photos: photos.filter(photo => photo !== keptPhoto),
+      dayOneDate,
+      currentPhotoId: pair[slot].id,
+    })
+    if (chosenPhoto) onChange([keptPhoto.id, chosenPhoto.id])
+  })
+  const share = useAsyncAction(() => {
+    const options = { catName: cat.name, dayOneDate, pair, hasWatermark }
+    return shareJpeg(getExportBaseName(cat.name, strings.comparison.title), () =>
+      renderComparisonImage(services.files, fonts, options)
+    )
+  })
+
+  return (
+    <>
+      <ComparisonStage
+        comparison={comparison}
+        isDisabled={!hasAlternatives}
+        onPress={replacePhoto.run}
+      />
+      <View style={styles.footer}>
+        {hasUnreadablePhoto && (
+          <AppText variant="detail" color="error" isCentered>
+            {strings.comparison.missingHint}
+          </AppText>
+        )}
+        {!hasUnreadablePhoto && hasAlternatives && (
+          <AppText variant="detail" color="onSurfaceVariant" isCentered>
+            {strings.comparison.hint}
+          </AppText>
+        )}
+        <Button
+          icon="export-variant"
+          label={strings.common.share}
+          isDisabled={hasUnreadablePhoto}
+          isBusy={share.isRunning}
+          onPress={share.run}
+        />
+      </View>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+})

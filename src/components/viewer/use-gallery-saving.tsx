@@ -1,0 +1,55 @@
+import { CancellationError } from '@/domain/errors'
+import type { Photo } from '@/domain/schemas'
+import type { ExportSubject } from '@/export/export-files'
+import { saveOriginalsToGallery, type GalleryExportResult } from '@/export/gallery-export'
+import { useServices } from '@/hooks/use-app-context'
+import { useOverlays, type ToastMessage } from '@/hooks/use-overlays'
+import { getErrorMessage } from '@/i18n/error-messages'
+import { strings } from '@/i18n/strings'
+
+import { GalleryDeniedSheet, type GalleryFallback } from './GalleryDeniedSheet'
+import { usePhotoSharing } from './use-photo-sharing'
+import { useProgressTask } from '../ui/use-progress-task'
+
+function getResultToast(result: GalleryExportResult, totalCount: number): ToastMessage {
+  const { savedCount, skippedCount, error } = result
+  const { gallery, formatSkipped } = strings.viewer
+  const partialCount = gallery.formatPartlySaved(savedCount, totalCount)
+  if (error instanceof CancellationError) return { message: gallery.stopped, detail: partialCount }
+  if (error !== undefined) {
+    const { message, detail } = getErrorMessage(error)
+    return { message, detail: savedCount > 0 ? partialCount : detail, tone: 'error' }
+  }
+  if (savedCount === 0) return { ...strings.errors.unreadablePhoto, tone: 'error' }
+  const detail = skippedCount > 0 ? formatSkipped(skippedCount) : undefined
+  return { message: gallery.formatSaved(savedCount), detail }
+}
+
+/** Returns a function that saves originals to the gallery, or offers to share them when denied. */
+export function useGallerySaving(
+  subject: ExportSubject
+): (photos: readonly Photo[]) => Promise<void> {
+  const services = useServices()
+  const { showSheet, showToast } = useOverlays()
+  const runProgressTask = useProgressTask()
+  const sharePhotos = usePhotoSharing(subject)
+
+  async function offerFallback(photos: readonly Photo[]): Promise<void> {
+    const fallback = await showSheet<GalleryFallback>(close => <GalleryDeniedSheet close={close} />)
+    if (fallback === 'share') await sharePhotos(photos, 'original')
+    if (fallback === 'settings') await services.device.openAppSettings()
+  }
+
+  async function savePhotos(photos: readonly Photo[]): Promise<void> {
+    const result = await runProgressTask(
+      { title: strings.viewer.gallery.progressTitle, icon: 'download', unit: 'photo' },
+      options => saveOriginalsToGallery(services, subject, photos, options)
+    )
+    showToast(getResultToast(result, photos.length))
+  }
+
+  return async photos => {
+    const isGranted = await services.gallery.requestPermission()
+    await (isGranted ? savePhotos(photos) : offerFallback(photos))
+  }
+}

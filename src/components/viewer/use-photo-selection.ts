@@ -1,0 +1,41 @@
+import { useCallback, useMemo, useState } from 'react'
+
+import type { Photo } from '@/domain/schemas'
+
+interface PhotoSelection {
+  selectedIds: ReadonlySet<string>
+  /** In the order of `photos`, and without photos that were deleted after their selection. */
+  selectedPhotos: readonly Photo[]
+  isAllSelected: boolean
+  togglePhoto: (photo: Photo) => void
+  toggleAll: () => void
+}
+
+export function usePhotoSelection(
+  photos: readonly Photo[],
+  initialPhotoId: string | undefined
+): PhotoSelection {
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(
+    () => new Set(initialPhotoId === undefined ? [] : [initialPhotoId])
+  )
+  const selectedPhotos = useMemo(
+    () => photos.filter(photo => selectedIds.has(photo.id)),
+    [photos, selectedIds]
+  )
+  const isAllSelected = selectedPhotos.length === photos.length
+
+  const togglePhoto = useCallback(({ id }: Photo) => {
+    setSelectedIds(previousIds => {
+      const nextIds = new Set(previousIds)
+      if (previousIds.has(id)) nextIds.delete(id)
+      else nextIds.add(id)
+      return nextIds
+    })
+  }, [])
+
+  function toggleAll(): void {
+    setSelectedIds(new Set(isAllSelected ? [] : photos.map(photo => photo.id)))
+  }
+
+  return { selectedIds, selectedPhotos, isAllSelected, togglePhoto, toggleAll }
+}

@@ -1,0 +1,29 @@
+import type { Photo } from './schemas'
+import { getEpochDay } from './timestamps'
+
+export const COMPARISON_SLOTS = ['earlier', 'later'] as const
+
+export type ComparisonSlot = (typeof COMPARISON_SLOTS)[number]
+export type PhotoPair = Record<ComparisonSlot, Photo>
+
+export const OPPOSITE_SLOTS = { earlier: 'later', later: 'earlier' } as const
+
+/**
+ * Returns the two photos of `chosenIds` in date order, or the first and the latest when they do
+ * not both exist. Returns null for fewer than two `photos`, which are sorted oldest first.
+ */
+export function getPhotoPair(
+  photos: readonly Photo[],
+  chosenIds: readonly string[]
+): PhotoPair | null {
+  const chosenPhotos = photos.filter(photo => chosenIds.includes(photo.id))
+  const candidates = chosenPhotos.length === 2 ? chosenPhotos : photos
+  const earlier = candidates.at(0)
+  const later = candidates.at(-1)
+  return earlier && later && earlier !== later ? { earlier, later } : null
+}
+
+/** Counts calendar days, so it equals the difference of the two day captions. */
+export function getPairIntervalDays({ earlier, later }: PhotoPair): number {
+  return Math.abs(getEpochDay(later.takenAt) - getEpochDay(earlier.takenAt))
+}
