@@ -15,6 +15,11 @@ export interface GalleryExportResult {
   error?: unknown
 }
 
+/** Android finds no extension, and so no media type, in a file name with one of these unescaped. */
+function escapeUriMarks(uri: string): string {
+  return uri.replace(/[!'~]/g, mark => `%${mark.charCodeAt(0).toString(16)}`)
+}
+
 async function saveOriginal(
   services: Services,
   subject: ExportSubject,
@@ -23,7 +28,7 @@ async function saveOriginal(
   const bytes = await readOriginalImage(services.files, photo)
   const uri = await writeJpegExport(services, getPhotoBaseName(subject, photo), bytes)
   try {
-    await services.gallery.saveImage(uri)
+    await services.gallery.saveImage(escapeUriMarks(uri))
   } finally {
     await discardFile(services.files, uri)
   }

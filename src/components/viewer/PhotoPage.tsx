@@ -24,7 +24,7 @@ export const PhotoPage = memo(function PhotoPage(props: PhotoPageProps): JSX.Ele
     transform: [{ translateX: (index - position.get()) * pageWidth }],
   }))
   return (
-    <Animated.View testID="photo-page" style={[StyleSheet.absoluteFill, offsetStyle]}>
+    <Animated.View testID="photo-page" style={[StyleSheet.absoluteFill, styles.page, offsetStyle]}>
       <PhotoPrint
         photo={photo}
         dayOneDate={dayOneDate}
@@ -33,4 +33,8 @@ export const PhotoPage = memo(function PhotoPage(props: PhotoPageProps): JSX.Ele
       />
     </Animated.View>
   )
+})
+
+const styles = StyleSheet.create({
+  page: { pointerEvents: 'none' },
 })

@@ -1,0 +1,59 @@
+import { CancellationError, StorageFullError } from '@/domain/errors'
+import { getPhotoUri } from '@/storage/photo-files'
+
+import { createFakeServices } from '../../../dev/services.fake'
+import { seedCat } from '../../../testing/library'
+import { saveOriginalsToGallery } from '../gallery-export'
+
+const SUBJECT = { catName: "O'Malley!", dayOneDate: '2025-03-01' }
+
+let services
+let photos
+let controller
+
+beforeEach(async () => {
+  services = createFakeServices()
+  controller = new AbortController()
+  const photoDates = ['2025-03-02', '2025-03-03', '2025-03-04']
+  photos = (await seedCat(services, { photoDates })).photos
+})
+
+/** Calls `onFirstSaved` between the first photo and the second. */
+function saveAll(onFirstSaved = jest.fn()) {
+  return saveOriginalsToGallery(services, SUBJECT, photos, {
+    signal: controller.signal,
+    onProgress: ({ completedCount }) => completedCount === 1 && onFirstSaved(),
+  })
+}
+
+test('skips a missing file and saves the rest', async () => {
+  await services.files.deleteFile(getPhotoUri(services.files, photos[1].id))
+
+  expect(await saveAll()).toEqual({ savedCount: 2, skippedCount: 1 })
+})
+
+test('reports the saved count after a cancellation', async () => {
+  const result = await saveAll(() => controller.abort())
+
+  expect(result).toMatchObject({ savedCount: 1, error: expect.any(CancellationError) })
+})
+
+test('saves no truncated photo when the disk fills up', async () => {
+  const result = await saveAll(() => (services.disk.fault = 'shortWrite'))
+
+  expect(result).toMatchObject({ savedCount: 1, error: expect.any(StorageFullError) })
+  expect(services.gallery.savedImages).toHaveLength(1)
+})
+
+test('deletes its copy of each saved photo', async () => {
+  await saveAll()
+
+  const copyInfos = services.gallery.savedImages.map(({ uri }) => services.files.getInfo(uri))
+  expect(copyInfos).toEqual([null, null, null])
+})
+
+test('passes the gallery a file name that Android can read an extension from', async () => {
+  await saveAll()
+
+  expect(services.gallery.savedImages[0].uri).toMatch(/\/O%27Malley%21%20-%20Day%202\.jpg$/)
+})

@@ -1,0 +1,140 @@
+import { fireEvent, renderHook, screen } from '@testing-library/react-native'
+import { unzipSync } from 'fflate'
+
+import { usePhotoSelection } from '@/components/viewer/use-photo-selection'
+import { getPhotoUri } from '@/storage/photo-files'
+import { writeRecords } from '@/storage/records'
+
+import { createFakeServices } from '../../../dev/services.fake'
+import { openCat, pressControl, renderApp } from '../../../testing/app'
+import { createPhoto, seedCat } from '../../../testing/library'
+import {
+  countMarkedPixels,
+  pressAndGetSharedFile,
+  PRINT_WATERMARK_REGION,
+} from '../../../testing/viewer'
+
+let services
+let photos
+
+beforeEach(async () => {
+  services = createFakeServices()
+  const photoDates = ['2025-03-02', '2025-03-02', '2025-03-06']
+  photos = (await seedCat(services, { photoDates })).photos
+})
+
+async function openSelection() {
+  await renderApp(services)
+  await openCat()
+  await pressControl('Select')
+}
+
+async function openExportMenuForAll() {
+  await openSelection()
+  await pressControl('All')
+  await pressControl('Export')
+}
+
+async function shareZipEntries(controlName) {
+  return unzipSync((await pressAndGetSharedFile(services, controlName)).bytes)
+}
+
+test('a long press starts a selection with that photo', async () => {
+  await renderApp(services)
+  await openCat()
+  fireEvent(await screen.findByRole('button', { name: /^Day 6,/ }), 'longPress')
+
+  expect(await screen.findByRole('checkbox', { checked: true })).toHaveAccessibleName(/^Day 6,/)
+})
+
+test.each(['Play', 'Book', 'Export'])('disables %s without a selection', async name => {
+  await openSelection()
+
+  expect(await screen.findByRole('button', { name })).toBeDisabled()
+})
+
+test('a second tap deselects a photo', async () => {
+  await openSelection()
+  await pressControl('All')
+  await pressControl(/^Day 6,/, 'checkbox')
+
+  expect(screen.getByText('2 selected')).toBeOnTheScreen()
+})
+
+test('None clears the selection', async () => {
+  await openSelection()
+  await pressControl('All')
+  await pressControl('None')
+
+  expect(screen.getByText('Select photos')).toBeOnTheScreen()
+})
+
+test('exports one photo as its print', async () => {
+  await openSelection()
+  await pressControl(/^Day 6,/, 'checkbox')
+
+  expect((await pressAndGetSharedFile(services, 'Export')).fileName).toBe('Miso - Day 6.jpg')
+})
+
+test('gives prints of the same day distinct names in the zip', async () => {
+  await openExportMenuForAll()
+
+  expect(Object.keys(await shareZipEntries(/^Share prints/))).toEqual([
+    'Miso - Day 2.jpg',
+    'Miso - Day 2 (2).jpg',
+    'Miso - Day 6.jpg',
+  ])
+})
+
+test('watermarks the prints of a free zip', async () => {
+  await openExportMenuForAll()
+
+  const print = (await shareZipEntries(/^Share prints/))['Miso - Day 6.jpg']
+
+  expect(countMarkedPixels(print, PRINT_WATERMARK_REGION)).toBeGreaterThan(10_000)
+})
+
+test('leaves a damaged photo out of the zip, and says so', async () => {
+  services.files.setBytes(getPhotoUri(services.files, photos[0].id), new Uint8Array(100))
+  await openExportMenuForAll()
+
+  expect(Object.keys(await shareZipEntries(/^Share prints/))).toHaveLength(2)
+  expect(await screen.findByText('Left out 1 missing or damaged photo')).toBeOnTheScreen()
+})
+
+test('refuses a zip of more than 1,000 prints', async () => {
+  const extraPhotos = Array.from({ length: 998 }, () => createPhoto({ catId: photos[0].catId }))
+  await writeRecords(services.records, { photos: extraPhotos })
+  await openExportMenuForAll()
+  await pressControl(/^Share prints/)
+
+  expect(await screen.findByText('Select up to 1,000 photos.')).toBeOnTheScreen()
+})
+
+test('saves the selected originals to the gallery', async () => {
+  await openExportMenuForAll()
+  await pressControl(/^Save to gallery/)
+
+  expect(await screen.findByText('3 photos saved to your gallery')).toBeOnTheScreen()
+  expect(services.gallery.savedImages).toHaveLength(3)
+})
+
+test('offers a zip of the originals when gallery access is denied', async () => {
+  services.gallery.permission = 'denied'
+  await openExportMenuForAll()
+  await pressControl(/^Save to gallery/)
+
+  expect((await pressAndGetSharedFile(services, 'Share instead')).fileName).toBe(
+    'Miso - Photos.zip'
+  )
+})
+
+test('reported case 9: a deleted photo leaves the selection', () => {
+  const { result, rerender } = renderHook(list => usePhotoSelection(list, photos[0].id), {
+    initialProps: photos,
+  })
+
+  rerender(photos.slice(1))
+
+  expect(result.current.selectedPhotos).toEqual([])
+})

@@ -1,0 +1,267 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
+
+import { getPhotoUri } from '@/storage/photo-files'
+import { writeRecords } from '@/storage/records'
+
+import { createFakeServices } from '../../../dev/services.fake'
+import {
+  adjustSlider,
+  flushAsyncWork,
+  pickDate,
+  pressControl,
+  waitUntilSheetCloses,
+} from '../../../testing/app'
+import {
+  createBook,
+  listPhotoFileNames,
+  readStoredRecords,
+  seedCat,
+  seedPhoto,
+} from '../../../testing/library'
+import {
+  countMarkedPixels,
+  decodeJpeg,
+  openViewer,
+  pressAndGetSharedFile,
+  PRINT_WATERMARK_REGION,
+} from '../../../testing/viewer'
+
+let services
+
+beforeEach(() => {
+  services = createFakeServices()
+})
+
+function getPager(name) {
+  return screen.findByRole('adjustable', { name })
+}
+
+async function swipePager(translationX, velocityX = 0) {
+  const event = { translationX, velocityX }
+  act(() => fireGestureHandler(getByGestureTestId('photo-pager'), [event, event, event]))
+  await flushAsyncWork()
+}
+
+async function confirmDeletion() {
+  await pressControl('Delete photo')
+  await pressControl('Delete')
+  await screen.findByText('Photo deleted')
+}
+
+async function readStoredPhoto({ id }) {
+  return (await readStoredRecords(services)).photos.find(photo => photo.id === id)
+}
+
+describe('with photos on days 2, 4 and 6, open at day 4', () => {
+  let photos
+
+  beforeEach(async () => {
+    const photoDates = ['2025-03-02', '2025-03-04', '2025-03-06']
+    photos = (await seedCat(services, { photoDates })).photos
+    await openViewer(services, 'Day 4')
+  })
+
+  test.each([
+    ['a long drag to the left', -500, 0, '3 of 3'],
+    ['a short flick to the right', 40, 2000, '1 of 3'],
+    ['a short drag', -40, 0, '2 of 3'],
+  ])('%s (%i points, %i points/s) ends at %s', async (_, translationX, velocityX, position) => {
+    await swipePager(translationX, velocityX)
+
+    expect(screen.getByText(position)).toBeOnTheScreen()
+  })
+
+  test('stops at the latest photo', async () => {
+    await swipePager(-500)
+    await swipePager(-500)
+
+    expect(screen.getByText('3 of 3')).toBeOnTheScreen()
+  })
+
+  test('pages with an accessibility action', async () => {
+    await adjustSlider('Day 4, March 4, 2025', 'decrement')
+
+    expect(await getPager('Day 2, March 2, 2025')).toBeOnTheScreen()
+  })
+
+  test('acceptance 8: a shared print has the watermark until the unlock', async () => {
+    const freePrint = await pressAndGetSharedFile(services, 'Share print')
+    await pressControl('Back')
+    await pressControl('Back')
+    await pressControl('Settings')
+    await pressControl('Unlock full version')
+    await pressControl('Unlock for $4.99')
+    await screen.findByRole('heading', { name: 'Full version unlocked' })
+    screen.unmount()
+    await openViewer(services, 'Day 4')
+    const fullPrint = await pressAndGetSharedFile(services, 'Share print')
+
+    expect(countMarkedPixels(freePrint.bytes, PRINT_WATERMARK_REGION)).toBeGreaterThan(10_000)
+    expect(countMarkedPixels(fullPrint.bytes, PRINT_WATERMARK_REGION)).toBe(0)
+  })
+
+  test('shares a JPEG of at least 1,600 px, named for the cat and the day', async () => {
+    const print = await pressAndGetSharedFile(services, 'Share print')
+
+    expect(print).toMatchObject({ fileName: 'Miso - Day 4.jpg', mimeType: 'image/jpeg' })
+    expect(decodeJpeg(print.bytes).width).toBeGreaterThanOrEqual(1600)
+  })
+
+  test('shares once after a double tap', async () => {
+    const button = screen.getByRole('button', { name: 'Share print' })
+    fireEvent.press(button)
+    fireEvent.press(button)
+    await screen.findByRole('button', { name: 'Share print', busy: false })
+    await flushAsyncWork(100)
+
+    expect(services.sharing.sharedFiles).toHaveLength(1)
+  })
+
+  test('shares nothing when the disk is full', async () => {
+    services.disk.fault = 'shortWrite'
+    await pressControl('Share print')
+
+    expect(await screen.findByText('Not enough storage')).toBeOnTheScreen()
+    expect(services.sharing.sharedFiles).toEqual([])
+  })
+
+  test('saves the stored pixels to the gallery, without a watermark', async () => {
+    await pressControl('Save to gallery')
+    await screen.findByText('Saved to your gallery')
+
+    const storedBytes = services.files.getBytes(getPhotoUri(services.files, photos[1].id))
+    expect(decodeJpeg(services.gallery.savedImages[0].bytes)).toEqual(decodeJpeg(storedBytes))
+  })
+
+  test('offers to share the original when gallery access is denied', async () => {
+    services.gallery.permission = 'denied'
+    await pressControl('Save to gallery')
+    await screen.findByText('No access to your gallery')
+
+    const original = await pressAndGetSharedFile(services, 'Share instead')
+
+    expect(decodeJpeg(original.bytes).width).toBe(photos[1].width)
+  })
+
+  test('refuses a future date', async () => {
+    await pressControl('Edit date')
+    await pickDate('2025-03-11')
+
+    expect(await screen.findByRole('button', { name: 'Save' })).toBeDisabled()
+  })
+
+  test('rotates by a quarter turn', async () => {
+    await pressControl('Rotate')
+
+    await waitFor(async () => expect((await readStoredPhoto(photos[1])).rotationDegrees).toBe(90))
+  })
+
+  test('keeps the photo when the deletion is cancelled', async () => {
+    await pressControl('Delete photo')
+    await pressControl('Cancel')
+    await waitUntilSheetCloses()
+
+    expect(listPhotoFileNames(services)).toHaveLength(3)
+  })
+
+  test('shows the next photo after a deletion', async () => {
+    await confirmDeletion()
+
+    expect(await getPager('Day 6, March 6, 2025')).toHaveAccessibilityValue({ text: '2 of 2' })
+  })
+})
+
+test('mounts three prints of a longer timeline', async () => {
+  const photoDates = [2, 3, 4, 5, 6, 7, 8].map(day => `2025-03-0${day}`)
+  await seedCat(services, { photoDates })
+  await openViewer(services, 'Day 8')
+  await swipePager(500)
+  await swipePager(500)
+
+  expect(screen.getAllByTestId('photo-page')).toHaveLength(3)
+})
+
+test('returns to the empty timeline after deleting the only photo', async () => {
+  await seedCat(services, { photoDates: ['2025-03-02'] })
+  await openViewer(services, 'Day 2')
+  await confirmDeletion()
+
+  expect(await screen.findByRole('heading', { name: 'Take the first photo' })).toBeOnTheScreen()
+})
+
+test('rotates an aligned photo by a half turn', async () => {
+  const { cat } = await seedCat(services)
+  const eyePoints = [0.4, 0.6].map(x => ({ x, y: 0.4 }))
+  const alignment = { eyePoints, isScaleMatched: true }
+  const photo = await seedPhoto(services, { catId: cat.id, alignment })
+  await openViewer(services, 'Day 5')
+  await pressControl('Rotate')
+
+  await waitFor(async () => expect((await readStoredPhoto(photo)).rotationDegrees).toBe(180))
+})
+
+test('offers a restore instead of exports for a missing file', async () => {
+  const { photos } = await seedCat(services, { photoDates: ['2025-03-02'] })
+  await services.files.deleteFile(getPhotoUri(services.files, photos[0].id))
+  await openViewer(services, 'Day 2')
+
+  expect(screen.getByRole('button', { name: 'Restore from a backup' })).toBeEnabled()
+  expect(screen.getByRole('button', { name: 'Save to gallery' })).toBeDisabled()
+})
+
+describe('reported case 8: a date changes from 1 January to 31 December', () => {
+  let editedPhoto
+
+  beforeEach(async () => {
+    const seed = { startDate: '2024-01-01', photoDates: ['2024-01-01', '2024-06-01'] }
+    editedPhoto = (await seedCat(services, seed)).photos[0]
+    await openViewer(services, 'Day 1')
+    await pressControl('Edit date')
+    await pickDate('2024-12-31')
+    await pressControl('Save')
+    await screen.findByText('Date changed')
+  })
+
+  test('the viewer stays on the photo', async () => {
+    const pager = await getPager('Day 366, December 31, 2024')
+
+    expect(pager).toHaveAccessibilityValue({ text: '2 of 2' })
+  })
+
+  test('the timeline order and captions follow', async () => {
+    await pressControl('Back')
+    // The list reuses its rows, so only a newly mounted layout has them in display order.
+    await pressControl('Show as grid')
+    await screen.findByRole('button', { name: 'Show as list' })
+
+    const [firstPrint, secondPrint] = await screen.findAllByRole('button', { name: /^Day \d+,/ })
+    expect(firstPrint).toHaveAccessibleName('Day 366, December 31, 2024')
+    expect(secondPrint).toHaveAccessibleName('Day 153, June 1, 2024')
+  })
+
+  test('the overlay follows', async () => {
+    await pressControl('Back')
+    await pressControl('Camera')
+
+    expect(await screen.findByText('Line Miso up with the photo from Day 366')).toBeOnTheScreen()
+  })
+
+  test('the file is unchanged', async () => {
+    const hash = await services.files.getHash(getPhotoUri(services.files, editedPhoto.id))
+
+    expect(hash).toBe(editedPhoto.contentHash)
+  })
+})
+
+test('reported case 9: deleting a cover photo in the viewer makes the cover fall back', async () => {
+  const { photos } = await seedCat(services, { photoDates: ['2025-03-02', '2025-03-04'] })
+  await writeRecords(services.records, { books: [createBook(photos)] })
+  await openViewer(services, 'Day 2')
+  await confirmDeletion()
+
+  await waitFor(async () => {
+    const { books } = await readStoredRecords(services)
+    expect(books).toMatchObject([{ coverPhotoId: photos[1].id, photoIds: [photos[1].id] }])
+  })
+})
