@@ -3,7 +3,9 @@ import { useEffect, useState } from 'react'
 import type { Services } from '@/services'
 import type { AppContext } from '@/store/app-context'
 import { loadAppContext } from '@/store/hydration'
+import { startOrphanScan } from '@/store/orphan-scan'
 import { startPurchaseReconciliation } from '@/store/purchase-actions'
+import { startSnapshotRefresh } from '@/store/snapshot-actions'
 
 type Startup =
   | { status: 'loading' }
@@ -25,7 +27,13 @@ export function useStartup(services: Services): Startup {
 
   useEffect(() => {
     if (startup.status !== 'loading') services.device.hideSplashScreen()
-    return startup.status === 'ready' ? startPurchaseReconciliation(startup.context) : undefined
+    if (startup.status !== 'ready') return undefined
+    const stopFunctions = [
+      startPurchaseReconciliation(startup.context),
+      startSnapshotRefresh(startup.context),
+      startOrphanScan(startup.context),
+    ]
+    return () => stopFunctions.forEach(stop => stop())
   }, [services, startup])
 
   return startup

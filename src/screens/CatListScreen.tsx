@@ -3,10 +3,17 @@ import { useCallback, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { BackupReminderBanner } from '@/components/backup/BackupReminderBanner'
+import { RecoveryBanner } from '@/components/backup/RecoveryBanner'
+import { useBackup } from '@/components/backup/use-backup'
+import { useOrphanAssignment } from '@/components/backup/use-orphan-assignment'
+import { useRecovery } from '@/components/backup/use-recovery'
+import { useRestore } from '@/components/backup/use-restore'
 import { CatCard } from '@/components/cats/CatCard'
 import { MascotPrints } from '@/components/cats/MascotPrints'
 import { UnreadableRecordsBanner } from '@/components/cats/UnreadableRecordsBanner'
 import { AppText } from '@/components/ui/AppText'
+import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { IconButton } from '@/components/ui/IconButton'
 import { Screen } from '@/components/ui/Screen'
@@ -18,6 +25,11 @@ import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 export function CatListScreen({ navigation }: RootScreenProps<'CatList'>): JSX.Element {
   const cats = useAppState(state => state.library.cats)
   const insets = useSafeAreaInsets()
+  // Unmounting cancels a task, and the controls that start these unmount when the first cat appears.
+  const backup = useBackup()
+  const restore = useRestore()
+  const recovery = useRecovery()
+  const orphanAssignment = useOrphanAssignment()
   const openCatForm = (): void => navigation.navigate('CatForm', {})
   const openCat = useCallback(
     (catId: string) => navigation.navigate('CatDetail', { catId }),
@@ -25,7 +37,9 @@ export function CatListScreen({ navigation }: RootScreenProps<'CatList'>): JSX.E
   )
   const banners = (
     <View style={styles.banners}>
+      <RecoveryBanner onRecover={() => recovery.run()} onAssign={() => orphanAssignment.run()} />
       <UnreadableRecordsBanner />
+      <BackupReminderBanner onBackUp={() => backup.run()} />
     </View>
   )
 
@@ -61,7 +75,9 @@ export function CatListScreen({ navigation }: RootScreenProps<'CatList'>): JSX.E
             illustration={<MascotPrints />}
             {...strings.cats.empty}
             action={{ label: strings.cats.add, icon: 'plus', onPress: openCatForm }}
-          />
+          >
+            <Button variant="text" label={strings.backup.restore.open} onPress={() => restore.run()} />
+          </EmptyState>
         </>
       ) : (
         <FlashList

@@ -1,6 +1,7 @@
 import type { JSX } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
+import { BackupSettings } from '@/components/backup/BackupSettings'
 import { UnlockCard } from '@/components/billing/UnlockCard'
 import { AppText } from '@/components/ui/AppText'
 import { ListGroup } from '@/components/ui/ListGroup'
@@ -18,6 +19,7 @@ export function SettingsScreen(): JSX.Element {
       <ScreenHeader title={strings.settings.title} />
       <ScrollView contentContainerStyle={styles.content}>
         <UnlockCard />
+        <BackupSettings />
         <ListGroup heading={strings.settings.dataHeading}>
           <ListRow
             icon="shield-lock-outline"

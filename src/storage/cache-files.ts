@@ -29,6 +29,16 @@ export function createExportUri({ clock, device, files }: CacheServices, fileNam
   return `${getExportDirectoryUri(files)}${directoryName}/${encodeURIComponent(fileName)}`
 }
 
+/** Deletes the exports whose file names start with `prefix`, whatever their age. */
+export async function deleteExportsByPrefix(files: FileStorage, prefix: string): Promise<void> {
+  const exportDirectoryUri = getExportDirectoryUri(files)
+  for (const { name } of files.listDirectory(exportDirectoryUri)) {
+    const directoryUri = `${exportDirectoryUri}${name}/`
+    const isMatch = files.listDirectory(directoryUri).some(entry => entry.name.startsWith(prefix))
+    if (isMatch) await files.deleteDirectory(directoryUri)
+  }
+}
+
 /** Deletes expired exports and every temporary file. Call it at start-up only. */
 export async function deleteExpiredCacheFiles({ clock, files }: CacheServices): Promise<void> {
   await files.deleteDirectory(getTemporaryDirectoryUri(files))

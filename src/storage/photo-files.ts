@@ -1,13 +1,46 @@
 import { StorageFullError } from '@/domain/errors'
-import { getPhotoFilePath, type Photo } from '@/domain/schemas'
+import { getPhotoFilePath, PHOTO_DIRECTORY_NAME, type Photo } from '@/domain/schemas'
 import type { FileStorage } from '@/services/files'
 
 import { discardFile, moveJpegFile } from './file-writes'
 
 export type StoredPhotoFile = Pick<Photo, 'filePath' | 'byteCount' | 'contentHash'>
 
+const PHOTO_FILE_NAME_PATTERN = /^([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})\.jpg$/i
+
 export function getPhotoUri(files: FileStorage, photoId: string): string {
   return files.documentDirectoryUri + getPhotoFilePath(photoId)
+}
+
+/** Holds a verified file from before its damaged predecessor is deleted until it is moved. */
+function getReplacementDirectoryUri(files: FileStorage): string {
+  return `${files.documentDirectoryUri}replacements/`
+}
+
+function getReplacementUri(files: FileStorage, photoId: string): string {
+  return `${getReplacementDirectoryUri(files)}${photoId}.jpg`
+}
+
+function listPhotoIds(files: FileStorage, directoryUri: string): string[] {
+  return files
+    .listDirectory(directoryUri)
+    .flatMap(({ name }) => PHOTO_FILE_NAME_PATTERN.exec(name)?.[1] ?? [])
+}
+
+/** Blocks JavaScript in proportion to the number of photos, so keep it out of start-up. */
+export function listPhotoFileIds(files: FileStorage): string[] {
+  return listPhotoIds(files, `${files.documentDirectoryUri}${PHOTO_DIRECTORY_NAME}/`)
+}
+
+/** Resolves with null when the photo's file is missing or unreadable. */
+export async function inspectPhotoFile(
+  files: FileStorage,
+  photoId: string
+): Promise<Pick<Photo, 'byteCount' | 'contentHash'> | null> {
+  const uri = getPhotoUri(files, photoId)
+  const info = files.getInfo(uri)
+  const contentHash = info && (await files.getHash(uri).catch(() => null))
+  return info && contentHash !== null ? { byteCount: info.byteCount, contentHash } : null
 }
 
 /**
@@ -22,10 +55,47 @@ export async function storePhotoFile(
   const uri = getPhotoUri(files, photoId)
   const byteCount = files.getInfo(sourceUri)?.byteCount ?? 0
   await moveJpegFile(files, sourceUri, uri)
-  const contentHash = await files.getHash(uri).catch(() => null)
-  if (contentHash === null || files.getInfo(uri)?.byteCount !== byteCount) {
+  const file = await inspectPhotoFile(files, photoId)
+  if (file?.byteCount !== byteCount) {
     await discardFile(files, uri)
     throw new StorageFullError(`verification failed: uri=${uri} byteCount=${byteCount}`)
   }
-  return { filePath: getPhotoFilePath(photoId), byteCount, contentHash }
+  return { filePath: getPhotoFilePath(photoId), ...file }
+}
+
+async function finishReplacement(files: FileStorage, photoId: string): Promise<void> {
+  const uri = getPhotoUri(files, photoId)
+  await files.deleteFile(uri)
+  await files.move(getReplacementUri(files, photoId), uri)
+}
+
+/** Completes the replacements that a failure or the end of the process interrupted. */
+export async function finishPhotoReplacements(files: FileStorage): Promise<void> {
+  for (const photoId of listPhotoIds(files, getReplacementDirectoryUri(files))) {
+    await finishReplacement(files, photoId)
+  }
+}
+
+/**
+ * Moves the verified file at `sourceUri` to a photo's URI. An existing file is deleted only once
+ * its replacement is in the document directory. Rejects with `StorageFullError`.
+ */
+export async function replacePhotoFile(
+  files: FileStorage,
+  sourceUri: string,
+  photoId: string
+): Promise<void> {
+  const uri = getPhotoUri(files, photoId)
+  try {
+    if (files.getInfo(uri) === null) return await files.move(sourceUri, uri)
+    await files.move(sourceUri, getReplacementUri(files, photoId))
+    await finishReplacement(files, photoId)
+  } catch (cause) {
+    throw new StorageFullError(`replacement failed: uri=${uri}`, { cause })
+  }
+}
+
+export async function deletePhotoFile(files: FileStorage, photoId: string): Promise<void> {
+  await files.deleteFile(getReplacementUri(files, photoId))
+  await files.deleteFile(getPhotoUri(files, photoId))
 }

@@ -14,6 +14,10 @@ export interface AppState {
   entitlement: Entitlement | null
   /** Storage keys whose values are invalid. They are kept, and reported to the user. */
   unreadableKeys: readonly string[]
+  /** True while a snapshot of lost records waits for the user to recover or discard it. */
+  hasRecoverySnapshot: boolean
+  /** Photos that no cat shows, as of the last scan: their record or their cat's is missing. */
+  orphanPhotoIds: readonly string[]
 }
 
 /** The first parameter of every action. */

@@ -1,11 +1,12 @@
 import { applyDeletion, getRoomLogs, listRecords, type RecordSet } from '@/domain/library'
 import type { Deletion } from '@/domain/schemas'
 import { getRenditionDirectoryUri } from '@/storage/cache-files'
-import { getPhotoUri } from '@/storage/photo-files'
+import { deletePhotoFile } from '@/storage/photo-files'
 import { removeRecords, writeRecords } from '@/storage/records'
 import { ignoreError, yieldToEventLoop } from '@/utils/async'
 
 import type { AppContext, UnfinishedDeletion } from './app-context'
+import { removeFromSnapshots } from './snapshot-actions'
 import { persistChanges, runTransaction } from './transactions'
 
 /** File deletion is synchronous on a phone, so a long run yields after this many files. */
@@ -48,20 +49,24 @@ export function startDeletion(context: AppContext, deletion: Deletion): void {
 }
 
 /**
- * Removes what committed deletions left in storage, and rejects when it cannot. Call it inside a
- * transaction, and before writing a record whose id was deleted earlier.
+ * Removes what committed deletions left in storage and in the snapshots, and rejects when it cannot.
+ * Call it inside a transaction, and before writing a record whose id was deleted earlier.
  */
 export async function finishDeletions(context: AppContext): Promise<void> {
-  for (const unfinished of [...context.unfinishedDeletions]) {
+  const unfinishedDeletions = [...context.unfinishedDeletions]
+  if (unfinishedDeletions.length === 0) return
+  for (const unfinished of unfinishedDeletions) {
     try {
       await removeStoredRecords(context, unfinished)
     } finally {
       // On a full disk, this frees the space that the next attempt needs for the records.
       await removePhotoFiles(context, unfinished.deletion.photoIds)
     }
-    await removeRecords(context.services.records, { pendingDeletions: [unfinished.deletion] })
-    context.unfinishedDeletions.shift()
   }
+  const deletions = unfinishedDeletions.map(({ deletion }) => deletion)
+  await removeFromSnapshots(context, deletions)
+  await removeRecords(context.services.records, { pendingDeletions: deletions })
+  context.unfinishedDeletions.splice(0, deletions.length)
 }
 
 function filterByIds<T extends { id: string }>(records: readonly T[], ids: string[]): T[] {
@@ -98,7 +103,7 @@ async function removePhotoFiles(context: AppContext, photoIds: readonly string[]
   const { files, images } = context.services
   for (const [index, photoId] of photoIds.entries()) {
     if (index % FILE_BATCH_SIZE === FILE_BATCH_SIZE - 1) await yieldToEventLoop()
-    await files.deleteFile(getPhotoUri(files, photoId))
+    await deletePhotoFile(files, photoId)
     await context.renditions.deleteRenditions(photoId)
   }
   if (photoIds.length > 0) await images.clearCache().catch(ignoreError)

@@ -5,18 +5,26 @@ import { DEFAULT_SETTINGS } from '@/domain/schemas'
 import { createRenditionCache } from '@/rendering/rendition-cache'
 import type { Services } from '@/services'
 import { deleteExpiredCacheFiles } from '@/storage/cache-files'
+import { finishPhotoReplacements } from '@/storage/photo-files'
 import { readRecords } from '@/storage/records'
+import { listSnapshotUris, setSnapshotsAside } from '@/storage/snapshots'
 import { createSerialQueue, ignoreError } from '@/utils/async'
 
 import type { AppContext, AppState } from './app-context'
 import { startDeletion } from './deletions'
 
-/** Loads the stored state. When it rejects, nothing has been written. */
+/** Loads the stored state. When it rejects, no record has been written and nothing deleted. */
 export async function loadAppContext(services: Services): Promise<AppContext> {
   const [{ records, unreadableKeys }, fonts] = await Promise.all([
     readRecords(services.records),
     services.fonts.loadFonts(),
   ])
+  // Deleting the last cat removes the snapshots before its marker, so any that remain are of lost
+  // records.
+  if (records.cats.length === 0 && records.pendingDeletions.length === 0) {
+    await setSnapshotsAside(services.files)
+  }
+  await finishPhotoReplacements(services.files).catch(ignoreError)
   const context: AppContext = {
     services,
     fonts,
@@ -25,12 +33,15 @@ export async function loadAppContext(services: Services): Promise<AppContext> {
       settings: records.settings ?? DEFAULT_SETTINGS,
       entitlement: records.entitlement,
       unreadableKeys,
+      hasRecoverySnapshot: listSnapshotUris(services.files, 'recovery').length > 0,
+      orphanPhotoIds: [],
     })),
     renditions: createRenditionCache(services),
     writeQueue: createSerialQueue(),
     unfinishedDeletions: [],
   }
-  for (const deletion of records.pendingDeletions) startDeletion(context, deletion)
+  // This comes first, because finishing a deletion writes temporary files.
   await deleteExpiredCacheFiles(services).catch(ignoreError)
+  for (const deletion of records.pendingDeletions) startDeletion(context, deletion)
   return context
 }

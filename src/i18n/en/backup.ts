@@ -1,1 +1,203 @@
-export const backup = {}
+import { formatCount, formatList, formatNumber } from '../formats'
+
+export interface RecordCounts {
+  cat: number
+  photo: number
+  room: number
+  sighting: number
+  book: number
+}
+
+const NOTHING_CHANGED = 'Nothing on this phone was changed.'
+
+function formatPhotos(count: number): string {
+  return formatCount(count, 'photo')
+}
+
+export const backup = {
+  heading: 'Backup',
+  start: 'Back up all photos',
+  neverBackedUp: 'No backup yet',
+  formatLastBackup: (relativeDay: string): string => `Last backup ${relativeDay}`,
+  formatPart: (partNumber: number, partCount: number): string =>
+    `Part ${partNumber} of ${partCount}`,
+  formatSize: (byteCount: number): string => {
+    if (byteCount < 1e6) return `${formatNumber(Math.ceil(byteCount / 1e3))} KB`
+    if (byteCount < 1e9) return `${formatNumber(Math.round(byteCount / 1e6))} MB`
+    return `${formatNumber(Math.round(byteCount / 1e8) / 10)} GB`
+  },
+  /** Formats "2 cats, 18 photos and 1 book", or returns null when every count is 0. */
+  formatRecordCounts: (counts: Partial<RecordCounts>): string | null => {
+    const items = Object.entries(counts)
+      .filter(([, count]) => count > 0)
+      .map(([noun, count]) => formatCount(count, noun))
+    return items.length > 0 ? formatList(items) : null
+  },
+  formatShowAll: (count: number): string => `Show all ${formatNumber(count)}`,
+  fileNames: {
+    archivePrefix: 'Purrlapse backup ',
+    formatPartSuffix: (partNumber: number, partCount: number): string =>
+      ` part ${partNumber} of ${partCount}`,
+    unnamedCat: 'Cat',
+    orphanDirectory: 'Photos without a cat',
+  },
+  reminder: {
+    title: 'Time for a backup',
+    action: 'Back up',
+    formatOverdue: (relativeDay: string): string => `The last one was ${relativeDay}.`,
+    formatNever: (photoCount: number): string => `${formatPhotos(photoCount)} and no backup yet.`,
+  },
+  create: {
+    empty: { message: 'Nothing to back up yet', detail: 'Add a cat and take a photo first.' },
+    checking: 'Checking your photos',
+    packing: 'Packing your backup',
+    formatPackingPart: (partNumber: number, partCount: number): string =>
+      `Packing part ${partNumber} of ${partCount}`,
+    copying: 'Saving your backup',
+    ready: 'Your backup is ready',
+    formatPartReady: (partNumber: number, partCount: number): string =>
+      `Part ${partNumber} of ${partCount} is ready`,
+    advice: 'Keep it somewhere other than this phone, such as a cloud drive or a computer.',
+    partAdvice:
+      'This backup is too big for one file. Save every part somewhere other than this phone.',
+    formatSkipped: (count: number): string =>
+      `${formatPhotos(count)} left out: missing or damaged`,
+    saveToDirectory: 'Save to a folder',
+    share: 'Share',
+    saveOrShare: 'Save or share',
+    copyFailed: {
+      title: 'It couldn’t be saved there',
+      message: 'That folder may be full or read-only. Try another one, or share the file.',
+    },
+    shareFailed: { title: 'Sharing didn’t open', message: 'Please try again.' },
+    confirmation: {
+      title: 'Did you save it?',
+      message: 'Purrlapse can’t see where a shared file goes. Check that it has fully arrived.',
+      confirmLabel: 'Yes, it’s saved',
+      cancelLabel: 'Not yet',
+    },
+    saved: 'Backup saved',
+    unfinished: { message: 'Backup not finished', detail: 'You can start again at any time.' },
+  },
+  restore: {
+    open: 'Restore from a backup',
+    opening: 'Opening your backup',
+    previewTitle: 'Restore this backup?',
+    noRecords: 'This backup is empty.',
+    mergeRule: 'Whatever is missing from this phone is added. Nothing is deleted.',
+    partRule: 'Restore the other parts too, in any order.',
+    formatOrphans: (count: number): string => `${formatPhotos(count)} without a cat`,
+    formatMoreCats: (count: number): string => formatCount(count, 'more cat'),
+    confirm: 'Restore',
+    restoring: 'Restoring your backup',
+    restored: 'Backup restored',
+    partlyRestored: 'Backup partly restored',
+    unchanged: 'Everything is already here',
+    added: 'Added',
+    updated: 'Updated to a newer version',
+    repaired: 'Repaired',
+    existing: 'Already on this phone',
+    formatDamaged: (count: number): string =>
+      `${formatPhotos(count)} not restored: damaged in this backup`,
+    stopped: {
+      message: 'Restore stopped',
+      detail: 'What was restored so far stays. Restore the same file again to finish.',
+    },
+    storageFull: {
+      title: 'Not enough storage',
+      message:
+        'What was restored so far stays. Free up some space, then restore the same file again.',
+    },
+    pickFailed: {
+      title: 'Can’t get that file',
+      message:
+        'If it’s in a cloud drive, download it first. The phone also needs room for a copy of it.',
+    },
+    formatInsufficientSpace: (size: string): { title: string; message: string } => ({
+      title: 'Not enough storage',
+      message: `Free up about ${size}, then try again. ${NOTHING_CHANGED}`,
+    }),
+    newerVersion: {
+      title: 'Update Purrlapse first',
+      message: `This backup was made by a newer version of the app. ${NOTHING_CHANGED}`,
+    },
+    refusals: {
+      notZip: {
+        title: 'That isn’t a zip file',
+        message: 'Choose the file whose name starts with “Purrlapse backup” and ends with “.zip”.',
+      },
+      notBackup: {
+        title: 'That isn’t a Purrlapse backup',
+        message: 'This zip has no Purrlapse journal in it. Look for one named “Purrlapse backup”.',
+      },
+      multipleBackups: {
+        title: 'This zip holds several backups',
+        message: 'Zip each one by itself, then restore them one at a time.',
+      },
+      truncated: {
+        title: 'This backup is cut short',
+        message: `Its end is missing. Download or copy it again. ${NOTHING_CHANGED}`,
+      },
+      damaged: {
+        title: 'This backup is damaged',
+        message: `Try another copy. A computer may still be able to unzip its photos. ${NOTHING_CHANGED}`,
+      },
+      encrypted: {
+        title: 'This zip has a password',
+        message: 'Unzip it on a computer, then zip it again without a password.',
+      },
+      unsupportedCompression: {
+        title: 'This zip uses unusual compression',
+        message: 'Unzip it on a computer, then zip it again with the standard settings.',
+      },
+      oversized: {
+        title: 'Something in this zip is too big',
+        message: `A photo or the journal in it is over 50 MB. Try the original backup file. ${NOTHING_CHANGED}`,
+      },
+    },
+  },
+  recovery: {
+    bannerTitle: 'Your journal can be recovered',
+    bannerMessage: 'This phone lost its list of cats, but a safety copy is still here.',
+    action: 'Recover',
+    title: 'Recover your journal?',
+    message:
+      'Your cats, photo dates, rooms and books come back from the safety copy. Anything you’ve added since stays.',
+    confirm: 'Recover my journal',
+    discard: 'Discard the safety copy',
+    recovering: 'Recovering your journal',
+    recovered: 'Journal recovered',
+    formatMissing: (count: number): string =>
+      `${formatPhotos(count)} couldn’t be found. Restoring a backup can help.`,
+    discardConfirmation: {
+      title: 'Discard the safety copy?',
+      message:
+        'Its cats, photo dates, rooms and books will be gone for good. The photos stay, and you can add them to a cat.',
+      confirmLabel: 'Discard',
+    },
+    damagedConfirmation: {
+      title: 'The safety copy is damaged',
+      message:
+        'Restore a backup if you have one. Or discard the copy: the photos stay, and you can add them to a cat.',
+      confirmLabel: 'Discard',
+    },
+  },
+  orphans: {
+    formatBannerTitle: (count: number): string => `Found ${formatPhotos(count)} without a cat`,
+    bannerMessage: 'Nothing is lost. Choose whose timeline to add to.',
+    action: 'Review',
+    loading: 'Looking at the photos',
+    title: 'Photos without a cat',
+    message: 'Have a backup with these in it? Restore it first to get their exact dates back.',
+    selectAll: 'Select all',
+    selectNone: 'Select none',
+    formatAdd: (count: number): string => `Add ${formatPhotos(count)} to a cat`,
+    chooseCat: 'Whose photos are these?',
+    newCat: 'A new cat',
+    formatAdded: (count: number, name: string): string => `${formatPhotos(count)} added to ${name}`,
+    formatUnreadable: (count: number): { title: string; message: string } => ({
+      title: `${formatPhotos(count)} can’t be opened`,
+      message: 'Restoring a backup can repair damaged photos. Without one, you can delete them.',
+    }),
+  },
+}

@@ -1,0 +1,73 @@
+import { useCallback, useState, type JSX } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import type { Photo } from '@/domain/schemas'
+import { getCalendarDate } from '@/domain/timestamps'
+import type { CloseSheet } from '@/hooks/use-overlays'
+import { strings } from '@/i18n/strings'
+import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
+
+import { PhotoGrid } from '../photos/PhotoGrid'
+import { AppText } from '../ui/AppText'
+import { Button } from '../ui/Button'
+
+interface OrphanSelectionSheetProps {
+  /** Oldest first, and not empty. */
+  photos: readonly Photo[]
+  close: CloseSheet<Photo[]>
+}
+
+export function OrphanSelectionSheet({ photos, close }: OrphanSelectionSheetProps): JSX.Element {
+  const text = strings.backup.orphans
+  const getAllIds = (): Set<string> => new Set(photos.map(photo => photo.id))
+  const [selectedIds, setSelectedIds] = useState(getAllIds)
+  const isAllSelected = selectedIds.size === photos.length
+  const togglePhoto = useCallback(({ id }: Photo) => {
+    setSelectedIds(previousIds => {
+      const ids = new Set(previousIds)
+      if (!ids.delete(id)) ids.add(id)
+      return ids
+    })
+  }, [])
+
+  const header = (
+    <View style={styles.header}>
+      <AppText role="heading" variant="title">
+        {text.title}
+      </AppText>
+      <AppText variant="detail" color="onSurfaceVariant">
+        {text.message}
+      </AppText>
+    </View>
+  )
+  return (
+    <View style={{ height: useWindowDimensions().height * 0.78 }}>
+      <PhotoGrid
+        photos={photos}
+        dayOneDate={getCalendarDate(photos[0]?.takenAt ?? '')}
+        selectedIds={selectedIds}
+        header={header}
+        onPress={togglePhoto}
+      />
+      <View style={styles.actions}>
+        <Button
+          label={text.formatAdd(selectedIds.size)}
+          isDisabled={selectedIds.size === 0}
+          maxFontScale={MAX_BAR_FONT_SCALE}
+          onPress={() => close(photos.filter(photo => selectedIds.has(photo.id)))}
+        />
+        <Button
+          variant="text"
+          label={isAllSelected ? text.selectNone : text.selectAll}
+          maxFontScale={MAX_BAR_FONT_SCALE}
+          onPress={() => setSelectedIds(isAllSelected ? new Set() : getAllIds())}
+        />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 2, padding: spacing.lg, paddingBottom: spacing.sm },
+  actions: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+})

@@ -1,0 +1,67 @@
+import type { JSX } from 'react'
+
+import type { BackupManifest } from '@/domain/backup-manifest'
+import { sumByteCounts } from '@/domain/backup-parts'
+import type { Cat } from '@/domain/schemas'
+import type { CloseSheet } from '@/hooks/use-overlays'
+import { joinDetails } from '@/i18n/captions'
+import { formatLongDate } from '@/i18n/formats'
+import { strings } from '@/i18n/strings'
+
+import { AppText } from '../ui/AppText'
+import { Button } from '../ui/Button'
+import { ListGroup } from '../ui/ListGroup'
+import { ListRow } from '../ui/ListRow'
+import { SheetContent } from '../ui/SheetContent'
+
+const MAX_LISTED_CAT_COUNT = 4
+
+interface RestorePreviewSheetProps {
+  manifest: BackupManifest
+  close: CloseSheet<boolean>
+}
+
+function formatCatContents(manifest: BackupManifest, cat: Cat): string {
+  const roomIds = new Set(manifest.rooms.filter(room => room.catId === cat.id).map(({ id }) => id))
+  const contents = strings.backup.formatRecordCounts({
+    photo: manifest.photos.filter(photo => photo.catId === cat.id).length,
+    room: roomIds.size,
+    sighting: manifest.logs.filter(log => roomIds.has(log.roomId)).length,
+    book: manifest.books.filter(book => book.catId === cat.id).length,
+  })
+  return contents ?? strings.cats.noPhotos
+}
+
+export function RestorePreviewSheet({ manifest, close }: RestorePreviewSheetProps): JSX.Element {
+  const { cats, photos, files, createdAt, partNumber, partCount } = manifest
+  const text = strings.backup.restore
+  const catIds = new Set(cats.map(cat => cat.id))
+  const orphanCount = files.length - photos.filter(photo => catIds.has(photo.catId)).length
+  const unlistedCatCount = cats.length - MAX_LISTED_CAT_COUNT
+  const summary = joinDetails(
+    formatLongDate(createdAt),
+    partCount > 1 ? strings.backup.formatPart(partNumber, partCount) : null,
+    files.length > 0 ? strings.backup.formatSize(sumByteCounts(files)) : null
+  )
+  return (
+    <SheetContent icon="archive-arrow-down-outline" title={text.previewTitle} message={summary}>
+      <ListGroup>
+        {cats.slice(0, MAX_LISTED_CAT_COUNT).map(cat => (
+          <ListRow key={cat.id} icon="cat" title={cat.name} detail={formatCatContents(manifest, cat)} />
+        ))}
+        {unlistedCatCount > 0 && (
+          <ListRow icon="dots-horizontal" title={text.formatMoreCats(unlistedCatCount)} />
+        )}
+        {orphanCount > 0 && (
+          <ListRow icon="image-search-outline" title={text.formatOrphans(orphanCount)} />
+        )}
+        {cats.length + orphanCount === 0 && <ListRow title={text.noRecords} />}
+      </ListGroup>
+      <AppText color="onSurfaceVariant">
+        {partCount > 1 ? `${text.mergeRule} ${text.partRule}` : text.mergeRule}
+      </AppText>
+      <Button label={text.confirm} onPress={() => close(true)} />
+      <Button variant="secondary" label={strings.common.cancel} onPress={() => close(false)} />
+    </SheetContent>
+  )
+}

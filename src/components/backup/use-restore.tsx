@@ -1,0 +1,105 @@
+import { InsufficientSpaceError, InvalidBackupError } from '@/domain/backup-errors'
+import { CancellationError, NewerVersionError, StorageFullError } from '@/domain/errors'
+import { openBackupArchive, type BackupArchive } from '@/export/backup-reader'
+import { useAppContext } from '@/hooks/use-app-context'
+import { useAsyncAction, type AsyncAction } from '@/hooks/use-async-action'
+import { useOverlays } from '@/hooks/use-overlays'
+import { strings } from '@/i18n/strings'
+import type { Services } from '@/services'
+import { createTemporaryUri } from '@/storage/cache-files'
+import { discardFile } from '@/storage/file-writes'
+import { requireRestoreSpace, restoreBackup } from '@/store/restore-actions'
+
+import { RestorePreviewSheet } from './RestorePreviewSheet'
+import { RestoreSummarySheet } from './RestoreSummarySheet'
+import { Button } from '../ui/Button'
+import { SheetContent } from '../ui/SheetContent'
+import { useProgressTask } from '../ui/use-progress-task'
+
+const TASK_APPEARANCE = { icon: 'archive-arrow-down-outline', unit: 'photo' } as const
+
+interface FailureText {
+  title: string
+  message: string
+}
+
+/** Returns null for an error that has no explanation specific to restoring. */
+function getFailureText(error: unknown): FailureText | null {
+  const text = strings.backup.restore
+  if (error instanceof InvalidBackupError) return text.refusals[error.reason]
+  if (error instanceof NewerVersionError) return text.newerVersion
+  if (error instanceof InsufficientSpaceError) {
+    return text.formatInsufficientSpace(strings.backup.formatSize(error.missingByteCount))
+  }
+  return error instanceof StorageFullError ? text.storageFull : null
+}
+
+/** Moves the picker's copy among the temporary files, which start-up deletes if the app is killed. */
+async function pickArchiveFile(services: Services): Promise<string | null> {
+  const picked = await services.documentPicker.pickDocument()
+  if (!picked) return null
+  const uri = createTemporaryUri(services, 'zip')
+  return services.files.move(picked.uri, uri).then(
+    () => uri,
+    () => picked.uri
+  )
+}
+
+/** Picks an archive, shows its contents, restores it on confirmation, and shows the outcome. */
+export function useRestore(): AsyncAction<[]> {
+  const context = useAppContext()
+  const { services } = context
+  const { showSheet, showToast } = useOverlays()
+  const runProgressTask = useProgressTask()
+  const text = strings.backup.restore
+
+  function showFailure(failure: FailureText): Promise<void> {
+    return showSheet(close => (
+      <SheetContent icon="alert-outline" {...failure}>
+        <Button variant="secondary" label={strings.common.close} onPress={() => close()} />
+      </SheetContent>
+    ))
+  }
+
+  async function confirmAndRestore(archive: BackupArchive): Promise<void> {
+    const { manifest } = archive
+    requireRestoreSpace(services.files, manifest)
+    const isConfirmed = await showSheet<boolean>(close => (
+      <RestorePreviewSheet manifest={manifest} close={close} />
+    ))
+    if (!isConfirmed) return
+    const summary = await runProgressTask({ ...TASK_APPEARANCE, title: text.restoring }, options =>
+      restoreBackup(context, archive, options)
+    )
+    services.haptics.play('success')
+    await showSheet(close => (
+      <RestoreSummarySheet manifest={manifest} summary={summary} close={close} />
+    ))
+  }
+
+  async function restoreFile(uri: string): Promise<void> {
+    let archive: BackupArchive | undefined
+    try {
+      archive = await runProgressTask({ ...TASK_APPEARANCE, title: text.opening }, () =>
+        openBackupArchive(services, uri)
+      )
+      await confirmAndRestore(archive)
+    } finally {
+      archive?.close()
+      await discardFile(services.files, uri)
+    }
+  }
+
+  return useAsyncAction(async () => {
+    const uri = await pickArchiveFile(services).catch(() => showFailure(text.pickFailed))
+    if (!uri) return
+    try {
+      await restoreFile(uri)
+    } catch (error) {
+      if (error instanceof CancellationError) return showToast(text.stopped)
+      const failure = getFailureText(error)
+      if (!failure) throw error
+      await showFailure(failure)
+    }
+  })
+}

@@ -1,0 +1,22 @@
+import { indexById } from '@/domain/backup-merge'
+import { listRecords } from '@/domain/library'
+import { planBackupArchives, type BackupPlan } from '@/export/backup-plan'
+import { deleteBackupArchives } from '@/export/backup-writer'
+import { ignoreError, type TaskOptions } from '@/utils/async'
+
+import { getCurrentTimestamp, type AppContext } from './app-context'
+import { scanOrphanPhotos } from './orphan-scan'
+import { runTransaction } from './transactions'
+
+/** Plans a backup of the whole library, including the photo files that have no record. */
+export async function planBackup(context: AppContext, options: TaskOptions): Promise<BackupPlan> {
+  const { files } = context.services
+  // The part size depends on the free space, so earlier archives go first.
+  await deleteBackupArchives(files).catch(ignoreError)
+  const source = await runTransaction(context, async ({ library, settings }) => {
+    const photosById = indexById(listRecords(library).photos)
+    const unrecordedPhotoIds = scanOrphanPhotos(context).filter(id => !photosById.has(id))
+    return { library, settings, unrecordedPhotoIds, createdAt: getCurrentTimestamp(context) }
+  })
+  return planBackupArchives(files, source, options)
+}

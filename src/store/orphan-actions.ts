@@ -1,0 +1,96 @@
+import { indexById } from '@/domain/backup-merge'
+import { UnreadableImageError } from '@/domain/errors'
+import { listRecords, mergeRecords } from '@/domain/library'
+import { mergeSorted, removeFromGroups } from '@/domain/record-lists'
+import { getPhotoFilePath, type Photo } from '@/domain/schemas'
+import { createTimestamp } from '@/domain/timestamps'
+import { loadImage } from '@/rendering/offscreen'
+import type { FileStorage } from '@/services/files'
+import { getPhotoUri, inspectPhotoFile } from '@/storage/photo-files'
+import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
+
+import type { AppContext } from './app-context'
+import { requireCat } from './cat-actions'
+import { commitDeletion } from './deletions'
+import { scanOrphanPhotos } from './orphan-scan'
+import { commitChanges, runTransaction } from './transactions'
+
+/** The `catId` of a record that is not stored yet. */
+const NIL_UUID = '00000000-0000-0000-0000-000000000000'
+
+export interface OrphanPhotos {
+  /** Oldest first. */
+  photos: readonly Photo[]
+  /** Files that are not images. */
+  unreadableIds: string[]
+}
+
+/** Builds a record dated by the file's modification time. Resolves with null if it is unreadable. */
+async function createRecordFromFile(files: FileStorage, id: string): Promise<Photo | null> {
+  const uri = getPhotoUri(files, id)
+  const info = files.getInfo(uri)
+  const file = await inspectPhotoFile(files, id)
+  const image = await loadImage(files, uri).catch((error: unknown) => {
+    if (error instanceof UnreadableImageError) return null
+    throw error
+  })
+  const size = image && { width: image.width(), height: image.height() }
+  image?.dispose()
+  if (!info || !file || !size) return null
+  const timestamp = createTimestamp(new Date(info.modifiedAt))
+  return {
+    id,
+    catId: NIL_UUID,
+    filePath: getPhotoFilePath(id),
+    takenAt: timestamp,
+    ...size,
+    ...file,
+    rotationDegrees: 0,
+    alignment: null,
+    sourceHash: null,
+    createdAt: timestamp,
+  }
+}
+
+/** Returns a record for each orphan: its own where it has one. It writes nothing. */
+export async function loadOrphanPhotos(
+  context: AppContext,
+  { signal, onProgress }: TaskOptions
+): Promise<OrphanPhotos> {
+  const ids = await runTransaction(context, async () => scanOrphanPhotos(context))
+  const storedById = indexById(listRecords(context.store.getState().library).photos)
+  const photos: Photo[] = []
+  const unreadableIds: string[] = []
+  for (const [index, id] of ids.entries()) {
+    const photo = storedById.get(id) ?? (await createRecordFromFile(context.services.files, id))
+    if (photo) photos.push(photo)
+    else unreadableIds.push(id)
+    onProgress({ completedCount: index + 1, totalCount: ids.length })
+    await yieldToEventLoop()
+    throwIfCancelled(signal)
+  }
+  return { photos: mergeSorted([], photos, photo => photo.takenAt), unreadableIds }
+}
+
+export function assignOrphanPhotos(
+  context: AppContext,
+  orphans: readonly Photo[],
+  catId: string
+): Promise<void> {
+  return runTransaction(context, async ({ library }) => {
+    requireCat(library, catId)
+    const photos = orphans.map(photo => ({ ...photo, catId }))
+    await commitChanges(context, { photos })
+    // `commitChanges` leaves a record in the group of its previous cat as well.
+    const photosByCatId = removeFromGroups(library.photosByCatId, new Set(photos.map(({ id }) => id)))
+    context.store.setState({ library: mergeRecords({ ...library, photosByCatId }, { photos }) })
+    scanOrphanPhotos(context)
+  })
+}
+
+export function deleteOrphanFiles(context: AppContext, photoIds: string[]): Promise<void> {
+  return runTransaction(context, async () => {
+    await commitDeletion(context, { photoIds })
+    scanOrphanPhotos(context)
+  })
+}
