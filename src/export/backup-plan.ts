@@ -93,7 +93,11 @@ export async function planBackupArchives(
   }
 
   const records = listRecords(source.library)
-  const sharedManifest = createManifest({ ...records, photos: [] }, source.settings, source.createdAt)
+  const sharedManifest = createManifest(
+    { ...records, photos: [] },
+    source.settings,
+    source.createdAt
+  )
   const fileGroups = splitIntoParts(intactFiles, {
     freeByteCount: files.getFreeByteCount(),
     sharedByteCount: new TextEncoder().encode(JSON.stringify(sharedManifest)).length,

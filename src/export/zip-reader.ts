@@ -45,7 +45,10 @@ function getUint64(view: DataView, offset: number): number {
   return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32
 }
 
-async function readRange(reader: FileReader, { offset, byteCount }: ByteRange): Promise<Uint8Array> {
+async function readRange(
+  reader: FileReader,
+  { offset, byteCount }: ByteRange
+): Promise<Uint8Array> {
   if (offset + byteCount > reader.byteCount) {
     throw new InvalidBackupError('damaged', `range exceeds file: offset=${offset}`)
   }

@@ -76,7 +76,11 @@ export function CatListScreen({ navigation }: RootScreenProps<'CatList'>): JSX.E
             {...strings.cats.empty}
             action={{ label: strings.cats.add, icon: 'plus', onPress: openCatForm }}
           >
-            <Button variant="text" label={strings.backup.restore.open} onPress={() => restore.run()} />
+            <Button
+              variant="text"
+              label={strings.backup.restore.open}
+              onPress={() => restore.run()}
+            />
           </EmptyState>
         </>
       ) : (

@@ -82,7 +82,10 @@ export function assignOrphanPhotos(
     const photos = orphans.map(photo => ({ ...photo, catId }))
     await commitChanges(context, { photos })
     // `commitChanges` leaves a record in the group of its previous cat as well.
-    const photosByCatId = removeFromGroups(library.photosByCatId, new Set(photos.map(({ id }) => id)))
+    const photosByCatId = removeFromGroups(
+      library.photosByCatId,
+      new Set(photos.map(({ id }) => id))
+    )
     context.store.setState({ library: mergeRecords({ ...library, photosByCatId }, { photos }) })
     scanOrphanPhotos(context)
   })

@@ -12,7 +12,10 @@ interface PhotoNamesBannerProps {
 }
 
 /** Names the photos that a backup or a restore skipped. */
-export function PhotoNamesBanner({ names, formatTitle }: PhotoNamesBannerProps): JSX.Element | null {
+export function PhotoNamesBanner({
+  names,
+  formatTitle,
+}: PhotoNamesBannerProps): JSX.Element | null {
   const [isExpanded, setIsExpanded] = useState(false)
   if (names.length === 0) return null
   const visibleNames = isExpanded ? names : names.slice(0, COLLAPSED_NAME_COUNT)

@@ -47,7 +47,12 @@ export function RestorePreviewSheet({ manifest, close }: RestorePreviewSheetProp
     <SheetContent icon="archive-arrow-down-outline" title={text.previewTitle} message={summary}>
       <ListGroup>
         {cats.slice(0, MAX_LISTED_CAT_COUNT).map(cat => (
-          <ListRow key={cat.id} icon="cat" title={cat.name} detail={formatCatContents(manifest, cat)} />
+          <ListRow
+            key={cat.id}
+            icon="cat"
+            title={cat.name}
+            detail={formatCatContents(manifest, cat)}
+          />
         ))}
         {unlistedCatCount > 0 && (
           <ListRow icon="dots-horizontal" title={text.formatMoreCats(unlistedCatCount)} />

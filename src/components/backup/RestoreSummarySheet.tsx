@@ -58,7 +58,9 @@ export function RestoreSummarySheet(props: RestoreSummarySheetProps): JSX.Elemen
   const outcomes = (Object.keys(details) as Outcome[]).filter(outcome => details[outcome] !== null)
   const { damagedNames } = summary.photos
   const isComplete = damagedNames.length === 0
-  const completeTitle = outcomes.every(outcome => outcome === 'existing') ? text.unchanged : text.restored
+  const completeTitle = outcomes.every(outcome => outcome === 'existing')
+    ? text.unchanged
+    : text.restored
   return (
     <SheetContent
       icon={isComplete ? 'check' : 'alert-outline'}

@@ -39,13 +39,11 @@ export function useOrphanAssignment(): AsyncAction<[]> {
   }
 
   function chooseCat(photos: Photo[]): Promise<void> {
-    const catItems = context.store
-      .getState()
-      .library.cats.map((cat): MenuItem => ({
-        icon: 'cat',
-        title: cat.name,
-        onSelect: () => assignToCat(photos, cat),
-      }))
+    const catItems = context.store.getState().library.cats.map((cat): MenuItem => ({
+      icon: 'cat',
+      title: cat.name,
+      onSelect: () => assignToCat(photos, cat),
+    }))
     return showMenu(text.chooseCat, [
       ...catItems,
       { icon: 'plus', title: text.newCat, onSelect: () => assignToNewCat(photos) },

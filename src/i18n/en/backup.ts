@@ -60,8 +60,7 @@ export const backup = {
     advice: 'Keep it somewhere other than this phone, such as a cloud drive or a computer.',
     partAdvice:
       'This backup is too big for one file. Save every part somewhere other than this phone.',
-    formatSkipped: (count: number): string =>
-      `${formatPhotos(count)} left out: missing or damaged`,
+    formatSkipped: (count: number): string => `${formatPhotos(count)} left out: missing or damaged`,
     saveToDirectory: 'Save to a folder',
     share: 'Share',
     saveOrShare: 'Save or share',

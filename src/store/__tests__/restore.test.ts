@@ -1,0 +1,231 @@
+import { InsufficientSpaceError } from '@/domain/backup-errors'
+import { CancellationError } from '@/domain/errors'
+import { getPhotoUri } from '@/storage/photo-files'
+import { ignoreError } from '@/utils/async'
+
+import {
+  createArchive,
+  createTaskOptions,
+  readLibraryContents,
+  restoreArchive,
+  rewriteArchive,
+  startEmptyLibrary,
+  startFullLibrary,
+} from '../../../testing/backup'
+import {
+  getStateRecords,
+  listPhotoFileNames,
+  restartStore,
+  waitForTransactions,
+} from '../../../testing/library'
+import { planBackup } from '../backup-actions'
+import { deletePhoto } from '../photo-actions'
+import { requireRestoreSpace } from '../restore-actions'
+import { updateSettings } from '../settings-actions'
+import { commitChanges } from '../transactions'
+
+const LATER_TIME = '2025-02-01T12:00:00.000Z'
+const DAMAGED_BYTES = Uint8Array.of(0xff, 0xd8, 1)
+
+let library
+let archive
+
+beforeEach(async () => {
+  library = await startFullLibrary()
+  archive = await createArchive(library.context)
+})
+
+/** Returns the number of writes in a restore onto the context that `startTarget` prepares. */
+async function countRestoreWrites(startTarget) {
+  const target = await startTarget()
+  const initialCount = target.services.disk.writeCount
+  await restoreArchive(target, archive)
+  return target.services.disk.writeCount - initialCount
+}
+
+describe('merging', () => {
+  test('a cat and a photo on the phone win over the backup', async () => {
+    const cat = { ...library.cat, name: 'Mochi' }
+    const photo = { ...library.photos[0], rotationDegrees: 90 }
+    await commitChanges(library.context, { cats: [cat], photos: [photo] })
+    const expected = await readLibraryContents(library.context)
+
+    await restoreArchive(library.context, archive)
+
+    expect(await readLibraryContents(library.context)).toEqual(expected)
+  })
+
+  test.each([
+    ['first', archives => archives.reverse()],
+    ['last', archives => archives],
+  ])('the later room and book win when they are restored %s', async (_, orderArchives) => {
+    const rooms = [{ ...library.room, name: 'Loft', updatedAt: LATER_TIME }]
+    const books = [{ ...library.book, title: 'Big days', updatedAt: LATER_TIME }]
+    await commitChanges(library.context, { rooms, books })
+    const archives = orderArchives([archive, await createArchive(library.context)])
+    const target = await startEmptyLibrary()
+
+    for (const bytes of archives) await restoreArchive(target, bytes)
+
+    expect(getStateRecords(target)).toMatchObject({ rooms, books })
+  })
+
+  test('a restored photo returns to the book and the cover that lost it', async () => {
+    await deletePhoto(library.context, library.book.coverPhotoId)
+
+    await restoreArchive(library.context, archive)
+
+    expect(getStateRecords(library.context).books).toEqual([library.book])
+  })
+
+  test('an unfinished deletion does not remove the restored photo at the next start', async () => {
+    const { context, services, photos } = library
+    const expected = await readLibraryContents(context)
+    services.disk.stopAtWrite(3)
+    await deletePhoto(context, photos[0].id)
+    await waitForTransactions(context)
+    services.disk.restart()
+
+    await restoreArchive(context, archive)
+
+    expect(await readLibraryContents(await restartStore(services))).toEqual(expected)
+  })
+
+  test('unreadable records are repaired', async () => {
+    const { services, cat, photos } = library
+    for (const key of [`cat:${cat.id}`, `photo:${photos[0].id}`, 'settings']) {
+      services.records.values.set(key, '{')
+    }
+
+    await restoreArchive(await restartStore(services), archive)
+
+    expect((await restartStore(services)).store.getState().unreadableKeys).toEqual([])
+  })
+
+  test('preferences reach a new phone, and the time of the last backup does not', async () => {
+    await updateSettings(library.context, { overlayOpacity: 0.7, lastBackupAt: LATER_TIME })
+    const target = await startEmptyLibrary()
+
+    await restoreArchive(target, await createArchive(library.context))
+
+    expect(target.store.getState().settings).toMatchObject({
+      overlayOpacity: 0.7,
+      lastBackupAt: null,
+    })
+  })
+
+  test('changed preferences on the phone win', async () => {
+    await updateSettings(library.context, { overlayOpacity: 0.7 })
+
+    await restoreArchive(library.context, archive)
+
+    expect(library.context.store.getState().settings.overlayOpacity).toBe(0.7)
+  })
+
+  test('the photos of one batch change the state once', async () => {
+    const target = await startEmptyLibrary()
+    const photoGroups = new Set()
+    target.store.subscribe(state => photoGroups.add(state.library.photosByCatId))
+
+    await restoreArchive(target, archive)
+
+    expect([...photoGroups].map(groups => Object.values(groups).flat().length)).toEqual([0, 3])
+  })
+})
+
+describe('photo files', () => {
+  test('missing and damaged files are replaced', async () => {
+    const { context, services, photos } = library
+    const expected = await readLibraryContents(context)
+    await services.files.deleteFile(getPhotoUri(services.files, photos[0].id))
+    services.files.setBytes(getPhotoUri(services.files, photos[1].id), DAMAGED_BYTES)
+
+    const summary = await restoreArchive(context, archive)
+
+    expect(summary.photos).toMatchObject({ repairedCount: 2, existingCount: 1 })
+    expect(await readLibraryContents(context)).toEqual(expected)
+  })
+
+  test('a photo with the wrong hash is named, and the others are restored', async () => {
+    const name = 'Miso/2025-03-02 Day 2.jpg'
+    const bytes = rewriteArchive(archive, entries => ({
+      ...entries,
+      [name]: entries[name].slice().reverse(),
+    }))
+    const target = await startEmptyLibrary()
+
+    const summary = await restoreArchive(target, bytes)
+
+    expect(summary.photos).toMatchObject({ addedCount: 2, damagedNames: [name] })
+    expect(listPhotoFileNames(target.services)).toHaveLength(2)
+  })
+
+  test('only the files that the phone lacks need free space', async () => {
+    const { context, services } = library
+    const [manifest] = (await planBackup(context, createTaskOptions())).parts
+    const target = await startEmptyLibrary()
+    services.disk.freeByteCount = target.services.disk.freeByteCount = 20_000_000
+
+    expect(() => requireRestoreSpace(services.files, manifest)).not.toThrow()
+    expect(() => requireRestoreSpace(target.services.files, manifest)).toThrow(
+      InsufficientSpaceError
+    )
+  })
+})
+
+describe('interruptions', () => {
+  test('cancellation leaves no extracted file', async () => {
+    const target = await startEmptyLibrary()
+    const { files } = target.services
+    const controller = new AbortController()
+    const options = { signal: controller.signal, onProgress: () => controller.abort() }
+
+    await expect(restoreArchive(target, archive, options)).rejects.toThrow(CancellationError)
+
+    expect(files.listFiles('file:///').filter(path => path.endsWith('.jpg'))).toEqual([])
+  })
+
+  describe.each(['failWrite', 'stopAtWrite'])('with %s at each write', faultMethod => {
+    async function* interruptEachWrite(startTarget) {
+      const writeCount = await countRestoreWrites(startTarget)
+      for (let writeNumber = 1; writeNumber <= writeCount; writeNumber++) {
+        const target = await startTarget()
+        target.services.disk[faultMethod](writeNumber)
+        await restoreArchive(target, archive).catch(ignoreError)
+        yield await restartStore(target.services)
+      }
+    }
+
+    test('every stored photo record has its file', async () => {
+      for await (const target of interruptEachWrite(startEmptyLibrary)) {
+        const { photos, hashesByName } = await readLibraryContents(target)
+        expect(photos.map(({ id }) => hashesByName[`${id}.jpg`])).toEqual(
+          photos.map(photo => photo.contentHash)
+        )
+      }
+    })
+
+    test('a second restore completes the library', async () => {
+      const expected = await readLibraryContents(library.context)
+      for await (const target of interruptEachWrite(startEmptyLibrary)) {
+        await restoreArchive(target, archive)
+        expect(await readLibraryContents(target)).toEqual(expected)
+      }
+    })
+
+    test('a damaged file is either kept or repaired', async () => {
+      const uri = getPhotoUri(library.services.files, library.photos[0].id)
+      const allowedContents = [DAMAGED_BYTES, library.services.files.getBytes(uri)]
+      async function startDamagedLibrary() {
+        const target = await startEmptyLibrary()
+        await restoreArchive(target, archive)
+        target.services.files.setBytes(uri, DAMAGED_BYTES)
+        return target
+      }
+
+      for await (const target of interruptEachWrite(startDamagedLibrary)) {
+        expect(allowedContents).toContainEqual(target.services.files.getBytes(uri))
+      }
+    })
+  })
+})
