@@ -8,7 +8,9 @@ import { getPhotoUri } from '@/storage/photo-files'
 import { useAppContext } from './use-app-context'
 
 export type Rendition =
-  { status: 'loading' } | { status: 'unreadable' } | { status: 'ready'; imageUri: string }
+  | { status: 'loading' }
+  | { status: 'unreadable' }
+  | { status: 'ready'; imageUri: string; reloadCount: number }
 
 export interface RenditionResult {
   rendition: Rendition
@@ -50,5 +52,6 @@ export function useRendition(photo: Photo, size: RenditionSize): RenditionResult
     return { rendition: { status: 'unreadable' }, reload }
   }
   if (uri === undefined) return { rendition: { status: 'loading' }, reload }
-  return { rendition: { status: 'ready', imageUri: services.files.getImageUri(uri) }, reload }
+  const imageUri = services.files.getImageUri(uri)
+  return { rendition: { status: 'ready', imageUri, reloadCount }, reload }
 }

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image'
-import type { JSX } from 'react'
+import { useEffect, useEffectEvent, type JSX } from 'react'
 import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native'
 
 import type { Photo } from '@/domain/schemas'
@@ -15,22 +15,34 @@ interface PhotoImageProps {
   photo: Photo
   size: RenditionSize
   fadeMs?: number
+  /** `none` frees the decoded image on unmount. */
+  cachePolicy?: 'memory' | 'none'
   style?: StyleProp<ViewStyle>
   /** Called when the image is on screen. */
   onDisplay?: () => void
+  /** Called instead of `onDisplay` when the file is missing or damaged. */
+  onUnreadable?: () => void
 }
 
 /** Fills its frame with a photo's rendition, or says that the file is missing. */
 export function PhotoImage(props: PhotoImageProps): JSX.Element {
-  const { photo, size, fadeMs = 0, style, onDisplay } = props
+  const { photo, size, fadeMs = 0, cachePolicy = 'memory', style, onDisplay, onUnreadable } = props
   const { rendition, reload } = useRendition(photo, size)
+  const reportUnreadable = useEffectEvent(() => onUnreadable?.())
+
+  useEffect(() => {
+    if (rendition.status === 'unreadable') reportUnreadable()
+  }, [rendition.status])
+
   return (
     <View style={[styles.frame, style]}>
       {rendition.status === 'ready' && (
         <Image
+          // A reload can return the same URI, which a mounted view would not load again.
+          key={rendition.reloadCount}
           source={{ uri: rendition.imageUri }}
           recyclingKey={photo.id}
-          cachePolicy="memory"
+          cachePolicy={cachePolicy}
           contentFit="cover"
           transition={fadeMs}
           accessibilityLabel=""

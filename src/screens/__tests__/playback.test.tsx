@@ -1,0 +1,320 @@
+import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia'
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { Image } from 'expo-image'
+
+import { getPhotoUri } from '@/storage/photo-files'
+import { writeRecords } from '@/storage/records'
+
+import { createFakeServices } from '../../../dev/services.fake'
+import { openCat, pressControl, renderApp, restartApp } from '../../../testing/app'
+import { createId, createPhoto, seedCat, seedEntitlement } from '../../../testing/library'
+import { CatListScreen } from '../CatListScreen'
+
+/** Days 9, 2 and 5, so that creation order differs from date order. */
+const PHOTO_DATES = ['2025-03-09', '2025-03-02', '2025-03-05']
+/** React's asynchronous `act` settles through these. */
+const FAKE_TIMER_OPTIONS = { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }
+
+let services
+let cat
+let photos
+
+beforeEach(async () => {
+  services = createFakeServices()
+  const seeded = await seedCat(services, { photoDates: PHOTO_DATES })
+  cat = seeded.cat
+  photos = seeded.photos
+})
+
+afterEach(() => jest.useRealTimers())
+
+async function openTimeline() {
+  await renderApp(services)
+  await openCat()
+}
+
+function listImages() {
+  return screen
+    .queryAllByTestId('playback-layer', { includeHiddenElements: true })
+    .flatMap(layer => within(layer).UNSAFE_queryAllByType(Image))
+}
+
+function runTimers(durationMs) {
+  return act(async () => jest.advanceTimersByTime(durationMs))
+}
+
+/** Runs the pending loads without advancing time, and fires `eventName` on each image view. */
+async function loadImages(eventName = 'display') {
+  for (let round = 0; round < 3; round++) {
+    await runTimers(0)
+    listImages().forEach(image => fireEvent(image, eventName))
+  }
+}
+
+async function advanceTime(durationMs) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 500) {
+    await runTimers(Math.min(500, durationMs - elapsedMs))
+    await loadImages()
+  }
+}
+
+function pressNow(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }))
+}
+
+/** Switches to fake timers, and displays the first frame. */
+async function startPlayback() {
+  jest.useFakeTimers(FAKE_TIMER_OPTIONS)
+  pressNow('Play')
+  await loadImages()
+}
+
+function navigateToPlayback(photoIds) {
+  const { navigation } = screen.UNSAFE_getByType(CatListScreen).props
+  act(() => navigation.navigate('Playback', { catId: cat.id, photoIds }))
+}
+
+async function startSelectionPlayback(photoIds) {
+  jest.useFakeTimers(FAKE_TIMER_OPTIONS)
+  navigateToPlayback(photoIds)
+  await loadImages()
+}
+
+function getDisplayedDay() {
+  return screen.getByRole('img', { name: /^Day/ }).props['aria-label'].split(',')[0]
+}
+
+function hasEnded() {
+  return screen.queryByRole('button', { name: 'Play again' }) !== null
+}
+
+async function addPhotosWithoutFiles(photoCount) {
+  const fields = { catId: cat.id, takenAt: '2025-03-10T12:00:00.000Z' }
+  const addedPhotos = Array.from({ length: photoCount }, () => createPhoto(fields))
+  await writeRecords(services.records, { photos: addedPhotos })
+}
+
+describe('playback', () => {
+  test('acceptance 5: three photos play oldest first and last 3 s at speed 1', async () => {
+    await openTimeline()
+    await startPlayback()
+
+    const samples = []
+    for (const durationMs of [999, 1, 999, 1, 999, 1]) {
+      await advanceTime(durationMs)
+      samples.push(hasEnded() ? 'ended' : getDisplayedDay())
+    }
+
+    expect(samples).toEqual(['Day 2', 'Day 5', 'Day 5', 'Day 9', 'Day 9', 'ended'])
+  })
+
+  test('replays from the first photo', async () => {
+    await openTimeline()
+    await startPlayback()
+    await advanceTime(3000)
+
+    pressNow('Play again')
+
+    expect(getDisplayedDay()).toBe('Day 2')
+  })
+
+  test('starts over when the loop is on', async () => {
+    await openTimeline()
+    await startPlayback()
+
+    pressNow('Turn loop on')
+    await advanceTime(4000)
+
+    expect(getDisplayedDay()).toBe('Day 5')
+  })
+
+  test('stays on its photo while paused', async () => {
+    await openTimeline()
+    await startPlayback()
+
+    pressNow('Pause')
+    await advanceTime(1500)
+
+    expect(getDisplayedDay()).toBe('Day 2')
+  })
+
+  test('shows the photo that the slider selects', async () => {
+    await openTimeline()
+    await startPlayback()
+
+    fireEvent(screen.getByRole('adjustable', { name: 'Photo' }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    })
+
+    expect(getDisplayedDay()).toBe('Day 5')
+  })
+
+  test('plays a single photo for one frame', async () => {
+    await openTimeline()
+    await startSelectionPlayback([photos[0].id])
+
+    await advanceTime(1000)
+
+    expect([getDisplayedDay(), hasEnded()]).toEqual(['Day 9', true])
+  })
+
+  test('reported case 9: a selection leaves out a photo that is no longer stored', async () => {
+    await openTimeline()
+    await startSelectionPlayback([photos[0].id, createId(), photos[2].id])
+
+    const firstDay = getDisplayedDay()
+    await advanceTime(1000)
+
+    expect([firstDay, getDisplayedDay()]).toEqual(['Day 5', 'Day 9'])
+    expect(screen.getByText('2 photos')).toBeOnTheScreen()
+  })
+
+  test('leads back to the timeline when no selected photo remains', async () => {
+    await openTimeline()
+    await startSelectionPlayback([createId()])
+
+    pressNow('Back to the timeline')
+
+    expect(screen.getByRole('tab', { name: 'Timeline' })).toBeOnTheScreen()
+  })
+
+  test('plays past a photo whose file is missing', async () => {
+    await services.files.deleteFile(getPhotoUri(services.files, photos[2].id))
+    await openTimeline()
+    await startPlayback()
+
+    await advanceTime(2000)
+
+    expect(getDisplayedDay()).toBe('Day 9')
+  })
+
+  test('plays past an image that the view cannot decode', async () => {
+    await openTimeline()
+    jest.useFakeTimers(FAKE_TIMER_OPTIONS)
+    pressNow('Play')
+    await loadImages('error')
+
+    await runTimers(1000)
+
+    expect(getDisplayedDay()).toBe('Day 5')
+  })
+
+  test('holds four images of 3,000', async () => {
+    await addPhotosWithoutFiles(2997)
+    await renderApp(services)
+    await startSelectionPlayback(undefined)
+
+    await advanceTime(5000)
+
+    expect(screen.getAllByTestId('playback-layer', { includeHiddenElements: true })).toHaveLength(4)
+  })
+
+  test('keeps the screen awake until the end', async () => {
+    await openTimeline()
+    await startPlayback()
+    const countWhilePlaying = services.device.keepAwakeCount
+
+    await advanceTime(3000)
+
+    expect([countWhilePlaying, services.device.keepAwakeCount]).toEqual([1, 0])
+  })
+
+  test('lets the screen sleep after closing', async () => {
+    await openTimeline()
+    await startPlayback()
+
+    pressNow('Close')
+
+    expect(services.device.keepAwakeCount).toBe(0)
+  })
+
+  test('pauses in the background', async () => {
+    await openTimeline()
+    await startPlayback()
+
+    act(() => services.device.setForeground(false))
+    await advanceTime(1500)
+
+    expect(getDisplayedDay()).toBe('Day 2')
+  })
+
+  test('remembers the speed after a restart', async () => {
+    await openTimeline()
+    await pressControl('Play')
+    await pressControl('0.5 s', 'radio')
+
+    await restartApp(services)
+    await openCat()
+    await startPlayback()
+    await advanceTime(1500)
+
+    expect(hasEnded()).toBe(true)
+  })
+})
+
+describe('GIF', () => {
+  async function openGifSheet() {
+    await renderApp(services)
+    navigateToPlayback(undefined)
+    await pressControl('Share as a GIF')
+  }
+
+  async function shareGif() {
+    const { sharedFiles } = services.sharing
+    const expectedCount = sharedFiles.length + 1
+    await openGifSheet()
+    await pressControl('Make GIF')
+    await waitFor(() => expect(sharedFiles).toHaveLength(expectedCount))
+    return sharedFiles.at(-1)
+  }
+
+  /** The seeded photos are solid colors, so only a watermark gives their corner any contrast. */
+  function hasMarkedCorner({ bytes }) {
+    const frame = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes))
+    const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul }
+    const pixels = frame.readPixels(320, 400, { width: 100, height: 20, ...format })
+    const greenValues = pixels.filter((_, index) => index % 4 === 1)
+    return Math.max(...greenValues) - Math.min(...greenValues) > 32
+  }
+
+  test('shares a file named for the cat', async () => {
+    expect(await shareGif()).toMatchObject({
+      fileName: 'Miso growing up.gif',
+      mimeType: 'image/gif',
+    })
+  })
+
+  test('carries the watermark until unlocked', async () => {
+    const freeGif = await shareGif()
+    screen.unmount()
+    await seedEntitlement(services)
+    const fullGif = await shareGif()
+
+    expect([freeGif, fullGif].map(hasMarkedCorner)).toEqual([true, false])
+  })
+
+  test('says beforehand that it takes 120 of more photos', async () => {
+    await addPhotosWithoutFiles(118)
+
+    await openGifSheet()
+
+    expect(await screen.findByText(/120 of your 121 photos/)).toBeOnTheScreen()
+  })
+
+  test('reports the photos that it left out', async () => {
+    await services.files.deleteFile(getPhotoUri(services.files, photos[0].id))
+
+    await shareGif()
+
+    expect(await screen.findByText('The GIF leaves out 1 missing photo')).toBeOnTheScreen()
+  })
+
+  test('reports a full disk', async () => {
+    await openGifSheet()
+    services.disk.fault = 'full'
+
+    await pressControl('Make GIF')
+
+    expect(await screen.findByText('Not enough storage')).toBeOnTheScreen()
+  })
+})
