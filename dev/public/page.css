@@ -85,3 +85,12 @@ body {
     sans-serif;
   cursor: pointer;
 }
+
+/*
+ * The web navigator collapses a covered screen. Its list then measures every row as 0 px and mounts
+ * them all, so the screen keeps its layout here, as it does on a phone.
+ */
+div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

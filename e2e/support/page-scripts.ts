@@ -18,7 +18,9 @@ export async function waitUntilSettled(): Promise<void> {
   const isBusy = () =>
     document.fonts.status === 'loading' ||
     window.purrlapse?.standIns.images.activeConversionCount > 0 ||
-    [...document.images].some(image => !image.complete && image.checkVisibility()) ||
+    [...document.images].some(
+      image => !image.complete && image.checkVisibility({ visibilityProperty: true })
+    ) ||
     document
       .getAnimations()
       .some(
