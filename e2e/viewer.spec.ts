@@ -28,7 +28,6 @@ async function swipePager(page: Page, distance: number) {
 }
 
 async function selectPhotos(page: Page, dayCaptions: string[]) {
-  await pressButton(page, 'Select')
   for (const caption of dayCaptions) {
     await page.getByRole('checkbox', { name: `${caption},` }).click()
   }
@@ -114,9 +113,8 @@ test('explains a missing file, and deletes its photo', async ({ app, page }) => 
 })
 
 test('exports a selection as a zip of prints', async ({ app, page }) => {
-  await selectPhotos(page, [])
+  await pressButton(page, 'Select')
   await app.saveScreen('selection-empty')
-  await pressButton(page, 'Close')
   await selectPhotos(page, ['Day 314', 'Day 248', 'Day 122'])
   await app.saveScreen('selection')
   await pressButton(page, 'Export')
@@ -126,4 +124,15 @@ test('exports a selection as a zip of prints', async ({ app, page }) => {
 
   const { files } = await JSZip.loadAsync(archive.bytes, { checkCRC32: true })
   expect(Object.keys(files)).toEqual([122, 248, 314].map(day => `Miso - Day ${day}.jpg`))
+})
+
+test('refuses a zip of more than 1,000 prints', async ({ app, page }) => {
+  await app.seedLibrary({ cats: [{ name: 'Tofu', generatedPhotoCount: 1001 }] })
+  await pressButton(page, /^Tofu,/)
+  await pressButton(page, 'Select')
+  await pressButton(page, 'All')
+  await pressButton(page, 'Export')
+  await pressButton(page, /^Share prints/)
+
+  await expect(page.getByText('Select up to 1,000 photos.')).toBeVisible()
 })

@@ -1,7 +1,7 @@
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia'
 import { screen, waitFor } from '@testing-library/react-native'
 
 import { flushAsyncWork, openCat, pressControl, renderApp } from './app'
+import { decodePixels } from './pixels'
 
 /** JPEG ringing and chroma subsampling stay below this difference in one channel. */
 const CHANNEL_TOLERANCE = 24
@@ -23,30 +23,18 @@ export async function pressAndGetSharedFile({ sharing }, name) {
   return sharing.sharedFiles.at(-1)
 }
 
-export function decodeJpeg(bytes) {
-  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes))
-  const size = { width: image.width(), height: image.height() }
-  const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul }
-  const pixels = Buffer.from(image.readPixels(0, 0, { ...size, ...format }))
-  image.dispose()
-  return { ...size, pixels }
-}
-
 /** Counts the pixels that differ from the region's top left one. `region` is in image fractions. */
 export function countMarkedPixels(jpegBytes, { left, top, right, bottom }) {
-  const { width, height, pixels } = decodeJpeg(jpegBytes)
+  const { width, height, getColor } = decodePixels(jpegBytes)
   const startX = Math.round(left * width)
   const startY = Math.round(top * height)
-  const referenceOffset = (startY * width + startX) * 4
-  const isMarked = offset =>
-    [0, 1, 2].some(
-      channel =>
-        Math.abs(pixels[offset + channel] - pixels[referenceOffset + channel]) > CHANNEL_TOLERANCE
-    )
+  const referenceColor = getColor(startX, startY)
+  const isMarked = color =>
+    color.some((value, channel) => Math.abs(value - referenceColor[channel]) > CHANNEL_TOLERANCE)
   let markedCount = 0
   for (let y = startY; y < bottom * height; y++) {
     for (let x = startX; x < right * width; x++) {
-      if (isMarked((y * width + x) * 4)) markedCount += 1
+      if (isMarked(getColor(x, y))) markedCount += 1
     }
   }
   return markedCount

@@ -8,11 +8,12 @@ import { useAppContext, useAppState } from '@/hooks/use-app-context'
 import { useAsyncAction } from '@/hooks/use-async-action'
 import type { CatTimeline } from '@/hooks/use-records'
 import { strings } from '@/i18n/strings'
+import type { ComparisonImage } from '@/rendering/comparison'
 import { isUnlocked } from '@/store/app-context'
 import { spacing } from '@/theme/tokens'
 
 import { ComparisonStage } from './ComparisonStage'
-import { useStoredImage } from './use-stored-image'
+import { usePhotoImage } from '../alignment/use-photo-image'
 import { usePhotoChooser } from '../photos/use-photo-chooser'
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
@@ -25,14 +26,19 @@ interface ComparisonEditorProps {
   onChange: (photoIds: string[]) => void
 }
 
+function useComparisonImage(photoId: string): ComparisonImage {
+  const { image, isUnreadable } = usePhotoImage(photoId)
+  return image ?? (isUnreadable ? 'unreadable' : 'loading')
+}
+
 export function ComparisonEditor({ timeline, pair, onChange }: ComparisonEditorProps): JSX.Element {
   const { cat, photos, dayOneDate } = timeline
   const { fonts, services } = useAppContext()
   const choosePhoto = usePhotoChooser()
   const shareJpeg = useJpegSharing()
   const hasWatermark = !useAppState(isUnlocked)
-  const earlier = useStoredImage(pair.earlier.id)
-  const later = useStoredImage(pair.later.id)
+  const earlier = useComparisonImage(pair.earlier.id)
+  const later = useComparisonImage(pair.later.id)
   const comparison = useMemo(
     () => ({ pair, images: { earlier, later }, dayOneDate, hasWatermark }),
     [dayOneDate, earlier, hasWatermark, later, pair]

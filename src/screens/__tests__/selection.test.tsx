@@ -68,6 +68,22 @@ test('None clears the selection', async () => {
   expect(screen.getByText('Select photos')).toBeOnTheScreen()
 })
 
+test('plays the selected photos only', async () => {
+  await openSelection()
+  await pressControl(/^Day 6,/, 'checkbox')
+  await pressControl('Play')
+
+  expect(await screen.findByText('1 photo')).toBeOnTheScreen()
+})
+
+test('starts a book from the selected photos', async () => {
+  await openSelection()
+  await pressControl(/^Day 6,/, 'checkbox')
+  await pressControl('Book')
+
+  expect(await screen.findByRole('button', { name: 'Photos, 1 of 3' })).toBeOnTheScreen()
+})
+
 test('exports one photo as its print', async () => {
   await openSelection()
   await pressControl(/^Day 6,/, 'checkbox')
