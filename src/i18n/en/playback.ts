@@ -28,7 +28,8 @@ export const playback = {
     formatFrameLimit: (frameCount: number, photoCount: number): string =>
       `It plays ${formatNumber(frameCount)} of your ${formatCount(photoCount, 'photo')} on a loop, ` +
       'evenly spread from first to last.',
-    formatSpeed: (seconds: number): string => `Each photo shows for ${formatCount(seconds, 'second')}.`,
+    formatSpeed: (seconds: number): string =>
+      `Each photo shows for ${formatCount(seconds, 'second')}.`,
     watermark: 'The free version adds a small watermark.',
     formatSkipped: (count: number): string =>
       `The GIF leaves out ${formatCount(count, 'missing photo')}`,
