@@ -149,3 +149,17 @@ test('fits years of logs and the longest names', async ({ app, page }) => {
   await expect(page.getByText(/of 4,000 sightings$/)).toBeVisible()
   await app.saveScreen('room-years')
 })
+
+test('draws and logs on the smallest phone', async ({ app, page }) => {
+  await app.seedLibrary({ cats: [{ name: 'Miso' }] })
+  await page.setViewportSize({ width: 320, height: 568 })
+  await openMapTab(page)
+  await getButton(page, 'Draw a room').click()
+  await dragBetween(getEditorCanvas(page), [900, 900], [100, 100])
+  await getButton(page, 'Add shelf').click()
+  await expect(getEditorCanvas(page)).toHaveAccessibleName(/with 2 items/)
+  await expect(getEditorCanvas(page)).toBeInViewport({ ratio: 1 })
+  await getButton(page, 'Save').click()
+  await tapMap(page, [500, 500])
+  await expect(page.getByRole('dialog').getByRole('button', { name: 'Save' })).toBeInViewport()
+})

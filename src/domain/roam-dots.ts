@@ -17,8 +17,11 @@ function groupLogsByCell(logs: readonly RoamLog[], diameter: number): LogGroup[]
   const columnCount = Math.floor(ROOM_CANVAS_SIZE / cellSize) + 1
   const groupsByCell = new Array<LogGroup | undefined>(columnCount * columnCount)
   const groups: LogGroup[] = []
-  for (const log of [...logs].reverse()) {
-    const cellIndex = Math.floor(log.y / cellSize) * columnCount + Math.floor(log.x / cellSize)
+  // This runs for every log on each slider step. Without a JIT, an iterator and `Math.floor`
+  // would take most of its time, so it uses an index and truncates with `| 0`.
+  for (let index = logs.length - 1; index >= 0; index--) {
+    const log = logs[index] as RoamLog
+    const cellIndex = ((log.y / cellSize) | 0) * columnCount + ((log.x / cellSize) | 0)
     const group = groupsByCell[cellIndex]
     if (group) {
       group.push(log)

@@ -24,8 +24,9 @@ function getCellRange(start: number, length: number): [number, number] {
   ]
 }
 
+/** Truncates with `| 0`, because each slider step calls it for every log. */
 function getCellIndex({ x, y }: Point): number {
-  return Math.floor(y / GRID_SIZE) * COLUMN_COUNT + Math.floor(x / GRID_SIZE)
+  return ((y / GRID_SIZE) | 0) * COLUMN_COUNT + ((x / GRID_SIZE) | 0)
 }
 
 export function createShapeIndex(allShapes: readonly Shape[]): ShapeIndex {
@@ -73,8 +74,8 @@ export function getMostVisitedShape(
   const visitCounts = new Int32Array(index.shapes.length)
   let maxCount = 0
   let mostVisitedIndex = NO_SHAPE
-  for (const point of points) {
-    const shapeIndex = index.cells[getCellIndex(point)] ?? NO_SHAPE
+  for (let pointIndex = 0; pointIndex < points.length; pointIndex++) {
+    const shapeIndex = index.cells[getCellIndex(points[pointIndex] as Point)] ?? NO_SHAPE
     if (shapeIndex === NO_SHAPE) continue
     const visitCount = (visitCounts[shapeIndex] ?? 0) + 1
     visitCounts[shapeIndex] = visitCount

@@ -18,7 +18,7 @@ import { roomColors } from '@/theme/room-colors'
 
 import { drawSvgPath, drawWithPaint, type PaintOptions } from './primitives'
 import { createSketch } from './room-sketches'
-import { drawText } from './text'
+import { drawText, type TextOptions } from './text'
 
 const PATH_VERBS = { move: PathVerb.Move, lineTo: PathVerb.Line, bcurveTo: PathVerb.Cubic }
 const GRID_DOT_SPACING = 50
@@ -29,6 +29,12 @@ const GRID_COORDINATES = Array.from(
 const GRID_PATH = GRID_COORDINATES.flatMap(x => GRID_COORDINATES.map(y => `M${x} ${y}h0.1`)).join(
   ''
 )
+const LABEL_STYLE: TextOptions = {
+  font: 'handwriting',
+  fontSize: LABEL_FONT_SIZE,
+  color: paperColors.ink,
+  align: 'center',
+}
 /** Sketched lines stray outside their shape by less than this many canvas units. */
 const SKETCH_MARGIN = 20
 /** The longer side of a stamp in the palette, in canvas units. It sets the weight of the lines. */
@@ -88,36 +94,20 @@ function drawPictureAt(canvas: SkCanvas, picture: SkPicture, { x, y }: Point): v
   canvas.restore()
 }
 
-export function drawGrid(canvas: SkCanvas): void {
-  drawSvgPath(canvas, GRID_PATH, { color: roomColors.grid, strokeWidth: 4 })
-}
-
-export function drawShapes(canvas: SkCanvas, shapes: readonly Shape[]): void {
-  for (const shape of shapes) drawPictureAt(canvas, getShapePicture(shape), shape)
-}
-
-/** Draws the labels of `shapes`, clear of `allShapes` where there is space. */
-export function drawLabels(
+/** Draws the label of `shape`, if it has one, clear of `shapes` where there is space. */
+export function drawLabel(
   canvas: SkCanvas,
   fonts: FontSet,
-  shapes: readonly Shape[],
-  allShapes: readonly Shape[]
+  shape: Shape,
+  shapes: readonly Shape[]
 ): void {
-  for (const shape of shapes) {
-    const { label } = shape
-    if (label === null) continue
-    const picture = getCachedPicture(labelPictures, shape, labelCanvas => {
-      const { w, h } = getLabelSize(label)
-      drawText(
-        labelCanvas,
-        fonts,
-        label,
-        { x: 0, y: 0, width: w, height: h },
-        { font: 'handwriting', fontSize: LABEL_FONT_SIZE, color: paperColors.ink, align: 'center' }
-      )
-    })
-    drawPictureAt(canvas, picture, getLabelBounds(shape, label, allShapes))
-  }
+  const { label } = shape
+  if (label === null) return
+  const picture = getCachedPicture(labelPictures, shape, labelCanvas => {
+    const { w, h } = getLabelSize(label)
+    drawText(labelCanvas, fonts, label, { x: 0, y: 0, width: w, height: h }, LABEL_STYLE)
+  })
+  drawPictureAt(canvas, picture, getLabelBounds(shape, label, shapes))
 }
 
 /** Draws a room's layout, without a background, in a square of `side` at the origin. */
@@ -125,13 +115,15 @@ export function drawRoom(
   canvas: SkCanvas,
   fonts: FontSet,
   shapes: readonly Shape[],
-  side: number
+  side: number,
+  omittedShape?: Shape
 ): void {
+  const visibleShapes = sortShapesByArea(shapes).filter(shape => shape !== omittedShape)
   canvas.save()
   canvas.scale(side / ROOM_CANVAS_SIZE, side / ROOM_CANVAS_SIZE)
-  drawGrid(canvas)
-  drawShapes(canvas, sortShapesByArea(shapes))
-  drawLabels(canvas, fonts, shapes, shapes)
+  drawSvgPath(canvas, GRID_PATH, { color: roomColors.grid, strokeWidth: 4 })
+  for (const shape of visibleShapes) drawPictureAt(canvas, getShapePicture(shape), shape)
+  for (const shape of visibleShapes) drawLabel(canvas, fonts, shape, shapes)
   canvas.restore()
 }
 

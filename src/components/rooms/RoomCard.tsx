@@ -36,13 +36,7 @@ export const RoomCard = memo(function RoomCard({ room, onPress }: RoomCardProps)
     <Card
       picture={
         <View style={styles.picture}>
-          <RoomImage
-            key={room.id}
-            shapes={room.shapes}
-            cacheKey={`${room.id}:${room.updatedAt}`}
-            side={PICTURE_SIDE}
-            pawPoint={lastLog}
-          />
+          <RoomImage room={room} side={PICTURE_SIDE} pawPoint={lastLog} />
         </View>
       }
       title={room.name}

@@ -22,6 +22,7 @@ const SHAPES = [
   createStamp('table', { x: 270, y: 570, w: 260, h: 190 }),
   createStamp('door', { x: 660, y: 720, w: 180, h: 180 }),
 ]
+const ROOM = { id: 'illustration', shapes: SHAPES, updatedAt: '' }
 const PAW_POINT = { x: 490, y: 420 }
 
 /** The illustration of the empty Map tab. */
@@ -30,7 +31,7 @@ export function RoomIllustration(): JSX.Element {
   return (
     <View style={styles.tilt}>
       <RoomPaper side={side}>
-        <RoomImage shapes={SHAPES} cacheKey="illustration" side={side} pawPoint={PAW_POINT} />
+        <RoomImage room={ROOM} side={side} pawPoint={PAW_POINT} />
       </RoomPaper>
     </View>
   )

@@ -2,7 +2,7 @@ import type { JSX } from 'react'
 import { View } from 'react-native'
 
 import type { Point } from '@/domain/geometry'
-import { ROOM_CANVAS_SIZE, type Shape } from '@/domain/schemas'
+import { ROOM_CANVAS_SIZE, type Room } from '@/domain/schemas'
 import { useAppContext } from '@/hooks/use-app-context'
 import { renderDataUri } from '@/rendering/image-uri-cache'
 import { drawRoom } from '@/rendering/room'
@@ -11,16 +11,14 @@ import { PawDot } from './PawDot'
 import { OffscreenImage } from '../ui/OffscreenImage'
 
 interface RoomImageProps {
-  shapes: readonly Shape[]
-  /** Must change whenever `shapes` does. */
-  cacheKey: string
+  room: Pick<Room, 'id' | 'shapes' | 'updatedAt'>
   side: number
   /** In canvas units. */
   pawPoint?: Point
 }
 
 /** A still picture of a layout, which holds no Skia surface. */
-export function RoomImage({ shapes, cacheKey, side, pawPoint }: RoomImageProps): JSX.Element {
+export function RoomImage({ room, side, pawPoint }: RoomImageProps): JSX.Element {
   const { fonts } = useAppContext()
   const scale = side / ROOM_CANVAS_SIZE
   return (
@@ -28,9 +26,10 @@ export function RoomImage({ shapes, cacheKey, side, pawPoint }: RoomImageProps):
       <OffscreenImage
         width={side}
         height={side}
-        cacheKey={`room:${cacheKey}`}
+        key={room.id}
+        cacheKey={`room:${room.id}:${room.updatedAt}`}
         render={size =>
-          renderDataUri(size, canvas => drawRoom(canvas, fonts, shapes, size.width), 'png')
+          renderDataUri(size, canvas => drawRoom(canvas, fonts, room.shapes, size.width), 'png')
         }
       />
       {pawPoint && <PawDot x={pawPoint.x * scale} y={pawPoint.y * scale} />}

@@ -1,19 +1,16 @@
-import type { SkCanvas } from '@shopify/react-native-skia'
-import { memo, useCallback, useMemo, type JSX } from 'react'
+import { useMemo, type JSX } from 'react'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 
 import type { Point } from '@/domain/geometry'
 import { createLogDots, findNearestDot, type LogDot } from '@/domain/roam-dots'
 import { CANVAS_BOUNDS, containsPoint } from '@/domain/room-bounds'
-import { ROOM_CANVAS_SIZE, type RoamLog, type Room, type Shape } from '@/domain/schemas'
-import { useAppContext } from '@/hooks/use-app-context'
+import { ROOM_CANVAS_SIZE, type RoamLog, type Room } from '@/domain/schemas'
 import { strings } from '@/i18n/strings'
-import { drawRoom } from '@/rendering/room'
 import { sizes } from '@/theme/tokens'
 
 import { PAW_DOT_SIZE, PawDot } from './PawDot'
+import { RoomImage } from './RoomImage'
 import { RoomPaper } from './RoomPaper'
-import { SkiaPicture } from '../ui/SkiaPicture'
 
 interface RoomMapProps {
   room: Room
@@ -29,16 +26,6 @@ interface RoomMapProps {
 const ACTIVE_DOT_SIZE = 34
 /** A touch that travels more points is a scroll. */
 const MAX_TAP_DISTANCE = 12
-
-const RoomLayout = memo(function RoomLayout(props: { shapes: Shape[]; side: number }): JSX.Element {
-  const { shapes, side } = props
-  const { fonts } = useAppContext()
-  const draw = useCallback(
-    (canvas: SkCanvas) => drawRoom(canvas, fonts, shapes, side),
-    [fonts, shapes, side]
-  )
-  return <SkiaPicture width={side} height={side} draw={draw} />
-})
 
 export function RoomMap(props: RoomMapProps): JSX.Element {
   const { room, logs, side, activePoint, onPointPress, onDotPress } = props
@@ -66,7 +53,7 @@ export function RoomMap(props: RoomMapProps): JSX.Element {
         role="img"
         aria-label={strings.rooms.view.formatMapLabel(room.name, logs.length)}
       >
-        <RoomLayout shapes={room.shapes} side={side} />
+        <RoomImage room={room} side={side} />
         {dots.map(({ x, y, logCount }, index) => (
           // Keyed by index, so that a slider step moves views instead of mounting new ones.
           <PawDot key={index} testID="log-dot" x={x * scale} y={y * scale} logCount={logCount} />

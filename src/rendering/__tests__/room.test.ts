@@ -3,11 +3,15 @@ import { STAMP_TYPES } from '@/domain/schemas'
 
 import { createShape } from '../../../testing/shapes'
 import { renderDataUri } from '../image-uri-cache'
-import { drawShapes, getShapePicture } from '../room'
+import { getShapePicture } from '../room'
 
 function renderShape(fields) {
-  const shape = createShape({ id: 'shape', x: 10, y: 10, w: 180, h: 180, ...fields })
-  return renderDataUri({ width: 200, height: 200 }, canvas => drawShapes(canvas, [shape]), 'png')
+  const shape = createShape({ id: 'shape', w: 180, h: 180, ...fields })
+  return renderDataUri(
+    { width: 200, height: 200 },
+    canvas => canvas.drawPicture(getShapePicture(shape)),
+    'png'
+  )
 }
 
 test.each([...STAMP_TYPES, null])('repeats the lines of stamp type %s for one id', stampType => {

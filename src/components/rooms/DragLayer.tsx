@@ -11,17 +11,15 @@ import { useDerivedValue, type SharedValue } from 'react-native-reanimated'
 
 import type { Bounds } from '@/domain/room-bounds'
 import { CORNERS, getCornerPoint, getSelectionFrame } from '@/domain/room-drag'
-import { sortShapesByArea } from '@/domain/room-shapes'
 import { ROOM_CANVAS_SIZE, type Shape } from '@/domain/schemas'
-import type { DrawFunction } from '@/rendering/offscreen'
-import { drawGrid, drawLabels, drawShapes, getShapePicture } from '@/rendering/room'
+import { drawLabel, getShapePicture } from '@/rendering/room'
 import type { FontSet } from '@/services/fonts'
 import { paperColors } from '@/theme/colors'
 import { sizes } from '@/theme/tokens'
 
 import type { DragPreview } from './use-editor-gesture'
 
-interface EditorSceneProps {
+interface DragLayerProps {
   fonts: FontSet
   shapes: readonly Shape[]
   selectedShape: Shape | undefined
@@ -35,16 +33,12 @@ interface EditorSceneProps {
 const HANDLE_SIZE = 16
 const OUTLINE_WIDTH = 2
 const DASH_LENGTH = 5
+const CANVAS_SIZE = { width: ROOM_CANVAS_SIZE, height: ROOM_CANVAS_SIZE }
 const OFFSCREEN_BOUNDS: Bounds = { x: -ROOM_CANVAS_SIZE, y: -ROOM_CANVAS_SIZE, w: 0, h: 0 }
-
-function recordLayer(draw: DrawFunction): JSX.Element {
-  const size = { width: ROOM_CANVAS_SIZE, height: ROOM_CANVAS_SIZE }
-  return <Picture picture={createPicture(draw, size)} />
-}
 
 /** Follows the drag of `shape`, or of new walls for null. */
 function useDraggedBounds(
-  { preview, revision }: EditorSceneProps,
+  { preview, revision }: DragLayerProps,
   shape: Shape | null
 ): Readonly<SharedValue<Bounds>> {
   const shapeId = shape?.id ?? null
@@ -56,7 +50,7 @@ function useDraggedBounds(
   })
 }
 
-function DrawnWalls(props: EditorSceneProps): JSX.Element {
+function DrawnWalls(props: DragLayerProps): JSX.Element {
   const bounds = useDraggedBounds(props, null)
   const rect = useDerivedValue(() => {
     const { x, y, w, h } = bounds.get()
@@ -72,7 +66,7 @@ function DrawnWalls(props: EditorSceneProps): JSX.Element {
 }
 
 /** Stretches the shape's recorded lines during a drag; they are sketched again after it. */
-function DraggedShape({ shape, ...props }: EditorSceneProps & { shape: Shape }): JSX.Element {
+function DraggedShape({ shape, ...props }: DragLayerProps & { shape: Shape }): JSX.Element {
   const bounds = useDraggedBounds(props, shape)
   const transform = useDerivedValue(() => {
     const { x, y, w, h } = bounds.get()
@@ -90,12 +84,12 @@ function DraggedShape({ shape, ...props }: EditorSceneProps & { shape: Shape }):
   )
 }
 
-function Selection({ shape, ...props }: EditorSceneProps & { shape: Shape }): JSX.Element {
+function Selection({ shape, ...props }: DragLayerProps & { shape: Shape }): JSX.Element {
   const { fonts, shapes, scale, hasHandles } = props
   const touchSize = sizes.touchTarget / scale
   const bounds = useDraggedBounds(props, shape)
-  const label = useMemo(
-    () => recordLayer(canvas => drawLabels(canvas, fonts, [shape], shapes)),
+  const labelPicture = useMemo(
+    () => createPicture(canvas => drawLabel(canvas, fonts, shape, shapes), CANVAS_SIZE),
     [fonts, shape, shapes]
   )
   const labelTransform = useDerivedValue(() => [
@@ -111,7 +105,9 @@ function Selection({ shape, ...props }: EditorSceneProps & { shape: Shape }): JS
   )
   return (
     <>
-      <Group transform={labelTransform}>{label}</Group>
+      <Group transform={labelTransform}>
+        <Picture picture={labelPicture} />
+      </Group>
       <Group color={paperColors.coral} style="stroke">
         <Rect rect={frame} strokeWidth={OUTLINE_WIDTH / scale}>
           <DashPathEffect intervals={[DASH_LENGTH / scale, DASH_LENGTH / scale]} />
@@ -132,31 +128,13 @@ function Selection({ shape, ...props }: EditorSceneProps & { shape: Shape }): JS
   )
 }
 
-/** The Skia nodes of the editor. Skia renders them in its own tree, which has no React context. */
-export function EditorScene(props: EditorSceneProps): JSX.Element {
-  const { fonts, shapes, selectedShape, revision, scale } = props
-  const [lowerLayer, upperLayer] = useMemo(() => {
-    const sortedShapes = sortShapesByArea(shapes)
-    const selectedIndex = selectedShape ? sortedShapes.indexOf(selectedShape) : shapes.length
-    const unselectedShapes = shapes.filter(shape => shape !== selectedShape)
-    return [
-      recordLayer(canvas => {
-        drawGrid(canvas)
-        drawShapes(canvas, sortedShapes.slice(0, selectedIndex))
-      }),
-      recordLayer(canvas => {
-        drawShapes(canvas, sortedShapes.slice(selectedIndex + 1))
-        drawLabels(canvas, fonts, unselectedShapes, shapes)
-      }),
-    ]
-  }, [fonts, shapes, selectedShape])
-
+/** The Skia nodes that follow a finger. Skia renders them in a tree that has no React context. */
+export function DragLayer(props: DragLayerProps): JSX.Element {
+  const { selectedShape, revision, scale } = props
   // The key gives each edit new derived values, which are right from their first frame.
   return (
     <Group key={`${revision}:${selectedShape?.id}`} transform={[{ scale }]}>
-      {lowerLayer}
       {selectedShape && <DraggedShape {...props} shape={selectedShape} />}
-      {upperLayer}
       {selectedShape && <Selection {...props} shape={selectedShape} />}
       <DrawnWalls {...props} />
     </Group>
