@@ -94,3 +94,11 @@ div[aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
 }
+
+/*
+ * Chromium's software compositor cuts a mirrored hole in a WebGL canvas under an opaque image. A
+ * filter gives the canvas a surface of its own, which is drawn whole.
+ */
+canvas {
+  filter: opacity(1);
+}
