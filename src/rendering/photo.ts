@@ -24,7 +24,7 @@ import { createSkiaRect, drawWithPaint } from './primitives'
 /** The blur of the extension, as a fraction of the square's side. */
 export const EXTENSION_BLUR_SIGMA = 0.06
 /** The width of the band in which the photo fades into its extension, as the same fraction. */
-const SEAM_WIDTH = 0.05
+const SEAM_WIDTH = 0.07
 /** The extension has no detail, so it is blurred at this size and then enlarged. */
 const EXTENSION_BOUNDS: Rect = { x: 0, y: 0, width: 160, height: 160 }
 
@@ -35,6 +35,14 @@ function applyTransform(canvas: SkCanvas, transform: AlignmentTransform, bounds:
   canvas.rotate(rotationDegrees, 0, 0)
   canvas.scale(scale * bounds.width, scale * bounds.height)
   canvas.translate(-source.x, -source.y)
+}
+
+function revertTransform(canvas: SkCanvas, transform: AlignmentTransform, bounds: Rect): void {
+  const { source, target, scale, rotationDegrees } = transform
+  canvas.translate(source.x, source.y)
+  canvas.scale(1 / (scale * bounds.width), 1 / (scale * bounds.height))
+  canvas.rotate(-rotationDegrees, 0, 0)
+  canvas.translate(-bounds.x - target.x * bounds.width, -bounds.y - target.y * bounds.height)
 }
 
 function getInsetRect(image: SkImage, inset: number): SkRect {
@@ -118,10 +126,13 @@ export function drawPhoto(
   })
   canvas.save()
   canvas.clipRect(createSkiaRect(bounds), ClipOp.Intersect, true)
-  canvas.save()
   applyTransform(canvas, transform, bounds)
   canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear)
-  canvas.restore()
-  if (!isSquareCovered(transform, imageSize)) drawExtension(canvas, image, transform, bounds)
+  if (!isSquareCovered(transform, imageSize)) {
+    // The extension is transparent inside the seam, and a CPU surface pays for every pixel.
+    canvas.clipRect(getInsetRect(image, SEAM_WIDTH / transform.scale), ClipOp.Difference, false)
+    revertTransform(canvas, transform, bounds)
+    drawExtension(canvas, image, transform, bounds)
+  }
   canvas.restore()
 }
