@@ -1,5 +1,5 @@
 import type { JSX, ReactNode } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { strings } from '@/i18n/strings'
 import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
@@ -8,42 +8,48 @@ import type { AlignmentDraft } from './use-alignment-draft'
 import { AppText } from '../ui/AppText'
 import { Chip } from '../ui/Chip'
 
+const MESSAGE_LINE_COUNT = 3
+/** Reserves the tallest hint's height, because a change would move the photo between two taps. */
+const BLANK_HINT = Array.from({ length: MESSAGE_LINE_COUNT + 1 }, () => '\u00A0').join('\n')
+const FITTED_TEXT = { adjustsFontSizeToFit: true, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE }
+
 interface AlignmentPanelProps {
   draft: AlignmentDraft
   preview: ReactNode
-  /** Fixed, because a hint that wrapped differently would move the photo between two taps. */
-  height: number
 }
 
 /** The preview of the print, beside the next step and the scale option. */
-export function AlignmentPanel({ draft, preview, height }: AlignmentPanelProps): JSX.Element {
+export function AlignmentPanel({ draft, preview }: AlignmentPanelProps): JSX.Element {
   const { title, message } = strings.alignment.hints[draft.status]
+  const titleColor = draft.status === 'tooClose' ? 'error' : 'onSurface'
   return (
-    <View style={[styles.panel, { height }]}>
+    <View style={styles.panel}>
       {preview}
-      <ScrollView style={styles.details} contentContainerStyle={styles.detailsContent}>
-        <View accessible aria-live="polite" style={styles.hint}>
-          <AppText
-            variant="bodyStrong"
-            color={draft.status === 'tooClose' ? 'error' : 'onSurface'}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
-            {title}
+      <View style={styles.details}>
+        <View style={styles.hintFrame}>
+          <AppText aria-hidden variant="detail" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {BLANK_HINT}
           </AppText>
-          <AppText
-            variant="detail"
-            color="onSurfaceVariant"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
-            {message}
-          </AppText>
+          <View accessible aria-live="polite" style={[StyleSheet.absoluteFill, styles.hint]}>
+            <AppText variant="bodyStrong" color={titleColor} numberOfLines={1} {...FITTED_TEXT}>
+              {title}
+            </AppText>
+            <AppText
+              variant="detail"
+              color="onSurfaceVariant"
+              numberOfLines={MESSAGE_LINE_COUNT}
+              {...FITTED_TEXT}
+            >
+              {message}
+            </AppText>
+          </View>
         </View>
         <Chip
           label={strings.alignment.matchScale}
           isChecked={draft.isScaleMatched}
           onPress={draft.toggleScaleMatching}
         />
-      </ScrollView>
+      </View>
     </View>
   )
 }
@@ -55,8 +61,10 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingLeft: spacing.lg + 4,
     paddingRight: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.lg,
   },
-  details: { flex: 1, alignSelf: 'stretch' },
-  detailsContent: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
-  hint: { minHeight: 64 },
+  details: { flex: 1 },
+  hintFrame: { paddingBottom: spacing.sm },
+  hint: { justifyContent: 'center' },
 })

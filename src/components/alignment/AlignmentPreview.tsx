@@ -74,13 +74,7 @@ export function AlignmentPreview(props: AlignmentPreviewProps): JSX.Element {
         {image && (
           <Group clip={bounds}>
             <Rect x={-width} y={-width} width={3 * width} height={3 * width}>
-              <ImageShader
-                image={image}
-                tx="clamp"
-                ty="clamp"
-                sampling={SAMPLING}
-                transform={transform}
-              />
+              <ImageShader image={image} tx="clamp" ty="clamp" transform={transform} />
               <Blur blur={EXTENSION_BLUR_SIGMA * bounds.width} />
             </Rect>
             <Group transform={transform}>

@@ -19,8 +19,8 @@ import { HeaderTextButton, ScreenHeader } from '../ui/ScreenHeader'
 import { useDiscardGuard } from '../ui/use-discard-guard'
 
 const MAX_COMPACT_WINDOW_HEIGHT = 700
-const COMPACT_LAYOUT = { previewWidth: 92, panelHeight: 144 }
-const REGULAR_LAYOUT = { previewWidth: 120, panelHeight: 184 }
+const COMPACT_PREVIEW_WIDTH = 92
+const REGULAR_PREVIEW_WIDTH = 120
 
 /** `unchanged` covers a skipped photo and one that was only rotated. */
 export type StepOutcome = 'aligned' | 'removed' | 'unchanged'
@@ -41,7 +41,6 @@ export function AlignmentStep(props: AlignmentStepProps): JSX.Element {
   const { image, isUnreadable } = usePhotoImage(photo.id)
   const liftDiscardGuard = useDiscardGuard(draft.isEdited)
   const isCompact = useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT
-  const { previewWidth, panelHeight } = isCompact ? COMPACT_LAYOUT : REGULAR_LAYOUT
   const isSequence = stepCount > 1
   const hasNextPhoto = stepIndex + 1 < stepCount
 
@@ -69,7 +68,7 @@ export function AlignmentStep(props: AlignmentStepProps): JSX.Element {
       image={image}
       imageSize={photo}
       title={formatPhotoDay(dayOneDate, photo.takenAt)}
-      width={previewWidth}
+      width={isCompact ? COMPACT_PREVIEW_WIDTH : REGULAR_PREVIEW_WIDTH}
       draft={draft}
     />
   )
@@ -92,7 +91,7 @@ export function AlignmentStep(props: AlignmentStepProps): JSX.Element {
             label={formatPhotoLabel(dayOneDate, photo.takenAt)}
             draft={draft}
           />
-          <AlignmentPanel draft={draft} preview={preview} height={panelHeight} />
+          <AlignmentPanel draft={draft} preview={preview} />
           <AlignmentActions
             draft={draft}
             hasNextPhoto={hasNextPhoto}

@@ -10,17 +10,17 @@ export const alignment = {
   hints: {
     empty: {
       title: 'Tap each eye',
-      message: 'Either one first. Your original photo is never changed.',
+      message: 'Either one first. Your original never changes.',
     },
     cleared: {
       title: 'Tap each eye',
-      message: 'Or remove the line-up to show the photo as it was taken.',
+      message: 'Or remove the line-up to show it as it was taken.',
     },
     incomplete: { title: 'Now the other eye', message: 'Hold and slide to see it up close.' },
     tooClose: { title: 'Too close together', message: 'Drag one ring onto the other eye.' },
     complete: {
       title: 'Check the print',
-      message: 'Drag a ring to fine-tune. Upside down? Rotate the photo.',
+      message: 'Drag a ring to fine-tune. Upside down? Rotate.',
     },
   },
   matchScale: 'Match face size',
