@@ -59,7 +59,8 @@ async function readAlignment(app, photo) {
   return JSON.parse((await app.readRecords())[`photo:${photo.id}`]).alignment
 }
 
-test('aligns every photo with three taps each', async ({ app, page }) => {
+test('aligns every photo with three taps each, and shares their GIF', async ({ app, page }) => {
+  test.slow()
   const photos = await seedPhotos(app, listPhotoPaths())
   await openAlignment(page)
 
@@ -81,6 +82,12 @@ test('aligns every photo with three taps each', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Show as grid' }).click()
   await expect(page.getByRole('button', { name: 'Show as list' })).toBeVisible()
   await app.saveScreen('alignment-grid')
+
+  await page.getByRole('button', { name: 'Play', exact: true }).click()
+  await page.getByRole('button', { name: 'Share as a GIF' }).click()
+  const makeGif = () => page.getByRole('button', { name: 'Make GIF' }).click()
+  const gif = await app.captureDownload(makeGif, 'growth-aligned.gif')
+  expect(gif.bytes.toString('latin1', 0, 6)).toBe('GIF89a')
 })
 
 test('guides the user from the first tap to a fine-tuned print', async ({ app, page }) => {

@@ -99,6 +99,7 @@ test('stores and exports no GPS tag', async ({ app, page }) => {
         .filter(row => row.has_gps === 'yes')
         .map(row => path.join(SAMPLE_DIRECTORY, row.file))
     : [writeGalleryFile('gps.jpg', jpeg, '2026:04:07 10:30:00')]
+  for (const filePath of filePaths) expect(listGpsTagNames(readFileSync(filePath))).not.toEqual([])
   await openEmptyTimeline(app, page, null)
   await pickPhotos(app, page, 'Import photos', filePaths)
   await page.getByRole('button', { name: /^Import \d+ photo/ }).click()
@@ -108,6 +109,12 @@ test('stores and exports no GPS tag', async ({ app, page }) => {
   expect(photos).toHaveLength(filePaths.length)
   for (const photo of photos)
     expect(listGpsTagNames(await app.readFile(photo.filePath))).toEqual([])
+
+  await page.getByRole('button', { name: /^Day / }).first().click()
+  for (const name of ['Share print', 'Save to gallery']) {
+    const { bytes } = await app.captureDownload(() => page.getByRole('button', { name }).click())
+    expect(listGpsTagNames(bytes), name).toEqual([])
+  }
 })
 
 if (SAMPLE_DIRECTORY) {

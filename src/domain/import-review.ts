@@ -1,12 +1,7 @@
 import { getDayOneDate } from './day-count'
+import { getEditedTakenAt } from './photo-date'
 import type { Cat, Photo } from './schemas'
-import {
-  createTimestamp,
-  getCalendarDate,
-  getWallClockDate,
-  isFutureDay,
-  replaceCalendarDate,
-} from './timestamps'
+import { createTimestamp, getCalendarDate, getWallClockDate, isFutureDay } from './timestamps'
 
 export const MAX_IMPORT_COUNT = 100
 
@@ -112,19 +107,15 @@ export function getDayOneDateAfterImport(
   return dates.sort()[0] ?? null
 }
 
-/**
- * Moves `takenAt` to `calendarDate`; a null `takenAt` becomes local noon. The result is never
- * after `now`, so that a later capture sorts after it.
- */
+/** As `getEditedTakenAt`, but a null `takenAt` gets local noon as its time of day. */
 export function assignCalendarDate(
   takenAt: string | null,
   calendarDate: string,
   now: Date
 ): string {
-  const timestamp =
-    takenAt === null
-      ? createTimestamp(getWallClockDate(calendarDate))
-      : replaceCalendarDate(takenAt, calendarDate)
-  if (Date.parse(timestamp) <= now.getTime()) return timestamp
-  return replaceCalendarDate(createTimestamp(now), calendarDate)
+  return getEditedTakenAt(
+    takenAt ?? createTimestamp(getWallClockDate(calendarDate)),
+    calendarDate,
+    now
+  )
 }

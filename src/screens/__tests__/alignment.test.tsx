@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
 import { getPhotoUri } from '@/storage/photo-files'
+import { writeRecords } from '@/storage/records'
 
 import { createFakeServices } from '../../../dev/services.fake'
 import { flushAsyncWork, openCat, pressControl, renderApp, restartApp } from '../../../testing/app'
@@ -170,4 +171,34 @@ test('asks before discarding unsaved points', async () => {
   await pressControl('Close')
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen()
+})
+
+describe('with an aligned photo opened from the viewer', () => {
+  beforeEach(async () => {
+    const eyePoints = [0.25, 0.75].map(x => ({ x, y: 0.5 }))
+    const alignment = { eyePoints, isScaleMatched: false }
+    await writeRecords(services.records, { photos: [{ ...photos[1], alignment }] })
+    await restartApp(services)
+    await openCat()
+    await pressControl(/^Day 3,/)
+    await pressControl('Line up')
+    await layOutPhoto()
+  })
+
+  test('shows the stored points', () => {
+    expect(screen.getByRole('img', { name: 'Eye ring 2, 75% across, 50% down' })).toBeOnTheScreen()
+  })
+
+  test('shows the stored scale option instead of the default', () => {
+    expect(screen.getByRole('checkbox', { name: 'Match face size' })).not.toBeChecked()
+  })
+
+  test('removes the alignment after Reset', async () => {
+    await pressControl('Reset')
+    await pressControl('Remove line-up')
+
+    await screen.findByText('Line-up removed')
+    const storedPhotos = (await readStoredRecords(services)).photos
+    expect(storedPhotos.map(photo => photo.alignment)).toEqual([null, null])
+  })
 })
