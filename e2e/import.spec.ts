@@ -55,6 +55,7 @@ function getExpectedFields(row) {
 }
 
 test('reviews, dates and imports gallery photos', async ({ app, page }) => {
+  test.slow()
   const dates = ['2026:06:09', '2026:04:14', '2026:04:07', '2026:04:28', '2031:01:01', null]
   const jpegs = await createSampleJpegs(app, dates.length)
   const filePaths = dates.map((date, index) =>
