@@ -1,5 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs'
 
+import { waitUntilSettled } from './support/page-scripts'
 import { expect, test } from './support/test'
 
 const LONG_NAME = 'Sir Reginald Fluffington of Whiskerhaven'
@@ -87,7 +88,7 @@ test('explains a truncated backup and a damaged photo', async ({ app, page }, te
   await app.saveScreen('restore-refused')
   await getButton(page, 'Close').click()
   await expect(getButton(page, 'Close')).toBeHidden()
-  await app.saveScreen('settings-backup')
+  await page.evaluate(waitUntilSettled)
 
   bytes.write('XXXX', bytes.indexOf('JFIF'))
   writeFileSync(filePath, bytes)
@@ -113,7 +114,7 @@ test('recovers from the snapshot after the records are lost', async ({ app, page
 
 test('adds photos whose cat is unreadable to another cat', async ({ app, page }) => {
   await app.seedLibrary({ rawRecords: { [`cat:${library.cats[0].id}`]: '{' } })
-  await expect(page.getByText('Found 4 photos without a cat')).toBeVisible()
+  await expect(page.getByText('Found 4 unsorted photos')).toBeVisible()
   await app.saveScreen('orphans-banner')
   await getButton(page, 'Review').click()
   await page.getByRole('checkbox').first().click()
@@ -123,5 +124,28 @@ test('adds photos whose cat is unreadable to another cat', async ({ app, page })
   await app.saveScreen('orphans-cat-choice')
   await getButton(page, LONG_NAME).click()
 
-  await expect(page.getByText('Found 1 photo without a cat')).toBeVisible()
+  await expect(page.getByText('Found 1 unsorted photo')).toBeVisible()
+})
+
+test('cancelling a long backup leaves no archive', async ({ app, page }) => {
+  await page.evaluate(() => {
+    // Holds the fourth photo's read until `releaseRead` is called.
+    const { files } = window.purrlapse.standIns
+    const readBytes = files.readBytes.bind(files)
+    const release = new Promise(resolve => (window.releaseRead = resolve))
+    let readCount = 0
+    files.readBytes = async uri => {
+      const isPacking = files.listFiles(files.cacheDirectoryUri).some(path => path.endsWith('.zip'))
+      if (isPacking && ++readCount === 4) await release
+      return readBytes(uri)
+    }
+  })
+  await getButton(page, 'Back up').click()
+  await expect(page.getByText('Packing your backup')).toBeVisible()
+  await app.saveScreen('backup-progress')
+  await getButton(page, 'Cancel').click()
+  await page.evaluate(() => window.releaseRead())
+
+  await expect(page.getByText('Packing your backup')).toBeHidden()
+  expect((await app.listFiles('cache')).filter(path => path.endsWith('.zip'))).toEqual([])
 })

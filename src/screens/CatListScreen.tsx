@@ -69,20 +69,22 @@ export function CatListScreen({ navigation }: RootScreenProps<'CatList'>): JSX.E
         />
       </View>
       {cats.length === 0 ? (
-        <>
-          {banners}
-          <EmptyState
-            illustration={<MascotPrints />}
-            {...strings.cats.empty}
-            action={{ label: strings.cats.add, icon: 'plus', onPress: openCatForm }}
-          >
-            <Button
-              variant="text"
-              label={strings.backup.restore.open}
-              onPress={() => restore.run()}
-            />
-          </EmptyState>
-        </>
+        <EmptyState
+          illustration={
+            <>
+              {banners}
+              <MascotPrints />
+            </>
+          }
+          {...strings.cats.empty}
+          action={{ label: strings.cats.add, icon: 'plus', onPress: openCatForm }}
+        >
+          <Button
+            variant="text"
+            label={strings.backup.restore.open}
+            onPress={() => restore.run()}
+          />
+        </EmptyState>
       ) : (
         <FlashList
           data={cats}
@@ -111,6 +113,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   title: { flex: 1 },
-  banners: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  banners: { alignSelf: 'stretch', gap: spacing.sm, paddingHorizontal: spacing.lg },
   card: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
 })

@@ -3,6 +3,7 @@ import { useState, type JSX } from 'react'
 import { strings } from '@/i18n/strings'
 
 import { Banner } from '../ui/Banner'
+import { Button } from '../ui/Button'
 
 const COLLAPSED_NAME_COUNT = 3
 
@@ -19,16 +20,20 @@ export function PhotoNamesBanner({
   const [isExpanded, setIsExpanded] = useState(false)
   if (names.length === 0) return null
   const visibleNames = isExpanded ? names : names.slice(0, COLLAPSED_NAME_COUNT)
-  const expansion = {
-    label: strings.backup.formatShowAll(names.length),
-    onPress: () => setIsExpanded(true),
-  }
   return (
-    <Banner
-      icon="image-broken-variant"
-      title={formatTitle(names.length)}
-      message={visibleNames.join('\n')}
-      action={visibleNames.length < names.length ? expansion : undefined}
-    />
+    <>
+      <Banner
+        icon="image-broken-variant"
+        title={formatTitle(names.length)}
+        message={visibleNames.map(name => `•\u00a0${name}`).join('\n')}
+      />
+      {visibleNames.length < names.length && (
+        <Button
+          variant="text"
+          label={strings.backup.formatShowAll(names.length)}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </>
   )
 }

@@ -39,7 +39,7 @@ export const backup = {
     formatPartSuffix: (partNumber: number, partCount: number): string =>
       ` part ${partNumber} of ${partCount}`,
     unnamedCat: 'Cat',
-    orphanDirectory: 'Photos without a cat',
+    orphanDirectory: 'Unsorted photos',
   },
   reminder: {
     title: 'Time for a backup',
@@ -85,7 +85,7 @@ export const backup = {
     noRecords: 'This backup is empty.',
     mergeRule: 'Whatever is missing from this phone is added. Nothing is deleted.',
     partRule: 'Restore the other parts too, in any order.',
-    formatOrphans: (count: number): string => `${formatPhotos(count)} without a cat`,
+    formatOrphans: (count: number): string => formatCount(count, 'unsorted photo'),
     formatMoreCats: (count: number): string => formatCount(count, 'more cat'),
     confirm: 'Restore',
     restoring: 'Restoring your backup',
@@ -182,11 +182,11 @@ export const backup = {
     },
   },
   orphans: {
-    formatBannerTitle: (count: number): string => `Found ${formatPhotos(count)} without a cat`,
-    bannerMessage: 'Nothing is lost. Choose whose timeline to add to.',
+    formatBannerTitle: (count: number): string => `Found ${formatCount(count, 'unsorted photo')}`,
+    bannerMessage: 'Still on this phone, but in no cat’s timeline.',
     action: 'Review',
     loading: 'Looking at the photos',
-    title: 'Photos without a cat',
+    title: 'Unsorted photos',
     message: 'Have a backup with these in it? Restore it first to get their exact dates back.',
     selectAll: 'Select all',
     selectNone: 'Select none',

@@ -88,7 +88,7 @@ describe('backing up', () => {
     await services.files.deleteFile(getPhotoUri(services.files, library.photos[0].id))
     await startBackup()
 
-    expect(await screen.findByText('Miso/2025-03-02 Day 2.jpg')).toBeOnTheScreen()
+    expect(await screen.findByText('• Miso/2025-03-02 Day 2.jpg')).toBeOnTheScreen()
   })
 
   test('reported case 13: a failed last write shows an error and leaves no file', async () => {
