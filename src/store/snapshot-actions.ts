@@ -89,6 +89,8 @@ export async function removeFromSnapshots(
   deletions: readonly Deletion[]
 ): Promise<void> {
   const { files } = context.services
+  // The screen shows the deletion before the snapshot's first chunk is serialized.
+  await yieldToEventLoop()
   const outdatedUris = listSnapshotUris(files, 'current')
   const isRefreshed = await refreshSnapshot(context, yieldToEventLoop).then(
     () => true,
