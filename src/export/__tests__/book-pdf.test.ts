@@ -6,6 +6,7 @@ import { getPhotoUri } from '@/storage/photo-files'
 
 import { createFakeServices } from '../../../dev/services.fake'
 import { restartStore, seedCat } from '../../../testing/library'
+import { renderPageImage } from '../book-page-image'
 import { exportBookPdf } from '../book-pdf'
 import { printPageImages } from '../book-printing'
 
@@ -74,6 +75,17 @@ test('deletes the intermediate PDFs', async () => {
   await exportPhotos(await seedPhotos(1))
 
   expect(listPdfFiles()).toHaveLength(1)
+})
+
+test('lowers the JPEG quality until a page fits its share of the size limit', async () => {
+  const resources = { ...(await restartStore(services)), files: services.files }
+  const prints = [{ photo: null, caption: { title: 'Miso', date: null } }]
+  const page = { kind: 'cover', title: 'Tiny days', dateRange: null, prints, hasWatermark: false }
+  const maxLength = (await renderPageImage(resources, page, Infinity, controller.signal)).length - 1
+
+  const pageImage = await renderPageImage(resources, page, maxLength, controller.signal)
+
+  expect(pageImage.length).toBeLessThanOrEqual(maxLength)
 })
 
 test('rejects blank pages', async () => {
