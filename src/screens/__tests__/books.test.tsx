@@ -121,6 +121,20 @@ test('opens the print dialog once on a double tap', async () => {
   expect(services.printer.renderedHtml).toHaveLength(1)
 })
 
+test('starts a book from the photos of select mode, oldest first', async () => {
+  await seedCat(services, { photoDates: NINE_DATES.slice(0, 3) })
+  await renderApp(services)
+  await openCat()
+  await pressControl('Select')
+  await pressControl(/^Day 3,/, 'checkbox')
+  await pressControl(/^Day 2,/, 'checkbox')
+
+  await pressControl('Book')
+
+  expect(await screen.findByRole('button', { name: 'Photos, 2 of 3' })).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Cover photo, Day 2' })).toBeOnTheScreen()
+})
+
 test('does not keep an untouched draft', async () => {
   await startBook(['2025-03-01'])
 
