@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type JSX } from 'react'
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type JSX } from 'react'
 import {
   FlatList,
   StyleSheet,
@@ -49,6 +49,12 @@ export function BookPager(props: BookPagerProps): JSX.Element {
   const itemWidth = pageWidth + pageGap
   const sidePadding = (useWindowDimensions().width - itemWidth) / 2
   const text = strings.books.preview
+
+  // A resized window changes every page's offset.
+  const centerCurrentPage = useEffectEvent(() =>
+    listRef.current?.scrollToIndex({ index: currentIndex, animated: false })
+  )
+  useEffect(() => centerCurrentPage(), [itemWidth])
 
   function trackScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     setScrolledIndex(Math.round(nativeEvent.contentOffset.x / itemWidth))
