@@ -1,0 +1,171 @@
+import fc from 'fast-check'
+
+import { createSolidFrame } from '../../../dev/camera.fake'
+import {
+  createArchive,
+  readLibraryContents,
+  restoreArchive,
+  startEmptyLibrary,
+} from '../../../testing/backup'
+import {
+  createBook,
+  getStateRecords,
+  restartStore,
+  seedEntitlement,
+  waitForTransactions,
+} from '../../../testing/library'
+import { deleteBook, saveBook } from '../book-actions'
+import { addCat, deleteCat, updateCat } from '../cat-actions'
+import { addRoamLog, deleteRoamLog } from '../log-actions'
+import { addCapturedPhoto, deletePhoto, updatePhoto } from '../photo-actions'
+import { addRoom, deleteRoom } from '../room-actions'
+
+const DAY_MS = 86_400_000
+
+/** The model is plain lists. Removing a record from it removes whatever refers to that record. */
+function removeFromModel(model, id) {
+  for (const [name, records] of Object.entries(model)) {
+    model[name] = records.filter(record => record.id !== id)
+  }
+  for (const book of model.books) book.photoIds = book.photoIds.filter(photoId => photoId !== id)
+  const children = Object.values(model)
+    .flat()
+    .filter(record => record.catId === id || record.roomId === id)
+  for (const child of children) removeFromModel(model, child.id)
+}
+
+function createDeletion(collectionName, deleteRecord) {
+  return {
+    collectionName,
+    async apply({ context, model }, { id }) {
+      await deleteRecord(context, id)
+      removeFromModel(model, id)
+    },
+  }
+}
+
+/** `apply` gets one record of `collectionName`, and a number to vary its input with. */
+const ACTIONS = {
+  addCat: {
+    async apply({ context, model }, _, value) {
+      const { id } = await addCat(context, { name: `Cat ${value}`, startDate: null })
+      model.cats.push({ id, name: `Cat ${value}` })
+    },
+  },
+  renameCat: {
+    collectionName: 'cats',
+    async apply({ context }, cat, value) {
+      cat.name = `Renamed ${value}`
+      await updateCat(context, cat.id, { name: cat.name, startDate: null })
+    },
+  },
+  capturePhoto: {
+    collectionName: 'cats',
+    async apply({ context, model }, cat, value) {
+      const { files, clock } = context.services
+      const { bytes, ...size } = createSolidFrame(value)
+      const frame = { ...size, uri: files.writeCacheFile('capture', 'jpg', bytes) }
+      const { id } = await addCapturedPhoto(context, cat.id, frame)
+      model.photos.push({ id, catId: cat.id, takenAt: clock.getCurrentTime().toISOString() })
+    },
+  },
+  changeDate: {
+    collectionName: 'photos',
+    async apply({ context }, photo, value) {
+      photo.takenAt = new Date(value * DAY_MS).toISOString()
+      await updatePhoto(context, photo, () => ({ takenAt: photo.takenAt }))
+    },
+  },
+  addBook: {
+    collectionName: 'photos',
+    async apply({ context, model }, { catId }) {
+      const book = createBook(model.photos.filter(photo => photo.catId === catId))
+      await saveBook(context, book, {})
+      model.books.push({ id: book.id, catId, photoIds: book.photoIds })
+    },
+  },
+  addRoom: {
+    collectionName: 'cats',
+    async apply({ context, model }, cat) {
+      const { id } = await addRoom(context, cat.id, { name: 'Home', shapes: [] })
+      model.rooms.push({ id, catId: cat.id })
+    },
+  },
+  addLog: {
+    collectionName: 'rooms',
+    async apply({ context, model }, room, value) {
+      const loggedAt = new Date(value * DAY_MS).toISOString()
+      await addRoamLog(context, room.id, { x: value, y: 0 }, { loggedAt, note: '' })
+      const knownIds = model.logs.map(log => log.id)
+      const { id } = getStateRecords(context).logs.find(log => !knownIds.includes(log.id))
+      model.logs.push({ id, roomId: room.id, x: value })
+    },
+  },
+  deleteCat: createDeletion('cats', deleteCat),
+  deletePhoto: createDeletion('photos', deletePhoto),
+  deleteBook: createDeletion('books', deleteBook),
+  deleteRoom: createDeletion('rooms', deleteRoom),
+  deleteLog: createDeletion('logs', deleteRoamLog),
+  moveClock: {
+    apply: ({ context }, _, value) => context.services.clock.advanceTime((value - 50) * DAY_MS),
+  },
+  purgeCache: { apply: ({ context }) => context.services.files.purgeCache() },
+  restart: {
+    async apply(system) {
+      system.context = await restartStore(system.context.services)
+    },
+  },
+  moveToNewPhone: {
+    collectionName: 'cats',
+    async apply(system) {
+      const archive = await createArchive(system.context)
+      system.context = await startUnlockedLibrary()
+      await restoreArchive(system.context, archive)
+    },
+  },
+}
+
+const actionName = fc.oneof(
+  fc.constantFrom(...Object.keys(ACTIONS)),
+  fc.constantFrom('addCat', 'capturePhoto', 'addRoom', 'addLog', 'addBook', 'restart')
+)
+const sequence = fc.array(fc.tuple(actionName, fc.nat(99)), { minLength: 20, maxLength: 50 })
+
+async function startUnlockedLibrary() {
+  const { services } = await startEmptyLibrary()
+  await seedEntitlement(services)
+  return restartStore(services)
+}
+
+function sortById(records) {
+  return [...records].sort((first, second) => first.id.localeCompare(second.id))
+}
+
+async function expectModelState({ context, model }) {
+  const { hashesByName, ...records } = await readLibraryContents(context)
+  const expectedRecords = Object.entries(model).map(([name, list]) => [name, sortById(list)])
+  expect(records).toMatchObject(Object.fromEntries(expectedRecords))
+  expect(hashesByName).toEqual(
+    Object.fromEntries(records.photos.map(photo => [`${photo.id}.jpg`, photo.contentHash]))
+  )
+}
+
+test('the library matches a simple model after every step of a random sequence', async () => {
+  await fc.assert(
+    fc.asyncProperty(sequence, async steps => {
+      const model = { cats: [], photos: [], rooms: [], logs: [], books: [] }
+      const system = { model, context: await startUnlockedLibrary() }
+      for (const [name, value] of steps) {
+        const { collectionName, apply } = ACTIONS[name]
+        const candidates = model[collectionName] ?? [null]
+        if (candidates.length === 0) continue
+
+        await apply(system, candidates[value % candidates.length], value)
+        await waitForTransactions(system.context)
+
+        await expectModelState(system)
+      }
+    }),
+    { numRuns: 40 }
+  )
+})
