@@ -15,11 +15,6 @@ export interface GalleryExportResult {
   error?: unknown
 }
 
-/** Android finds no extension, and so no media type, in a file name with one of these unescaped. */
-function escapeUriMarks(uri: string): string {
-  return uri.replace(/[!'~]/g, mark => `%${mark.charCodeAt(0).toString(16)}`)
-}
-
 async function saveOriginal(
   services: Services,
   subject: ExportSubject,
@@ -28,7 +23,7 @@ async function saveOriginal(
   const bytes = await readOriginalImage(services.files, photo)
   const uri = await writeJpegExport(services, getPhotoBaseName(subject, photo), bytes)
   try {
-    await services.gallery.saveImage(escapeUriMarks(uri))
+    await services.gallery.saveImage(uri)
   } finally {
     await discardFile(services.files, uri)
   }

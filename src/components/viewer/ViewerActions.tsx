@@ -7,7 +7,7 @@ import type { ExportSubject } from '@/export/export-files'
 import { useAppContext } from '@/hooks/use-app-context'
 import { useAsyncAction } from '@/hooks/use-async-action'
 import { strings } from '@/i18n/strings'
-import { rotatePrint } from '@/store/photo-edit-actions'
+import { rotatePhoto } from '@/store/photo-actions'
 import { spacing } from '@/theme/tokens'
 
 import { useGallerySaving } from './use-gallery-saving'
@@ -32,7 +32,7 @@ export function ViewerActions({ photo, subject, isUnreadable }: ViewerActionsPro
   const sharePrint = useAsyncAction(() => sharePhotos([photo], 'print'))
   const saveToGallery = useAsyncAction(() => savePhotos([photo]))
   const editDate = useAsyncAction(() => editPhotoDate(photo))
-  const rotate = useAsyncAction(() => rotatePrint(context, photo))
+  const rotate = useAsyncAction(() => rotatePhoto(context, photo))
   const openAlignment = (): void =>
     navigation.navigate('Alignment', { catId: photo.catId, photoIds: [photo.id] })
   const openSettings = (): void => {

@@ -2,6 +2,11 @@ import { Asset, requestPermissionsAsync } from 'expo-media-library'
 
 import type { Gallery } from '../outputs'
 
+/** Android finds no extension, and so no media type, in a file name with one of these unescaped. */
+function escapeUriMarks(uri: string): string {
+  return uri.replace(/[!'~]/g, mark => `%${mark.charCodeAt(0).toString(16)}`)
+}
+
 export const gallery: Gallery = {
   async requestPermission() {
     const isWriteOnly = true
@@ -11,6 +16,6 @@ export const gallery: Gallery = {
   },
 
   async saveImage(uri) {
-    await Asset.create(uri)
+    await Asset.create(escapeUriMarks(uri))
   },
 }

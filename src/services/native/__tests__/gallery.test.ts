@@ -27,3 +27,8 @@ it('rejects when the asset cannot be created', async () => {
   Asset.create.mockRejectedValueOnce(new Error('Failed to create asset'))
   await expect(gallery.saveImage('file:///cache/photo.jpg')).rejects.toThrow('Failed to create')
 })
+
+it('escapes the marks that hide a file extension from Android', async () => {
+  await gallery.saveImage("file:///cache/O'Malley!.jpg")
+  expect(Asset.create).toHaveBeenLastCalledWith('file:///cache/O%27Malley%21.jpg')
+})
