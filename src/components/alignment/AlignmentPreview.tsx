@@ -11,7 +11,7 @@ import {
   Rect,
   type SkImage,
 } from '@shopify/react-native-skia'
-import { useMemo, type JSX } from 'react'
+import { useEffect, useMemo, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useDerivedValue } from 'react-native-reanimated'
 
@@ -29,12 +29,21 @@ import type { AlignmentDraft } from './use-alignment-draft'
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear }
 
 interface AlignmentPreviewProps {
-  /** Null while loading. */
+  /** Null while loading. The preview disposes it. */
   image: SkImage | null
   imageSize: Size
   title: string
   width: number
   draft: AlignmentDraft
+}
+
+/**
+ * Disposes `image` after the canvas has stopped drawing it. Render it inside the canvas, whose
+ * children commit later than its parent. The extra frame lets a queued draw finish.
+ */
+function ImageDisposer({ image }: { image: SkImage }): null {
+  useEffect(() => () => void requestAnimationFrame(() => image.dispose()), [image])
+  return null
 }
 
 /** The print as `drawPhoto` will draw it, redrawn on the UI thread while a point moves. */
@@ -73,6 +82,7 @@ export function AlignmentPreview(props: AlignmentPreviewProps): JSX.Element {
         <Rect rect={bounds} color={paperColors.photoPlaceholder} />
         {image && (
           <Group clip={bounds}>
+            <ImageDisposer image={image} />
             <Rect x={-width} y={-width} width={3 * width} height={3 * width}>
               <ImageShader image={image} tx="clamp" ty="clamp" transform={transform} />
               <Blur blur={EXTENSION_BLUR_SIGMA * bounds.width} />

@@ -11,7 +11,7 @@ interface PhotoImageState {
   isUnreadable: boolean
 }
 
-/** Loads a stored photo for Skia. */
+/** Loads a stored photo for Skia. The caller disposes each image that it receives. */
 export function usePhotoImage(photoId: string): PhotoImageState {
   const { files } = useServices()
   const [result, setResult] = useState<{ photoId: string; image: SkImage | null } | null>(null)
@@ -25,9 +25,6 @@ export function usePhotoImage(photoId: string): PhotoImageState {
       isCurrent = false
     }
   }, [files, photoId])
-
-  // A canvas updates after its parent, so an image is disposed only once the next has loaded.
-  useEffect(() => () => result?.image?.dispose(), [result])
 
   if (result?.photoId !== photoId) return { image: null, isUnreadable: false }
   return { image: result.image, isUnreadable: result.image === null }
