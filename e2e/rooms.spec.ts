@@ -45,7 +45,10 @@ async function saveSheet(page: Page) {
   await expect(page.getByRole('dialog')).toHaveCount(0)
 }
 
-test.beforeEach(({ app }) => app.setTime('2027-01-10T09:41'))
+test.beforeEach(async ({ app, page }) => {
+  await app.setTime('2027-01-10T09:41')
+  await expect(page.getByText('Add your first cat')).toBeVisible()
+})
 
 test('draws a room, logs, filters, and keeps it all after a restart', async ({ app, page }) => {
   await app.seedLibrary({ cats: [{ name: 'Miso' }] })
