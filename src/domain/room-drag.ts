@@ -12,7 +12,7 @@ import {
 } from './room-bounds'
 import { ROOM_CANVAS_SIZE, type Shape } from './schemas'
 
-export interface Corner {
+interface Corner {
   isLeft: boolean
   isTop: boolean
 }

@@ -15,7 +15,7 @@ export function renderDataUri(size: Size, draw: DrawFunction, format: 'png' | 'j
   return `data:image/${format};base64,${base64}`
 }
 
-export interface ImageUriCache {
+interface ImageUriCache {
   getCachedUri(key: string): string | undefined
   /** Runs one `render` at a time. Aborting `signal` skips a render that has not started. */
   loadUri(key: string, render: () => Promise<string> | string, signal: AbortSignal): Promise<string>

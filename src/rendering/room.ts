@@ -3,6 +3,7 @@ import {
   PathVerb,
   Skia,
   type SkCanvas,
+  type SkImage,
   type SkPicture,
 } from '@shopify/react-native-skia'
 import type { OpSet, ResolvedOptions } from 'roughjs/bin/core'
@@ -125,6 +126,21 @@ export function drawRoom(
   for (const shape of visibleShapes) drawPictureAt(canvas, getShapePicture(shape), shape)
   for (const shape of visibleShapes) drawLabel(canvas, fonts, shape, shapes)
   canvas.restore()
+}
+
+/** Rasterizes `drawRoom`. The image reports its size to the garbage collector, which frees it. */
+export function createRoomImage(
+  fonts: FontSet,
+  shapes: readonly Shape[],
+  pixelSide: number,
+  omittedShape: Shape | undefined
+): SkImage {
+  const surface = Skia.Surface.Make(pixelSide, pixelSide)
+  if (!surface) throw new Error(`surface allocation failed: pixelSide=${pixelSide}`)
+  drawRoom(surface.getCanvas(), fonts, shapes, pixelSide, omittedShape)
+  const image = surface.makeImageSnapshot()
+  surface.dispose()
+  return image
 }
 
 /** Draws a stamp with its default proportions, centered in `size`. */

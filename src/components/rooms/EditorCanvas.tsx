@@ -1,12 +1,12 @@
-import { Canvas, type SkCanvas } from '@shopify/react-native-skia'
-import { useCallback, type JSX } from 'react'
-import { StyleSheet, Text, View } from 'react-native'
+import { Canvas, Image } from '@shopify/react-native-skia'
+import { useMemo, type JSX } from 'react'
+import { PixelRatio, StyleSheet, Text, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 
 import { ROOM_CANVAS_SIZE } from '@/domain/schemas'
 import { useAppContext } from '@/hooks/use-app-context'
 import { strings } from '@/i18n/strings'
-import { drawRoom } from '@/rendering/room'
+import { createRoomImage } from '@/rendering/room'
 import { paperColors } from '@/theme/colors'
 import { HANDWRITING_FONT_FAMILY, MAX_BAR_FONT_SCALE } from '@/theme/tokens'
 
@@ -15,24 +15,24 @@ import { getCanvasAccessibilityProps } from './editor-accessibility'
 import { RoomPaper } from './RoomPaper'
 import { useEditorGesture } from './use-editor-gesture'
 import type { RoomEditor } from './use-room-editor'
-import { SkiaPicture } from '../ui/SkiaPicture'
 
-/** The unselected shapes have a surface of their own, so a frame of a drag redraws only one shape. */
+/** The unselected shapes are one bitmap, so a frame of a drag strokes the lines of only one shape. */
 export function EditorCanvas({ editor, side }: { editor: RoomEditor; side: number }): JSX.Element {
   const { draft, selectedShape, mode } = editor
   const { fonts } = useAppContext()
   const scale = side / ROOM_CANVAS_SIZE
   const { gesture, preview } = useEditorGesture(editor, scale)
-  const drawUnselectedShapes = useCallback(
-    (canvas: SkCanvas) => drawRoom(canvas, fonts, draft.shapes, side, selectedShape),
-    [fonts, draft.shapes, side, selectedShape]
+  const pixelSide = PixelRatio.getPixelSizeForLayoutSize(side)
+  const unselectedImage = useMemo(
+    () => createRoomImage(fonts, draft.shapes, pixelSide, selectedShape),
+    [fonts, draft.shapes, pixelSide, selectedShape]
   )
   return (
     <GestureDetector gesture={gesture}>
       <RoomPaper side={side} {...getCanvasAccessibilityProps(editor)}>
-        <SkiaPicture width={side} height={side} draw={drawUnselectedShapes} />
         <View style={styles.layer}>
           <Canvas style={{ width: side, height: side }}>
+            <Image image={unselectedImage} x={0} y={0} width={side} height={side} fit="fill" />
             <DragLayer
               fonts={fonts}
               shapes={draft.shapes}

@@ -15,7 +15,7 @@ import { useServices } from '@/hooks/use-app-context'
 import { useOverlays } from '@/hooks/use-overlays'
 import { strings } from '@/i18n/strings'
 
-export type EditorMode = 'move' | 'draw'
+type EditorMode = 'move' | 'draw'
 
 export interface RoomEditor {
   draft: RoomDraft
