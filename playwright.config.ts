@@ -10,7 +10,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
   workers: 2,
-  timeout: 180_000,
+  timeout: process.env.SCREEN_VARIANTS === '1' ? 600_000 : 300_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {

@@ -1,6 +1,8 @@
 import { registerRootComponent } from 'expo'
 import { createElement } from 'react'
 
+import type { Services } from '@/services'
+
 import { clearLibrary, createDevSession, type DevSession } from '../dev-session'
 import { DevApp } from '../DevApp'
 import type { Faults } from '../faults'
@@ -40,12 +42,17 @@ export async function mountApp(): Promise<void> {
   startNamingDialogs()
   registerRootComponent(() => createElement(DevApp, { session, hasMenuButton }))
 
+  function restartApp<T>(task: (services: Services) => Promise<T>): Promise<T> {
+    standIns.device.isSplashScreenVisible = true
+    return session.restartApp(task)
+  }
+
   window.purrlapse = {
     ...session,
     standIns,
-    clearLibrary: () => session.restartApp(clearLibrary),
-    loadSampleLibrary: () => session.restartApp(loadSampleLibrary),
+    clearLibrary: () => restartApp(clearLibrary),
+    loadSampleLibrary: () => restartApp(loadSampleLibrary),
     seedLibrary: (seed, imagesBase64) =>
-      session.restartApp(() => seedLibrary(standIns, seed, imagesBase64)),
+      restartApp(() => seedLibrary(standIns, seed, imagesBase64)),
   }
 }

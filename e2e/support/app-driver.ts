@@ -20,13 +20,15 @@ export class AppDriver {
     private readonly devTools: CDPSession
   ) {}
 
-  /** Does nothing when the app is already open. */
+  /** Opens the app unless it is open, and waits until its start-up has finished. */
   async open(): Promise<void> {
     if (this.page.url() === 'about:blank') {
       await setPhoneLayout(this.page, this.devTools)
       await this.page.goto('/?hideMenuButton')
     }
-    await this.page.waitForFunction(() => window.purrlapse !== undefined)
+    await this.page.waitForFunction(
+      () => window.purrlapse?.standIns.device.isSplashScreenVisible === false
+    )
   }
 
   /** Restarts the app. Records, files, faults and the time persist. */
