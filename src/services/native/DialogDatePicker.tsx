@@ -5,6 +5,12 @@ import { ignoreError } from '@/utils/async'
 
 import type { DatePickerProps } from '../pickers'
 
+/**
+ * Android stacks windows in the order in which they open, and a sheet's window opens only on the
+ * frame after its commit. A dialog that opened in the same commit would be behind the sheet.
+ */
+const OPEN_DELAY_MS = 100
+
 /** Resolves with null when the dialog is dismissed or fails to open. */
 function openDialog(mode: 'date' | 'time', value: Date, maximumDate?: Date): Promise<Date | null> {
   return new Promise(resolve => {
@@ -35,12 +41,15 @@ export function DialogDatePicker(props: DatePickerProps): null {
 
   useEffect(() => {
     let isOpen = true
-    void openPicker().then(date => {
-      if (!isOpen) return
-      isOpen = false
-      reportResult(date)
-    })
+    const timer = setTimeout(() => {
+      void openPicker().then(date => {
+        if (!isOpen) return
+        isOpen = false
+        reportResult(date)
+      })
+    }, OPEN_DELAY_MS)
     return () => {
+      clearTimeout(timer)
       if (!isOpen) return
       isOpen = false
       DateTimePickerAndroid.dismiss('date').catch(ignoreError)

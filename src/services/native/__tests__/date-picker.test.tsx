@@ -10,6 +10,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn(async () => true) },
 }))
 
+jest.useFakeTimers()
+
 const PICKED_DATE = new Date(2027, 0, 5, 9, 0)
 const PICKED_DATE_TIME = new Date(2027, 0, 5, 18, 30)
 
@@ -22,6 +24,12 @@ function renderPicker(Picker, mode) {
     onClose: jest.fn(),
   }
   render(<Picker {...props} />)
+  return props
+}
+
+function openDialogPicker(mode) {
+  const props = renderPicker(DialogDatePicker, mode)
+  jest.runOnlyPendingTimers()
   return props
 }
 
@@ -44,33 +52,46 @@ describe('InlineDatePicker', () => {
 })
 
 describe('DialogDatePicker', () => {
+  it('opens no dialog within the first frame, before a sheet has its window', () => {
+    renderPicker(DialogDatePicker, 'date')
+    jest.advanceTimersByTime(17)
+    expect(DateTimePickerAndroid.open).not.toHaveBeenCalled()
+  })
+
+  it('opens no dialog after unmount', () => {
+    renderPicker(DialogDatePicker, 'date')
+    screen.unmount()
+    jest.runOnlyPendingTimers()
+    expect(DateTimePickerAndroid.open).not.toHaveBeenCalled()
+  })
+
   it('limits the dialog to maximumDate', () => {
-    const { maximumDate } = renderPicker(DialogDatePicker, 'date')
+    const { maximumDate } = openDialogPicker('date')
     expect(getOpenDialog()).toMatchObject({ mode: 'date', maximumDate })
   })
 
   it('reports a confirmed date, then closes', async () => {
-    const { onChange, onClose } = renderPicker(DialogDatePicker, 'date')
+    const { onChange, onClose } = openDialogPicker('date')
     await confirmDialog(PICKED_DATE)
     expect(onChange.mock.calls).toEqual([[PICKED_DATE]])
     expect(onClose).toHaveBeenCalledTimes(1)
   })
 
   it('asks for the time on the picked date in datetime mode', async () => {
-    renderPicker(DialogDatePicker, 'datetime')
+    openDialogPicker('datetime')
     await confirmDialog(PICKED_DATE)
     expect(getOpenDialog()).toMatchObject({ mode: 'time', value: PICKED_DATE })
   })
 
   it('reports one change for both dialogs', async () => {
-    const { onChange } = renderPicker(DialogDatePicker, 'datetime')
+    const { onChange } = openDialogPicker('datetime')
     await confirmDialog(PICKED_DATE)
     await confirmDialog(PICKED_DATE_TIME)
     expect(onChange.mock.calls).toEqual([[PICKED_DATE_TIME]])
   })
 
   it.each(['onDismiss', 'onError'])('closes without a change on %s', async handlerName => {
-    const { onChange, onClose } = renderPicker(DialogDatePicker, 'datetime')
+    const { onChange, onClose } = openDialogPicker('datetime')
     await confirmDialog(PICKED_DATE)
     await act(async () => getOpenDialog()[handlerName]())
     expect(onChange).not.toHaveBeenCalled()
@@ -78,7 +99,7 @@ describe('DialogDatePicker', () => {
   })
 
   it('calls the latest handler without reopening', async () => {
-    const props = renderPicker(DialogDatePicker, 'date')
+    const props = openDialogPicker('date')
     const latestOnChange = jest.fn()
     screen.rerender(<DialogDatePicker {...props} onChange={latestOnChange} />)
     await confirmDialog(PICKED_DATE)
@@ -87,13 +108,13 @@ describe('DialogDatePicker', () => {
   })
 
   it('dismisses the dialog on unmount', () => {
-    renderPicker(DialogDatePicker, 'date')
+    openDialogPicker('date')
     screen.unmount()
     expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('date')
   })
 
   it('reports nothing after unmount', async () => {
-    const { onClose } = renderPicker(DialogDatePicker, 'date')
+    const { onClose } = openDialogPicker('date')
     screen.unmount()
     await confirmDialog(PICKED_DATE)
     expect(onClose).not.toHaveBeenCalled()
