@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system'
 import { Image } from 'expo-image'
 import {
   ImageManipulator,
@@ -40,6 +41,8 @@ async function renderImage(
  */
 async function decodeImage(uri: string, maxSize: number): Promise<ImageRef> {
   try {
+    // iOS blocks a URI that failed to load until the next launch, even once a restore adds the file.
+    if (!new File(uri).exists) throw new Error(`file not found: uri=${uri}`)
     const source = await Image.loadAsync(uri, { maxWidth: maxSize, maxHeight: maxSize })
     // Rendering gives the size in pixels; `source` reports density-independent units.
     return await renderImage(source).finally(() => source.release())

@@ -6,6 +6,13 @@ import { StorageFullError, UnreadableImageError } from '@/domain/errors'
 
 import { createImageProcessor } from '../images'
 
+jest.mock('expo-file-system', () => ({
+  File: class {
+    constructor(uri) {
+      this.exists = uri !== 'missing'
+    }
+  },
+}))
 jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn() } }))
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -78,6 +85,11 @@ beforeEach(() => {
 })
 
 describe('cropToSquare', () => {
+  it('rejects a missing file without calling loadAsync, which would block its URI', async () => {
+    await expect(images.cropToSquare('missing', 320)).rejects.toThrow(UnreadableImageError)
+    expect(Image.loadAsync).not.toHaveBeenCalled()
+  })
+
   it.each([
     ['3024x4032', { x: 0, y: 504, width: 3024, height: 3024 }],
     ['4032x3024', { x: 504, y: 0, width: 3024, height: 3024 }],
