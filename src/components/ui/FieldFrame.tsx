@@ -1,5 +1,5 @@
-import type { JSX, ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useEffect, type JSX, type ReactNode } from 'react'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 
 import { strings } from '@/i18n/strings'
 import { useTheme } from '@/theme/ThemeProvider'
@@ -32,6 +32,12 @@ export function FieldFrame(props: FieldFrameProps): JSX.Element {
     borderColor: isEmphasized ? accentColor : theme.outline,
     boxShadow: isEmphasized ? `0 0 0 1px ${accentColor}` : undefined,
   }
+
+  // iOS has no live regions, and Android's `Text` ignores `aria-live`.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error)
+  }, [error])
+
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -46,7 +52,7 @@ export function FieldFrame(props: FieldFrameProps): JSX.Element {
       )}
       <View style={[styles.outline, outline]}>{children}</View>
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="detail" color="error">
+        <AppText role="alert" variant="detail" color="error">
           {error}
         </AppText>
       ) : (
