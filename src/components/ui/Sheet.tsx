@@ -75,6 +75,8 @@ export function Sheet(props: SheetProps): JSX.Element {
       gestureEnabled={isSwipeable}
       headerAlwaysVisible
       drawUnderStatusBar={false}
+      // Android draws an elevated sheet above `overlay`.
+      disableElevation
       defaultOverlayOpacity={0.5}
       openAnimationConfig={{ ...motion.spring, overshootClamping: true }}
       backdropProps={{ role: 'button', 'aria-label': strings.common.dismiss }}
