@@ -31,9 +31,8 @@ export function drawWithPaint(options: PaintOptions, draw: (paint: SkPaint) => v
     paint.setStrokeJoin(StrokeJoin.Round)
   }
   if (options.blurSigma !== undefined) {
-    const maskFilter = Skia.MaskFilter.MakeBlur(BlurStyle.Normal, options.blurSigma, true)
-    paint.setMaskFilter(maskFilter)
-    maskFilter.dispose()
+    // Despite its type, a mask filter has no `dispose` on iOS and Android.
+    paint.setMaskFilter(Skia.MaskFilter.MakeBlur(BlurStyle.Normal, options.blurSigma, true))
   }
   draw(paint)
   paint.dispose()
