@@ -29,9 +29,7 @@ export const CatCard = memo(function CatCard({ catId, onPress }: CatCardProps): 
     <Card
       picture={
         <View style={styles.picture}>
-          <View style={latestPhoto ? styles.square : StyleSheet.absoluteFill}>
-            <CatPortrait photo={latestPhoto} />
-          </View>
+          <CatPortrait photo={latestPhoto} />
         </View>
       }
       title={cat.name}
@@ -44,6 +42,4 @@ export const CatCard = memo(function CatCard({ catId, onPress }: CatCardProps): 
 
 const styles = StyleSheet.create({
   picture: { aspectRatio: 1.6 },
-  // Shifted so that the crop keeps the face, which sits above the square's center.
-  square: { position: 'absolute', top: '-14%', width: '100%', aspectRatio: 1 },
 })

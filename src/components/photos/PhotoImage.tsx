@@ -11,6 +11,9 @@ import { typography } from '@/theme/tokens'
 
 import { Icon } from '../ui/Icon'
 
+/** A frame that is wider than high keeps the face, which sits above the square's center. */
+const FACE_POSITION = { top: '23%', left: '50%' } as const
+
 interface PhotoImageProps {
   photo: Photo
   size: RenditionSize
@@ -44,6 +47,7 @@ export function PhotoImage(props: PhotoImageProps): JSX.Element {
           recyclingKey={photo.id}
           cachePolicy={cachePolicy}
           contentFit="cover"
+          contentPosition={FACE_POSITION}
           transition={fadeMs}
           accessibilityLabel=""
           onDisplay={onDisplay}
