@@ -5,7 +5,7 @@ import type { Photo } from '@/domain/schemas'
 import type { BackupArchive } from '@/export/backup-reader'
 import { discardFile } from '@/storage/file-writes'
 import { getPhotoUri, inspectPhotoFile, replacePhotoFile } from '@/storage/photo-files'
-import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
+import { ignoreError, throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
 
 import type { AppContext } from './app-context'
 import { commitChanges } from './transactions'
@@ -61,7 +61,7 @@ function createPhotoPreparer(
 
 /** Moves files before writing records, so that no record refers to a missing file. */
 async function commitBatch(context: AppContext, batch: readonly PreparedPhoto[]): Promise<void> {
-  const { files } = context.services
+  const { files, images } = context.services
   const createdUris: string[] = []
   try {
     for (const { file, outcome, extractedUri } of batch) {
@@ -71,6 +71,9 @@ async function commitBatch(context: AppContext, batch: readonly PreparedPhoto[])
       else await context.renditions.deleteRenditions(file.id)
       await replacePhotoFile(files, extractedUri, file.id)
     }
+    // The image library caches by URI, so it would decode a repaired photo from its damaged copy.
+    const hasRepairedPhoto = batch.some(({ outcome }) => outcome === 'repaired')
+    if (hasRepairedPhoto) await images.clearCache().catch(ignoreError)
     const photos = batch.flatMap(({ record }) => record ?? [])
     if (photos.length > 0) await commitChanges(context, { photos })
   } catch (error) {

@@ -100,7 +100,7 @@ export function createImageProcessor(): ImageProcessor {
     cropToSquare: (sourceUri, maxSize) => queue.run(() => cropToSquare(sourceUri, maxSize)),
     resizeToFit: (sourceUri, maxSize) => queue.run(() => resizeToFit(sourceUri, maxSize)),
     async clearCache() {
-      await Image.clearDiskCache()
+      await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()])
     },
   }
 }

@@ -146,6 +146,16 @@ describe('photo files', () => {
     expect(await readLibraryContents(context)).toEqual(expected)
   })
 
+  test('repairing a photo clears the image cache', async () => {
+    const { context, services, photos } = library
+    services.files.setBytes(getPhotoUri(services.files, photos[0].id), DAMAGED_BYTES)
+    services.images.clearCacheCount = 0
+
+    await restoreArchive(context, archive)
+
+    expect(services.images.clearCacheCount).toBe(1)
+  })
+
   test('a photo with the wrong hash is named, and the others are restored', async () => {
     const name = 'Miso/2025-03-02 Day 2.jpg'
     const bytes = rewriteArchive(archive, entries => ({
