@@ -1,7 +1,6 @@
 import { z } from 'zod'
 
-import { InvalidBackupError } from './backup-errors'
-import { NewerVersionError } from './errors'
+import { InvalidBackupError, NewerVersionError } from './errors'
 import type { RecordSet } from './library'
 import {
   bookSchema,

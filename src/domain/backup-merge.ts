@@ -1,6 +1,6 @@
 import { getPreferences, type Preferences } from './backup-manifest'
 import type { RecordSet } from './library'
-import { removeByIds } from './record-lists'
+import { indexById, removeByIds } from './record-lists'
 import { DEFAULT_SETTINGS, type Book, type Room, type Settings } from './schemas'
 
 /** Photos are merged separately, because each depends on its file. */
@@ -9,10 +9,6 @@ type RecordsWithoutPhotos = Omit<RecordSet, 'photos'>
 export interface RecordMerge {
   added: RecordsWithoutPhotos
   updated: Pick<RecordSet, 'rooms' | 'books'>
-}
-
-export function indexById<T extends { id: string }>(records: readonly T[]): Map<string, T> {
-  return new Map(records.map(record => [record.id, record]))
 }
 
 export function listNewRecords<T extends { id: string }>(

@@ -1,12 +1,7 @@
-import type { Library } from './library'
 import { getEpochDay } from './timestamps'
 
 const MAX_BACKUP_AGE_DAYS = 30
 const MAX_PHOTO_COUNT_WITHOUT_BACKUP = 20
-
-export function countPhotos(library: Library): number {
-  return Object.values(library.photosByCatId).reduce((sum, photos) => sum + photos.length, 0)
-}
 
 export function getBackupAgeDays(lastBackupAt: string, today: string): number {
   return getEpochDay(today) - getEpochDay(lastBackupAt)

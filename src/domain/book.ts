@@ -1,4 +1,4 @@
-import { sampleEvenly } from './record-lists'
+import { filterByIds, sampleEvenly } from './record-lists'
 import type { Book, Cat, Photo } from './schemas'
 import { getEpochDay } from './timestamps'
 
@@ -26,15 +26,9 @@ export function isExportTruncated(photoCount: number, isUnlocked: boolean): bool
   return !isUnlocked && getPageCount(photoCount) > FREE_EXPORT_PAGE_COUNT
 }
 
-/** Keeps the order of `photos`, and ignores ids that are not among them. */
-export function filterPhotosByIds(photos: readonly Photo[], ids: Iterable<string>): Photo[] {
-  const idSet = new Set(ids)
-  return photos.filter(photo => idSet.has(photo.id))
-}
-
 /** Resolves the book's ids against `catPhotos`, which is sorted oldest first. */
 export function getBookPhotos(book: Book, catPhotos: readonly Photo[]): BookPhotos {
-  const photos = filterPhotosByIds(catPhotos, book.photoIds)
+  const photos = filterByIds(catPhotos, book.photoIds)
   const coverPhoto = photos.find(photo => photo.id === book.coverPhotoId) ?? photos[0] ?? null
   return { photos, coverPhoto }
 }

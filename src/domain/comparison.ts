@@ -1,3 +1,4 @@
+import { filterByIds } from './record-lists'
 import type { Photo } from './schemas'
 import { getEpochDay } from './timestamps'
 
@@ -16,7 +17,7 @@ export function getPhotoPair(
   photos: readonly Photo[],
   chosenIds: readonly string[]
 ): PhotoPair | null {
-  const chosenPhotos = photos.filter(photo => chosenIds.includes(photo.id))
+  const chosenPhotos = filterByIds(photos, chosenIds)
   const candidates = chosenPhotos.length === 2 ? chosenPhotos : photos
   const earlier = candidates.at(0)
   const later = candidates.at(-1)

@@ -1,7 +1,6 @@
 import { getDayOneDate } from './day-count'
-import { getEditedTakenAt } from './photo-date'
 import type { Cat, Photo } from './schemas'
-import { createTimestamp, getCalendarDate, getWallClockDate, isFutureDay } from './timestamps'
+import { getCalendarDate, isFutureDay } from './timestamps'
 
 export const MAX_IMPORT_COUNT = 100
 
@@ -105,17 +104,4 @@ export function getDayOneDateAfterImport(
   )
   const dates = [getDayOneDate(cat, photos), ...importDates].filter(date => date !== null)
   return dates.sort()[0] ?? null
-}
-
-/** As `getEditedTakenAt`, but a null `takenAt` gets local noon as its time of day. */
-export function assignCalendarDate(
-  takenAt: string | null,
-  calendarDate: string,
-  now: Date
-): string {
-  return getEditedTakenAt(
-    takenAt ?? createTimestamp(getWallClockDate(calendarDate)),
-    calendarDate,
-    now
-  )
 }

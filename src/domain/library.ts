@@ -42,6 +42,14 @@ export function getCat(library: Library, catId: string): Cat | undefined {
   return library.cats.find(cat => cat.id === catId)
 }
 
+export function getRoom(library: Library, roomId: string): Room | undefined {
+  return library.rooms.find(room => room.id === roomId)
+}
+
+export function getBook(library: Library, bookId: string): Book | undefined {
+  return library.books.find(book => book.id === bookId)
+}
+
 export function getCatPhotos(library: Library, catId: string): readonly Photo[] {
   return library.photosByCatId[catId] ?? NO_RECORDS
 }
@@ -53,6 +61,10 @@ export function getRoomLogs(library: Library, roomId: string): readonly RoamLog[
 /** Returns the cat's most recent photo by `takenAt`. */
 export function getOverlayPhoto(library: Library, catId: string): Photo | undefined {
   return getCatPhotos(library, catId).at(-1)
+}
+
+export function countPhotos(library: Library): number {
+  return Object.values(library.photosByCatId).reduce((sum, photos) => sum + photos.length, 0)
 }
 
 export function listRecords(library: Library): RecordSet {

@@ -83,6 +83,27 @@ export function mergeGroups<T extends Identified>(
   return merged
 }
 
+export function indexById<T extends Identified>(records: readonly T[]): Map<string, T> {
+  return new Map(records.map(record => [record.id, record]))
+}
+
+/** Keeps the order of `records`, and ignores ids that are not among them. */
+export function filterByIds<T extends Identified>(
+  records: readonly T[],
+  ids: Iterable<string>
+): T[] {
+  const idSet = new Set(ids)
+  return idSet.size === 0 ? [] : records.filter(record => idSet.has(record.id))
+}
+
+/** Returns a copy of `ids` in which the membership of `id` is inverted. */
+export function toggleId(ids: ReadonlySet<string>, id: string): ReadonlySet<string> {
+  const toggledIds = new Set(ids)
+  if (ids.has(id)) toggledIds.delete(id)
+  else toggledIds.add(id)
+  return toggledIds
+}
+
 /** Returns `records` itself when it holds none of `ids`. */
 export function removeByIds<T extends Identified>(
   records: readonly T[],

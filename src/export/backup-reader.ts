@@ -1,4 +1,3 @@
-import { InvalidBackupError } from '@/domain/backup-errors'
 import {
   MANIFEST_ENTRY_NAME,
   MAX_ENTRY_BYTE_COUNT,
@@ -6,8 +5,8 @@ import {
   type BackupFile,
   type BackupManifest,
 } from '@/domain/backup-manifest'
-import { indexById } from '@/domain/backup-merge'
-import { groupByKey } from '@/domain/record-lists'
+import { InvalidBackupError } from '@/domain/errors'
+import { groupByKey, indexById } from '@/domain/record-lists'
 import type { Services } from '@/services'
 import type { FileReader } from '@/services/files'
 import { createTemporaryUri } from '@/storage/cache-files'

@@ -3,7 +3,8 @@ import {
   MAX_ENTRY_BYTE_COUNT,
   type BackupManifest,
 } from '@/domain/backup-manifest'
-import { indexById } from '@/domain/backup-merge'
+import { ZipLimitError } from '@/domain/errors'
+import { indexById } from '@/domain/record-lists'
 import { strings } from '@/i18n/strings'
 import type { Services } from '@/services'
 import type { FileStorage } from '@/services/files'
@@ -11,7 +12,7 @@ import { createExportUri, deleteExportsByPrefix } from '@/storage/cache-files'
 import { getPhotoUri } from '@/storage/photo-files'
 import type { TaskOptions } from '@/utils/async'
 
-import { writeZipFile, ZipLimitError, type ZipEntrySource } from './zip-writer'
+import { writeZipFile, type ZipEntrySource } from './zip-writer'
 
 /** Includes the time, because Android refuses to copy onto an existing name. */
 function getArchiveName({ createdAt, partNumber, partCount }: BackupManifest): string {

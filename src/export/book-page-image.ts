@@ -1,6 +1,6 @@
 import { ClipOp, ImageFormat, Skia, type SkSurface } from '@shopify/react-native-skia'
 
-import { UnreadableBookPhotoError } from '@/domain/book-errors'
+import { UnreadableBookPhotoError } from '@/domain/errors'
 import { drawBookPage } from '@/rendering/book'
 import { disposePageImages, loadPageImages, type ImageSources } from '@/rendering/book-images'
 import { getPageHeight } from '@/rendering/book-layout'

@@ -1,6 +1,6 @@
 import type * as PdfLib from '@cantoo/pdf-lib'
 
-import { PdfRenderingError } from '@/domain/book-errors'
+import { PdfRenderingError } from '@/domain/errors'
 import { strings } from '@/i18n/strings'
 
 export interface PdfMerger {

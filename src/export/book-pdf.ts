@@ -1,5 +1,5 @@
 import { FREE_EXPORT_PAGE_COUNT, getPageCount, isExportTruncated } from '@/domain/book'
-import { UnreadableBookPhotoError } from '@/domain/book-errors'
+import { UnreadableBookPhotoError } from '@/domain/errors'
 import { createSafeFileName } from '@/domain/file-names'
 import { strings } from '@/i18n/strings'
 import {

@@ -1,5 +1,4 @@
-import { PdfRenderingError } from '@/domain/book-errors'
-import { CancellationError, StorageFullError } from '@/domain/errors'
+import { CancellationError, PdfRenderingError, StorageFullError } from '@/domain/errors'
 import type { Services } from '@/services'
 import { discardFile } from '@/storage/file-writes'
 import { applyTimeout, throwIfCancelled } from '@/utils/async'

@@ -51,13 +51,3 @@ export function encodeGifFrame(pixels: Int32Array, options: GifFrameOptions): Ui
   }
   return encodeWithColorCount(pixels, options, 16)
 }
-
-/** Returns up to `MAX_GIF_FRAME_COUNT` evenly spaced items, including the first and the last. */
-export function selectGifFrames<T>(items: readonly T[]): readonly T[] {
-  if (items.length <= MAX_GIF_FRAME_COUNT) return items
-  const step = (items.length - 1) / (MAX_GIF_FRAME_COUNT - 1)
-  const indexes = new Set(
-    Array.from({ length: MAX_GIF_FRAME_COUNT }, (_, index) => Math.round(index * step))
-  )
-  return items.filter((_, index) => indexes.has(index))
-}

@@ -2,6 +2,7 @@ import { AlphaType, ColorType, Skia, type SkImage } from '@shopify/react-native-
 
 import { UnreadableImageError } from '@/domain/errors'
 import { createSafeFileName } from '@/domain/file-names'
+import { sampleEvenly } from '@/domain/record-lists'
 import type { Photo } from '@/domain/schemas'
 import { getPrintCaption } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
@@ -22,7 +23,7 @@ import {
   GIF_FRAME_SIZE,
   GIF_TRAILER,
   MAX_GIF_BYTE_COUNT,
-  selectGifFrames,
+  MAX_GIF_FRAME_COUNT,
 } from './gif-encoder'
 
 const PRINT_MARGIN = 24
@@ -82,7 +83,7 @@ export async function createGifFile(
   content: GifContent,
   { signal, onProgress }: TaskOptions
 ): Promise<GifFile> {
-  const photos = selectGifFrames(content.photos)
+  const photos = sampleEvenly(content.photos, MAX_GIF_FRAME_COUNT)
   const catName = createSafeFileName(content.catName, strings.playback.gif.fallbackName)
   const uri = createExportUri(services, `${strings.playback.formatTitle(catName)}.gif`)
   let frameCount = 0

@@ -1,6 +1,6 @@
 import { Inflate, ZipPassThrough } from 'fflate'
 
-import { InvalidBackupError } from '@/domain/backup-errors'
+import { InvalidBackupError } from '@/domain/errors'
 import type { FileReader } from '@/services/files'
 import { ignoreError } from '@/utils/async'
 

@@ -1,5 +1,6 @@
 import JSZip from 'jszip'
 
+import { ZipLimitError } from '@/domain/errors'
 import type { FileStorage } from '@/services/files'
 import { streamFile } from '@/storage/file-writes'
 import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
@@ -7,10 +8,6 @@ import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/as
 /** jszip writes no ZIP64 records, and silently corrupts an archive that needs them. */
 export const MAX_ZIP_ENTRY_COUNT = 0xfffe
 const MAX_ZIP_BYTE_COUNT = 0xfffffffe
-
-export class ZipLimitError extends Error {
-  override name = 'ZipLimitError'
-}
 
 export interface ZipEntrySource {
   /** Has a file extension, separates directories with `/`, and is unique in the archive. */

@@ -8,8 +8,8 @@ import { Banner } from '@/components/ui/Banner'
 import { Screen } from '@/components/ui/Screen'
 import { HeaderTextButton, ScreenHeader } from '@/components/ui/ScreenHeader'
 import { useDiscardGuard } from '@/components/ui/use-discard-guard'
-import { createPhotoFields, filterPhotosByIds, MAX_BOOK_PHOTO_COUNT } from '@/domain/book'
-import { sampleEvenly } from '@/domain/record-lists'
+import { createPhotoFields, MAX_BOOK_PHOTO_COUNT } from '@/domain/book'
+import { filterByIds, sampleEvenly, toggleId } from '@/domain/record-lists'
 import type { Photo } from '@/domain/schemas'
 import { useAppContext } from '@/hooks/use-app-context'
 import { useAsyncAction } from '@/hooks/use-async-action'
@@ -36,7 +36,7 @@ export function BookPhotosScreen({
   const { book } = route.params
   const context = useAppContext()
   const { photos, dayOneDate } = useCatTimeline(book.catId)
-  const [initialIds] = useState(() => createIdSet(filterPhotosByIds(photos, book.photoIds)))
+  const [initialIds] = useState(() => createIdSet(filterByIds(photos, book.photoIds)))
   const [selectedIds, setSelectedIds] = useState(initialIds)
   const isChanged =
     selectedIds.size !== initialIds.size || [...initialIds].some(id => !selectedIds.has(id))
@@ -45,18 +45,14 @@ export function BookPhotosScreen({
   const text = strings.books.photoChoice
 
   const togglePhoto = useCallback(({ id }: Photo) => {
-    setSelectedIds(previousIds => {
-      const ids = new Set(previousIds)
-      if (!ids.delete(id)) ids.add(id)
-      return ids
-    })
+    setSelectedIds(ids => toggleId(ids, id))
   }, [])
   const selectPhotos = (chosen: readonly Photo[]): void => setSelectedIds(createIdSet(chosen))
   const sampleSelection = (): void =>
-    selectPhotos(sampleEvenly(filterPhotosByIds(photos, selectedIds), MAX_BOOK_PHOTO_COUNT))
+    selectPhotos(sampleEvenly(filterByIds(photos, selectedIds), MAX_BOOK_PHOTO_COUNT))
   const submission = useAsyncAction(async () => {
     if (isChanged) {
-      const selectedPhotos = filterPhotosByIds(photos, selectedIds)
+      const selectedPhotos = filterByIds(photos, selectedIds)
       await saveBook(context, book, createPhotoFields(selectedPhotos, book.coverPhotoId))
     }
     liftDiscardGuard()

@@ -5,7 +5,7 @@ import { Player } from '@/components/playback/Player'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenHeader } from '@/components/ui/ScreenHeader'
-import { filterPhotosByIds } from '@/domain/book'
+import { filterByIds } from '@/domain/record-lists'
 import { useCatTimeline } from '@/hooks/use-records'
 import { strings } from '@/i18n/strings'
 import type { RootScreenProps } from '@/navigation/types'
@@ -14,7 +14,7 @@ export function PlaybackScreen({ navigation, route }: RootScreenProps<'Playback'
   const { catId, photoIds } = route.params
   const { cat, photos: catPhotos, dayOneDate } = useCatTimeline(catId)
   const photos = useMemo(
-    () => (photoIds ? filterPhotosByIds(catPhotos, photoIds) : catPhotos),
+    () => (photoIds ? filterByIds(catPhotos, photoIds) : catPhotos),
     [catPhotos, photoIds]
   )
 

@@ -23,6 +23,21 @@ export function createTemporaryUri({ device, files }: CacheServices, extension: 
   return `${getTemporaryDirectoryUri(files)}${device.createUuid()}.${extension}`
 }
 
+/**
+ * Start-up empties the temporary directory, so a file there does not outlive a killed app.
+ * Returns the file's new URI, or `uri` when the move fails.
+ */
+export async function moveToTemporaryDirectory(
+  services: CacheServices,
+  uri: string
+): Promise<string> {
+  const temporaryUri = createTemporaryUri(services, /\.(\w+)$/.exec(uri)?.[1] ?? 'jpg')
+  return services.files.move(uri, temporaryUri).then(
+    () => temporaryUri,
+    () => uri
+  )
+}
+
 /** Returns an unused URI that ends with `fileName`. Its directory's name holds the current time. */
 export function createExportUri({ clock, device, files }: CacheServices, fileName: string): string {
   const directoryName = `${clock.getCurrentTime().getTime()}-${device.createUuid()}`

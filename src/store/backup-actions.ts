@@ -1,5 +1,5 @@
-import { indexById } from '@/domain/backup-merge'
 import { listRecords } from '@/domain/library'
+import { indexById } from '@/domain/record-lists'
 import { planBackupArchives, type BackupPlan } from '@/export/backup-plan'
 import { deleteBackupArchives } from '@/export/backup-writer'
 import { ignoreError, type TaskOptions } from '@/utils/async'

@@ -1,4 +1,4 @@
-import type { Library } from '@/domain/library'
+import { getBook } from '@/domain/library'
 import type { Book } from '@/domain/schemas'
 
 import { getCurrentTimestamp, type AppContext } from './app-context'
@@ -7,10 +7,6 @@ import { commitDeletion } from './deletions'
 import { commitChanges, runTransaction } from './transactions'
 
 export type BookChanges = Partial<Pick<Book, 'title' | 'catName' | 'coverPhotoId' | 'photoIds'>>
-
-export function getBook(library: Library, bookId: string): Book | undefined {
-  return library.books.find(book => book.id === bookId)
-}
 
 /** Applies `changes` to the stored book with the id of `draft`, or to `draft` if none is stored. */
 export function saveBook(context: AppContext, draft: Book, changes: BookChanges): Promise<void> {

@@ -1,4 +1,5 @@
 import { applyDeletion, getRoomLogs, listRecords, type RecordSet } from '@/domain/library'
+import { filterByIds } from '@/domain/record-lists'
 import type { Deletion } from '@/domain/schemas'
 import { getRenditionDirectoryUri } from '@/storage/cache-files'
 import { deletePhotoFile } from '@/storage/photo-files'
@@ -67,11 +68,6 @@ export async function finishDeletions(context: AppContext): Promise<void> {
   await removeFromSnapshots(context, deletions)
   await removeRecords(context.services.records, { pendingDeletions: deletions })
   context.unfinishedDeletions.splice(0, deletions.length)
-}
-
-function filterByIds<T extends { id: string }>(records: readonly T[], ids: string[]): T[] {
-  const idSet = new Set(ids)
-  return idSet.size === 0 ? [] : records.filter(record => idSet.has(record.id))
 }
 
 function listDeletedRecords({ deletion, previousLibrary }: UnfinishedDeletion): RecordSet {

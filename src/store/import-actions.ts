@@ -9,7 +9,7 @@ import { getCatPhotos } from '@/domain/library'
 import type { Photo } from '@/domain/schemas'
 import { convertPickedImage } from '@/rendering/import-conversion'
 import type { PickedPhoto } from '@/services/pickers'
-import { createTemporaryUri } from '@/storage/cache-files'
+import { moveToTemporaryDirectory } from '@/storage/cache-files'
 import { discardFile } from '@/storage/file-writes'
 import { ignoreError, throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
 
@@ -26,25 +26,13 @@ export interface ImportResult {
   stopReason: unknown
 }
 
-/**
- * Start-up empties the temporary directory, so a file there does not outlive a killed app.
- * Returns the file's new URI, or `uri` when the move fails.
- */
-async function moveToTemporaryDirectory({ services }: AppContext, uri: string): Promise<string> {
-  const temporaryUri = createTemporaryUri(services, /\.(\w+)$/.exec(uri)?.[1] ?? 'jpg')
-  return services.files.move(uri, temporaryUri).then(
-    () => temporaryUri,
-    () => uri
-  )
-}
-
 /** Opens the system picker. The copies carry GPS tags, so pass them to `discardImportFiles`. */
 export async function pickPhotos(context: AppContext): Promise<PickedPhoto[]> {
   const pickedPhotos = await context.services.photoPicker.pickPhotos(MAX_IMPORT_COUNT)
   return Promise.all(
     pickedPhotos.map(async photo => ({
       ...photo,
-      uri: await moveToTemporaryDirectory(context, photo.uri),
+      uri: await moveToTemporaryDirectory(context.services, photo.uri),
     }))
   )
 }
@@ -52,7 +40,7 @@ export async function pickPhotos(context: AppContext): Promise<PickedPhoto[]> {
 async function createThumbnail(context: AppContext, uri: string): Promise<string | null> {
   try {
     const thumbnail = await convertPickedImage(context.services, uri, REVIEW_THUMBNAIL_SIZE)
-    return await moveToTemporaryDirectory(context, thumbnail.uri)
+    return await moveToTemporaryDirectory(context.services, thumbnail.uri)
   } catch (error) {
     if (error instanceof StorageFullError) return null
     throw error

@@ -1,7 +1,6 @@
-import { indexById } from '@/domain/backup-merge'
 import { UnreadableImageError } from '@/domain/errors'
 import { listRecords, mergeRecords } from '@/domain/library'
-import { mergeSorted, removeFromGroups } from '@/domain/record-lists'
+import { indexById, mergeSorted, removeFromGroups } from '@/domain/record-lists'
 import { getPhotoFilePath, type Photo } from '@/domain/schemas'
 import { createTimestamp } from '@/domain/timestamps'
 import { loadImage } from '@/rendering/offscreen'

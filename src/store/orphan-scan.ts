@@ -1,5 +1,4 @@
-import { countPhotos } from '@/domain/backup-reminder'
-import { getCatPhotos } from '@/domain/library'
+import { countPhotos, getCatPhotos } from '@/domain/library'
 import { listPhotoFileIds } from '@/storage/photo-files'
 import { ignoreError } from '@/utils/async'
 

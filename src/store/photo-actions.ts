@@ -1,6 +1,7 @@
 import { getNextRotation } from '@/domain/alignment'
 import { RecordNotFoundError } from '@/domain/errors'
 import { getCatPhotos } from '@/domain/library'
+import { getEditedTakenAt } from '@/domain/photo-date'
 import type { Photo } from '@/domain/schemas'
 import type { ImageFile } from '@/services/images'
 import { discardFile } from '@/storage/file-writes'
@@ -83,6 +84,18 @@ export function updatePhoto(
 /** Turns a photo clockwise by a quarter turn, or by a half turn when it is aligned. */
 export function rotatePhoto(context: AppContext, photo: PhotoReference): Promise<void> {
   return updatePhoto(context, photo, current => ({ rotationDegrees: getNextRotation(current) }))
+}
+
+/** `calendarDate` is `YYYY-MM-DD`, today or earlier. */
+export function changePhotoDate(
+  context: AppContext,
+  photo: PhotoReference,
+  calendarDate: string
+): Promise<void> {
+  const now = context.services.clock.getCurrentTime()
+  return updatePhoto(context, photo, ({ takenAt }) => ({
+    takenAt: getEditedTakenAt(takenAt, calendarDate, now),
+  }))
 }
 
 export function deletePhoto(context: AppContext, photoId: string): Promise<void> {

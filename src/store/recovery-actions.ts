@@ -1,6 +1,6 @@
-import { InvalidBackupError } from '@/domain/backup-errors'
 import type { BackupManifest } from '@/domain/backup-manifest'
 import { listNewRecords } from '@/domain/backup-merge'
+import { InvalidBackupError } from '@/domain/errors'
 import { listRecords } from '@/domain/library'
 import type { FileStorage } from '@/services/files'
 import { listPhotoFileIds } from '@/storage/photo-files'

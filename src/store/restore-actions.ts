@@ -1,7 +1,7 @@
-import { InsufficientSpaceError } from '@/domain/backup-errors'
 import type { BackupManifest } from '@/domain/backup-manifest'
 import { mergePreferences, planRecordMerge, type RecordMerge } from '@/domain/backup-merge'
 import { sumByteCounts } from '@/domain/backup-parts'
+import { InsufficientSpaceError } from '@/domain/errors'
 import { listRecords } from '@/domain/library'
 import type { BackupArchive } from '@/export/backup-reader'
 import type { FileStorage } from '@/services/files'

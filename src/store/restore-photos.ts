@@ -1,6 +1,6 @@
 import type { BackupFile } from '@/domain/backup-manifest'
-import { indexById } from '@/domain/backup-merge'
 import { listRecords } from '@/domain/library'
+import { indexById } from '@/domain/record-lists'
 import type { Photo } from '@/domain/schemas'
 import type { BackupArchive } from '@/export/backup-reader'
 import { discardFile } from '@/storage/file-writes'

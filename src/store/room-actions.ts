@@ -1,5 +1,5 @@
-import { RecordNotFoundError } from '@/domain/errors'
-import type { Library } from '@/domain/library'
+import { RecordNotFoundError, RoomLimitError } from '@/domain/errors'
+import { getRoom, type Library } from '@/domain/library'
 import type { Room, Shape } from '@/domain/schemas'
 
 import { getCurrentTimestamp, isUnlocked, type AppContext, type AppState } from './app-context'
@@ -15,17 +15,8 @@ interface RoomInput {
   shapes: readonly Shape[]
 }
 
-/** The free version already has its room. */
-export class RoomLimitError extends Error {
-  override name = 'RoomLimitError'
-}
-
 export function canAddRoom(state: AppState): boolean {
   return isUnlocked(state) || state.library.rooms.length < FREE_ROOM_COUNT
-}
-
-export function getRoom(library: Library, roomId: string): Room | undefined {
-  return library.rooms.find(room => room.id === roomId)
 }
 
 export function requireRoom(library: Library, roomId: string): Room {

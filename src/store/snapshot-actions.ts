@@ -1,5 +1,5 @@
-import { InvalidBackupError } from '@/domain/backup-errors'
 import { createManifest, type BackupManifest } from '@/domain/backup-manifest'
+import { InvalidBackupError } from '@/domain/errors'
 import {
   applyDeletion,
   EMPTY_LIBRARY,

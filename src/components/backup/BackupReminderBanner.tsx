@@ -1,6 +1,7 @@
 import type { JSX } from 'react'
 
-import { countPhotos, getBackupAgeDays, isBackupDue } from '@/domain/backup-reminder'
+import { getBackupAgeDays, isBackupDue } from '@/domain/backup-reminder'
+import { countPhotos } from '@/domain/library'
 import { useAppState } from '@/hooks/use-app-context'
 import { useToday } from '@/hooks/use-today'
 import { strings } from '@/i18n/strings'

@@ -1,4 +1,4 @@
-import { InvalidBackupError } from '@/domain/backup-errors'
+import { InvalidBackupError } from '@/domain/errors'
 import { useAppContext } from '@/hooks/use-app-context'
 import { useAsyncAction, type AsyncAction } from '@/hooks/use-async-action'
 import { useOverlays } from '@/hooks/use-overlays'

@@ -1,12 +1,17 @@
-import { InsufficientSpaceError, InvalidBackupError } from '@/domain/backup-errors'
-import { CancellationError, NewerVersionError, StorageFullError } from '@/domain/errors'
+import {
+  CancellationError,
+  InsufficientSpaceError,
+  InvalidBackupError,
+  NewerVersionError,
+  StorageFullError,
+} from '@/domain/errors'
 import { openBackupArchive, type BackupArchive } from '@/export/backup-reader'
 import { useAppContext } from '@/hooks/use-app-context'
 import { useAsyncAction, type AsyncAction } from '@/hooks/use-async-action'
 import { useOverlays } from '@/hooks/use-overlays'
 import { strings } from '@/i18n/strings'
 import type { Services } from '@/services'
-import { createTemporaryUri } from '@/storage/cache-files'
+import { moveToTemporaryDirectory } from '@/storage/cache-files'
 import { discardFile } from '@/storage/file-writes'
 import { requireRestoreSpace, restoreBackup } from '@/store/restore-actions'
 
@@ -34,15 +39,9 @@ function getFailureText(error: unknown): FailureText | null {
   return error instanceof StorageFullError ? text.storageFull : null
 }
 
-/** Moves the picker's copy among the temporary files, which start-up deletes if the app is killed. */
 async function pickArchiveFile(services: Services): Promise<string | null> {
   const picked = await services.documentPicker.pickDocument()
-  if (!picked) return null
-  const uri = createTemporaryUri(services, 'zip')
-  return services.files.move(picked.uri, uri).then(
-    () => uri,
-    () => picked.uri
-  )
+  return picked && moveToTemporaryDirectory(services, picked.uri)
 }
 
 /** Picks an archive, shows its contents, restores it on confirmation, and shows the outcome. */

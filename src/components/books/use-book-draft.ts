@@ -1,12 +1,13 @@
 import { useState } from 'react'
 
-import { createBookDraft, filterPhotosByIds } from '@/domain/book'
+import { createBookDraft } from '@/domain/book'
+import { getBook } from '@/domain/library'
+import { filterByIds } from '@/domain/record-lists'
 import type { Book } from '@/domain/schemas'
 import { useAppContext, useAppState } from '@/hooks/use-app-context'
 import { useCatTimeline } from '@/hooks/use-records'
 import type { RootStackParamList } from '@/navigation/types'
 import { getCurrentTimestamp } from '@/store/app-context'
-import { getBook } from '@/store/book-actions'
 
 interface BookDraft {
   book: Book
@@ -21,7 +22,7 @@ export function useBookDraft(params: RootStackParamList['BookBuilder']): BookDra
   const context = useAppContext()
   const { cat, photos } = useCatTimeline(params.catId)
   const [initial] = useState(() => {
-    const sourcePhotos = params.photoIds ? filterPhotosByIds(photos, params.photoIds) : photos
+    const sourcePhotos = params.photoIds ? filterByIds(photos, params.photoIds) : photos
     const book = createBookDraft(cat, sourcePhotos, {
       id: params.bookId ?? context.services.device.createUuid(),
       updatedAt: getCurrentTimestamp(context),

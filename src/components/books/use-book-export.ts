@@ -1,5 +1,6 @@
 import { isExportTruncated } from '@/domain/book'
-import { PdfRenderingError, UnreadableBookPhotoError } from '@/domain/book-errors'
+import { PdfRenderingError, UnreadableBookPhotoError } from '@/domain/errors'
+import { getBook } from '@/domain/library'
 import type { Book } from '@/domain/schemas'
 import { exportBookPdf } from '@/export/book-pdf'
 import { useAppContext } from '@/hooks/use-app-context'
@@ -8,7 +9,7 @@ import { useOverlays } from '@/hooks/use-overlays'
 import { formatPhotoLabel } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
 import type { BookContent } from '@/rendering/book-pages'
-import { getBook, saveBook } from '@/store/book-actions'
+import { saveBook } from '@/store/book-actions'
 
 import { useProgressTask } from '../ui/use-progress-task'
 

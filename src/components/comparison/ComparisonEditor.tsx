@@ -6,6 +6,8 @@ import { renderComparisonImage } from '@/export/comparison-image'
 import { getExportBaseName } from '@/export/export-files'
 import { useAppContext, useAppState } from '@/hooks/use-app-context'
 import { useAsyncAction } from '@/hooks/use-async-action'
+import { useJpegSharing } from '@/hooks/use-jpeg-sharing'
+import { usePhotoImage } from '@/hooks/use-photo-image'
 import type { CatTimeline } from '@/hooks/use-records'
 import { strings } from '@/i18n/strings'
 import type { ComparisonImage } from '@/rendering/comparison'
@@ -13,11 +15,9 @@ import { isUnlocked } from '@/store/app-context'
 import { spacing } from '@/theme/tokens'
 
 import { ComparisonStage } from './ComparisonStage'
-import { usePhotoImage } from '../alignment/use-photo-image'
 import { usePhotoChooser } from '../photos/use-photo-chooser'
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
-import { useJpegSharing } from '../viewer/use-jpeg-sharing'
 
 interface ComparisonEditorProps {
   timeline: CatTimeline

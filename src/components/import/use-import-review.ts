@@ -2,7 +2,6 @@ import { useState } from 'react'
 
 import { parseExifDate } from '@/domain/exif-date'
 import {
-  assignCalendarDate,
   createReviewItems,
   getDayOneDateAfterImport,
   getSourceHashes,
@@ -10,6 +9,7 @@ import {
   type ReviewItem,
 } from '@/domain/import-review'
 import { getCatPhotos } from '@/domain/library'
+import { getEditedTakenAt } from '@/domain/photo-date'
 import type { Photo } from '@/domain/schemas'
 import { useAppContext } from '@/hooks/use-app-context'
 import { useCat } from '@/hooks/use-records'
@@ -73,7 +73,7 @@ export function useImportReview(catId: string, pickedPhotos: readonly PickedPhot
     setCalendarDate(editedItems, calendarDate) {
       const now = services.clock.getCurrentTime()
       const entries = editedItems.map(
-        ({ uri, takenAt }) => [uri, assignCalendarDate(takenAt, calendarDate, now)] as const
+        ({ uri, takenAt }) => [uri, getEditedTakenAt(takenAt, calendarDate, now)] as const
       )
       setTakenAtByUri(previous => ({ ...previous, ...Object.fromEntries(entries) }))
     },

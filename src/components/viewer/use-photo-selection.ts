@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState } from 'react'
 
+import { filterByIds, toggleId } from '@/domain/record-lists'
 import type { Photo } from '@/domain/schemas'
 
 interface PhotoSelection {
@@ -18,19 +19,11 @@ export function usePhotoSelection(
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(
     () => new Set(initialPhotoId === undefined ? [] : [initialPhotoId])
   )
-  const selectedPhotos = useMemo(
-    () => photos.filter(photo => selectedIds.has(photo.id)),
-    [photos, selectedIds]
-  )
+  const selectedPhotos = useMemo(() => filterByIds(photos, selectedIds), [photos, selectedIds])
   const isAllSelected = selectedPhotos.length === photos.length
 
   const togglePhoto = useCallback(({ id }: Photo) => {
-    setSelectedIds(previousIds => {
-      const nextIds = new Set(previousIds)
-      if (previousIds.has(id)) nextIds.delete(id)
-      else nextIds.add(id)
-      return nextIds
-    })
+    setSelectedIds(ids => toggleId(ids, id))
   }, [])
 
   function toggleAll(): void {

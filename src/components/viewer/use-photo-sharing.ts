@@ -4,11 +4,11 @@ import { readOriginalImage } from '@/export/original-image'
 import { createPhotoArchive, MAX_ARCHIVE_PHOTO_COUNT } from '@/export/photo-archive'
 import { renderPrintImage } from '@/export/print-image'
 import { useAppContext } from '@/hooks/use-app-context'
+import { useJpegSharing } from '@/hooks/use-jpeg-sharing'
 import { useOverlays } from '@/hooks/use-overlays'
 import { strings } from '@/i18n/strings'
 import { isUnlocked } from '@/store/app-context'
 
-import { useJpegSharing } from './use-jpeg-sharing'
 import { useProgressTask } from '../ui/use-progress-task'
 
 type PhotoFormat = 'print' | 'original'

@@ -43,3 +43,9 @@ test.each(['Pacific/Auckland', 'America/Los_Angeles'])(
     )
   }
 )
+
+test('gives an undated photo a time today that is not in the future', () => {
+  const now = new Date(2025, 2, 10, 9)
+
+  expect(Date.parse(getEditedTakenAt(null, '2025-03-10', now))).toBe(now.getTime())
+})

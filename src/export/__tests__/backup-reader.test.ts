@@ -2,8 +2,7 @@ import fc from 'fast-check'
 import { strToU8, zipSync } from 'fflate'
 import { readFileSync } from 'node:fs'
 
-import { InvalidBackupError } from '@/domain/backup-errors'
-import { NewerVersionError } from '@/domain/errors'
+import { InvalidBackupError, NewerVersionError } from '@/domain/errors'
 
 import {
   createArchive,

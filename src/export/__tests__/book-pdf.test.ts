@@ -1,7 +1,12 @@
 import { PDFDocument } from '@cantoo/pdf-lib'
 
-import { PdfRenderingError, UnreadableBookPhotoError } from '@/domain/book-errors'
-import { CancellationError, StorageFullError, TimeoutError } from '@/domain/errors'
+import {
+  CancellationError,
+  PdfRenderingError,
+  StorageFullError,
+  TimeoutError,
+  UnreadableBookPhotoError,
+} from '@/domain/errors'
 import { getPhotoUri } from '@/storage/photo-files'
 
 import { createFakeServices } from '../../../dev/services.fake'

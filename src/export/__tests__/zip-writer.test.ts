@@ -1,15 +1,10 @@
 import fc from 'fast-check'
 import { unzipSync } from 'fflate'
 
-import { CancellationError, StorageFullError } from '@/domain/errors'
+import { CancellationError, StorageFullError, ZipLimitError } from '@/domain/errors'
 
 import { createFakeServices } from '../../../dev/services.fake'
-import {
-  createUniqueNameGenerator,
-  MAX_ZIP_ENTRY_COUNT,
-  writeZipFile,
-  ZipLimitError,
-} from '../zip-writer'
+import { createUniqueNameGenerator, MAX_ZIP_ENTRY_COUNT, writeZipFile } from '../zip-writer'
 
 function createEntry(name, bytes = Uint8Array.of(1, 2, 3)) {
   return { name, loadBytes: async () => bytes }

@@ -1,6 +1,6 @@
 import { strFromU8, strToU8 } from 'fflate'
 
-import { InvalidBackupError } from '@/domain/backup-errors'
+import { InvalidBackupError } from '@/domain/errors'
 import { getPhotoUri } from '@/storage/photo-files'
 import { writeRecords } from '@/storage/records'
 import { listSnapshotUris } from '@/storage/snapshots'

@@ -1,5 +1,4 @@
-import { InsufficientSpaceError } from '@/domain/backup-errors'
-import { CancellationError } from '@/domain/errors'
+import { CancellationError, InsufficientSpaceError } from '@/domain/errors'
 import { getPhotoUri } from '@/storage/photo-files'
 import { ignoreError } from '@/utils/async'
 

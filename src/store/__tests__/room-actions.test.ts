@@ -1,11 +1,11 @@
-import { RecordNotFoundError } from '@/domain/errors'
+import { RecordNotFoundError, RoomLimitError } from '@/domain/errors'
 import { writeRecords } from '@/storage/records'
 
 import { createFakeServices } from '../../../dev/services.fake'
 import { createRoom, getStateRecords, restartStore, seedCat } from '../../../testing/library'
 import { seedRoom } from '../../../testing/rooms'
 import { addRoamLog, deleteRoamLog, updateRoamLog } from '../log-actions'
-import { addRoom, deleteRoom, RoomLimitError, updateRoom } from '../room-actions'
+import { addRoom, deleteRoom, updateRoom } from '../room-actions'
 
 const ROOM_INPUT = { name: 'Attic', shapes: [] }
 const LOG_INPUT = { note: '', loggedAt: '2025-03-05T12:00:00Z' }

@@ -1,9 +1,10 @@
 import type { SkImage } from '@shopify/react-native-skia'
 import { useEffect, useState } from 'react'
 
-import { useServices } from '@/hooks/use-app-context'
 import { loadImage } from '@/rendering/offscreen'
 import { getPhotoUri } from '@/storage/photo-files'
+
+import { useServices } from './use-app-context'
 
 interface PhotoImageState {
   /** Null while loading, and when the file is unreadable. */

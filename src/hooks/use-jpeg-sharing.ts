@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
 
 import { writeJpegExport } from '@/export/export-files'
-import { useServices } from '@/hooks/use-app-context'
 import { yieldToEventLoop } from '@/utils/async'
+
+import { useServices } from './use-app-context'
 
 type ShareJpeg = (baseName: string, encodeJpeg: () => Promise<Uint8Array>) => Promise<void>
 
