@@ -42,6 +42,12 @@ export function getCurrentTimestamp({ services }: AppContext): string {
   return createTimestamp(services.clock.getCurrentTime())
 }
 
+/** Returns an `updatedAt` after `previousUpdatedAt`, even when the clock has been set back. */
+export function getNextUpdatedAt({ services }: AppContext, previousUpdatedAt: string): string {
+  const nowMs = services.clock.getCurrentTime().getTime()
+  return createTimestamp(new Date(Math.max(nowMs, Date.parse(previousUpdatedAt) + 1)))
+}
+
 export function isUnlocked(state: AppState): boolean {
   return state.entitlement?.unlocked === true
 }

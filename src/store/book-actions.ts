@@ -1,7 +1,7 @@
 import { getBook } from '@/domain/library'
 import type { Book } from '@/domain/schemas'
 
-import { getCurrentTimestamp, type AppContext } from './app-context'
+import { getNextUpdatedAt, type AppContext } from './app-context'
 import { requireCat } from './cat-actions'
 import { commitDeletion } from './deletions'
 import { commitChanges, runTransaction } from './transactions'
@@ -13,7 +13,7 @@ export function saveBook(context: AppContext, draft: Book, changes: BookChanges)
   return runTransaction(context, ({ library }) => {
     requireCat(library, draft.catId)
     const book = getBook(library, draft.id) ?? draft
-    const updatedAt = getCurrentTimestamp(context)
+    const updatedAt = getNextUpdatedAt(context, book.updatedAt)
     return commitChanges(context, { books: [{ ...book, ...changes, updatedAt }] })
   })
 }

@@ -1,8 +1,14 @@
 import { RecordNotFoundError, RoomLimitError } from '@/domain/errors'
-import { getRoom, type Library } from '@/domain/library'
+import { getCat, getRoom, type Library } from '@/domain/library'
 import type { Room, Shape } from '@/domain/schemas'
 
-import { getCurrentTimestamp, isUnlocked, type AppContext, type AppState } from './app-context'
+import {
+  getCurrentTimestamp,
+  getNextUpdatedAt,
+  isUnlocked,
+  type AppContext,
+  type AppState,
+} from './app-context'
 import { requireCat } from './cat-actions'
 import { commitDeletion } from './deletions'
 import { commitChanges, runTransaction } from './transactions'
@@ -15,8 +21,11 @@ interface RoomInput {
   shapes: readonly Shape[]
 }
 
+/** A room whose cat is missing does not count, because no screen can delete it. */
 export function canAddRoom(state: AppState): boolean {
-  return isUnlocked(state) || state.library.rooms.length < FREE_ROOM_COUNT
+  const { library } = state
+  const visibleRooms = library.rooms.filter(room => getCat(library, room.catId) !== undefined)
+  return isUnlocked(state) || visibleRooms.length < FREE_ROOM_COUNT
 }
 
 export function requireRoom(library: Library, roomId: string): Room {
@@ -47,11 +56,12 @@ export function addRoom(context: AppContext, catId: string, input: RoomInput): P
 
 export function updateRoom(context: AppContext, roomId: string, input: RoomInput): Promise<void> {
   return runTransaction(context, ({ library }) => {
+    const previousRoom = requireRoom(library, roomId)
     const room: Room = {
-      ...requireRoom(library, roomId),
+      ...previousRoom,
       name: input.name.trim(),
       shapes: [...input.shapes],
-      updatedAt: getCurrentTimestamp(context),
+      updatedAt: getNextUpdatedAt(context, previousRoom.updatedAt),
     }
     return commitChanges(context, { rooms: [room] })
   })

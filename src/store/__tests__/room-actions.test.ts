@@ -26,6 +26,16 @@ test('refuses the second of two concurrent rooms in the free version', async () 
   expect(getStateRecords(context).rooms).toEqual([await results[0]])
 })
 
+test('does not count a room whose cat is unreadable against the free limit', async () => {
+  const { room } = await seedRoom(services)
+  services.records.values.set(`cat:${room.catId}`, '{"id":')
+  const { cat } = await seedCat(services)
+
+  const result = addRoom(await restartStore(services), cat.id, ROOM_INPUT)
+
+  await expect(result).resolves.toMatchObject({ catId: cat.id })
+})
+
 test('edits a room that is over the free limit', async () => {
   const { room } = await seedRoom(services)
   const extraRoom = createRoom({ catId: room.catId })
