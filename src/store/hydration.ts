@@ -21,7 +21,8 @@ export async function loadAppContext(services: Services): Promise<AppContext> {
   ])
   // Deleting the last cat removes the snapshots before its marker, so any that remain are of lost
   // records.
-  if (records.cats.length === 0 && records.pendingDeletions.length === 0) {
+  const isDeletingCat = records.pendingDeletions.some(({ catIds }) => catIds.length > 0)
+  if (records.cats.length === 0 && !isDeletingCat) {
     await setSnapshotsAside(services.files)
   }
   await finishPhotoReplacements(services.files).catch(ignoreError)

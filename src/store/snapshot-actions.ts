@@ -7,7 +7,7 @@ import {
   mergeRecords,
   type RecordSet,
 } from '@/domain/library'
-import type { Deletion } from '@/domain/schemas'
+import type { Book, Deletion, Room } from '@/domain/schemas'
 import type { FileStorage } from '@/services/files'
 import { deleteSnapshots, listSnapshotUris, readSnapshot, writeSnapshot } from '@/storage/snapshots'
 import { ignoreError, yieldToEventLoop } from '@/utils/async'
@@ -64,6 +64,17 @@ function countRecords({ cats, photos, rooms, logs, books }: RecordSet): number {
   return cats.length + photos.length + rooms.length + logs.length + books.length
 }
 
+/** Adds the rooms and books of the deleted cats that only `snapshot` has. */
+function extendDeletion(deletion: Deletion, snapshot: RecordSet): Deletion {
+  const listChildIds = (records: readonly (Room | Book)[]): string[] =>
+    records.filter(({ catId }) => deletion.catIds.includes(catId)).map(({ id }) => id)
+  return {
+    ...deletion,
+    roomIds: [...deletion.roomIds, ...listChildIds(snapshot.rooms)],
+    bookIds: [...deletion.bookIds, ...listChildIds(snapshot.books)],
+  }
+}
+
 /** A recovery snapshot shares records with the library after the user restores a backup. */
 async function removeFromRecoverySnapshots(
   { services }: AppContext,
@@ -75,7 +86,9 @@ async function removeFromRecoverySnapshots(
     await yieldToEventLoop()
     const manifest = await readIntactSnapshot(files, uri)
     if (!manifest) continue
-    const library = deletions.reduce(applyDeletion, mergeRecords(EMPTY_LIBRARY, manifest))
+    const library = deletions
+      .map(deletion => extendDeletion(deletion, manifest))
+      .reduce(applyDeletion, mergeRecords(EMPTY_LIBRARY, manifest))
     const records = listRecords(library)
     if (countRecords(records) === countRecords(manifest)) continue
     await writeSnapshot(services, 'recovery', { ...manifest, ...records }, yieldToEventLoop)

@@ -15,7 +15,10 @@ import {
   startFullLibrary,
 } from '../../../testing/backup'
 import {
+  createBook,
+  createId,
   createLog,
+  createRoom,
   getStateRecords,
   restartStore,
   seedPhoto,
@@ -27,6 +30,7 @@ import { deletePhoto } from '../photo-actions'
 import { discardRecovery, recoverRecords } from '../recovery-actions'
 import { updateSettings } from '../settings-actions'
 import { refreshSnapshot, startSnapshotRefresh } from '../snapshot-actions'
+import { commitChanges } from '../transactions'
 
 /** Starts a full library that has both snapshots. */
 async function startLibraryWithSnapshots() {
@@ -186,6 +190,34 @@ describe('deletions', () => {
     await recoverRecords(context)
 
     expect(getStateRecords(context)).toMatchObject({ cats: [otherCat], logs: [], books: [] })
+  })
+
+  test('of a cat reach the rooms and books that only a set-aside snapshot has', async () => {
+    const { context: original, services, otherCat, otherPhoto } = await startFullLibrary()
+    const archive = await createArchive(original)
+    const room = createRoom({ catId: otherCat.id })
+    await commitChanges(original, { rooms: [room], books: [createBook([otherPhoto])] })
+    await refreshSnapshot(original)
+    const context = await resetRecords(services)
+    await restoreArchive(context, archive)
+    await deleteCat(context, otherCat.id)
+
+    await recoverRecords(context)
+
+    const { rooms, books } = getStateRecords(context)
+    expect([...rooms, ...books].filter(({ catId }) => catId === otherCat.id)).toEqual([])
+  })
+
+  test('of a photo that are unfinished when the cats are lost keep the snapshot', async () => {
+    const { services, cat, photos, otherCat } = await startLibraryWithSnapshots()
+    const targets = { catIds: [], photoIds: [photos[0].id], roomIds: [], logIds: [], bookIds: [] }
+    services.records.values.clear()
+    await writeRecords(services.records, { pendingDeletions: [{ id: createId(), ...targets }] })
+    const context = await restartStore(services)
+
+    await recoverRecords(context)
+
+    expect(getStateRecords(context).cats).toEqual([cat, otherCat])
   })
 
   test('of the last cat leave nothing to recover', async () => {
