@@ -19,8 +19,8 @@ export function useMenu(): (title: string, items: MenuItem[]) => Promise<void> {
     const selectedItem = await showSheet<MenuItem>(close => (
       <SheetContent title={title}>
         <ListGroup>
-          {items.map(item => (
-            <ListRow key={item.title} {...item} hasChevron={false} onPress={() => close(item)} />
+          {items.map((item, index) => (
+            <ListRow key={index} {...item} hasChevron={false} onPress={() => close(item)} />
           ))}
         </ListGroup>
       </SheetContent>
