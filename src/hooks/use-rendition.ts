@@ -2,7 +2,8 @@ import { useEffect, useMemo, useState } from 'react'
 
 import { StorageFullError } from '@/domain/errors'
 import type { Photo } from '@/domain/schemas'
-import type { RenditionSize } from '@/rendering/rendition-files'
+import { getRenditionUri, type RenditionSize } from '@/rendering/rendition-files'
+import { discardFile } from '@/storage/file-writes'
 import { getPhotoUri } from '@/storage/photo-files'
 
 import { useAppContext } from './use-app-context'
@@ -14,7 +15,7 @@ export type Rendition =
 
 export interface RenditionResult {
   rendition: Rendition
-  /** For an image view's error: builds the file again if the system purged the cache. */
+  /** For an image view's error: builds the file again if it is purged or damaged. */
   reload: () => void
 }
 
@@ -46,7 +47,13 @@ export function useRendition(photo: Photo, size: RenditionSize): RenditionResult
     return () => controller.abort()
   }, [request, renditions, services])
 
-  const reload = (): void => setReloads({ photo, count: reloadCount + 1 })
+  function reload(): void {
+    const countReload = (): void => setReloads({ photo, count: reloadCount + 1 })
+    if (reloadCount !== MAX_RELOAD_COUNT - 1) return countReload()
+    // A purge does not explain a repeated failure, so the last attempt replaces the file.
+    void discardFile(services.files, getRenditionUri(services.files, photo, size)).then(countReload)
+  }
+
   const uri = request.cachedUri ?? (result?.request === request ? result.uri : undefined)
   if (uri === null || reloadCount > MAX_RELOAD_COUNT) {
     return { rendition: { status: 'unreadable' }, reload }

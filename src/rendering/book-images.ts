@@ -40,8 +40,8 @@ async function loadPhotoImage(
       const uri = await renditions.loadRendition(photo, size, signal)
       return { image: await loadImage(files, uri), geometry: null }
     } catch (error) {
-      // A full disk has no room for a rendition, but the stored photo is still readable.
-      if (!(error instanceof StorageFullError)) throw error
+      // The stored photo can be readable when its rendition is damaged, purged or has no room.
+      if (!(error instanceof StorageFullError || error instanceof UnreadableImageError)) throw error
     }
   }
   return { image: await loadImage(files, getPhotoUri(files, photo.id)), geometry: photo }

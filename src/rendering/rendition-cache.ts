@@ -4,8 +4,8 @@ import { createSerialQueue, ignoreError, throwIfCancelled, yieldToEventLoop } fr
 
 import {
   createRenditionFile,
+  deleteRenditionFiles,
   DISPLAY_SIZE,
-  getPhotoRenditionDirectoryUri,
   getRenditionUri,
   type RenditionSize,
 } from './rendition-files'
@@ -65,8 +65,7 @@ export function createRenditionCache(services: Services): RenditionCache {
       })
     },
     deleteRenditions(photoId) {
-      const directoryUri = getPhotoRenditionDirectoryUri(files, photoId)
-      return fileQueue.run(() => files.deleteDirectory(directoryUri)).catch(ignoreError)
+      return fileQueue.run(() => deleteRenditionFiles(files, photoId)).catch(ignoreError)
     },
   }
 }

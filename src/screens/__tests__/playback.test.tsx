@@ -193,6 +193,8 @@ describe('playback', () => {
     jest.useFakeTimers(FAKE_TIMER_OPTIONS)
     pressNow('Play')
     await loadImages('error')
+    // The rendition is rebuilt once before the photo counts as unreadable.
+    await loadImages('error')
 
     await runTimers(1000)
 

@@ -4,11 +4,12 @@ import { StorageFullError } from '@/domain/errors'
 import { getCenterSquare } from '@/domain/geometry'
 import { renderJpeg } from '@/rendering/offscreen'
 import { drawRoundedRect } from '@/rendering/primitives'
-import { DISPLAY_SIZE, THUMBNAIL_SIZE } from '@/rendering/rendition-files'
+import { DISPLAY_SIZE, getShardDirectoryUri, THUMBNAIL_SIZE } from '@/rendering/rendition-files'
 import { getPhotoUri } from '@/storage/photo-files'
 
 import { createFakeServices } from '../../../dev/services.fake'
 import {
+  createPhoto,
   getStateRecords,
   restartStore,
   seedCat,
@@ -103,6 +104,23 @@ describe('renditions', () => {
     await context.renditions.loadRendition(photo, THUMBNAIL_SIZE, signal)
 
     expect(services.files.getInfo(uri)).not.toBeNull()
+  })
+
+  test('keep only the three newest display files of a shard', async () => {
+    const getShardUri = ({ id }) => getShardDirectoryUri(services.files, id, DISPLAY_SIZE)
+    const shardPhotos = Array.from({ length: 2000 }, () => createPhoto())
+      .filter(candidate => getShardUri(candidate) === getShardUri(photo))
+      .slice(0, 4)
+    const bytes = services.files.getBytes(getPhotoUri(services.files, photo.id))
+
+    for (const shardPhoto of shardPhotos) {
+      services.files.setBytes(getPhotoUri(services.files, shardPhoto.id), bytes)
+      services.clock.advanceTime(1000)
+      await context.renditions.loadRendition(shardPhoto, DISPLAY_SIZE, signal)
+    }
+
+    const isCached = item => context.renditions.getCachedUri(item, DISPLAY_SIZE) !== null
+    expect(shardPhotos.map(isCached)).toEqual([false, true, true, true])
   })
 
   test('are built once for concurrent requests', async () => {
