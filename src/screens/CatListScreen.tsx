@@ -38,7 +38,7 @@ export function CatListScreen({ navigation }: RootScreenProps<'CatList'>): JSX.E
   const banners = (
     <View style={styles.banners}>
       <RecoveryBanner onRecover={() => recovery.run()} onAssign={() => orphanAssignment.run()} />
-      <UnreadableRecordsBanner />
+      <UnreadableRecordsBanner onRestore={() => restore.run()} />
       <BackupReminderBanner onBackUp={() => backup.run()} />
     </View>
   )

@@ -5,9 +5,20 @@ import { strings } from '@/i18n/strings'
 
 import { Banner } from '../ui/Banner'
 
-export function UnreadableRecordsBanner(): JSX.Element | null {
+interface UnreadableRecordsBannerProps {
+  onRestore: () => void
+}
+
+export function UnreadableRecordsBanner(props: UnreadableRecordsBannerProps): JSX.Element | null {
   const unreadableCount = useAppState(state => state.unreadableKeys.length)
   if (unreadableCount === 0) return null
-  const { formatTitle, message } = strings.errors.unreadableRecords
-  return <Banner icon="alert-outline" title={formatTitle(unreadableCount)} message={message} />
+  const { formatTitle, message, action } = strings.errors.unreadableRecords
+  return (
+    <Banner
+      icon="alert-outline"
+      title={formatTitle(unreadableCount)}
+      message={message}
+      action={{ label: action, onPress: props.onRestore }}
+    />
+  )
 }

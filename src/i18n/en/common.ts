@@ -81,6 +81,7 @@ export const errors = {
   },
   unreadableRecords: {
     formatTitle: (count: number): string => `${formatCount(count, 'saved item')} can’t be read`,
-    message: 'Nothing was deleted, and everything else is fine. Restoring a backup can repair it.',
+    message: 'Everything else is fine. Restoring a backup can repair the damage.',
+    action: 'Restore',
   },
 }
