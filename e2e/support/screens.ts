@@ -19,6 +19,13 @@ export async function setPhoneLayout(page: Page, devTools: CDPSession, layout = 
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: layout.insets })
 }
 
+/** Resizes twice, because an open sheet is positioned with the previous viewport height. */
+async function resizePhone(page: Page, devTools: CDPSession, layout: typeof DEFAULT_LAYOUT) {
+  await setPhoneLayout(page, devTools, { ...layout, width: layout.width + 1 })
+  await page.evaluate(waitUntilSettled)
+  await setPhoneLayout(page, devTools, layout)
+}
+
 async function saveScreenshot(page: Page, fileName: string) {
   await page.evaluate(waitUntilSettled)
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'screens', `${fileName}.png`) })
@@ -43,10 +50,10 @@ async function checkAccessibility(page: Page, description: string) {
 
 async function saveVariants(page: Page, devTools: CDPSession, name: string) {
   for (const layout of VARIANT_LAYOUTS) {
-    await setPhoneLayout(page, devTools, layout)
+    await resizePhone(page, devTools, layout)
     await saveScreenshot(page, `${name}-${layout.width}x${layout.height}`)
   }
-  await setPhoneLayout(page, devTools)
+  await resizePhone(page, devTools, DEFAULT_LAYOUT)
   await page.evaluate(waitUntilSettled)
   const restoreText = await page.evaluateHandle(scaleText, 2)
   await saveScreenshot(page, `${name}-large-text`)

@@ -68,8 +68,8 @@ export function BookBuilderScreen({
             sampledPhotoCount={sampledPhotoCount}
             onChoosePhotos={choosePhotos}
           />
-          <BookFields book={book} content={content} onChoosePhotos={choosePhotos} />
           <FreeExportNotice content={content} />
+          <BookFields book={book} content={content} onChoosePhotos={choosePhotos} />
         </View>
       </ScrollView>
       <View style={styles.actions}>

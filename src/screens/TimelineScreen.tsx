@@ -1,5 +1,5 @@
 import { useCallback, type JSX } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { AlignmentPrompt } from '@/components/alignment/AlignmentPrompt'
 import { MascotPrints } from '@/components/cats/MascotPrints'
@@ -19,11 +19,16 @@ import type { CatTabScreenProps } from '@/navigation/types'
 import { updateSettings } from '@/store/settings-actions'
 import { spacing } from '@/theme/tokens'
 
+/** The window width, at a font scale of 1, below which the chips fit only without icons. */
+const MIN_WIDTH_FOR_CHIP_ICONS = 340
+
 export function TimelineScreen({ navigation, route }: CatTabScreenProps<'Timeline'>): JSX.Element {
   const { catId } = route.params
   const context = useAppContext()
   const { cat, photos, dayOneDate } = useCatTimeline(catId)
   const layout = useAppState(state => state.settings.timelineLayout)
+  const { width, fontScale } = useWindowDimensions()
+  const hasChipIcons = width / fontScale >= MIN_WIDTH_FOR_CHIP_ICONS
   const toggleLayout = useAsyncAction(() =>
     updateSettings(context, { timelineLayout: layout === 'list' ? 'grid' : 'list' })
   )
@@ -71,17 +76,17 @@ export function TimelineScreen({ navigation, route }: CatTabScreenProps<'Timelin
           contentContainerStyle={styles.chips}
         >
           <Chip
-            icon="play"
+            icon={hasChipIcons ? 'play' : undefined}
             label={strings.timeline.play}
             onPress={() => navigation.navigate('Playback', { catId })}
           />
           <Chip
-            icon="check-circle-outline"
+            icon={hasChipIcons ? 'check-circle-outline' : undefined}
             label={strings.timeline.select}
             onPress={() => navigation.navigate('PhotoSelection', { catId })}
           />
           <Chip
-            icon="image-plus-outline"
+            icon={hasChipIcons ? 'image-plus-outline' : undefined}
             label={strings.photoImport.chip}
             isDisabled={photoPicker.isRunning}
             onPress={photoPicker.run}

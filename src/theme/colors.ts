@@ -59,6 +59,7 @@ export const darkCoralTheme: Theme = {
   ...darkTheme,
   primary: lightTheme.primary,
   onPrimary: lightTheme.onPrimary,
+  primaryContainer: '#382325',
   link: '#FF9482',
 }
 

@@ -57,7 +57,7 @@ export function PhotoImage(props: PhotoImageProps): JSX.Element {
       )}
       {rendition.status === 'unreadable' && (
         <>
-          <Icon name="image-broken-variant" size={32} color="link" />
+          <Icon name="image-broken-variant" size={32} color="error" />
           {size === DISPLAY_SIZE && (
             <Text style={styles.missing}>{strings.timeline.photoMissing}</Text>
           )}

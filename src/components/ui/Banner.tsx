@@ -8,6 +8,9 @@ import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
 import { ScalingPressable } from './ScalingPressable'
 
+/** The action moves below the text when the text would be narrower than this. */
+const MIN_TEXT_WIDTH = 190
+
 interface BannerProps {
   icon: IconName
   title?: string
@@ -53,7 +56,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: 2 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH, paddingVertical: 2 },
   action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 })

@@ -16,6 +16,9 @@ const VARIANTS = {
   destructiveText: { background: null, foreground: 'error' },
 } satisfies Record<string, { background: ThemeColor | null; foreground: ThemeColor }>
 
+/** Replaces a disabled button's fill, because a faded accent color hides its label. */
+const DISABLED_COLORS = { background: 'outline', foreground: 'onSurface' } as const
+
 export interface ButtonProps {
   label: string
   onPress: () => void
@@ -39,7 +42,8 @@ export function Button({
   style,
 }: ButtonProps): JSX.Element {
   const theme = useTheme()
-  const { background, foreground } = VARIANTS[variant]
+  const isFilled = VARIANTS[variant].background !== null
+  const { background, foreground } = isFilled && isDisabled ? DISABLED_COLORS : VARIANTS[variant]
   return (
     <ScalingPressable
       aria-label={label}

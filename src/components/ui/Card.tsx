@@ -2,7 +2,7 @@ import type { JSX, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useTheme } from '@/theme/ThemeProvider'
-import { radii, shadows, spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, radii, shadows, spacing } from '@/theme/tokens'
 
 import { AppText } from './AppText'
 import { ScalingPressable } from './ScalingPressable'
@@ -36,7 +36,7 @@ export function Card({ picture, title, detail, badge, onPress }: CardProps): JSX
         </View>
         {badge && (
           <View style={[styles.badge, { backgroundColor: theme.primaryContainer }]}>
-            <AppText variant="detailStrong" color="link">
+            <AppText variant="detailStrong" color="link" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {badge}
             </AppText>
           </View>

@@ -2,7 +2,7 @@ import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useTheme } from '@/theme/ThemeProvider'
-import { radii, sizes, spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '@/theme/tokens'
 
 import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
@@ -26,7 +26,12 @@ export function Chip({ label, icon, onPress, isChecked, isDisabled }: ChipProps)
   const pill = (
     <View style={[styles.pill, { backgroundColor }]}>
       {visibleIcon && <Icon name={visibleIcon} size={18} color={foreground} />}
-      <AppText variant="detailStrong" color={foreground} style={styles.label}>
+      <AppText
+        variant="detailStrong"
+        color={foreground}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

@@ -6,6 +6,9 @@ import { spacing } from '@/theme/tokens'
 import { AppText } from './AppText'
 import { Button, type ButtonProps } from './Button'
 
+/** Keeps the title above the message's size without pushing the button off the screen. */
+const MAX_TITLE_FONT_SCALE = 1.5
+
 interface EmptyStateProps {
   illustration: ReactNode
   title: string
@@ -22,7 +25,12 @@ export function EmptyState(props: EmptyStateProps): JSX.Element {
     <ScrollView contentContainerStyle={styles.content}>
       {illustration}
       <View style={styles.text}>
-        <AppText role="heading" variant="headline" isCentered>
+        <AppText
+          role="heading"
+          variant="headline"
+          isCentered
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {title}
         </AppText>
         <AppText color="onSurfaceVariant" isCentered>

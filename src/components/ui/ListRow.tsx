@@ -10,7 +10,7 @@ import { ScalingPressable } from './ScalingPressable'
 export interface ListRowProps {
   title: string
   detail?: string
-  /** Shown at the trailing edge. */
+  /** Shown at the trailing edge, or under the title when both do not fit on one line. */
   value?: string
   icon?: IconName
   onPress?: () => void
@@ -31,18 +31,22 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} size={22} color={isDestructive ? 'error' : 'onSurfaceVariant'} />}
       <View style={styles.text}>
-        <AppText color={isDestructive ? 'error' : 'onSurface'}>{title}</AppText>
+        <View style={styles.titleLine}>
+          <AppText color={isDestructive ? 'error' : 'onSurface'} style={styles.shrinkable}>
+            {title}
+          </AppText>
+          {value !== undefined && (
+            <AppText color="onSurfaceVariant" numberOfLines={1} style={styles.shrinkable}>
+              {value}
+            </AppText>
+          )}
+        </View>
         {detail !== undefined && (
           <AppText variant="detail" color="onSurfaceVariant">
             {detail}
           </AppText>
         )}
       </View>
-      {value !== undefined && (
-        <AppText color="onSurfaceVariant" numberOfLines={1} style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {hasChevron && <Icon name="chevron-right" size={22} color="onSurfaceVariant" />}
     </>
   )
@@ -65,5 +69,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
-  value: { maxWidth: '50%' },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  shrinkable: { flexShrink: 1 },
 })

@@ -42,9 +42,9 @@ const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg + 4, paddingVertical: spacing.lg },
   heading: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
     marginBottom: spacing.xs,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, alignSelf: 'center', gap: 2 },
 })

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput } from 'react-native'
 import { getTextLength } from '@/domain/text'
 import { strings } from '@/i18n/strings'
 import { useTheme } from '@/theme/ThemeProvider'
-import { sizes, spacing, typography } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, sizes, spacing, typography } from '@/theme/tokens'
 
 import { AppText } from './AppText'
 import { FieldFrame, type FieldProps } from './FieldFrame'
@@ -56,6 +56,7 @@ export function TextField({
       <AppText
         variant="caption"
         color={isTooLong ? 'error' : 'onSurfaceVariant'}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.counter}
       >
         {length}/{maxLength}

@@ -22,9 +22,9 @@ export const backup = {
   formatPart: (partNumber: number, partCount: number): string =>
     `Part ${partNumber} of ${partCount}`,
   formatSize: (byteCount: number): string => {
-    if (byteCount < 1e6) return `${formatNumber(Math.ceil(byteCount / 1e3))} KB`
-    if (byteCount < 1e9) return `${formatNumber(Math.round(byteCount / 1e6))} MB`
-    return `${formatNumber(Math.round(byteCount / 1e8) / 10)} GB`
+    if (byteCount < 1e6) return `${formatNumber(Math.ceil(byteCount / 1e3))}\u00A0KB`
+    if (byteCount < 1e9) return `${formatNumber(Math.round(byteCount / 1e6))}\u00A0MB`
+    return `${formatNumber(Math.round(byteCount / 1e8) / 10)}\u00A0GB`
   },
   /** Formats "2 cats, 18 photos and 1 book", or returns null when every count is 0. */
   formatRecordCounts: (counts: Partial<RecordCounts>): string | null => {

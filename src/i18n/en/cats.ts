@@ -23,7 +23,7 @@ export const cats = {
     addTitle: 'New cat',
     editTitle: 'Edit cat',
     name: 'Name',
-    namePlaceholder: 'What do you call them?',
+    namePlaceholder: 'Your cat’s name',
     nameRequired: 'Give your cat a name.',
     startDate: 'Birth or adoption date',
     startDateHint: 'This is Day 1. Without it, we count from the first photo.',

@@ -81,7 +81,7 @@ export const errors = {
   },
   unreadableRecords: {
     formatTitle: (count: number): string => `${formatCount(count, 'saved item')} can’t be read`,
-    message: 'Everything else is fine. Restoring a backup can repair the damage.',
+    message: 'Nothing was deleted. Restoring a backup can help.',
     action: 'Restore',
   },
 }

@@ -91,7 +91,7 @@ export const rooms = {
   log: {
     formatTitle: (catName: string): string => `Spotted ${catName}`,
     note: 'Note',
-    notePlaceholder: 'Add a note (optional)',
+    notePlaceholder: 'Note (optional)',
     time: 'Time',
     futureTime: 'Choose now or an earlier time.',
     repeat: 'Log here again',
