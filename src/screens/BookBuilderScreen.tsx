@@ -19,7 +19,7 @@ import { useTheme } from '@/theme/ThemeProvider'
 import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
 /** A preview page's width divided by the window's height. */
-const PAGE_WIDTH_FRACTION = 0.24
+const PAGE_WIDTH_FRACTION = 0.23
 
 export function BookBuilderScreen({
   navigation,

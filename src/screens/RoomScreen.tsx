@@ -28,6 +28,7 @@ export function RoomScreen({ navigation, route }: RootScreenProps<'Room'>): JSX.
   const room = useRetainedRecord(library => getRoom(library, roomId), `roomId=${roomId}`)
   const today = useToday()
   const { logs, filteredLogs, span, range, setRange, includeDay } = useLogFilter(roomId, today)
+  const hasLogs = logs.length > 0
   const shapeIndex = useMemo(() => createShapeIndex(room.shapes), [room.shapes])
   const mostVisitedShape = useMemo(
     () => getMostVisitedShape(shapeIndex, filteredLogs),
@@ -64,7 +65,7 @@ export function RoomScreen({ navigation, route }: RootScreenProps<'Room'>): JSX.
   )
 
   return (
-    <Screen isBottomInsetHandled>
+    <Screen isBottomInsetHandled={hasLogs}>
       <ScreenHeader
         title={room.name}
         subtitle={labels.formatSubtitle(cat.name)}
@@ -85,21 +86,23 @@ export function RoomScreen({ navigation, route }: RootScreenProps<'Room'>): JSX.
           emptyState={
             <EmptyLogList
               catName={cat.name}
-              isFiltered={logs.length > 0}
+              isFiltered={hasLogs}
               onResetRange={() => setRange(span)}
             />
           }
           onPress={sheets.editLog}
         />
       </View>
-      <DateRangeBar
-        logs={logs}
-        filteredCount={filteredLogs.length}
-        span={span}
-        range={range}
-        today={today}
-        onChange={setRange}
-      />
+      {hasLogs && (
+        <DateRangeBar
+          logs={logs}
+          filteredCount={filteredLogs.length}
+          span={span}
+          range={range}
+          today={today}
+          onChange={setRange}
+        />
+      )}
     </Screen>
   )
 }

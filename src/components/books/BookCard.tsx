@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import type { Book } from '@/domain/schemas'
 import { strings } from '@/i18n/strings'
 import { getBookPage } from '@/rendering/book-pages'
-import { spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { formatBookSize } from './book-size'
 import { BookCover } from './BookCover'
@@ -43,6 +43,7 @@ export const BookCard = memo(function BookCard(props: BookCardProps): JSX.Elemen
         <AppText
           variant={isEmpty ? 'detailStrong' : 'detail'}
           color={isEmpty ? 'error' : 'onSurfaceVariant'}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {detail}
         </AppText>

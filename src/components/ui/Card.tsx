@@ -25,7 +25,7 @@ export function Card({ picture, title, detail, badge, onPress }: CardProps): JSX
       style={[styles.card, { backgroundColor: theme.surface }]}
     >
       <View style={styles.picture}>{picture}</View>
-      <View style={styles.footer}>
+      <View style={[styles.footer, { backgroundColor: theme.surface }]}>
         <View style={styles.text}>
           <AppText variant="title" numberOfLines={2}>
             {title}
@@ -60,6 +60,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     paddingBottom: spacing.md + 2,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
   },
   text: { flex: 1 },
   badge: {

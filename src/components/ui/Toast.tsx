@@ -49,11 +49,11 @@ export function Toast({ toast, placement }: ToastProps): JSX.Element {
 }
 
 function ToastContent({ message, detail, tone = 'success', action }: ToastMessage): JSX.Element {
-  const { surfaceVariant, outline } = useTheme()
+  const { surfaceVariant, onSurfaceVariant } = useTheme()
   return (
     <View
       role="alert"
-      style={[styles.toast, { backgroundColor: surfaceVariant, borderColor: outline }]}
+      style={[styles.toast, { backgroundColor: surfaceVariant, borderColor: onSurfaceVariant }]}
     >
       <Icon name={tone === 'error' ? 'alert-circle' : 'check-circle'} size={22} color="link" />
       <View style={styles.text}>

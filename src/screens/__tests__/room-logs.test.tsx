@@ -48,6 +48,13 @@ test('logs the current time in two taps', async () => {
   ])
 })
 
+test('shows no date slider in a room without logs', async () => {
+  await openRoomWithLogs()
+
+  expect(screen.getByText('No sightings yet')).toBeOnTheScreen()
+  expect(screen.queryByTestId('date-slider')).toBeNull()
+})
+
 test('acceptance 10: the slider hides the dots of an excluded date', async () => {
   await openRoomWithLogs(EARLIER_LOG, LATER_LOG)
   await tapMap(FLOOR_POINT)
