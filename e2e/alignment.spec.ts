@@ -1,6 +1,6 @@
 import path from 'node:path'
 
-import { readCsvRows } from './support/import-files'
+import { readEyeLabels } from './support/aligned-photos'
 import { listPhotoPaths } from './support/photos'
 import { OUTPUT_DIRECTORY } from './support/screens'
 import { expect, test } from './support/test'
@@ -21,17 +21,8 @@ async function seedPhotos(app, photoPaths) {
   return photos.map((photo, index) => ({
     ...photo,
     eyes: photoPaths[index]
-      ? readLabelledEyes(photoPaths[index])
+      ? readEyeLabels(photoPaths[index]).eyes
       : getKittenEyePoints(photo, createKittenPose(index, index / photoCount)),
-  }))
-}
-
-function readLabelledEyes(photoPath) {
-  const rows = readCsvRows(path.join(path.dirname(photoPath), 'eyes.csv'))
-  const row = rows.find(({ file }) => file === path.basename(photoPath))
-  return ['left', 'right'].map(side => ({
-    x: Number(row[`${side}_eye_x`]),
-    y: Number(row[`${side}_eye_y`]),
   }))
 }
 

@@ -1,5 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs'
 
+import { getButton } from './support/controls'
 import { waitUntilSettled } from './support/page-scripts'
 import { expect, test } from './support/test'
 
@@ -7,10 +8,6 @@ const LONG_NAME = 'Sir Reginald Fluffington of Whiskerhaven'
 const SETTINGS = JSON.stringify({ lastBackupAt: '2026-12-07T10:00:00.000Z' })
 
 let library
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true })
-}
 
 async function readLibraryRecords(app) {
   return { ...(await app.readRecords()), settings: undefined }

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test'
 
 import type { AppDriver } from './support/app-driver'
+import { getButton } from './support/controls'
 import { inspectPdf } from './support/pdf'
 import { expect, test } from './support/test'
 
@@ -19,7 +20,7 @@ const LONGEST_NAME = 'Sir Wolfgang Wellington Whiskerworth III'
 const LONGEST_TITLE = 'みかん 🐈 Μίσο and the <b>wonderful</b> year of Мурка’s naps!!!!'
 
 function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click()
+  return getButton(page, name).click()
 }
 
 async function openBooksTab(app: AppDriver, page: Page, catFields = {}, isUnlocked = false) {

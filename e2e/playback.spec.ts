@@ -1,13 +1,10 @@
 import { readAlignment } from './support/aligned-photos'
+import { getButton } from './support/controls'
 import { listPhotoPaths } from './support/photos'
 import { expect, test } from './support/test'
 
 const PHOTO_COUNT = 12
 const LONGEST_NAME = 'Sir Whiskers Montgomery Fluffington XVII'
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true })
-}
 
 async function openPlayback(page) {
   await page.getByRole('button', { name: /^(Miso|Sir Whiskers.*),/ }).click()

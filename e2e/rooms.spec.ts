@@ -1,11 +1,10 @@
 import type { Locator, Page } from '@playwright/test'
 
+import { getButton } from './support/controls'
 import { expect, test } from './support/test'
 
 type Position = [x: number, y: number]
 
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true })
 const getEditorCanvas = (page: Page) => page.getByRole('img', { name: /^Floor plan/ })
 const getMap = (page: Page) => page.getByRole('img', { name: /^Map of/ })
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test'
 import JSZip from 'jszip'
 
+import { getButton } from './support/controls'
 import { expect, test } from './support/test'
 
 const PHOTO_DATES = [
@@ -11,7 +12,7 @@ const PHOTO_DATES = [
 let photos
 
 function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click()
+  return getButton(page, name).last().click()
 }
 
 async function openViewer(page: Page, dayCaption: string) {

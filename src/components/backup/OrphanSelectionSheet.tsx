@@ -1,6 +1,7 @@
 import { useCallback, useState, type JSX } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
+import { filterByIds, toggleId } from '@/domain/record-lists'
 import type { Photo } from '@/domain/schemas'
 import { getCalendarDate } from '@/domain/timestamps'
 import type { CloseSheet } from '@/hooks/use-overlays'
@@ -20,14 +21,10 @@ interface OrphanSelectionSheetProps {
 export function OrphanSelectionSheet({ photos, close }: OrphanSelectionSheetProps): JSX.Element {
   const text = strings.backup.orphans
   const getAllIds = (): Set<string> => new Set(photos.map(photo => photo.id))
-  const [selectedIds, setSelectedIds] = useState(getAllIds)
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(getAllIds)
   const isAllSelected = selectedIds.size === photos.length
   const togglePhoto = useCallback(({ id }: Photo) => {
-    setSelectedIds(previousIds => {
-      const ids = new Set(previousIds)
-      if (!ids.delete(id)) ids.add(id)
-      return ids
-    })
+    setSelectedIds(ids => toggleId(ids, id))
   }, [])
 
   const header = (
@@ -54,7 +51,7 @@ export function OrphanSelectionSheet({ photos, close }: OrphanSelectionSheetProp
           label={text.formatAdd(selectedIds.size)}
           isDisabled={selectedIds.size === 0}
           maxFontScale={MAX_BAR_FONT_SCALE}
-          onPress={() => close(photos.filter(photo => selectedIds.has(photo.id)))}
+          onPress={() => close(filterByIds(photos, selectedIds))}
         />
         <Button
           variant="text"

@@ -13,12 +13,18 @@ describe('sampleEvenly', () => {
     expect(sampleEvenly(listIndexes(120), 120)).toEqual(listIndexes(120))
   })
 
-  test('keeps 120 of more items, from the first to the last', () => {
+  test('keeps distinct items, including the first and the last', () => {
     fc.assert(
-      fc.property(longSequences, items => {
-        const sample = sampleEvenly(items, 120)
-        expect([sample.length, sample[0], sample.at(-1)]).toEqual([120, 0, items.at(-1)])
-      })
+      fc.property(
+        fc.integer({ min: 1, max: 500 }),
+        fc.integer({ min: 2, max: 200 }),
+        (length, maxCount) => {
+          const sample = sampleEvenly(listIndexes(length), maxCount)
+
+          expect(new Set(sample).size).toBe(Math.min(length, maxCount))
+          expect([sample[0], sample.at(-1)]).toEqual([0, length - 1])
+        }
+      )
     )
   })
 
