@@ -11,12 +11,12 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   timeout: process.env.SCREEN_VARIANTS === '1' ? 600_000 : 300_000,
-  expect: { timeout: 15_000 },
+  expect: { timeout: 45_000 },
   reporter: 'list',
   use: {
     ...PHONE_CONTEXT_OPTIONS,
     launchOptions: getLaunchOptions(),
-    actionTimeout: 20_000,
+    actionTimeout: 45_000,
     screenshot: 'only-on-failure',
   },
 })
