@@ -8,7 +8,7 @@ import { useAppContext } from '@/hooks/use-app-context'
 import { useAsyncAction } from '@/hooks/use-async-action'
 import { strings } from '@/i18n/strings'
 import { rotatePhoto } from '@/store/photo-actions'
-import { spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { useGallerySaving } from './use-gallery-saving'
 import { usePhotoDateEditing } from './use-photo-editing'
@@ -67,12 +67,14 @@ export function ViewerActions({ photo, subject, isUnreadable }: ViewerActionsPro
         <Button
           icon="backup-restore"
           label={strings.viewer.missing.action}
+          maxFontScale={MAX_BAR_FONT_SCALE}
           onPress={openSettings}
         />
       ) : (
         <Button
           icon="export-variant"
           label={strings.viewer.sharePrint}
+          maxFontScale={MAX_BAR_FONT_SCALE}
           isBusy={sharePrint.isRunning}
           onPress={sharePrint.run}
         />

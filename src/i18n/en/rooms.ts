@@ -60,7 +60,7 @@ export const rooms = {
     formatShapeLimit: (maxCount: number): string => `A room holds up to ${maxCount} items`,
     shapeLimitDetail: 'Delete one to add another.',
     deleteRoom: 'Delete room',
-    formatDeleteTitle: (roomName: string): string => `Delete ${roomName}?`,
+    formatDeleteTitle: (roomName: string): string => `Delete “${roomName}”?`,
     formatDeleteMessage: (logCount: number): string =>
       logCount === 0
         ? 'The drawing will be gone from this phone for good.'
