@@ -1,4 +1,4 @@
-import { useMemo, type JSX } from 'react'
+import { useEffect, useMemo, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { OPPOSITE_SLOTS, type ComparisonSlot, type PhotoPair } from '@/domain/comparison'
@@ -28,6 +28,8 @@ interface ComparisonEditorProps {
 
 function useComparisonImage(photoId: string): ComparisonImage {
   const { image, isUnreadable } = usePhotoImage(photoId)
+  // A recorded picture holds its own reference to the image.
+  useEffect(() => () => image?.dispose(), [image])
   return image ?? (isUnreadable ? 'unreadable' : 'loading')
 }
 
