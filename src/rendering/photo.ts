@@ -127,7 +127,8 @@ export function drawPhoto(
   canvas.save()
   canvas.clipRect(createSkiaRect(bounds), ClipOp.Intersect, true)
   applyTransform(canvas, transform, bounds)
-  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear)
+  // Blending two mipmap levels costs a CPU surface five times as much, and looks the same.
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest)
   if (!isSquareCovered(transform, imageSize)) {
     // The extension is transparent inside the seam, and a CPU surface pays for every pixel.
     canvas.clipRect(getInsetRect(image, SEAM_WIDTH / transform.scale), ClipOp.Difference, false)
