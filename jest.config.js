@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify',
   'expo',
   '@expo',
+  'image-dimensions',
   'roughjs',
   'standard-navigation',
 ]
