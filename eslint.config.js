@@ -35,6 +35,11 @@ const MISSING_PROPERTIES = [
 const ITERATOR_HELPER_SELECTOR =
   'MemberExpression[property.name=/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/]' +
   '[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0]'
+/** A computed operation name could put the user's text in the problem report. */
+const COMPUTED_OPERATION_NAME_SELECTOR =
+  ":matches(CallExpression[callee.property.name='logError'] > .arguments:nth-child(1), " +
+  "CallExpression[callee.name='createErrorLogger'] > .arguments:nth-child(2))" +
+  ":not(Literal, Identifier[name='operationName'])"
 
 function restrictImports(directory, forbiddenDirectories, extraPatterns = []) {
   const patterns = [
@@ -104,6 +109,7 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE },
+        { selector: COMPUTED_OPERATION_NAME_SELECTOR, message: 'Pass a literal operationName.' },
       ],
     },
   },

@@ -8,6 +8,7 @@ import { FakeDisk } from './disk.fake'
 import { FakeFileStorage } from './files.fake'
 import { FakeFontLoader } from './fonts.fake'
 import { FakeImageProcessor } from './images.fake'
+import { FakeLogger } from './logger.fake'
 import { FakeDirectoryPicker, FakeGallery, FakeSharing } from './outputs.fake'
 import { FakeDocumentPicker, FakePhotoPicker } from './pickers.fake'
 import { FakePrinter } from './printer.fake'
@@ -28,6 +29,7 @@ export interface FakeServices extends Services {
   gallery: FakeGallery
   haptics: FakeHaptics
   images: FakeImageProcessor
+  logger: FakeLogger
   photoPicker: FakePhotoPicker
   printer: FakePrinter
   records: FakeRecordStorage
@@ -53,6 +55,7 @@ export function createFakeServices(): FakeServices {
     gallery: new FakeGallery(files),
     haptics: new FakeHaptics(),
     images: new FakeImageProcessor(files),
+    logger: new FakeLogger(clock),
     photoPicker: new FakePhotoPicker(files),
     printer: new FakePrinter(files),
     records: new FakeRecordStorage(disk),

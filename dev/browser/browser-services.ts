@@ -1,4 +1,5 @@
 import type { Services } from '@/services'
+import { createFileLogger } from '@/services/file-logger'
 
 import { FakeHaptics } from '../device.fake'
 import { BrowserCamera } from './camera'
@@ -35,6 +36,7 @@ export async function createBrowserServices(): Promise<BrowserServices> {
     fonts: fontLoader,
     haptics: new FakeHaptics(),
     images: new BrowserImageProcessor(files),
+    logger: createFileLogger(files, clock),
     photoPicker: createPhotoPicker(files),
     records: createRecordStorage(),
   }

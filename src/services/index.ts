@@ -4,6 +4,7 @@ import type { Clock, Device, Haptics } from './device'
 import type { FileStorage } from './files'
 import type { FontLoader } from './fonts'
 import type { ImageProcessor } from './images'
+import type { Logger } from './logger'
 import type { DirectoryPicker, Gallery, Printer, Sharing } from './outputs'
 import type { DatePicker, DocumentPicker, PhotoPicker } from './pickers'
 import type { RecordStorage } from './records'
@@ -23,6 +24,7 @@ export interface Services {
   gallery: Gallery
   haptics: Haptics
   images: ImageProcessor
+  logger: Logger
   photoPicker: PhotoPicker
   printer: Printer
   records: RecordStorage

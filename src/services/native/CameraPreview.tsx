@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native'
 import { StorageFullError } from '@/domain/errors'
 
 import type { CameraPreviewProps } from '../camera'
+import { getErrorCode } from '../error-code'
 import type { ImageFile } from '../images'
-import { getErrorCode } from './error-code'
 
 /** Height divided by width of a portrait 4:3 frame. */
 const FRAME_ASPECT_RATIO = 4 / 3

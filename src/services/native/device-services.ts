@@ -1,6 +1,7 @@
 import { Platform } from 'react-native'
 
 import type { Services } from '..'
+import { createFileLogger } from '../file-logger'
 import { camera } from './camera'
 import { clock } from './clock'
 import { createDatePicker } from './date-picker'
@@ -19,6 +20,8 @@ import { createSharing } from './sharing'
 
 /** Every native service except billing. This module never imports expo-iap, which Expo Go lacks. */
 export function createDeviceServices(): Omit<Services, 'billing'> {
+  const files = createFileStorage()
+  const logger = createFileLogger(files, clock)
   return {
     camera,
     clock,
@@ -26,11 +29,12 @@ export function createDeviceServices(): Omit<Services, 'billing'> {
     device: createDevice(),
     directoryPicker: Platform.OS === 'android' ? directoryPicker : null,
     documentPicker,
-    files: createFileStorage(),
+    files,
     fonts: fontLoader,
     gallery,
     haptics,
     images: createImageProcessor(),
+    logger,
     photoPicker,
     printer,
     records: recordStorage,

@@ -1,7 +1,7 @@
 import { Directory, File } from 'expo-file-system'
 
+import { getErrorCode } from '../error-code'
 import type { DirectoryPicker } from '../outputs'
-import { getErrorCode } from './error-code'
 
 const CANCELLATION_CODE = 'ERR_PICKER_CANCELLED'
 

@@ -1,7 +1,7 @@
 import { printAsync, printToFileAsync } from 'expo-print'
 
+import { getErrorCode } from '../error-code'
 import type { Printer } from '../outputs'
-import { getErrorCode } from './error-code'
 
 const A4_SIZE_POINTS = { width: 595, height: 842 }
 const IOS_CANCELLATION_CODE = 'ERR_PRINT_INCOMPLETE'

@@ -1,6 +1,6 @@
 import { ErrorCode } from 'expo-iap'
 
-import { getErrorCode } from './error-code'
+import { getErrorCode } from '../error-code'
 
 type PurchaseErrorKind = 'alreadyOwned' | 'cancelled' | 'pending' | 'refused' | 'unreachable'
 

@@ -2,7 +2,7 @@ import { initConnection } from 'expo-iap'
 
 import { StoreUnreachableError } from '@/domain/errors'
 
-import { getErrorCode } from './error-code'
+import { getErrorCode } from '../error-code'
 
 export interface StoreConnection {
   /**
