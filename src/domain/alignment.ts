@@ -1,4 +1,4 @@
-import { addQuarterTurn, EYE_TARGETS, type Point, type Size } from './geometry'
+import { addQuarterTurn, EYE_TARGETS, getMidpoint, type Point, type Size } from './geometry'
 import type { Alignment, Photo, RotationDegrees } from './schemas'
 
 // The functions marked as worklets also run on the UI thread, during a drag.
@@ -27,11 +27,6 @@ const UNIT_SQUARE_CORNERS: readonly Point[] = [
 ]
 /** Absorbs rounding in the coverage test, in stored pixels. */
 const COVERAGE_TOLERANCE = 0.01
-
-function getMidpoint(first: Point, second: Point): Point {
-  'worklet'
-  return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 }
-}
 
 /** Rotates clockwise on a screen, whose y axis points down. */
 export function rotateVector({ x, y }: Point, degrees: number): Point {

@@ -29,6 +29,11 @@ export function clampValue(value: number, minimum: number, maximum: number): num
   return Math.min(Math.max(value, minimum), maximum)
 }
 
+export function getMidpoint(first: Point, second: Point): Point {
+  'worklet'
+  return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 }
+}
+
 /** Returns the largest centered square of an image, in whole pixels. */
 export function getCenterSquare({ width, height }: Size): Rect {
   const side = Math.min(width, height)
