@@ -2,10 +2,11 @@ import { ClipOp, ImageFormat, Skia, type SkSurface } from '@shopify/react-native
 
 import { UnreadableBookPhotoError } from '@/domain/errors'
 import { drawBookPage } from '@/rendering/book'
-import { disposePageImages, loadPageImages, type ImageSources } from '@/rendering/book-images'
+import { disposePageImages, loadPageImages } from '@/rendering/book-images'
 import { getPageHeight } from '@/rendering/book-layout'
 import { listPagePhotos, type BookPage } from '@/rendering/book-pages'
 import type { DrawFunction } from '@/rendering/offscreen'
+import type { ImageSources } from '@/rendering/photo-image'
 import type { FontSet } from '@/services/fonts'
 import { throwIfCancelled, yieldToEventLoop } from '@/utils/async'
 

@@ -59,7 +59,7 @@ async function renderFrame(
 ): Promise<Int32Array | null> {
   const image = await loadImage(files, getPhotoUri(files, photo.id)).catch(() => null)
   if (image === null) return null
-  const caption = getPrintCaption(dayOneDate, photo.takenAt)
+  const caption = getPrintCaption(dayOneDate, photo)
   const drawFrame: DrawFunction = canvas => {
     canvas.clear(Skia.Color(paperColors.exportBackground))
     canvas.translate(PRINT_MARGIN, PRINT_MARGIN)

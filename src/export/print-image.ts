@@ -31,7 +31,7 @@ export async function renderPrintImage(
   { dayOneDate, hasWatermark }: PrintImageOptions
 ): Promise<Uint8Array> {
   const image = await loadImage(files, getPhotoUri(files, photo.id))
-  const caption = getPrintCaption(dayOneDate, photo.takenAt)
+  const caption = getPrintCaption(dayOneDate, photo)
   try {
     return renderJpeg(IMAGE_SIZE, canvas => {
       canvas.drawColor(Skia.Color(paperColors.exportBackground))

@@ -1,10 +1,6 @@
 import { useEffect, useMemo, useState } from 'react'
 
-import { StorageFullError } from '@/domain/errors'
 import type { Photo } from '@/domain/schemas'
-import { getRenditionUri, type RenditionSize } from '@/rendering/rendition-files'
-import { discardFile } from '@/storage/file-writes'
-import { getPhotoUri } from '@/storage/photo-files'
 
 import { useAppContext } from './use-app-context'
 
@@ -21,28 +17,29 @@ export interface RenditionResult {
 
 const MAX_RELOAD_COUNT = 2
 
-/** Returns a photo's rendition, building it while the caller stays mounted. */
-export function useRendition(photo: Photo, size: RenditionSize): RenditionResult {
+/** Returns the image for a square of `squareSize` pixels, building it while the caller is mounted. */
+export function useRendition(photo: Photo, squareSize: number): RenditionResult {
   const { renditions, services } = useAppContext()
   const [reloads, setReloads] = useState({ photo, count: 0 })
   const reloadCount = reloads.photo === photo ? reloads.count : 0
-  const request = useMemo(
-    () => ({ photo, size, reloadCount, cachedUri: renditions.getCachedUri(photo, size) }),
-    [photo, size, reloadCount, renditions]
-  )
+  const request = useMemo(() => {
+    const cachedUri = renditions.getCachedUri(photo, squareSize)
+    return { photo, squareSize, reloadCount, cachedUri }
+  }, [photo, squareSize, reloadCount, renditions])
   const [result, setResult] = useState<{ request: object; uri: string | null } | null>(null)
 
   useEffect(() => {
     if (request.cachedUri !== null) return undefined
+    const { logger } = services
     const controller = new AbortController()
-    void renditions
-      .loadRendition(request.photo, request.size, controller.signal)
-      // A full disk has no room for renditions, so the stored photo stands in.
-      .catch((error: unknown) =>
-        error instanceof StorageFullError ? getPhotoUri(services.files, request.photo.id) : null
-      )
-      .then(uri => {
-        if (!controller.signal.aborted) setResult({ request, uri })
+    const finishRequest = (uri: string | null): void => {
+      if (!controller.signal.aborted) setResult({ request, uri })
+    }
+    renditions
+      .loadRendition(request.photo, request.squareSize, controller.signal)
+      .then(finishRequest, (error: unknown) => {
+        if (!controller.signal.aborted) logger.logError('loadRendition', error)
+        finishRequest(null)
       })
     return () => controller.abort()
   }, [request, renditions, services])
@@ -51,7 +48,7 @@ export function useRendition(photo: Photo, size: RenditionSize): RenditionResult
     const countReload = (): void => setReloads({ photo, count: reloadCount + 1 })
     if (reloadCount !== MAX_RELOAD_COUNT - 1) return countReload()
     // A purge does not explain a repeated failure, so the last attempt replaces the file.
-    void discardFile(services.files, getRenditionUri(services.files, photo, size)).then(countReload)
+    void renditions.deleteRenditions(photo.id).then(countReload)
   }
 
   const uri = request.cachedUri ?? (result?.request === request ? result.uri : undefined)

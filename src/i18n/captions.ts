@@ -6,6 +6,8 @@ import { strings } from './strings'
 export interface PrintCaption {
   title: string
   date: string | null
+  /** The owner's own words, written under the title and the date. */
+  text?: string
 }
 
 export function formatDayCaption(dayNumber: number): string {
@@ -16,8 +18,12 @@ export function formatPhotoDay(dayOneDate: string, takenAt: string): string {
   return formatDayCaption(getDayNumber(dayOneDate, takenAt))
 }
 
-export function getPrintCaption(dayOneDate: string, takenAt: string): PrintCaption {
-  return { title: formatPhotoDay(dayOneDate, takenAt), date: formatShortDate(takenAt) }
+export function getPrintCaption(
+  dayOneDate: string,
+  { takenAt, caption }: { takenAt: string; caption?: string | null }
+): PrintCaption {
+  const title = formatPhotoDay(dayOneDate, takenAt)
+  return { title, date: formatShortDate(takenAt), text: caption ?? undefined }
 }
 
 /** The accessibility label of a print, whose caption a screen reader cannot see. */

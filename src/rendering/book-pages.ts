@@ -54,7 +54,7 @@ export function getBookPage(content: BookContent, pageIndex: number): BookPage {
   }
   const prints = photos
     .slice((pageIndex - 1) * PRINTS_PER_PAGE, pageIndex * PRINTS_PER_PAGE)
-    .map(photo => ({ photo, caption: getPrintCaption(dayOneDate, photo.takenAt) }))
+    .map(photo => ({ photo, caption: getPrintCaption(dayOneDate, photo) }))
   const closingNote =
     pageIndex === 1 && isExportTruncated(photos.length, isUnlocked)
       ? strings.books.page.formatClosingNote(getPageCount(photos.length))

@@ -40,9 +40,9 @@ function drawPrintPhoto(
   images: PageImages,
   bounds: Rect
 ): void {
-  const photoImage = photo && images.get(photo.id)
-  if (photoImage) {
-    drawPhoto(canvas, photoImage.image, photoImage.geometry, bounds)
+  const image = photo && images.get(photo.id)
+  if (image) {
+    drawPhoto(canvas, image, photo, bounds)
     return
   }
   drawRoundedRect(canvas, bounds, 0, { color: paperColors.photoPlaceholder })

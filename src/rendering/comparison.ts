@@ -39,7 +39,7 @@ function drawSlotPrint(
   slot: ComparisonSlot,
   { pair, images, dayOneDate }: ComparisonOptions
 ): void {
-  const caption = getPrintCaption(dayOneDate, pair[slot].takenAt)
+  const caption = getPrintCaption(dayOneDate, pair[slot])
   const frameOptions = { width: PRINT_SIZE.width, caption, hasTape: true }
   const image = images[slot]
   if (typeof image !== 'string') {

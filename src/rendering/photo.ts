@@ -1,5 +1,4 @@
 import {
-  BlendMode,
   ClipOp,
   FilterMode,
   MipmapMode,
@@ -7,133 +6,87 @@ import {
   TileMode,
   type SkCanvas,
   type SkImage,
-  type SkRect,
 } from '@shopify/react-native-skia'
 
-import {
-  getAlignmentTransform,
-  isSquareCovered,
-  type AlignmentTransform,
-  type PhotoGeometry,
-} from '@/domain/alignment'
-import type { Rect } from '@/domain/geometry'
+import type { PhotoGeometry } from '@/domain/alignment'
+import { getCenterSquare, type Rect } from '@/domain/geometry'
+import { BACKDROP_SCALE, getPhotoPlacement } from '@/domain/photo-placement'
+import { paperColors } from '@/theme/colors'
 
 import { renderOffscreen } from './offscreen'
-import { createSkiaRect, drawWithPaint } from './primitives'
+import { createSkiaRect, drawRoundedRect, drawWithPaint } from './primitives'
 
-/** The blur of the extension, as a fraction of the square's side. */
-export const EXTENSION_BLUR_SIGMA = 0.06
-/** The width of the band in which the photo fades into its extension, as the same fraction. */
-const SEAM_WIDTH = 0.07
-/** The extension has no detail, so it is blurred at this size and then enlarged. */
-const EXTENSION_BOUNDS: Rect = { x: 0, y: 0, width: 160, height: 160 }
+/** The blur of the backdrop, as a fraction of the square's side. */
+export const BACKDROP_BLUR_SIGMA = 0.06
 
-/** Makes the canvas's coordinates those of the stored image. */
-function applyTransform(canvas: SkCanvas, transform: AlignmentTransform, bounds: Rect): void {
-  const { source, target, scale, rotationDegrees } = transform
-  canvas.translate(bounds.x + target.x * bounds.width, bounds.y + target.y * bounds.height)
-  canvas.rotate(rotationDegrees, 0, 0)
-  canvas.scale(scale * bounds.width, scale * bounds.height)
-  canvas.translate(-source.x, -source.y)
+const UNIT_SQUARE: Rect = { x: 0, y: 0, width: 1, height: 1 }
+/** The backdrop has no detail, so it is blurred at this size and then enlarged. */
+const BACKDROP_BOUNDS: Rect = { x: 0, y: 0, width: 96, height: 96 }
+
+function getImageRect(image: SkImage): Rect {
+  return { x: 0, y: 0, width: image.width(), height: image.height() }
 }
 
-function revertTransform(canvas: SkCanvas, transform: AlignmentTransform, bounds: Rect): void {
-  const { source, target, scale, rotationDegrees } = transform
-  canvas.translate(source.x, source.y)
-  canvas.scale(1 / (scale * bounds.width), 1 / (scale * bounds.height))
-  canvas.rotate(-rotationDegrees, 0, 0)
-  canvas.translate(-bounds.x - target.x * bounds.width, -bounds.y - target.y * bounds.height)
-}
-
-function getInsetRect(image: SkImage, inset: number): SkRect {
-  return Skia.XYWHRect(inset, inset, image.width() - 2 * inset, image.height() - 2 * inset)
-}
-
-/** Fills the canvas with `image`, repeating its edge pixels outwards, and blurs the result. */
-function drawBlurredImage(canvas: SkCanvas, image: SkImage, transform: AlignmentTransform): void {
-  const sigma = EXTENSION_BLUR_SIGMA * EXTENSION_BOUNDS.width
+function drawBlurredCenterSquare(canvas: SkCanvas, image: SkImage): void {
+  const sigma = (BACKDROP_BLUR_SIGMA / BACKDROP_SCALE) * BACKDROP_BOUNDS.width
   const blur = Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Clamp, null)
-  const shader = image.makeShaderOptions(
-    TileMode.Clamp,
-    TileMode.Clamp,
-    FilterMode.Linear,
-    MipmapMode.None
-  )
   drawWithPaint({ color: 'black' }, paint => {
     paint.setImageFilter(blur)
-    canvas.saveLayer(paint)
+    const source = createSkiaRect(getCenterSquare(getImageRect(image)))
+    canvas.drawImageRect(image, source, createSkiaRect(BACKDROP_BOUNDS), paint)
   })
-  applyTransform(canvas, transform, EXTENSION_BOUNDS)
-  drawWithPaint({ color: 'black' }, paint => {
-    paint.setShader(shader)
-    canvas.drawPaint(paint)
-  })
-  canvas.restore()
-  shader.dispose()
   blur.dispose()
 }
 
-/** Erases the area of `image`, fading out across the seam inside its edges. */
-function eraseImageArea(canvas: SkCanvas, image: SkImage, transform: AlignmentTransform): void {
-  const seamWidth = SEAM_WIDTH / transform.scale
-  applyTransform(canvas, transform, EXTENSION_BOUNDS)
-  // A Gaussian edge spans six standard deviations.
-  drawWithPaint({ color: 'black', blurSigma: seamWidth / 6 }, paint => {
-    paint.setBlendMode(BlendMode.DstOut)
-    canvas.drawRect(getInsetRect(image, seamWidth / 2), paint)
-  })
-}
-
-/** Covers the part of `bounds` that the drawn `image` leaves empty, and the seam between them. */
-function drawExtension(
-  canvas: SkCanvas,
-  image: SkImage,
-  transform: AlignmentTransform,
-  bounds: Rect
-): void {
-  renderOffscreen(
-    EXTENSION_BOUNDS,
-    extensionCanvas => {
-      drawBlurredImage(extensionCanvas, image, transform)
-      eraseImageArea(extensionCanvas, image, transform)
-    },
-    extension =>
-      canvas.drawImageRectOptions(
-        extension,
-        createSkiaRect(EXTENSION_BOUNDS),
-        createSkiaRect(bounds),
-        FilterMode.Linear,
-        MipmapMode.None
-      )
+/** Stretches `image` over `rect`. */
+function drawImageInRect(canvas: SkCanvas, image: SkImage, rect: Rect): void {
+  const source = createSkiaRect(getImageRect(image))
+  // Blending two mipmap levels costs a CPU surface five times as much, and looks the same.
+  canvas.drawImageRectOptions(
+    image,
+    source,
+    createSkiaRect(rect),
+    FilterMode.Linear,
+    MipmapMode.Nearest
   )
 }
 
+/** Fills the unit square with a blurred copy of `image`. */
+function drawBackdrop(canvas: SkCanvas, image: SkImage, rotationDegrees: number): void {
+  const offset = (1 - BACKDROP_SCALE) / 2
+  const rect = { x: offset, y: offset, width: BACKDROP_SCALE, height: BACKDROP_SCALE }
+  canvas.save()
+  canvas.rotate(rotationDegrees, 0.5, 0.5)
+  renderOffscreen(
+    BACKDROP_BOUNDS,
+    backdropCanvas => drawBlurredCenterSquare(backdropCanvas, image),
+    backdrop => drawImageInRect(canvas, backdrop, rect)
+  )
+  canvas.restore()
+}
+
 /**
- * Fills the square `bounds` with `image`, rotated and aligned as `geometry` says. A null `geometry`
- * draws the image's center square, which suits a rendition.
+ * Fills the square `bounds` as `PhotoImage` fills its frame. `image` is the whole frame of the
+ * photo with that `geometry`, at any resolution.
  */
 export function drawPhoto(
   canvas: SkCanvas,
   image: SkImage,
-  geometry: PhotoGeometry | null,
+  geometry: PhotoGeometry,
   bounds: Rect
 ): void {
-  const imageSize = { width: image.width(), height: image.height() }
-  const transform = getAlignmentTransform({
-    ...imageSize,
-    rotationDegrees: geometry?.rotationDegrees ?? 0,
-    alignment: geometry?.alignment ?? null,
-  })
+  const { frame, rotationDegrees, filler } = getPhotoPlacement(geometry)
   canvas.save()
-  canvas.clipRect(createSkiaRect(bounds), ClipOp.Intersect, true)
-  applyTransform(canvas, transform, bounds)
-  // Blending two mipmap levels costs a CPU surface five times as much, and looks the same.
-  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest)
-  if (!isSquareCovered(transform, imageSize)) {
-    // The extension is transparent inside the seam, and a CPU surface pays for every pixel.
-    canvas.clipRect(getInsetRect(image, SEAM_WIDTH / transform.scale), ClipOp.Difference, false)
-    revertTransform(canvas, transform, bounds)
-    drawExtension(canvas, image, transform, bounds)
+  canvas.translate(bounds.x, bounds.y)
+  canvas.scale(bounds.width, bounds.height)
+  canvas.clipRect(createSkiaRect(UNIT_SQUARE), ClipOp.Intersect, true)
+  if (filler) drawBackdrop(canvas, image, filler.backdropRotationDegrees)
+  canvas.rotate(rotationDegrees, frame.x + frame.width / 2, frame.y + frame.height / 2)
+  if (filler) {
+    drawRoundedRect(canvas, filler.edgeFrame, 0, { color: paperColors.white })
+    // An image's own edges are not antialiased.
+    canvas.clipRect(createSkiaRect(frame), ClipOp.Intersect, true)
   }
+  drawImageInRect(canvas, image, frame)
   canvas.restore()
 }

@@ -20,6 +20,9 @@ export interface PrintFrameOptions {
 
 const SHADOW_COLOR = '#3C2814'
 const OUTLINED_PAPER_COLOR = '#FFFBF3'
+/** The height and font sizes of the row with the title and the date, as fractions of the width. */
+const HEADING_SIZES = { height: 0.235, title: 0.125, date: 0.072 }
+const HEADING_SIZES_ABOVE_TEXT = { height: 0.138, title: 0.105, date: 0.065 }
 
 function drawPaper(canvas: SkCanvas, { width, edge = 'shadow' }: PrintFrameOptions): void {
   const { frame, cornerRadius } = getPrintLayout(width)
@@ -50,22 +53,35 @@ function drawTape(canvas: SkCanvas, width: number): void {
 function drawCaption(canvas: SkCanvas, fonts: FontSet, options: PrintFrameOptions): void {
   const { width, caption } = options
   const { captionBand } = getPrintLayout(width)
+  const sizes = caption.text === undefined ? HEADING_SIZES : HEADING_SIZES_ABOVE_TEXT
+  const heading = { ...captionBand, height: width * sizes.height }
   const dateWidth = caption.date === null ? 0 : width * 0.4
-  const titleBounds = { ...captionBand, width: captionBand.width - dateWidth }
+  const titleBounds = { ...heading, width: heading.width - dateWidth }
   drawText(canvas, fonts, caption.title, titleBounds, {
     font: 'handwriting',
-    fontSize: width * 0.125,
+    fontSize: width * sizes.title,
     color: paperColors.ink,
     maxLineCount: caption.date === null ? 2 : 1,
   })
-  if (caption.date === null) return
-  const dateBounds = { ...captionBand, x: captionBand.x + titleBounds.width, width: dateWidth }
-  drawText(canvas, fonts, caption.date, dateBounds, {
-    font: 'handwriting',
-    fontSize: width * 0.072,
-    color: paperColors.inkVariant,
-    align: 'right',
-  })
+  if (caption.date !== null) {
+    const dateBounds = { ...heading, x: heading.x + titleBounds.width, width: dateWidth }
+    drawText(canvas, fonts, caption.date, dateBounds, {
+      font: 'handwriting',
+      fontSize: width * sizes.date,
+      color: paperColors.inkVariant,
+      align: 'right',
+    })
+  }
+  if (caption.text !== undefined) {
+    const textBounds = { ...captionBand, y: captionBand.y + width * 0.115, height: width * 0.11 }
+    drawText(canvas, fonts, caption.text, textBounds, {
+      font: 'handwriting',
+      fontSize: width * 0.068,
+      lineHeight: 1,
+      color: paperColors.ink,
+      maxLineCount: 2,
+    })
+  }
 }
 
 /** Draws a print without its photo, with the frame's top left corner at the origin. */
@@ -76,9 +92,9 @@ export function drawPrintFrame(canvas: SkCanvas, fonts: FontSet, options: PrintF
 }
 
 export interface PrintOptions extends PrintFrameOptions {
+  /** The photo's whole frame, at any resolution. */
   image: SkImage
-  /** The photo that `image` is the stored file of, or null when `image` is a rendition. */
-  geometry: PhotoGeometry | null
+  geometry: PhotoGeometry
 }
 
 export function drawPrint(canvas: SkCanvas, fonts: FontSet, options: PrintOptions): void {

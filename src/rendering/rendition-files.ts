@@ -1,90 +1,66 @@
-import type { Photo } from '@/domain/schemas'
-import { getTextSeed } from '@/domain/seed'
-import type { Services } from '@/services'
-import type { FileStorage } from '@/services/files'
-import { createTemporaryUri, getRenditionDirectoryUri } from '@/storage/cache-files'
-import { discardFile, moveJpegFile, writeFile } from '@/storage/file-writes'
-import { getPhotoUri } from '@/storage/photo-files'
+import { getAlignmentTransform, type PhotoGeometry } from '@/domain/alignment'
+import type { FileInfo, FileStorage } from '@/services/files'
+import { getRenditionDirectoryUri } from '@/storage/cache-files'
+import { yieldToEventLoop } from '@/utils/async'
 
-import { loadImage, renderJpeg } from './offscreen'
-import { drawPhoto } from './photo'
-
+/** The side of a grid tile's square, in pixels. */
 export const THUMBNAIL_SIZE = 320
+/** The side of a full print's square, in pixels. */
 export const DISPLAY_SIZE = 1080
 
 export type RenditionSize = typeof THUMBNAIL_SIZE | typeof DISPLAY_SIZE
 
-/** Photos are hashed into this many directories per size, so that no listing is long. */
-const SHARD_COUNT = 256
-/** Bounds the cache to 4,096 thumbnails and 768 display files. */
-const MAX_SHARD_FILE_COUNTS = { [THUMBNAIL_SIZE]: 16, [DISPLAY_SIZE]: 3 }
+/** The sizes of a rendition's longer side, in pixels. */
+const FRAME_SIZES = [400, 720, 1080, 1440]
+/** A rendition enlarged by this much still looks sharp. */
+const MAX_ENLARGEMENT = 1.2
+/** Bounds the memory that a grid of distant faces decodes: a tile never needs the stored photo. */
+const MAX_FRAME_TO_SQUARE_RATIO = 5
+/** Version 1.0.0 kept square renditions in these directories. */
+const LEGACY_DIRECTORY_NAMES = ['320', '1080']
 
-export function getShardDirectoryUri(
-  files: FileStorage,
-  photoId: string,
-  size: RenditionSize
-): string {
-  return `${getRenditionDirectoryUri(files)}${size}/${getTextSeed(photoId) % SHARD_COUNT}/`
+/**
+ * Returns the longer side of the smallest rendition that fills a square of `squareSize` pixels
+ * sharply, or null when only the stored photo does.
+ */
+export function getFrameSize(photo: PhotoGeometry, squareSize: number): number | null {
+  const storedSize = Math.max(photo.width, photo.height)
+  const drawnSize = storedSize * getAlignmentTransform(photo).scale * squareSize
+  const requiredSize = Math.min(drawnSize, storedSize, squareSize * MAX_FRAME_TO_SQUARE_RATIO)
+  return FRAME_SIZES.find(size => size * MAX_ENLARGEMENT >= requiredSize) ?? null
 }
 
-/** The name changes with every edit, because image views cache by URI. */
-export function getRenditionUri(files: FileStorage, photo: Photo, size: RenditionSize): string {
-  const alignmentKey = photo.alignment ? getTextSeed(JSON.stringify(photo.alignment)) : 0
-  const fileName = `${photo.id}-${photo.rotationDegrees}-${alignmentKey}.jpg`
-  return getShardDirectoryUri(files, photo.id, size) + fileName
+/** The last two digits of the id name one of 256 directories, so that no listing is long. */
+export function getRenditionUri(files: FileStorage, photoId: string, frameSize: number): string {
+  return `${getRenditionDirectoryUri(files)}${photoId.slice(-2)}/${photoId}-${frameSize}.jpg`
 }
 
-export async function deleteRenditionFiles(files: FileStorage, photoId: string): Promise<void> {
-  for (const size of [THUMBNAIL_SIZE, DISPLAY_SIZE] as const) {
-    const directoryUri = getShardDirectoryUri(files, photoId, size)
-    for (const { name } of files.listDirectory(directoryUri)) {
-      if (name.startsWith(photoId)) await files.deleteFile(directoryUri + name)
+export function listPhotoRenditionUris(files: FileStorage, photoId: string): string[] {
+  return FRAME_SIZES.map(frameSize => getRenditionUri(files, photoId, frameSize))
+}
+
+export async function deleteLegacyRenditions(files: FileStorage): Promise<void> {
+  const directoryUri = getRenditionDirectoryUri(files)
+  for (const { name } of files.listDirectory(directoryUri)) {
+    if (LEGACY_DIRECTORY_NAMES.includes(name))
+      await files.deleteDirectory(`${directoryUri}${name}/`)
+  }
+}
+
+export interface RenditionFile extends FileInfo {
+  uri: string
+}
+
+/** Lists every rendition, oldest first, and yields between directories. */
+export async function listRenditionFiles(files: FileStorage): Promise<RenditionFile[]> {
+  const renditionFiles: RenditionFile[] = []
+  for (const shard of files.listDirectory(getRenditionDirectoryUri(files))) {
+    await yieldToEventLoop()
+    const shardUri = `${getRenditionDirectoryUri(files)}${shard.name}/`
+    for (const { name } of files.listDirectory(shardUri)) {
+      const info = files.getInfo(shardUri + name)
+      if (info) renditionFiles.push({ uri: shardUri + name, ...info })
     }
   }
-}
-
-/** Deletes the oldest files in the shard of `photoId`, until it has room for one more. */
-async function evictOldestFiles(
-  files: FileStorage,
-  photoId: string,
-  size: RenditionSize
-): Promise<void> {
-  const directoryUri = getShardDirectoryUri(files, photoId, size)
-  const uris = files.listDirectory(directoryUri).map(({ name }) => directoryUri + name)
-  const excessCount = uris.length + 1 - MAX_SHARD_FILE_COUNTS[size]
-  if (excessCount <= 0) return
-  const oldestFiles = uris
-    .map(uri => ({ uri, modifiedAt: files.getInfo(uri)?.modifiedAt ?? 0 }))
-    .sort((first, second) => first.modifiedAt - second.modifiedAt)
-    .slice(0, excessCount)
-  for (const { uri } of oldestFiles) await discardFile(files, uri)
-}
-
-async function renderEditedPhoto(services: Services, photo: Photo, size: number): Promise<string> {
-  const image = await loadImage(services.files, getPhotoUri(services.files, photo.id))
-  try {
-    const bounds = { x: 0, y: 0, width: size, height: size }
-    const bytes = renderJpeg(bounds, canvas => drawPhoto(canvas, image, photo, bounds))
-    const temporaryUri = createTemporaryUri(services, 'jpg')
-    await writeFile(services.files, temporaryUri, bytes)
-    return temporaryUri
-  } finally {
-    image.dispose()
-  }
-}
-
-/** Rejects with `UnreadableImageError` or `StorageFullError`. */
-export async function createRenditionFile(
-  services: Services,
-  photo: Photo,
-  size: RenditionSize
-): Promise<void> {
-  const { files, images } = services
-  await evictOldestFiles(files, photo.id, size)
-  // The platform's decoder runs off the JavaScript thread, so Skia draws only edited photos.
-  const isEdited = photo.alignment !== null || photo.rotationDegrees !== 0
-  const temporaryUri = isEdited
-    ? await renderEditedPhoto(services, photo, size)
-    : (await images.cropToSquare(getPhotoUri(files, photo.id), size)).uri
-  await moveJpegFile(files, temporaryUri, getRenditionUri(files, photo, size))
+  return renditionFiles.sort((first, second) => first.modifiedAt - second.modifiedAt)
 }

@@ -12,6 +12,8 @@ export interface TextOptions {
   maxLineCount?: number
   /** As a fraction of the font size. */
   letterSpacing?: number
+  /** As a multiple of the font size. The default is the font's own. */
+  lineHeight?: number
 }
 
 const SHRINK_FACTOR = 0.88
@@ -34,6 +36,8 @@ function createParagraph(
     fontFamilies: options.font === 'handwriting' ? fonts.handwritingFamilies : fonts.labelFamilies,
     fontSize: options.fontSize,
     letterSpacing: (options.letterSpacing ?? 0) * options.fontSize,
+    // The native parser rejects a property that is present but undefined.
+    ...(options.lineHeight && { heightMultiplier: options.lineHeight, halfLeading: true }),
   })
   builder.addText(text)
   const paragraph = builder.build()

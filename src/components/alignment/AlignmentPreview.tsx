@@ -5,7 +5,6 @@ import {
   FilterMode,
   Group,
   Image,
-  ImageShader,
   MipmapMode,
   Picture,
   Rect,
@@ -17,9 +16,10 @@ import { useDerivedValue } from 'react-native-reanimated'
 
 import { createAlignment, getAlignmentTransform } from '@/domain/alignment'
 import type { Size } from '@/domain/geometry'
+import { BACKDROP_SCALE, PHOTO_EDGE_WIDTH } from '@/domain/photo-placement'
 import { useAppContext } from '@/hooks/use-app-context'
 import { strings } from '@/i18n/strings'
-import { EXTENSION_BLUR_SIGMA } from '@/rendering/photo'
+import { BACKDROP_BLUR_SIGMA } from '@/rendering/photo'
 import { drawPrintFrame } from '@/rendering/print'
 import { getPrintLayout } from '@/rendering/print-layout'
 import { paperColors } from '@/theme/colors'
@@ -60,10 +60,17 @@ export function AlignmentPreview(props: AlignmentPreviewProps): JSX.Element {
       ),
     [fonts, title, width]
   )
-  const transform = useDerivedValue(() => {
+  const alignmentTransform = useDerivedValue(() => {
     const size = { width: imageWidth, height: imageHeight }
     const alignment = createAlignment(liveEyePoints.get(), size, isScaleMatched)
-    const result = getAlignmentTransform({ ...size, rotationDegrees, alignment })
+    return getAlignmentTransform({ ...size, rotationDegrees, alignment })
+  })
+  // Half of the stroke lies under the image.
+  const edgeStrokeWidth = useDerivedValue(
+    () => (2 * PHOTO_EDGE_WIDTH) / alignmentTransform.get().scale
+  )
+  const transform = useDerivedValue(() => {
+    const result = alignmentTransform.get()
     return [
       { translateX: bounds.x + result.target.x * bounds.width },
       { translateY: bounds.y + result.target.y * bounds.height },
@@ -73,6 +80,14 @@ export function AlignmentPreview(props: AlignmentPreviewProps): JSX.Element {
       { translateY: -result.source.y },
     ]
   })
+  const backdropSize = bounds.width * BACKDROP_SCALE
+  const backdropOffset = bounds.x - (backdropSize - bounds.width) / 2
+  const backdropRect = {
+    x: backdropOffset,
+    y: backdropOffset,
+    width: backdropSize,
+    height: backdropSize,
+  }
   const imageRect = { x: 0, y: 0, width: imageWidth, height: imageHeight }
 
   return (
@@ -83,11 +98,16 @@ export function AlignmentPreview(props: AlignmentPreviewProps): JSX.Element {
         {image && (
           <Group clip={bounds}>
             <ImageDisposer image={image} />
-            <Rect x={-width} y={-width} width={3 * width} height={3 * width}>
-              <ImageShader image={image} tx="clamp" ty="clamp" transform={transform} />
-              <Blur blur={EXTENSION_BLUR_SIGMA * bounds.width} />
-            </Rect>
+            <Image image={image} rect={backdropRect} fit="cover">
+              <Blur blur={BACKDROP_BLUR_SIGMA * bounds.width} mode="clamp" />
+            </Image>
             <Group transform={transform}>
+              <Rect
+                rect={imageRect}
+                color={paperColors.white}
+                style="stroke"
+                strokeWidth={edgeStrokeWidth}
+              />
               <Image image={image} rect={imageRect} fit="fill" sampling={SAMPLING} />
             </Group>
           </Group>

@@ -36,7 +36,12 @@ export function Viewfinder(props: ViewfinderProps): JSX.Element {
           aria-label={strings.camera.overlay}
           style={[StyleSheet.absoluteFill, overlay]}
         >
-          <PhotoImage photo={overlayPhoto} size={DISPLAY_SIZE} style={styles.overlayImage} />
+          <PhotoImage
+            photo={overlayPhoto}
+            size={DISPLAY_SIZE}
+            hasFiller={false}
+            style={styles.overlayImage}
+          />
         </View>
       )}
       {EYE_TARGETS.map(({ x, y }) => (

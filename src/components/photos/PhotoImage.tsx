@@ -2,6 +2,7 @@ import { Image } from 'expo-image'
 import { useEffect, useEffectEvent, type JSX } from 'react'
 import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native'
 
+import { getPhotoPlacement } from '@/domain/photo-placement'
 import type { Photo } from '@/domain/schemas'
 import { useRendition } from '@/hooks/use-rendition'
 import { strings } from '@/i18n/strings'
@@ -9,10 +10,8 @@ import { DISPLAY_SIZE, type RenditionSize } from '@/rendering/rendition-files'
 import { paperColors } from '@/theme/colors'
 import { typography } from '@/theme/tokens'
 
+import { getBackdropStyle, getRectStyle } from './placement-styles'
 import { Icon } from '../ui/Icon'
-
-/** A frame that is wider than high keeps the face, which sits above the square's center. */
-const FACE_POSITION = { top: '23%', left: '50%' } as const
 
 interface PhotoImageProps {
   photo: Photo
@@ -20,6 +19,8 @@ interface PhotoImageProps {
   fadeMs?: number
   /** `none` frees the decoded image on unmount. */
   cachePolicy?: 'memory' | 'none'
+  /** False omits the blurred copy and the white edge of a photo that leaves a part uncovered. */
+  hasFiller?: boolean
   style?: StyleProp<ViewStyle>
   /** Called when the image is on screen. */
   onDisplay?: () => void
@@ -27,33 +28,54 @@ interface PhotoImageProps {
   onUnreadable?: () => void
 }
 
-/** Fills its frame with a photo's rendition, or says that the file is missing. */
+/** Fills a square or wider frame with a rotated and aligned photo, or says that it is missing. */
 export function PhotoImage(props: PhotoImageProps): JSX.Element {
-  const { photo, size, fadeMs = 0, cachePolicy = 'memory', style, onDisplay, onUnreadable } = props
+  const { photo, size, fadeMs = 0, cachePolicy = 'memory', hasFiller = true, style } = props
+  const { onDisplay, onUnreadable } = props
   const { rendition, reload } = useRendition(photo, size)
+  const { frame, rotationDegrees, filler } = getPhotoPlacement(photo)
   const reportUnreadable = useEffectEvent(() => onUnreadable?.())
 
   useEffect(() => {
     if (rendition.status === 'unreadable') reportUnreadable()
   }, [rendition.status])
 
+  const imageProps = {
+    recyclingKey: photo.id,
+    cachePolicy,
+    transition: fadeMs,
+    accessibilityLabel: '',
+    // Otherwise iOS decodes at full size, and then scales on the main thread.
+    enforceEarlyResizing: true,
+  }
   return (
     <View style={[styles.frame, style]}>
       {rendition.status === 'ready' && (
-        <Image
-          // A reload can return the same URI, which a mounted view would not load again.
-          key={rendition.reloadCount}
-          source={{ uri: rendition.imageUri }}
-          recyclingKey={photo.id}
-          cachePolicy={cachePolicy}
-          contentFit="cover"
-          contentPosition={FACE_POSITION}
-          transition={fadeMs}
-          accessibilityLabel=""
-          onDisplay={onDisplay}
-          onError={reload}
-          style={StyleSheet.absoluteFill}
-        />
+        // A reload can return the same URI, which a mounted view would not load again.
+        <View key={rendition.reloadCount} style={styles.square}>
+          {hasFiller && filler && (
+            <>
+              <Image
+                {...imageProps}
+                testID="photo-backdrop"
+                source={{ uri: rendition.imageUri }}
+                contentFit="cover"
+                blurRadius={1}
+                style={getBackdropStyle(size, filler.backdropRotationDegrees)}
+              />
+              <View style={[getRectStyle(filler.edgeFrame, rotationDegrees), styles.edge]} />
+            </>
+          )}
+          <Image
+            {...imageProps}
+            testID="photo-image"
+            source={{ uri: rendition.imageUri }}
+            contentFit="fill"
+            onDisplay={onDisplay}
+            onError={reload}
+            style={getRectStyle(frame, rotationDegrees)}
+          />
+        </View>
       )}
       {rendition.status === 'unreadable' && (
         <>
@@ -74,5 +96,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: paperColors.photoPlaceholder,
   },
+  // A wide frame keeps the face, which sits above the center. A margin is a fraction of the width.
+  square: { position: 'absolute', top: '23%', marginTop: '-23%', width: '100%', aspectRatio: 1 },
+  edge: { backgroundColor: paperColors.white },
   missing: { ...typography.detail, color: paperColors.ink },
 })

@@ -21,7 +21,7 @@ interface PhotoPrintProps {
 export function PhotoPrint(props: PhotoPrintProps): JSX.Element {
   const { photo, dayOneDate, fadeMs, ...frameProps } = props
   return (
-    <PrintFrame caption={getPrintCaption(dayOneDate, photo.takenAt)} {...frameProps}>
+    <PrintFrame caption={getPrintCaption(dayOneDate, photo)} {...frameProps}>
       <PhotoImage
         photo={photo}
         size={DISPLAY_SIZE}

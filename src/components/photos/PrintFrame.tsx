@@ -23,13 +23,13 @@ export function PrintFrame(props: PrintFrameProps): JSX.Element {
   const { width, caption, hasTape = false, tiltDegrees = 0, children } = props
   const { fonts } = useAppContext()
   const { frame, photo, overflow } = getPrintLayout(width)
-  const { title, date } = caption
+  const { title, date, text } = caption
   const draw = useCallback(
     (canvas: SkCanvas) => {
       canvas.translate(overflow, overflow)
-      drawPrintFrame(canvas, fonts, { width, caption: { title, date }, hasTape })
+      drawPrintFrame(canvas, fonts, { width, caption: { title, date, text }, hasTape })
     },
-    [date, fonts, hasTape, overflow, title, width]
+    [date, fonts, hasTape, overflow, text, title, width]
   )
   const photoWindow = { left: photo.x, top: photo.y, width: photo.width, height: photo.height }
   return (

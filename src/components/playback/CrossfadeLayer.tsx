@@ -37,6 +37,8 @@ export function CrossfadeLayer(props: CrossfadeLayerProps): JSX.Element {
     <Animated.View
       testID="playback-layer"
       aria-hidden={!isVisible}
+      // Otherwise Android fades each child separately, and the backdrop shows through the photo.
+      needsOffscreenAlphaCompositing
       style={[StyleSheet.absoluteFill, fadeStyle]}
     >
       <PhotoImage

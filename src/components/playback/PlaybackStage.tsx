@@ -35,13 +35,13 @@ export function PlaybackStage(props: PlaybackStageProps): JSX.Element {
   const width = Math.floor(
     Math.min(size.width - 2 * spacing.lg, (size.height - 2 * spacing.sm) / PRINT_ASPECT_RATIO)
   )
-  const takenAt = photos[currentLayer?.index ?? state.targetIndex]?.takenAt ?? dayOneDate
+  const currentPhoto = photos[currentLayer?.index ?? state.targetIndex] ?? { takenAt: dayOneDate }
   const fadeMs = state.scrubIndex === null ? frameDurationMs * FADE_FRACTION : 0
 
   return (
     <View onLayout={onLayout} style={styles.stage}>
-      <View accessible role="img" aria-label={formatPhotoLabel(dayOneDate, takenAt)}>
-        <PrintFrame width={width} caption={getPrintCaption(dayOneDate, takenAt)}>
+      <View accessible role="img" aria-label={formatPhotoLabel(dayOneDate, currentPhoto.takenAt)}>
+        <PrintFrame width={width} caption={getPrintCaption(dayOneDate, currentPhoto)}>
           <View style={styles.placeholder}>
             {currentLayer === null && (
               <ActivityIndicator aria-label={strings.playback.loading} color={paperColors.ink} />

@@ -28,7 +28,10 @@ test('reported case 3: a caption stays the same after the phone changes time zon
   const takenAt = createTimestamp(new Date(2025, 2, 10, 8))
   setTimeZone('Europe/Berlin')
 
-  expect(getPrintCaption('2025-03-01', takenAt)).toEqual({ title: 'Day 10', date: 'Mar 10, 2025' })
+  expect(getPrintCaption('2025-03-01', { takenAt })).toEqual({
+    title: 'Day 10',
+    date: 'Mar 10, 2025',
+  })
 })
 
 test('counts one day for each calendar day, at any hour in any time zone', () => {
@@ -58,7 +61,9 @@ test('a timestamp keeps its instant and its local day', () => {
 })
 
 test('captions a photo before the start date "Before day 1"', () => {
-  expect(getPrintCaption('2025-03-01', '2025-02-28T23:59:00.000Z').title).toBe('Before day 1')
+  expect(getPrintCaption('2025-03-01', { takenAt: '2025-02-28T23:59:00.000Z' }).title).toBe(
+    'Before day 1'
+  )
 })
 
 test('counts from the earliest written day when the cat has no start date', () => {

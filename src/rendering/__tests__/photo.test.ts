@@ -3,28 +3,22 @@ import fc from 'fast-check'
 
 import { EYE_TARGETS } from '@/domain/geometry'
 
-import { createFakeServices } from '../../../dev/services.fake'
-import { createId, seedPhoto } from '../../../testing/library'
 import { decodePixels, matchColor } from '../../../testing/pixels'
 import { renderJpeg } from '../offscreen'
+import { drawPhoto } from '../photo'
 import { drawWithPaint } from '../primitives'
-import { createRenditionFile, DISPLAY_SIZE, getRenditionUri } from '../rendition-files'
+import { DISPLAY_SIZE } from '../rendition-files'
 
 const SIZE = { width: 800, height: 600 }
 const SEARCH_RADIUS = 40
 
-/** Stores a photo that `draw` paints, and returns the pixels of its 1080 px rendition. */
-async function renderRendition(draw, { eyes, rotationDegrees = 0 }) {
-  const services = createFakeServices()
+/** Returns the pixels of the aligned 1080 px square of a photo that `draw` paints. */
+function renderSquare(draw, { eyes, rotationDegrees = 0 }) {
   const eyePoints = eyes.map(({ x, y }) => ({ x: x / SIZE.width, y: y / SIZE.height }))
-  const fields = {
-    catId: createId(),
-    rotationDegrees,
-    alignment: { eyePoints, isScaleMatched: true },
-  }
-  const photo = await seedPhoto(services, fields, { ...SIZE, bytes: renderJpeg(SIZE, draw, 100) })
-  await createRenditionFile(services, photo, DISPLAY_SIZE)
-  return decodePixels(services.files.getBytes(getRenditionUri(services.files, photo, DISPLAY_SIZE)))
+  const geometry = { ...SIZE, rotationDegrees, alignment: { eyePoints, isScaleMatched: true } }
+  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(renderJpeg(SIZE, draw, 100)))
+  const bounds = { x: 0, y: 0, width: DISPLAY_SIZE, height: DISPLAY_SIZE }
+  return decodePixels(renderJpeg(bounds, canvas => drawPhoto(canvas, image, geometry, bounds)))
 }
 
 function drawMarks(canvas, points, radius) {
@@ -49,7 +43,7 @@ function getMarkError(pixels, target) {
   return Math.hypot(sum.x / sum.count - center.x, sum.y / sum.count - center.y)
 }
 
-test('puts marks at random eye points within 1 px of the targets', async () => {
+test('puts marks at random eye points within 1 px of the targets', () => {
   const point = fc.record({
     x: fc.integer({ min: 120, max: 680 }),
     y: fc.integer({ min: 120, max: 480 }),
@@ -59,11 +53,11 @@ test('puts marks at random eye points within 1 px of the targets', async () => {
     .tuple(point, point)
     .filter(eyes => getDistance(eyes) >= 60 && getDistance(eyes) <= 300)
 
-  await fc.assert(
-    fc.asyncProperty(eyePair, fc.constantFrom(0, 90, 180, 270), async (eyes, rotationDegrees) => {
+  fc.assert(
+    fc.property(eyePair, fc.constantFrom(0, 90, 180, 270), (eyes, rotationDegrees) => {
       const draw = canvas => drawMarks(canvas, eyes, getDistance(eyes) / 12)
 
-      const pixels = await renderRendition(draw, { eyes, rotationDegrees })
+      const pixels = renderSquare(draw, { eyes, rotationDegrees })
 
       for (const target of EYE_TARGETS) expect(getMarkError(pixels, target)).toBeLessThan(1)
     }),
@@ -72,22 +66,28 @@ test('puts marks at random eye points within 1 px of the targets', async () => {
 })
 
 describe('with the eyes near the top edge', () => {
-  // The top edge of the photo lands at y = 351 of the rendition.
+  // The top edge of the photo lands at y = 351 of the square.
   const eyes = [300, 500].map(x => ({ x, y: 100 }))
 
-  test('fills the uncovered area with the color of the edge', async () => {
-    const pixels = await renderRendition(canvas => canvas.drawColor(Skia.Color('#C86432')), {
-      eyes,
-    })
+  const fillWithOrange = canvas => canvas.drawColor(Skia.Color('#C86432'))
 
-    for (let y = 0; y < DISPLAY_SIZE; y += 9) {
-      expect(pixels.getColor(540, y)).toEqual(matchColor(200, 100, 50))
-    }
+  test('fills the uncovered area with a copy of the photo', () => {
+    const pixels = renderSquare(fillWithOrange, { eyes })
+
+    for (let y = 0; y < 330; y += 9) expect(pixels.getColor(2, y)).toEqual(matchColor(200, 100, 50))
   })
 
-  test('does not mirror the photo into the uncovered area', async () => {
-    const pixels = await renderRendition(canvas => drawMarks(canvas, eyes, 30), { eyes })
+  test('draws a white edge around the photo', () => {
+    const pixels = renderSquare(fillWithOrange, { eyes })
 
-    expect(pixels.getColor(437, 248)).toEqual(matchColor(0, 0, 0))
+    expect(pixels.getColor(540, 344)).toEqual(matchColor(255, 255, 255))
+  })
+
+  test('blurs the copy, so that it shows no second pair of eyes', () => {
+    const pixels = renderSquare(canvas => drawMarks(canvas, eyes, 15), { eyes })
+
+    for (let x = 0; x < DISPLAY_SIZE; x += 9) {
+      for (let y = 0; y < 330; y += 9) expect(pixels.getColor(x, y)[1]).toBeLessThan(64)
+    }
   })
 })

@@ -4,12 +4,11 @@ import { StorageFullError } from '@/domain/errors'
 import { getCenterSquare } from '@/domain/geometry'
 import { renderJpeg } from '@/rendering/offscreen'
 import { drawRoundedRect } from '@/rendering/primitives'
-import { DISPLAY_SIZE, getShardDirectoryUri, THUMBNAIL_SIZE } from '@/rendering/rendition-files'
+import { DISPLAY_SIZE, THUMBNAIL_SIZE } from '@/rendering/rendition-files'
 import { getPhotoUri } from '@/storage/photo-files'
 
 import { createFakeServices } from '../../../dev/services.fake'
 import {
-  createPhoto,
   getStateRecords,
   restartStore,
   seedCat,
@@ -94,59 +93,4 @@ test('deleting a photo removes its file and its renditions', async () => {
 
   expect(services.files.getInfo(getPhotoUri(services.files, photo.id))).toBeNull()
   expect(services.files.listFiles(services.files.cacheDirectoryUri)).toEqual([])
-})
-
-describe('renditions', () => {
-  test('are rebuilt after the cache is purged', async () => {
-    const uri = await context.renditions.loadRendition(photo, THUMBNAIL_SIZE, signal)
-    services.files.purgeCache()
-
-    await context.renditions.loadRendition(photo, THUMBNAIL_SIZE, signal)
-
-    expect(services.files.getInfo(uri)).not.toBeNull()
-  })
-
-  test('keep only the three newest display files of a shard', async () => {
-    const getShardUri = ({ id }) => getShardDirectoryUri(services.files, id, DISPLAY_SIZE)
-    const shardPhotos = Array.from({ length: 2000 }, () => createPhoto())
-      .filter(candidate => getShardUri(candidate) === getShardUri(photo))
-      .slice(0, 4)
-    const bytes = services.files.getBytes(getPhotoUri(services.files, photo.id))
-
-    for (const shardPhoto of shardPhotos) {
-      services.files.setBytes(getPhotoUri(services.files, shardPhoto.id), bytes)
-      services.clock.advanceTime(1000)
-      await context.renditions.loadRendition(shardPhoto, DISPLAY_SIZE, signal)
-    }
-
-    const isCached = item => context.renditions.getCachedUri(item, DISPLAY_SIZE) !== null
-    expect(shardPhotos.map(isCached)).toEqual([false, true, true, true])
-  })
-
-  test('are built once for concurrent requests', async () => {
-    await Promise.all(
-      [1, 2].map(() => context.renditions.loadRendition(photo, THUMBNAIL_SIZE, signal))
-    )
-
-    expect(services.images.conversionCount).toBe(1)
-  })
-
-  test('are not built for a request that is aborted while it waits', async () => {
-    const controller = new AbortController()
-    const request = context.renditions.loadRendition(photo, THUMBNAIL_SIZE, controller.signal)
-    controller.abort()
-
-    await expect(request).rejects.toThrow('task cancelled')
-    expect(services.images.conversionCount).toBe(0)
-  })
-
-  test('get a new URI after a rotation', async () => {
-    const previousUri = await context.renditions.loadRendition(photo, THUMBNAIL_SIZE, signal)
-    await rotatePhoto(context, photo)
-    const [rotatedPhoto] = getStateRecords(context).photos
-
-    expect(await context.renditions.loadRendition(rotatedPhoto, THUMBNAIL_SIZE, signal)).not.toBe(
-      previousUri
-    )
-  })
 })
