@@ -46,10 +46,10 @@ test('swipes to both neighbors', async ({ app, page }) => {
   await app.saveScreen('viewer')
 
   await swipePager(page, -280)
-  await expect(page.getByText('7 of 12')).toBeVisible()
-  await expect(page.getByTestId('photo-page').nth(1)).toBeInViewport({ ratio: 1 })
+  await expect(page.getByText('8 of 12')).toBeVisible()
+  await expect(page.getByTestId('pager-page').nth(1)).toBeInViewport({ ratio: 1 })
   await swipePager(page, 280)
-  await expect(page.getByText('6 of 12')).toBeVisible()
+  await expect(page.getByText('7 of 12')).toBeVisible()
 })
 
 test('shares a print before and after unlocking', async ({ app, page }) => {
@@ -78,8 +78,8 @@ test('saves a rotated original with its edited date', async ({ app, page }) => {
   await page.getByLabel('Choose a date', { exact: true }).fill('2026-03-10')
   await app.saveScreen('viewer-edit-date')
   await pressButton(page, 'Save')
-  await expect(page.getByText('1 of 12')).toBeVisible()
-  await expect(page.getByTestId('photo-page').first()).toBeInViewport({ ratio: 1 })
+  await expect(page.getByText('12 of 12')).toBeVisible()
+  await expect(page.getByTestId('pager-page').last()).toBeInViewport({ ratio: 1 })
 
   const saveToGallery = () => pressButton(page, 'Save to gallery')
   const original = await app.captureDownload(saveToGallery, 'gallery-original.jpg')
@@ -109,8 +109,8 @@ test('explains a missing file, and deletes its photo', async ({ app, page }) => 
   await app.saveScreen('viewer-delete')
   await pressButton(page, 'Delete')
 
-  await expect(page.getByRole('slider', { name: 'Day 122' })).toBeVisible()
-  await expect(page.getByTestId('photo-page').nth(1)).toBeInViewport({ ratio: 1 })
+  await expect(page.getByRole('slider', { name: 'Day 87' })).toBeVisible()
+  await expect(page.getByTestId('pager-page').nth(1)).toBeInViewport({ ratio: 1 })
 })
 
 test('exports a selection as a zip of prints', async ({ app, page }) => {

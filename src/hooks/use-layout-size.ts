@@ -5,6 +5,7 @@ import type { Size } from '@/domain/geometry'
 
 interface LayoutSize {
   size: Size
+  isMeasured: boolean
   onLayout: (event: LayoutChangeEvent) => void
 }
 
@@ -17,6 +18,7 @@ export function useLayoutSize(reservedHeight: number = 0): LayoutSize {
   const [measuredSize, setMeasuredSize] = useState<Size | null>(null)
   return {
     size: measuredSize ?? { width, height: Math.max(height - reservedHeight, 0) },
+    isMeasured: measuredSize !== null,
     onLayout: ({ nativeEvent: { layout } }) => {
       // A screen that another one covers can report an empty layout.
       if (layout.width > 0) setMeasuredSize({ width: layout.width, height: layout.height })

@@ -11,7 +11,8 @@ export type RootStackParamList = {
   CatForm: { catId?: string }
   CatDetail: { catId: string }
   Camera: { catId: string }
-  PhotoViewer: { catId: string; photoId: string }
+  /** `photoIds` limits the viewer to the photos that a filtered timeline shows. */
+  PhotoViewer: { catId: string; photoId: string; photoIds?: string[] }
   PhotoSelection: { catId: string; initialPhotoId?: string }
   /** Without `photoIds` it plays every photo. */
   Playback: { catId: string; photoIds?: string[] }

@@ -7,6 +7,7 @@ import { PhotoPager } from '@/components/viewer/PhotoPager'
 import { useIsPhotoUnreadable } from '@/components/viewer/use-is-photo-unreadable'
 import { usePhotoCursor } from '@/components/viewer/use-photo-cursor'
 import { usePhotoDeletion } from '@/components/viewer/use-photo-editing'
+import { useViewerPhotos } from '@/components/viewer/use-viewer-photos'
 import { ViewerActions } from '@/components/viewer/ViewerActions'
 import { useAsyncAction } from '@/hooks/use-async-action'
 import { useCatTimeline } from '@/hooks/use-records'
@@ -17,7 +18,8 @@ import type { RootScreenProps } from '@/navigation/types'
 
 export function PhotoViewerScreen(props: RootScreenProps<'PhotoViewer'>): JSX.Element {
   const { navigation, route } = props
-  const { cat, photos, dayOneDate } = useCatTimeline(route.params.catId)
+  const { cat, photos: catPhotos, dayOneDate } = useCatTimeline(route.params.catId)
+  const photos = useViewerPhotos(catPhotos, route.params.photoIds)
   const { moveToIndex, ...cursor } = usePhotoCursor(photos, route.params.photoId)
   const { photo } = cursor
   const isUnreadable = useIsPhotoUnreadable(photo) && photos.length > 0

@@ -3,11 +3,12 @@ import { useState, type JSX } from 'react'
 import { createCalendarDate, getWallClockDate, isFutureDay } from '@/domain/timestamps'
 import { useServices } from '@/hooks/use-app-context'
 import { useOverlays, type CloseSheet } from '@/hooks/use-overlays'
-import { formatLongDate } from '@/i18n/formats'
 import { strings } from '@/i18n/strings'
+import { useTheme } from '@/theme/ThemeProvider'
 
+import { AppText } from './AppText'
 import { Button } from './Button'
-import { DateField } from './DateField'
+import { useDismissHandler } from './Sheet'
 import { SheetContent } from './SheetContent'
 
 interface DatePrompt {
@@ -23,29 +24,48 @@ export function useDatePrompt(): (prompt: DatePrompt) => Promise<string | undefi
   return prompt => showSheet<string>(close => <DatePromptContent {...prompt} close={close} />)
 }
 
+/** One button saves: Save under an inline picker, or the OK of a system dialog. */
 function DatePromptContent(props: DatePrompt & { close: CloseSheet<string> }): JSX.Element {
   const { title, message, initialDate, close } = props
-  const { clock } = useServices()
-  const [date, setDate] = useState(initialDate)
-  const isFuture = date !== null && isFutureDay(date, clock.getCurrentTime())
+  const { clock, datePicker } = useServices()
+  const theme = useTheme()
+  const [openedAt] = useState(() => clock.getCurrentTime())
+  const [changedDate, setChangedDate] = useState<string | null>(null)
+  const [isDismissalRefused, setIsDismissalRefused] = useState(false)
+  const date = changedDate ?? initialDate ?? createCalendarDate(openedAt)
+  const isFuture = isFutureDay(date, openedAt)
+  const hasUnsavedDate = changedDate !== null && changedDate !== initialDate
+
+  useDismissHandler(hasUnsavedDate ? () => setIsDismissalRefused(true) : null)
+
+  function changeDate(value: Date): void {
+    if (datePicker.isInline) setChangedDate(createCalendarDate(value))
+    else close(createCalendarDate(value))
+  }
+
   return (
     <SheetContent title={title} message={message}>
-      <DateField
+      <datePicker.Picker
         mode="date"
-        label={title}
-        isLabelHidden
-        isInitiallyOpen
-        icon="calendar-edit"
-        value={date === null ? null : getWallClockDate(date)}
-        valueText={date === null ? null : formatLongDate(date)}
-        error={isFuture ? strings.common.futureDate : null}
-        onChange={value => setDate(createCalendarDate(value))}
+        value={getWallClockDate(date)}
+        maximumDate={openedAt}
+        accessibilityLabel={strings.common.chooseDate}
+        colorScheme={theme.colorScheme}
+        accentColor={theme.link}
+        onChange={changeDate}
+        onClose={() => close()}
       />
-      <Button
-        label={strings.common.save}
-        isDisabled={date === null || isFuture}
-        onPress={() => close(date ?? undefined)}
-      />
+      {(isFuture || isDismissalRefused) && (
+        <AppText role="alert" variant="detail" color={isFuture ? 'error' : 'onSurfaceVariant'}>
+          {isFuture ? strings.common.futureDate : strings.common.saveOrCancel}
+        </AppText>
+      )}
+      {datePicker.isInline && (
+        <>
+          <Button label={strings.common.save} isDisabled={isFuture} onPress={() => close(date)} />
+          <Button variant="text" label={strings.common.cancel} onPress={() => close()} />
+        </>
+      )}
     </SheetContent>
   )
 }

@@ -1,31 +1,21 @@
 import type { JSX } from 'react'
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native'
-import { GestureDetector } from 'react-native-gesture-handler'
+import { StyleSheet, View } from 'react-native'
 
+import type { Size } from '@/domain/geometry'
 import type { PhotoCursor } from '@/domain/photo-cursor'
 import type { Photo } from '@/domain/schemas'
-import { useLayoutSize } from '@/hooks/use-layout-size'
 import { formatPhotoLabel, joinDetails } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
 import { PRINT_ASPECT_RATIO } from '@/rendering/print-layout'
-import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, motion, spacing } from '@/theme/tokens'
 
-import { PhotoPage } from './PhotoPage'
-import { usePageSwipe } from './use-page-swipe'
+import { PhotoPrint } from '../photos/PhotoPrint'
 import { AppText } from '../ui/AppText'
-
-/** The header, the actions and the safe area, for the first frame's size estimate. */
-const SURROUNDING_HEIGHT = 290
-/** The position label and the gaps around the print. */
-const LABEL_AREA_HEIGHT = 60
-const MOUNTED_PAGE_OFFSETS = [-1, 0, 1]
-const ACCESSIBILITY_ACTIONS = [
-  { name: 'increment', label: strings.viewer.nextPhoto },
-  { name: 'decrement', label: strings.viewer.previousPhoto },
-]
+import { MeasuredView } from '../ui/MeasuredView'
+import { Pager } from '../ui/Pager'
 
 interface PhotoPagerProps {
-  /** Oldest first. */
+  /** Newest first, as in the timeline. */
   photos: readonly Photo[]
   cursor: PhotoCursor
   dayOneDate: string
@@ -34,68 +24,64 @@ interface PhotoPagerProps {
   onIndexChange: (index: number) => void
 }
 
-/** One print, with only its two neighbors mounted beside it. */
+/** One print, as large as the space allows, above its position in the list. */
 export function PhotoPager(props: PhotoPagerProps): JSX.Element {
   const { photos, cursor, dayOneDate, notice, onIndexChange } = props
-  const { index } = cursor
-  const { size, onLayout } = useLayoutSize(SURROUNDING_HEIGHT)
-  const pageWidth = size.width
   const pageCount = Math.max(photos.length, 1)
-  const { gesture, position } = usePageSwipe({ index, pageCount, pageWidth, onIndexChange })
-  const printWidth = Math.floor(
-    Math.min(pageWidth - 2 * spacing.xl, (size.height - LABEL_AREA_HEIGHT) / PRINT_ASPECT_RATIO)
+  const positionText = joinDetails(
+    strings.viewer.formatPosition(cursor.index + 1, pageCount),
+    notice
   )
-  const positionText = joinDetails(strings.viewer.formatPosition(index + 1, pageCount), notice)
+  // The cursor keeps the last photo while the viewer closes after its deletion.
+  const getPhoto = (index: number): Photo => photos[index] ?? cursor.photo
 
-  function stepPage({ nativeEvent }: AccessibilityActionEvent): void {
-    onIndexChange(nativeEvent.actionName === 'increment' ? index + 1 : index - 1)
-  }
-
-  function renderPage(pageIndex: number): JSX.Element | null {
-    const photo = photos[pageIndex]
-    if (!photo) return null
-    const pageProps = { photo, dayOneDate, position, pageWidth, printWidth }
-    return <PhotoPage key={photo.id} index={pageIndex} {...pageProps} />
+  function renderPager({ width, height }: Size): JSX.Element {
+    const printWidth = Math.floor(
+      Math.min(width - 2 * spacing.xl, (height - 2 * spacing.md) / PRINT_ASPECT_RATIO)
+    )
+    return (
+      <Pager
+        index={cursor.index}
+        pageCount={pageCount}
+        pageWidth={width}
+        height={height}
+        getPageKey={index => getPhoto(index).id}
+        renderPage={index => (
+          <View style={styles.print}>
+            <PhotoPrint
+              photo={getPhoto(index)}
+              dayOneDate={dayOneDate}
+              width={printWidth}
+              fadeMs={motion.pressMs}
+            />
+          </View>
+        )}
+        onIndexChange={onIndexChange}
+        accessibility={{
+          label: formatPhotoLabel(dayOneDate, cursor.photo.takenAt),
+          valueText: positionText,
+        }}
+      />
+    )
   }
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={formatPhotoLabel(dayOneDate, cursor.photo.takenAt)}
-        aria-valuemin={1}
-        aria-valuemax={pageCount}
-        aria-valuenow={index + 1}
-        aria-valuetext={positionText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={stepPage}
-        collapsable={false}
-        onLayout={onLayout}
-        style={styles.stage}
+    <>
+      <MeasuredView>{renderPager}</MeasuredView>
+      <AppText
+        variant="detail"
+        color={notice === null ? 'onSurfaceVariant' : 'error'}
+        isCentered
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.position}
       >
-        <View style={{ width: printWidth, height: printWidth * PRINT_ASPECT_RATIO }}>
-          {MOUNTED_PAGE_OFFSETS.map(offset => renderPage(index + offset))}
-        </View>
-        <AppText
-          variant="detail"
-          color={notice === null ? 'onSurfaceVariant' : 'error'}
-          isCentered
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
-          {positionText}
-        </AppText>
-      </View>
-    </GestureDetector>
+        {positionText}
+      </AppText>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
-  stage: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.lg,
-    overflow: 'hidden',
-  },
+  print: { pointerEvents: 'none' },
+  position: { paddingBottom: spacing.md },
 })

@@ -5,7 +5,21 @@ import { createCalendarDate, getCalendarDate } from '../timestamps'
 
 const NOW = new Date('2025-03-10T12:00:00Z')
 
-test('keeps the time of day and the UTC offset', () => {
+test.each([
+  ['2024-07-04T23:50:07.123-04:00', '2025-03-01', '2025-03-01T23:50:07.123-05:00'],
+  ['2025-03-01T00:10:00.000-05:00', '2024-07-04', '2024-07-04T00:10:00.000-04:00'],
+  // The second 01:30 of the night when clocks go back, and a time that the spring change skips.
+  ['2024-11-03T01:30:00.000-05:00', '2024-07-04', '2024-07-04T01:30:00.000-04:00'],
+  ['2024-07-04T02:30:00.000-04:00', '2025-03-09', '2025-03-09T03:30:00.000-04:00'],
+])('in New York, %s moved to %s takes the UTC offset of that date', (takenAt, date, expected) => {
+  setTimeZone('America/New_York')
+
+  expect(getEditedTakenAt(takenAt, date, NOW)).toBe(expected)
+})
+
+test('keeps the time of day and the UTC offset of a photo from another time zone', () => {
+  setTimeZone('America/New_York')
+
   const takenAt = getEditedTakenAt('2025-01-01T23:50:07.123-08:00', '2025-02-14', NOW)
 
   expect(takenAt).toBe('2025-02-14T23:50:07.123-08:00')

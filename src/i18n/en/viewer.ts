@@ -7,8 +7,6 @@ export const viewer = {
   lineUp: 'Line up',
   rotate: 'Rotate',
   deletePhoto: 'Delete photo',
-  nextPhoto: 'Next photo',
-  previousPhoto: 'Previous photo',
   formatPosition: (photoNumber: number, photoCount: number): string =>
     `${formatNumber(photoNumber)} of ${formatNumber(photoCount)}`,
   datePrompt: { title: 'Date taken', message: 'The day count and the order follow this date.' },

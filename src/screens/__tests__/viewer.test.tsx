@@ -41,7 +41,7 @@ function getPager(name) {
 
 async function swipePager(translationX, velocityX = 0) {
   const event = { translationX, velocityX }
-  act(() => fireGestureHandler(getByGestureTestId('photo-pager'), [event, event, event]))
+  act(() => fireGestureHandler(getByGestureTestId('pager'), [event, event, event]))
   await flushAsyncWork()
 }
 
@@ -74,7 +74,7 @@ describe('with photos on days 2, 4 and 6, open at day 4', () => {
     expect(screen.getByText(position)).toBeOnTheScreen()
   })
 
-  test('stops at the latest photo', async () => {
+  test('stops at the earliest photo', async () => {
     await swipePager(-500)
     await swipePager(-500)
 
@@ -84,7 +84,7 @@ describe('with photos on days 2, 4 and 6, open at day 4', () => {
   test('pages with an accessibility action', async () => {
     await adjustSlider('Day 4, March 4, 2025', 'decrement')
 
-    expect(await getPager('Day 2, March 2, 2025')).toBeOnTheScreen()
+    expect(await getPager('Day 6, March 6, 2025')).toBeOnTheScreen()
   })
 
   test('acceptance 8: a shared print has the watermark until the unlock', async () => {
@@ -177,7 +177,7 @@ describe('with photos on days 2, 4 and 6, open at day 4', () => {
   test('shows the next photo after a deletion', async () => {
     await confirmDeletion()
 
-    expect(await getPager('Day 6, March 6, 2025')).toHaveAccessibilityValue({ text: '2 of 2' })
+    expect(await getPager('Day 2, March 2, 2025')).toHaveAccessibilityValue({ text: '2 of 2' })
   })
 })
 
@@ -185,10 +185,10 @@ test('mounts three prints of a longer timeline', async () => {
   const photoDates = [2, 3, 4, 5, 6, 7, 8].map(day => `2025-03-0${day}`)
   await seedCat(services, { photoDates })
   await openViewer(services, 'Day 8')
-  await swipePager(500)
-  await swipePager(500)
+  await swipePager(-500)
+  await swipePager(-500)
 
-  expect(screen.getAllByTestId('photo-page')).toHaveLength(3)
+  expect(screen.getAllByTestId('pager-page')).toHaveLength(3)
 })
 
 test('returns to the empty timeline after deleting the only photo', async () => {
@@ -235,7 +235,7 @@ describe('reported case 8: a date changes from 1 January to 31 December', () => 
   test('the viewer stays on the photo', async () => {
     const pager = await getPager('Day 366, December 31, 2024')
 
-    expect(pager).toHaveAccessibilityValue({ text: '2 of 2' })
+    expect(pager).toHaveAccessibilityValue({ text: '1 of 2' })
   })
 
   test('the timeline order and captions follow', async () => {

@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react'
+import { useLayoutEffect, useRef } from 'react'
 import { Gesture, type PanGesture } from 'react-native-gesture-handler'
 import { useSharedValue, withSpring, type SharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
@@ -17,6 +17,8 @@ interface PageSwipeOptions {
   index: number
   pageCount: number
   pageWidth: number
+  /** The most pages that one swipe moves. */
+  maxStepCount: number
   onIndexChange: (index: number) => void
 }
 
@@ -26,22 +28,27 @@ interface PageSwipe {
   position: SharedValue<number>
 }
 
-/** Moves by at most one page a swipe, on the UI thread. */
+/** Moves the pages on the UI thread. */
 export function usePageSwipe(options: PageSwipeOptions): PageSwipe {
-  const { index, pageCount, pageWidth, onIndexChange } = options
+  const { index, pageCount, pageWidth, maxStepCount, onIndexChange } = options
   const position = useSharedValue(index)
   const dragStartPosition = useSharedValue(index)
   // Ahead of `index` from a release until the next render.
   const targetIndex = useSharedValue(index)
+  const lastPageCount = useRef(pageCount)
 
   useLayoutEffect(() => {
-    if (targetIndex.get() === index) return
+    if (targetIndex.get() === index && lastPageCount.current === pageCount) return
+    // A step from a button slides. A jump, or a page added or removed, does not.
+    const isStep = lastPageCount.current === pageCount && Math.abs(targetIndex.get() - index) === 1
+    lastPageCount.current = pageCount
     targetIndex.set(index)
-    position.set(index)
-  }, [index, position, targetIndex])
+    position.set(isStep ? withSpring(index, PAGE_SPRING) : index)
+  }, [index, pageCount, position, targetIndex])
 
   const gesture = Gesture.Pan()
-    .withTestId('photo-pager')
+    .withTestId('pager')
+    .maxPointers(1)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onStart(() => {
       dragStartPosition.set(position.get())
@@ -53,7 +60,11 @@ export function usePageSwipe(options: PageSwipeOptions): PageSwipe {
     })
     .onEnd(({ translationX, velocityX }, isCompleted) => {
       const projectedDistance = isCompleted ? translationX + velocityX * PROJECTION_SECONDS : 0
-      const step = clampValue(Math.round(-projectedDistance / pageWidth), -1, 1)
+      const step = clampValue(
+        Math.round(-projectedDistance / pageWidth),
+        -maxStepCount,
+        maxStepCount
+      )
       const nextIndex = clampValue(targetIndex.get() + step, 0, pageCount - 1)
       targetIndex.set(nextIndex)
       position.set(withSpring(nextIndex, { ...PAGE_SPRING, velocity: -velocityX / pageWidth }))
