@@ -7,13 +7,13 @@ import { useLayoutSize } from '@/hooks/use-layout-size'
 import { useCatTimeline } from '@/hooks/use-records'
 import { formatPhotoDay } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
-import type { CameraFacing } from '@/services/camera'
+import { createErrorLogger } from '@/services/logger'
 import { updateSettings } from '@/store/settings-actions'
 import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
-import { ignoreError } from '@/utils/async'
 
 import { OverlayControls } from './OverlayControls'
 import { ShutterRow } from './ShutterRow'
+import { useCameraSession } from './use-camera-session'
 import { usePhotoCapture } from './use-photo-capture'
 import { Viewfinder } from './Viewfinder'
 import { AppText } from '../ui/AppText'
@@ -22,38 +22,23 @@ import { ErrorState } from '../ui/ErrorState'
 /** The height of the hint and the overlay controls under the viewfinder. */
 const CONTROLS_HEIGHT = 108
 
-interface CameraSession {
-  /** A new id remounts the preview, which reports readiness once for each mount. */
-  id: number
-  facing: CameraFacing
-  status: 'starting' | 'ready' | 'failed'
-}
-
 export function AlignCamera({ catId }: { catId: string }): JSX.Element {
   const context = useAppContext()
-  const { Preview } = context.services.camera
+  const { camera, logger } = context.services
   const { cat, dayOneDate } = useCatTimeline(catId)
   // Fixed at mount, so that the new photo does not become the overlay while the screen closes.
   const [overlayPhoto] = useState(() => getOverlayPhoto(context.store.getState().library, catId))
   const [opacity, setOpacity] = useState(useAppState(state => state.settings.overlayOpacity))
   const [isOverlayHidden, setIsOverlayHidden] = useState(false)
-  const [session, setSession] = useState<CameraSession>({
-    id: 0,
-    facing: 'back',
-    status: 'starting',
-  })
+  const session = useCameraSession()
   const stage = useLayoutSize()
 
-  const startSession = (facing: CameraFacing): void =>
-    setSession(({ id }) => ({ id: id + 1, facing, status: 'starting' }))
-  const setStatus = (status: CameraSession['status']): void =>
-    setSession(current => ({ ...current, status }))
   const { cameraRef, capturePhoto, isCapturing } = usePhotoCapture(catId, () =>
-    startSession(session.facing)
+    session.restart(session.facing)
   )
 
   if (session.status === 'failed') {
-    const onRetry = (): void => startSession('back')
+    const onRetry = (): void => session.restart('back')
     return <ErrorState icon="camera-off-outline" {...strings.camera.failed} onRetry={onRetry} />
   }
 
@@ -70,14 +55,15 @@ export function AlignCamera({ catId }: { catId: string }): JSX.Element {
           overlayOpacity={isOverlayHidden ? 0 : opacity}
           isMirrored={session.facing === 'front'}
         >
-          <Preview
-            key={session.id}
-            ref={cameraRef}
-            facing={session.facing}
-            size={size}
-            onReady={() => setStatus('ready')}
-            onError={() => setStatus('failed')}
-          />
+          {session.status !== 'stopping' && (
+            <camera.Preview
+              ref={cameraRef}
+              facing={session.facing}
+              size={size}
+              onReady={session.onReady}
+              onError={session.onError}
+            />
+          )}
         </Viewfinder>
         <View style={styles.controls}>
           <AppText
@@ -99,7 +85,9 @@ export function AlignCamera({ catId }: { catId: string }): JSX.Element {
                 setIsOverlayHidden(false)
               }}
               onChangeEnd={overlayOpacity => {
-                updateSettings(context, { overlayOpacity }).catch(ignoreError)
+                updateSettings(context, { overlayOpacity }).catch(
+                  createErrorLogger(logger, 'saveOverlayOpacity')
+                )
               }}
             />
           )}
@@ -110,7 +98,7 @@ export function AlignCamera({ catId }: { catId: string }): JSX.Element {
         isReady={session.status === 'ready'}
         isCapturing={isCapturing}
         onCapture={capturePhoto}
-        onSwitchFacing={() => startSession(session.facing === 'back' ? 'front' : 'back')}
+        onSwitchFacing={() => session.restart(session.facing === 'back' ? 'front' : 'back')}
       />
     </>
   )

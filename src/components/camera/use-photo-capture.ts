@@ -34,6 +34,7 @@ export function usePhotoCapture(catId: string, onCameraFailure: () => void): Pho
       return await applyTimeout(camera.takePicture(), CAPTURE_TIMEOUT_MS, 'takePicture')
     } catch (error) {
       if (error instanceof StorageFullError) throw error
+      context.services.logger.logError('takePicture', error)
       showToast({ ...strings.camera.captureFailed, tone: 'error' })
       onCameraFailure()
       return null

@@ -12,6 +12,7 @@ import { FieldFrame, type FieldProps } from './FieldFrame'
 import { Icon, type IconName } from './Icon'
 import { IconButton } from './IconButton'
 import { ScalingPressable } from './ScalingPressable'
+import { SheetSwipeBlocker } from './SheetSwipeBlocker'
 
 interface DateFieldProps extends FieldProps {
   mode: 'date' | 'datetime'
@@ -71,16 +72,18 @@ export function DateField({
         )}
       </FieldFrame>
       {openedAt && (
-        <datePicker.Picker
-          mode={mode}
-          value={value ?? openedAt}
-          maximumDate={openedAt}
-          accessibilityLabel={strings.common.chooseDate}
-          colorScheme={theme.colorScheme}
-          accentColor={theme.link}
-          onChange={onChange}
-          onClose={() => setOpenedAt(null)}
-        />
+        <SheetSwipeBlocker>
+          <datePicker.Picker
+            mode={mode}
+            value={value ?? openedAt}
+            maximumDate={openedAt}
+            accessibilityLabel={strings.common.chooseDate}
+            colorScheme={theme.colorScheme}
+            accentColor={theme.link}
+            onChange={onChange}
+            onClose={() => setOpenedAt(null)}
+          />
+        </SheetSwipeBlocker>
       )}
       {openedAt && datePicker.isInline && (
         <Button variant="text" label={strings.common.done} onPress={() => confirmDate(openedAt)} />

@@ -1,13 +1,15 @@
 import {
   createContext,
+  useCallback,
   useEffect,
+  useMemo,
   useRef,
   useState,
   type JSX,
   type ReactNode,
   type RefObject,
 } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet'
 
 import { useRequiredContext } from '@/hooks/use-app-context'
@@ -16,8 +18,13 @@ import { strings } from '@/i18n/strings'
 import { useTheme } from '@/theme/ThemeProvider'
 import { motion, radii, spacing } from '@/theme/tokens'
 
+import { SheetStateContext } from './sheet-context'
+import { SheetSwipeBlocker } from './SheetSwipeBlocker'
+
 /** The library's `CloseRequestType.BACK_PRESS`, which it does not export. */
 const BACK_PRESS_REQUEST_TYPE = 1
+/** Longer than the opening spring (about 310 ms), and than the gap in a double tap. */
+const SETTLE_DELAY_MS = 400
 
 /** `gesture` is a swipe or a tap on the backdrop; `back` is Android's back button. */
 type DismissHandler = (source: 'back' | 'gesture') => void
@@ -42,7 +49,10 @@ interface SheetProps extends SheetOptions {
   onClosed: (result: unknown) => void
 }
 
-/** Opens when it mounts. Screens present it through `useOverlays().showSheet`. */
+/**
+ * Opens when it mounts, and takes no touch until it has settled, so that the second half of a
+ * double tap hits nothing. Screens present it through `useOverlays().showSheet`.
+ */
 export function Sheet(props: SheetProps): JSX.Element {
   const { renderContent, isSwipeable = true, overlay, onClosed } = props
   const theme = useTheme()
@@ -50,6 +60,9 @@ export function Sheet(props: SheetProps): JSX.Element {
   const dismissHandlerRef = useRef<DismissHandler | null>(null)
   const [outcome, setOutcome] = useState<{ result: unknown } | null>(null)
   const [isClosed, setIsClosed] = useState(false)
+  const [isPresented, setIsPresented] = useState(false)
+  const [isSettled, setIsSettled] = useState(false)
+  const [swipeLockCount, setSwipeLockCount] = useState(0)
   const [content] = useState(() =>
     renderContent(result => setOutcome(first => first ?? { result }))
   )
@@ -63,6 +76,18 @@ export function Sheet(props: SheetProps): JSX.Element {
     if (isClosed) onClosed(outcome?.result)
   }, [isClosed, onClosed, outcome])
 
+  // The delay starts again when the native modal appears, which a busy phone does late.
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSettled(true), SETTLE_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [isPresented])
+
+  const lockSwipe = useCallback(() => {
+    setSwipeLockCount(count => count + 1)
+    return () => setSwipeLockCount(count => count - 1)
+  }, [])
+  const sheetState = useMemo(() => ({ isSettled, lockSwipe }), [isSettled, lockSwipe])
+
   function allowDismissal(requestType: number): boolean {
     const handler = dismissHandlerRef.current
     handler?.(requestType === BACK_PRESS_REQUEST_TYPE ? 'back' : 'gesture')
@@ -72,7 +97,7 @@ export function Sheet(props: SheetProps): JSX.Element {
   return (
     <ActionSheet
       ref={sheetRef}
-      gestureEnabled={isSwipeable}
+      gestureEnabled={swipeLockCount === 0}
       headerAlwaysVisible
       drawUnderStatusBar={false}
       // Android draws an elevated sheet above `overlay`.
@@ -82,11 +107,27 @@ export function Sheet(props: SheetProps): JSX.Element {
       backdropProps={{ role: 'button', 'aria-label': strings.common.dismiss }}
       containerStyle={StyleSheet.flatten([styles.sheet, { backgroundColor: theme.surface }])}
       indicatorStyle={[styles.indicator, { backgroundColor: theme.outline }]}
-      ExtraOverlayComponent={overlay}
+      ExtraOverlayComponent={
+        <>
+          {overlay}
+          {!isSettled && (
+            <View
+              testID="sheet-touch-blocker"
+              collapsable={false}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </>
+      }
+      onOpen={() => setIsPresented(true)}
       onRequestClose={allowDismissal}
       onClose={() => setIsClosed(true)}
     >
-      <DismissHandlerContext value={dismissHandlerRef}>{content}</DismissHandlerContext>
+      <DismissHandlerContext value={dismissHandlerRef}>
+        <SheetStateContext value={sheetState}>
+          {isSwipeable ? content : <SheetSwipeBlocker>{content}</SheetSwipeBlocker>}
+        </SheetStateContext>
+      </DismissHandlerContext>
     </ActionSheet>
   )
 }

@@ -1,4 +1,4 @@
-import { useState, type JSX } from 'react'
+import { use, useEffect, useRef, useState, type JSX } from 'react'
 import { StyleSheet, TextInput } from 'react-native'
 
 import { getTextLength } from '@/domain/text'
@@ -8,6 +8,7 @@ import { MAX_BAR_FONT_SCALE, sizes, spacing, typography } from '@/theme/tokens'
 
 import { AppText } from './AppText'
 import { FieldFrame, type FieldProps } from './FieldFrame'
+import { SheetStateContext } from './sheet-context'
 
 interface TextFieldProps extends FieldProps {
   value: string
@@ -32,12 +33,21 @@ export function TextField({
 }: TextFieldProps): JSX.Element {
   const theme = useTheme()
   const [isFocused, setIsFocused] = useState(false)
+  const { isSettled } = use(SheetStateContext)
+  const inputRef = useRef<TextInput>(null)
   const length = getTextLength(value)
   const isTooLong = length > maxLength
   const error = isTooLong ? strings.common.formatTooLong(maxLength) : fieldProps.error
+
+  // Android shows no keyboard for a field that is focused before its sheet's window is.
+  useEffect(() => {
+    if (autoFocus && isSettled) inputRef.current?.focus()
+  }, [autoFocus, isSettled])
+
   return (
     <FieldFrame {...fieldProps} error={error} isActive={isFocused}>
       <TextInput
+        ref={inputRef}
         aria-label={fieldProps.label}
         value={value}
         onChangeText={onChangeText}
@@ -45,7 +55,6 @@ export function TextField({
         placeholderTextColor={theme.onSurfaceVariant}
         selectionColor={theme.primary}
         keyboardAppearance={theme.colorScheme}
-        autoFocus={autoFocus}
         autoCapitalize={autoCapitalize}
         returnKeyType="done"
         onSubmitEditing={onSubmit}

@@ -1,0 +1,118 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { Modal, Text, TextInput } from 'react-native'
+import ActionSheet from 'react-native-actions-sheet'
+import { GestureDetector } from 'react-native-gesture-handler'
+
+import { AppReactContext } from '@/hooks/use-app-context'
+import { ThemeProvider } from '@/theme/ThemeProvider'
+
+import { createFakeServices } from '../../../../dev/services.fake'
+import { DateField } from '../DateField'
+import { Sheet } from '../Sheet'
+import { TextField } from '../TextField'
+
+beforeEach(() => {
+  jest.useFakeTimers()
+  jest.clearAllMocks()
+})
+
+afterEach(() => {
+  jest.useRealTimers()
+})
+
+const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs))
+const queryTouchBlocker = () => screen.queryByTestId('sheet-touch-blocker')
+
+function renderSheet(content, options = {}) {
+  render(
+    <AppReactContext value={{ services: createFakeServices() }}>
+      <ThemeProvider>
+        <Sheet {...options} renderContent={() => content} overlay={null} onClosed={jest.fn()} />
+      </ThemeProvider>
+    </AppReactContext>
+  )
+}
+
+/** The sheet's own gesture is the outermost one. */
+function isSheetPanBlocked() {
+  const [sheetPan, ...innerGestures] = screen
+    .UNSAFE_getAllByType(GestureDetector)
+    .map(detector => detector.props.gesture)
+  return innerGestures.some(({ config }) => config.blocksHandlers?.includes(sheetPan.config.ref))
+}
+
+describe('settling', () => {
+  test('blocks touches 230 ms after it opens', async () => {
+    renderSheet(<Text>Content</Text>)
+    await advanceTime(230)
+
+    expect(queryTouchBlocker()).toBeOnTheScreen()
+  })
+
+  test('takes touches once it has settled', async () => {
+    renderSheet(<Text>Content</Text>)
+    await advanceTime(400)
+
+    expect(queryTouchBlocker()).toBeNull()
+  })
+
+  test('counts the delay from a late native presentation', async () => {
+    renderSheet(<Text>Content</Text>)
+    await advanceTime(300)
+    fireEvent(screen.UNSAFE_getByType(Modal), 'show')
+    await advanceTime(230)
+
+    expect(queryTouchBlocker()).toBeOnTheScreen()
+  })
+
+  test('focuses a text field only once it has settled', async () => {
+    renderSheet(<TextField label="Name" value="" maxLength={9} autoFocus />)
+    const { focus } = screen.UNSAFE_getByType(TextInput).instance
+    await advanceTime(230)
+    expect(focus).not.toHaveBeenCalled()
+
+    await advanceTime(170)
+
+    expect(focus).toHaveBeenCalledTimes(1)
+  })
+})
+
+describe('pan gesture', () => {
+  const dateField = (
+    <DateField
+      onChange={jest.fn()}
+      label="Date"
+      mode="date"
+      icon="cat"
+      value={null}
+      isInitiallyOpen
+    />
+  )
+
+  test('is free in a swipeable sheet', () => {
+    renderSheet(<Text>Content</Text>)
+
+    expect(isSheetPanBlocked()).toBe(false)
+  })
+
+  test('is blocked over the content of a sheet that is not swipeable', () => {
+    renderSheet(<Text>Content</Text>, { isSwipeable: false })
+
+    expect(isSheetPanBlocked()).toBe(true)
+  })
+
+  test('is blocked over an inline calendar', () => {
+    renderSheet(dateField)
+
+    expect(isSheetPanBlocked()).toBe(true)
+  })
+
+  test('moves the sheet again after the calendar closes', () => {
+    renderSheet(dateField)
+    expect(screen.UNSAFE_getByType(ActionSheet).props.gestureEnabled).toBe(false)
+
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }))
+
+    expect(screen.UNSAFE_getByType(ActionSheet).props.gestureEnabled).toBe(true)
+  })
+})

@@ -1,0 +1,14 @@
+import { createContext } from 'react'
+
+export interface SheetState {
+  /** False while the sheet slides in. */
+  isSettled: boolean
+  /** Turns swiping off. Returns the function that releases this lock. */
+  lockSwipe: () => () => void
+}
+
+/** Its default describes content outside any sheet. */
+export const SheetStateContext = createContext<SheetState>({
+  isSettled: true,
+  lockSwipe: () => () => undefined,
+})
