@@ -23,6 +23,11 @@ export class FakeRecordStorage implements RecordStorage {
     return [...visibleValues]
   }
 
+  async read(key: string): Promise<string | null> {
+    const values = this.retainedValues.has(key) ? this.retainedValues : this.values
+    return values.get(key) ?? null
+  }
+
   async write(entries: readonly RecordEntry[]): Promise<void> {
     for (const [key, value] of entries) this.changeValue(key, value)
   }

@@ -131,6 +131,7 @@ test('edits and deletes the sample room', async ({ app, page }) => {
   await app.saveScreen('room-editor')
 
   await getButton(page, 'Delete room').click()
+  await page.getByRole('checkbox').click()
   await app.saveScreen('room-delete-sheet')
   await getButton(page, 'Delete').click()
   await expect(page.getByText('Draw your home')).toBeVisible()

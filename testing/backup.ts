@@ -61,7 +61,7 @@ export async function createArchive(context) {
 export async function restoreArchive(context, bytes, options = createTaskOptions()) {
   const uri = createTemporaryUri(context.services, 'zip')
   context.services.files.setBytes(uri, bytes)
-  return restoreBackup(context, await openBackupArchive(context.services, uri), options)
+  return restoreBackup(context, await openBackupArchive(context.services, uri), [], options)
 }
 
 /** Returns the records, and the hash of each file in the photo directory. */

@@ -1,5 +1,11 @@
-import { listRecords } from '@/domain/library'
-import { getPhotoFilePath } from '@/domain/schemas'
+import { listLiveRecords } from '@/domain/library'
+import {
+  bookSchema,
+  catSchema,
+  getPhotoFilePath,
+  photoSchema,
+  roamLogSchema,
+} from '@/domain/schemas'
 import { UNLOCK_PRODUCT_ID } from '@/services/billing'
 import { createTemporaryUri } from '@/storage/cache-files'
 import { storePhotoFile } from '@/storage/photo-files'
@@ -9,6 +15,7 @@ import { loadAppContext } from '@/store/hydration'
 import { createSolidFrame } from '../dev/camera.fake'
 
 const CREATION_TIME = '2025-01-01T12:00:00.000Z'
+const CREATION_TIMES = { createdAt: CREATION_TIME, updatedAt: CREATION_TIME }
 
 let idCount = 0
 
@@ -18,20 +25,17 @@ export function createId() {
   return `00000000-0000-4000-8000-${String(idCount).padStart(12, '0')}`
 }
 
+// Each factory takes its defaults from the schema, and leaves `fields` unvalidated.
+
 export function createCat(fields = {}) {
-  return {
-    id: createId(),
-    name: 'Miso',
-    startDate: '2025-03-01',
-    createdAt: CREATION_TIME,
-    ...fields,
-  }
+  const cat = { id: createId(), name: 'Miso', startDate: '2025-03-01', ...CREATION_TIMES }
+  return { ...catSchema.parse(cat), ...fields }
 }
 
 /** Returns a record without a file. */
 export function createPhoto(fields = {}) {
-  const id = fields.id ?? createId()
-  return {
+  const id = createId()
+  const photo = photoSchema.parse({
     id,
     catId: createId(),
     filePath: getPhotoFilePath(id),
@@ -39,34 +43,32 @@ export function createPhoto(fields = {}) {
     width: 64,
     height: 64,
     byteCount: 1,
-    rotationDegrees: 0,
-    alignment: null,
-    contentHash: 'unhashed',
-    sourceHash: null,
-    createdAt: CREATION_TIME,
-    ...fields,
-  }
+    contentHash: `hash-${id}`,
+    alignmentStatus: fields.alignment ? 'manual' : 'none',
+    ...CREATION_TIMES,
+  })
+  return { ...photo, filePath: getPhotoFilePath(fields.id ?? id), ...fields }
 }
 
 export function createRoom(fields = {}) {
-  const timestamps = { createdAt: CREATION_TIME, updatedAt: CREATION_TIME }
   return {
     id: createId(),
     catId: createId(),
     name: 'Our home',
     shapes: [],
-    ...timestamps,
+    ...CREATION_TIMES,
     ...fields,
   }
 }
 
 export function createLog(fields = {}) {
   const loggedAt = '2025-03-05T12:00:00.000Z'
-  return { id: createId(), roomId: createId(), x: 500, y: 500, loggedAt, note: null, ...fields }
+  const log = { id: createId(), roomId: createId(), x: 500, y: 500, loggedAt, note: null }
+  return { ...roamLogSchema.parse({ ...log, updatedAt: CREATION_TIME }), ...fields }
 }
 
 export function createBook(photos, fields = {}) {
-  return {
+  const book = bookSchema.parse({
     id: createId(),
     catId: photos[0]?.catId ?? createId(),
     title: 'Tiny days',
@@ -74,8 +76,8 @@ export function createBook(photos, fields = {}) {
     coverPhotoId: photos[0]?.id ?? null,
     photoIds: photos.map(photo => photo.id),
     updatedAt: CREATION_TIME,
-    ...fields,
-  }
+  })
+  return { ...book, ...fields }
 }
 
 /** Stores a photo with a real JPEG: `frame`, or a small square of its own color. */
@@ -84,7 +86,7 @@ export async function seedPhoto(services, fields, frame = undefined) {
   const id = createId()
   const sourceUri = createTemporaryUri(services, 'jpg')
   services.files.setBytes(sourceUri, bytes)
-  const storedFile = await storePhotoFile(services.files, sourceUri, id)
+  const storedFile = await storePhotoFile(services, sourceUri, id)
   const photo = createPhoto({ id, width, height, ...storedFile, ...fields })
   await writeRecords(services.records, { photos: [photo] })
   return photo
@@ -120,8 +122,9 @@ export function listPhotoFileNames({ files }) {
   return files.listDirectory(`${files.documentDirectoryUri}photos/`).map(({ name }) => name)
 }
 
+/** Leaves out the photos in Recently deleted. */
 export function getStateRecords(context) {
-  return listRecords(context.store.getState().library)
+  return listLiveRecords(context.store.getState().library)
 }
 
 /** Resolves once the queued transactions, such as the removal after a deletion, have settled. */

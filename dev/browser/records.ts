@@ -1,4 +1,4 @@
-import { createStore, delMany, entries, setMany } from 'idb-keyval'
+import { createStore, delMany, entries, get, setMany } from 'idb-keyval'
 
 import type { RecordStorage } from '@/services/records'
 
@@ -7,6 +7,7 @@ export function createRecordStorage(): RecordStorage {
   const store = createStore('purrlapse-records', 'records')
   return {
     readAll: () => entries<string, string>(store),
+    read: async key => (await get<string>(key, store)) ?? null,
     write: records =>
       setMany(
         records.map(([key, value]) => [key, value]),

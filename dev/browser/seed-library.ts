@@ -1,8 +1,18 @@
 import { subDays } from 'date-fns/subDays'
 import { subMinutes } from 'date-fns/subMinutes'
 
-import type { RecordSet } from '@/domain/library'
-import { getPhotoFilePath, type Cat, type Photo, type RoamLog, type Room } from '@/domain/schemas'
+import { migrateRecords } from '@/domain/record-migration'
+import type { RecordSet } from '@/domain/record-types'
+import {
+  catSchema,
+  getPhotoFilePath,
+  photoSchema,
+  roamLogSchema,
+  type Cat,
+  type Photo,
+  type RoamLog,
+  type Room,
+} from '@/domain/schemas'
 import { createTimestamp, getWallClockDate } from '@/domain/timestamps'
 import { UNLOCK_PRODUCT_ID } from '@/services/billing'
 import { getPhotoUri, storePhotoFile } from '@/storage/photo-files'
@@ -23,24 +33,24 @@ export interface CatSeed extends Partial<Cat> {
   generatedLogCount?: number
 }
 
-interface PhotoSeed extends Partial<Pick<Photo, 'id' | 'rotationDegrees' | 'alignment'>> {
+interface PhotoSeed extends Partial<Omit<Photo, keyof PhotoFileFields>> {
   takenAt: string
 }
 
 export interface LibrarySeed {
   cats?: CatSeed[]
   isUnlocked?: boolean
-  /** Complete records, which are validated and written last. */
+  /** Complete records of any format version, which are validated and written last. */
   records?: RecordChanges
   /** Values by storage key, written without validation. */
   rawRecords?: Record<string, string>
 }
 
 /** The records that `cats` produced, in the order of the seed. */
-export type SeedResult = Omit<RecordSet, 'books'>
+export type SeedResult = Pick<RecordSet, 'cats' | 'photos' | 'rooms' | 'logs'>
 
 type PhotoFileFields = Pick<Photo, 'filePath' | 'width' | 'height' | 'byteCount' | 'contentHash'>
-type PhotoPlan = Omit<Photo, keyof PhotoFileFields>
+type PhotoPlan = PhotoSeed & Pick<Photo, 'id' | 'catId'>
 
 const MAX_IMAGE_SIZE = 2732
 const MAX_KITTEN_IMAGE_COUNT = 8
@@ -52,35 +62,40 @@ function listPhotoPlans(catId: string, seed: CatSeed, now: Date): PhotoPlan[] {
     createTimestamp(subDays(now, generatedPhotoCount - 1 - index))
   )
   return [...photos, ...generatedTimestamps].map(photo => {
-    const fields = typeof photo === 'string' ? { takenAt: photo } : photo
+    const fields: PhotoSeed = typeof photo === 'string' ? { takenAt: photo } : photo
     const takenAt = fields.takenAt.includes('T')
       ? fields.takenAt
       : createTimestamp(getWallClockDate(fields.takenAt))
-    const defaults = { rotationDegrees: 0, alignment: null, sourceHash: null } as const
-    return { id: crypto.randomUUID(), catId, ...defaults, ...fields, takenAt, createdAt: takenAt }
+    const alignmentStatus = fields.alignment ? 'manual' : 'none'
+    const defaults = { alignmentStatus, createdAt: takenAt, updatedAt: takenAt } as const
+    return { id: crypto.randomUUID(), catId, ...defaults, ...fields, takenAt }
   })
 }
 
 function generateLogs(roomId: string, logCount: number, now: Date): RoamLog[] {
-  return Array.from({ length: logCount }, (_, index) => ({
-    id: crypto.randomUUID(),
-    roomId,
-    x: 100 + ((index * 337) % 797),
-    y: 100 + ((index * 541) % 787),
-    loggedAt: createTimestamp(subMinutes(now, index * LOG_INTERVAL_MINUTES)),
-    note: null,
-  }))
+  return Array.from({ length: logCount }, (_, index) =>
+    roamLogSchema.parse({
+      updatedAt: createTimestamp(now),
+      id: crypto.randomUUID(),
+      roomId,
+      x: 100 + ((index * 337) % 797),
+      y: 100 + ((index * 541) % 787),
+      loggedAt: createTimestamp(subMinutes(now, index * LOG_INTERVAL_MINUTES)),
+      note: null,
+    })
+  )
 }
 
 async function storeImage(
-  { files, images }: BrowserServices,
+  services: BrowserServices,
   photoId: string,
   image: Blob
 ): Promise<PhotoFileFields> {
+  const { files, images } = services
   const sourceUri = await files.writeCacheFile(image, 'jpg')
   const { uri, width, height } = await images.resizeToFit(sourceUri, MAX_IMAGE_SIZE)
   await files.deleteFile(sourceUri)
-  return { width, height, ...(await storePhotoFile(files, uri, photoId)) }
+  return { width, height, ...(await storePhotoFile(services, uri, photoId)) }
 }
 
 /** Stores each image once. Later photos link to those files, so that 10,000 take seconds. */
@@ -96,7 +111,9 @@ async function storePhotos(
   for (const [index, plan] of plans.entries()) {
     const original = photos[index % imageCount]
     if (original) {
-      photos.push({ ...original, ...plan, filePath: getPhotoFilePath(plan.id) })
+      const { width, height, byteCount, contentHash } = original
+      const filePath = getPhotoFilePath(plan.id)
+      photos.push(photoSchema.parse({ ...plan, filePath, width, height, byteCount, contentHash }))
       const sourceUri = getPhotoUri(files, original.id)
       links.push({ sourceUri, destinationUri: getPhotoUri(files, plan.id) })
     } else {
@@ -104,7 +121,7 @@ async function storePhotos(
       const image = base64
         ? await decodeBase64(base64)
         : createKittenBlob(index, index / imageCount)
-      photos.push({ ...plan, ...(await storeImage(services, plan.id, image)) })
+      photos.push(photoSchema.parse({ ...plan, ...(await storeImage(services, plan.id, image)) }))
     }
   }
   await files.createLinks(links)
@@ -124,9 +141,9 @@ export async function seedLibrary(
   const logsByRoom: RoamLog[][] = []
 
   for (const [index, catSeed] of (seed.cats ?? []).entries()) {
-    const { name, id = crypto.randomUUID(), startDate = null, generatedLogCount } = catSeed
+    const { id = crypto.randomUUID(), startDate = null, generatedLogCount } = catSeed
     const createdAt = catSeed.createdAt ?? createTimestamp(new Date(now.getTime() + index))
-    cats.push({ id, name, startDate, createdAt })
+    cats.push(catSchema.parse({ updatedAt: createdAt, ...catSeed, id, startDate, createdAt }))
     photoPlansByCat.push(listPhotoPlans(id, catSeed, now))
     if (generatedLogCount === undefined) continue
     const room = { ...createSampleRoom(id, now), id: crypto.randomUUID() }
@@ -146,7 +163,7 @@ export async function seedLibrary(
     ...result,
     entitlement: seed.isUnlocked ? entitlement : null,
   })
-  await writeRecords(services.records, seed.records ?? {})
+  await writeRecords(services.records, migrateRecords({ ...seed.records }, 1))
   await services.records.write(Object.entries(seed.rawRecords ?? {}))
   return result
 }

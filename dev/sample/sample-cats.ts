@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays'
 import { set } from 'date-fns/set'
 import { subDays } from 'date-fns/subDays'
 
-import type { Book, Cat } from '@/domain/schemas'
+import { catSchema, type Book, type Cat } from '@/domain/schemas'
 import { createCalendarDate, createTimestamp } from '@/domain/timestamps'
 
 import { createSampleId } from './sample-ids'
@@ -52,12 +52,13 @@ export const BISCUIT: CatProfile = {
 
 export function createSampleCat(profile: CatProfile, now: Date): Cat {
   const startTime = subDays(now, profile.ageDays)
-  return {
+  return catSchema.parse({
     id: profile.id,
     name: profile.name,
     startDate: createCalendarDate(startTime),
     createdAt: createTimestamp(startTime),
-  }
+    updatedAt: createTimestamp(startTime),
+  })
 }
 
 /** Returns the cat's photos, oldest first. */

@@ -1,5 +1,5 @@
 import type { Size } from '@/domain/geometry'
-import type { Photo } from '@/domain/schemas'
+import { photoSchema, type Photo } from '@/domain/schemas'
 import { renderJpeg } from '@/rendering/offscreen'
 import type { Services } from '@/services'
 import { createTemporaryUri } from '@/storage/cache-files'
@@ -35,21 +35,19 @@ async function storeSamplePhoto(services: Services, plan: PhotoPlan): Promise<Ph
   const { id, catId, takenAt, pose } = plan
   const temporaryUri = createTemporaryUri(services, 'jpg')
   const bytes = renderJpeg(PHOTO_SIZE, canvas => drawKitten(canvas, PHOTO_SIZE, pose))
-  await writeFile(files, temporaryUri, bytes)
+  await writeFile(services, temporaryUri, bytes)
   // A failed earlier load can have left this file without a record.
-  await discardFile(files, getPhotoUri(files, id))
-  const storedFile = await storePhotoFile(files, temporaryUri, id)
-  return {
+  await discardFile(services, getPhotoUri(files, id))
+  const storedFile = await storePhotoFile(services, temporaryUri, id)
+  return photoSchema.parse({
     id,
     catId,
     takenAt,
     ...PHOTO_SIZE,
     ...storedFile,
-    rotationDegrees: 0,
-    alignment: null,
-    sourceHash: null,
     createdAt: takenAt,
-  }
+    updatedAt: takenAt,
+  })
 }
 
 /**

@@ -101,6 +101,7 @@ export function createSampleLogs(now: Date): RoamLog[] {
       x: Math.round(x + w * getRandomValue(0.15, 0.85)),
       y: Math.round(y + h * getRandomValue(0.3, 0.8)),
       loggedAt: createTimestamp(time),
+      updatedAt: createTimestamp(time),
       note: NOTES_BY_LOG_INDEX[index] ?? null,
     }
   })

@@ -1,66 +1,56 @@
 import { z } from 'zod'
 
-import { InvalidBackupError, NewerVersionError } from './errors'
-import type { RecordSet } from './library'
-import {
-  bookSchema,
-  catSchema,
-  photoSchema,
-  roamLogSchema,
-  roomSchema,
-  settingsSchema,
-  type Settings,
-} from './schemas'
+import { MAX_PART_COUNT } from './backup-parts'
+import { InvalidBackupError } from './errors'
+import type { Size } from './geometry'
+import { FORMAT_VERSION, migrateRecords, type RawRecords } from './record-migration'
+import { createRecordSet, RECORD_DEFINITIONS, type RecordSet } from './record-types'
+import { preferencesSchema, type Preferences } from './schemas'
+import { idSchema, timestampSchema } from './schemas/fields'
 
 export const MANIFEST_ENTRY_NAME = 'manifest.json'
 /** The limit for the manifest and for each photo, after inflation. */
 export const MAX_ENTRY_BYTE_COUNT = 50_000_000
 
 const FORMAT_NAME = 'purrlapse-backup'
-const FORMAT_VERSION = 1
+/** The limit for a list inside a record. The app writes up to 300 shapes and 200 book photos. */
+const MAX_NESTED_ITEM_COUNT = 2000
+/** The app stores up to 7.5 megapixels. */
+const MAX_PIXEL_COUNT = 50_000_000
 
-function createListSchema<T extends { id: string }>(schema: z.ZodType<T>): z.ZodType<readonly T[]> {
-  return z.array(schema).refine(items => new Set(items.map(({ id }) => id)).size === items.length)
-}
+const headerSchema = z.looseObject({
+  format: z.literal(FORMAT_NAME),
+  formatVersion: z.int().positive(),
+})
 
-const headerSchema = z.object({ format: z.literal(FORMAT_NAME), formatVersion: z.int().positive() })
-
-const preferencesSchema = settingsSchema.omit({ lastBackupAt: true })
+const detailsSchema = z.object({
+  createdAt: timestampSchema,
+  partNumber: z.int().positive(),
+  partCount: z.int().positive().max(MAX_PART_COUNT),
+  preferences: preferencesSchema,
+})
 
 const backupFileSchema = z.object({
   /** The photo's id. A file that had no record has no match in `photos`. */
-  id: z.guid(),
+  id: idSchema,
   /** Relative to the manifest. It locates an entry, and is never used as a path. */
   entryName: z.string(),
   byteCount: z.int().nonnegative(),
   contentHash: z.string(),
 })
 
-const manifestSchema = headerSchema.extend({
-  createdAt: z.iso.datetime({ offset: true }),
-  partNumber: z.int().positive(),
-  partCount: z.int().positive(),
-  preferences: preferencesSchema,
-  cats: createListSchema(catSchema),
-  photos: createListSchema(photoSchema),
-  rooms: createListSchema(roomSchema),
-  logs: createListSchema(roamLogSchema),
-  books: createListSchema(bookSchema),
-  files: createListSchema(backupFileSchema),
-})
-
 export type BackupFile = z.infer<typeof backupFileSchema>
-export type BackupManifest = z.infer<typeof manifestSchema>
-export type Preferences = z.infer<typeof preferencesSchema>
 
-export function getPreferences(settings: Settings): Preferences {
-  return preferencesSchema.parse(settings)
+export interface BackupManifest extends RecordSet, z.infer<typeof detailsSchema> {
+  format: typeof FORMAT_NAME
+  formatVersion: number
+  files: readonly BackupFile[]
 }
 
 /** Returns the manifest of a single part with no files, which is also a snapshot's content. */
 export function createManifest(
-  { cats, photos, rooms, logs, books }: RecordSet,
-  settings: Settings,
+  records: RecordSet,
+  preferences: Preferences,
   createdAt: string
 ): BackupManifest {
   return {
@@ -69,14 +59,14 @@ export function createManifest(
     createdAt,
     partNumber: 1,
     partCount: 1,
-    preferences: getPreferences(settings),
-    cats,
-    photos,
-    rooms,
-    logs,
-    books,
+    preferences,
+    ...records,
     files: [],
   }
+}
+
+export function isOversizedImage({ width, height }: Size): boolean {
+  return width * height > MAX_PIXEL_COUNT
 }
 
 function parseJson(bytes: Uint8Array): unknown {
@@ -87,21 +77,50 @@ function parseJson(bytes: Uint8Array): unknown {
   }
 }
 
-/** Throws `InvalidBackupError` or `NewerVersionError`. */
+/** Returns a manifest's fields, not migrated or validated. Throws `InvalidBackupError`. */
+export function parseManifestHeader(bytes: Uint8Array): z.infer<typeof headerSchema> {
+  const header = headerSchema.safeParse(parseJson(bytes))
+  if (header.success) return header.data
+  throw new InvalidBackupError('notBackup', `expectedFormat=${FORMAT_NAME}`)
+}
+
+function parseField<T>(schema: z.ZodType<T>, value: unknown, name: string): T {
+  const result = schema.safeParse(value)
+  if (result.success) return result.data
+  throw new InvalidBackupError('damaged', `field=${name}`, { cause: result.error })
+}
+
+/** Stops at the first invalid item, where `z.array` would collect an issue for each of them. */
+function parseList<T extends { id: string }>(
+  schema: z.ZodType<T>,
+  json: RawRecords,
+  name: string
+): T[] {
+  const list = json[name]
+  if (!Array.isArray(list)) throw new InvalidBackupError('damaged', `list missing: field=${name}`)
+  const items = list.map(value => parseField(schema, value, name))
+  if (new Set(items.map(item => item.id)).size === items.length) return items
+  throw new InvalidBackupError('damaged', `duplicate id: field=${name}`)
+}
+
+function hasOversizedList(record: unknown): boolean {
+  return Object.values(record ?? {}).some(
+    value => Array.isArray(value) && value.length > MAX_NESTED_ITEM_COUNT
+  )
+}
+
+/** Migrates and validates a manifest. Throws `InvalidBackupError` or `NewerVersionError`. */
 export function parseManifest(bytes: Uint8Array): BackupManifest {
-  const json = parseJson(bytes)
-  const header = headerSchema.safeParse(json)
-  if (!header.success) {
-    throw new InvalidBackupError('notBackup', `expectedFormat=${FORMAT_NAME}`, {
-      cause: header.error,
-    })
+  const header = parseManifestHeader(bytes)
+  if (Object.values(header).some(list => Array.isArray(list) && list.some(hasOversizedList))) {
+    throw new InvalidBackupError('oversized', `maxNestedItemCount=${MAX_NESTED_ITEM_COUNT}`)
   }
-  const { formatVersion } = header.data
-  if (formatVersion > FORMAT_VERSION) {
-    throw new NewerVersionError(`formatVersion=${formatVersion} supportedVersion=${FORMAT_VERSION}`)
+  const json = migrateRecords(header, header.formatVersion)
+  const { preferences, createdAt, ...part } = parseField(detailsSchema, json, 'details')
+  const records = createRecordSet(type => parseList(RECORD_DEFINITIONS[type].schema, json, type))
+  if (records.photos.some(isOversizedImage)) {
+    throw new InvalidBackupError('oversized', `maxPixelCount=${MAX_PIXEL_COUNT}`)
   }
-  const manifest = manifestSchema.safeParse(json)
-  if (manifest.success) return manifest.data
-  const path = manifest.error.issues[0]?.path.join('.')
-  throw new InvalidBackupError('damaged', `path=${path}`, { cause: manifest.error })
+  const files = parseList(backupFileSchema, json, 'files')
+  return { ...createManifest(records, preferences, createdAt), ...part, files }
 }

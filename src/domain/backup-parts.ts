@@ -4,7 +4,7 @@ const MAX_PART_BYTE_COUNT = 2_000_000_000
 /** Keeps a part's manifest and entry count well within their limits. */
 const MAX_PART_FILE_COUNT = 20_000
 /** Saving more parts than this, one by one, is not a practical backup. */
-const MAX_PART_COUNT = 100
+export const MAX_PART_COUNT = 100
 /** An upper bound for one photo's record and zip headers, with the longest name. */
 const FILE_OVERHEAD_BYTE_COUNT = 2500
 

@@ -1,61 +1,93 @@
+import { mergeGroups, removeFromGroups, type RecordGroups } from './record-lists'
 import {
-  mergeGroups,
-  mergeSorted,
-  removeByIds,
-  removeFromGroups,
-  type RecordGroups,
-} from './record-lists'
-import type { Book, Cat, Deletion, Photo, RoamLog, Room } from './schemas'
-
-/** Flat lists of records, as they are stored. */
-export interface RecordSet {
-  cats: readonly Cat[]
-  photos: readonly Photo[]
-  rooms: readonly Room[]
-  logs: readonly RoamLog[]
-  books: readonly Book[]
-}
+  createRecordSet,
+  mapRecordTypes,
+  RECORD_DEFINITIONS,
+  RECORD_TYPES,
+  type RecordsByType,
+  type RecordSet,
+  type RecordType,
+} from './record-types'
+import type { Book, Cat, JournalEntry, Photo, RoamLog, Room } from './schemas'
 
 /**
- * Every record, indexed for the screens. Each list is sorted oldest first, and keeps its identity
- * until one of its records changes.
+ * Every record, grouped by the id of its parent. Each list is sorted oldest first, and keeps its
+ * identity until one of its records changes.
  */
-export interface Library {
-  cats: readonly Cat[]
-  photosByCatId: RecordGroups<Photo>
-  rooms: readonly Room[]
-  logsByRoomId: RecordGroups<RoamLog>
-  books: readonly Book[]
-}
+export type Library = { readonly [Type in RecordType]: RecordGroups<RecordsByType[Type]> }
 
-export const EMPTY_LIBRARY: Library = {
-  cats: [],
-  photosByCatId: {},
-  rooms: [],
-  logsByRoomId: {},
-  books: [],
-}
-
+/** The group of the records that have no parent. */
+const ROOT_GROUP_ID = 'root'
+/** The group of the photos in Recently deleted, which no cat's list includes. */
+const DELETED_GROUP_ID = 'deleted'
 const NO_RECORDS: readonly never[] = []
 
-export function getCat(library: Library, catId: string): Cat | undefined {
-  return library.cats.find(cat => cat.id === catId)
+function createLibrary(
+  getGroups: <Type extends RecordType>(type: Type) => RecordGroups<RecordsByType[Type]>
+): Library {
+  return mapRecordTypes(getGroups) as Library
 }
 
-export function getRoom(library: Library, roomId: string): Room | undefined {
-  return library.rooms.find(room => room.id === roomId)
-}
+export const EMPTY_LIBRARY = createLibrary(() => ({}))
 
-export function getBook(library: Library, bookId: string): Book | undefined {
-  return library.books.find(book => book.id === bookId)
+export function getCats(library: Library): readonly Cat[] {
+  return library.cats[ROOT_GROUP_ID] ?? NO_RECORDS
 }
 
 export function getCatPhotos(library: Library, catId: string): readonly Photo[] {
-  return library.photosByCatId[catId] ?? NO_RECORDS
+  return library.photos[catId] ?? NO_RECORDS
+}
+
+export function getDeletedPhotos(library: Library): readonly Photo[] {
+  return library.photos[DELETED_GROUP_ID] ?? NO_RECORDS
+}
+
+export function getCatEntries(library: Library, catId: string): readonly JournalEntry[] {
+  return library.entries[catId] ?? NO_RECORDS
+}
+
+export function getCatRooms(library: Library, catId: string): readonly Room[] {
+  return library.rooms[catId] ?? NO_RECORDS
 }
 
 export function getRoomLogs(library: Library, roomId: string): readonly RoamLog[] {
-  return library.logsByRoomId[roomId] ?? NO_RECORDS
+  return library.logs[roomId] ?? NO_RECORDS
+}
+
+export function getCatBooks(library: Library, catId: string): readonly Book[] {
+  return library.books[catId] ?? NO_RECORDS
+}
+
+/** Returns every record of `type`, whatever its parent is, including deleted photos. */
+export function listRecordsOfType<Type extends RecordType>(
+  library: Library,
+  type: Type
+): readonly RecordsByType[Type][] {
+  const groups: RecordGroups<RecordsByType[Type]> = library[type]
+  const noRecords: RecordsByType[Type][] = []
+  return noRecords.concat(...Object.values(groups))
+}
+
+export function listRecords(library: Library): RecordSet {
+  return createRecordSet(type => listRecordsOfType(library, type))
+}
+
+/** Leaves out the photos in Recently deleted. */
+export function listLiveRecords(library: Library): RecordSet {
+  const records = listRecords(library)
+  return { ...records, photos: records.photos.filter(photo => photo.deletedAt === null) }
+}
+
+export function getCat(library: Library, catId: string): Cat | undefined {
+  return getCats(library).find(cat => cat.id === catId)
+}
+
+export function getRoom(library: Library, roomId: string): Room | undefined {
+  return listRecordsOfType(library, 'rooms').find(room => room.id === roomId)
+}
+
+export function getBook(library: Library, bookId: string): Book | undefined {
+  return listRecordsOfType(library, 'books').find(book => book.id === bookId)
 }
 
 /** Returns the cat's most recent photo by `takenAt`. */
@@ -63,71 +95,37 @@ export function getOverlayPhoto(library: Library, catId: string): Photo | undefi
   return getCatPhotos(library, catId).at(-1)
 }
 
+/** Counts the photos in the cats' timelines. */
 export function countPhotos(library: Library): number {
-  return Object.values(library.photosByCatId).reduce((sum, photos) => sum + photos.length, 0)
+  return getCats(library).reduce((sum, cat) => sum + getCatPhotos(library, cat.id).length, 0)
 }
 
-export function listRecords(library: Library): RecordSet {
-  return {
-    cats: library.cats,
-    photos: Object.values(library.photosByCatId).flat(),
-    rooms: library.rooms,
-    logs: Object.values(library.logsByRoomId).flat(),
-    books: library.books,
-  }
-}
-
-/** Adds `records`, replacing those with the same id. A record cannot change its parent. */
-export function mergeRecords(library: Library, records: Partial<RecordSet>): Library {
-  return {
-    cats: mergeSorted(library.cats, records.cats, cat => cat.createdAt),
-    photosByCatId: mergeGroups(
-      library.photosByCatId,
-      records.photos,
-      photo => photo.catId,
-      photo => photo.takenAt
-    ),
-    rooms: mergeSorted(library.rooms, records.rooms, room => room.createdAt),
-    logsByRoomId: mergeGroups(
-      library.logsByRoomId,
-      records.logs,
-      log => log.roomId,
-      log => log.loggedAt
-    ),
-    books: mergeSorted(library.books, records.books, book => book.updatedAt),
-  }
-}
-
-/** Removes the records of `deletion`, and removes its photos from the remaining books. */
-export function applyDeletion(library: Library, deletion: Deletion): Library {
-  const remainingLogs = Object.entries(library.logsByRoomId).filter(
-    ([roomId]) => !deletion.roomIds.includes(roomId)
+export function countRecords(library: Library): number {
+  return RECORD_TYPES.flatMap(type => Object.values<readonly unknown[]>(library[type])).reduce(
+    (sum, group) => sum + group.length,
+    0
   )
-  const photoIds = new Set(deletion.photoIds)
-  const photosByCatId = removeFromGroups(library.photosByCatId, photoIds)
-  return {
-    cats: removeByIds(library.cats, new Set(deletion.catIds)),
-    photosByCatId,
-    rooms: removeByIds(library.rooms, new Set(deletion.roomIds)),
-    logsByRoomId: removeFromGroups(Object.fromEntries(remainingLogs), new Set(deletion.logIds)),
-    books: removeByIds(library.books, new Set(deletion.bookIds)).map(book =>
-      removeBookPhotos(book, photoIds, photosByCatId[book.catId] ?? NO_RECORDS)
-    ),
-  }
 }
 
-/** A removed cover falls back to the book's oldest photo among `catPhotos`. */
-function removeBookPhotos(
-  book: Book,
-  removedIds: ReadonlySet<string>,
-  catPhotos: readonly Photo[]
-): Book {
-  const photoIds = book.photoIds.filter(id => !removedIds.has(id))
-  const isCoverRemoved = book.coverPhotoId !== null && removedIds.has(book.coverPhotoId)
-  if (!isCoverRemoved) {
-    return photoIds.length === book.photoIds.length ? book : { ...book, photoIds }
-  }
-  const remainingIds = new Set(photoIds)
-  const coverPhotoId = catPhotos.find(photo => remainingIds.has(photo.id))?.id ?? null
-  return { ...book, photoIds, coverPhotoId }
+function getGroupId<Type extends RecordType>(type: Type, record: RecordsByType[Type]): string {
+  if ('deletedAt' in record && record.deletedAt !== null) return DELETED_GROUP_ID
+  return RECORD_DEFINITIONS[type].parent?.getId(record) ?? ROOT_GROUP_ID
+}
+
+/** Adds `records`, replacing those with the same id, also under another parent. */
+export function putRecords(library: Library, records: Partial<RecordSet>): Library {
+  return createLibrary(type =>
+    mergeGroups(
+      library[type],
+      records[type] ?? NO_RECORDS,
+      record => getGroupId(type, record),
+      RECORD_DEFINITIONS[type].getSortTime
+    )
+  )
+}
+
+export function removeRecords(library: Library, records: RecordSet): Library {
+  return createLibrary(type =>
+    removeFromGroups(library[type], new Set(records[type].map(record => record.id)))
+  )
 }

@@ -1,3 +1,5 @@
+import { getCalendarDate } from './timestamps'
+
 interface Identified {
   id: string
 }
@@ -7,42 +9,45 @@ export type RecordGroups<T> = Readonly<Record<string, readonly T[]>>
 
 interface SortEntry<T> {
   record: T
+  calendarDate: string
   time: number
 }
 
 function compareEntries<T extends Identified>(first: SortEntry<T>, second: SortEntry<T>): number {
+  if (first.calendarDate !== second.calendarDate) {
+    return first.calendarDate < second.calendarDate ? -1 : 1
+  }
   return first.time - second.time || (first.record.id < second.record.id ? -1 : 1)
 }
 
 /**
- * Merges `changes` into `sortedRecords` by instant, then by id, replacing records with the same id.
- * It parses O(k log n) timestamps for k changes, so one edit stays fast in a long list.
+ * Merges `changes` into `sortedRecords` by written calendar day, then instant, then id. It
+ * parses O(k log n) timestamps for k changes, so one edit stays fast.
  */
 export function mergeSorted<T extends Identified>(
   sortedRecords: readonly T[],
-  changes: readonly T[] | undefined,
+  changes: readonly T[],
   getTimestamp: (record: T) => string
 ): readonly T[] {
-  if (!changes?.length) return sortedRecords
-  const createEntry = (record: T): SortEntry<T> => ({
-    record,
-    time: Date.parse(getTimestamp(record)),
-  })
+  if (changes.length === 0) return sortedRecords
+  const createEntry = (record: T): SortEntry<T> => {
+    const timestamp = getTimestamp(record)
+    return { record, calendarDate: getCalendarDate(timestamp), time: Date.parse(timestamp) }
+  }
   const additions = changes.map(createEntry).sort(compareEntries)
   if (sortedRecords.length === 0) return additions.map(addition => addition.record)
 
-  const kept = removeByIds(sortedRecords, new Set(changes.map(record => record.id)))
   const segments: T[][] = []
   let startIndex = 0
   for (const addition of additions) {
     const endIndex = findPartitionIndex(
-      kept,
+      sortedRecords,
       record => compareEntries(createEntry(record), addition) < 0
     )
-    segments.push(kept.slice(startIndex, endIndex), [addition.record])
+    segments.push(sortedRecords.slice(startIndex, endIndex), [addition.record])
     startIndex = endIndex
   }
-  segments.push(kept.slice(startIndex))
+  segments.push(sortedRecords.slice(startIndex))
   return segments.flat()
 }
 
@@ -69,16 +74,17 @@ export function groupByKey<T>(items: readonly T[], getKey: (item: T) => string):
   return groups
 }
 
+/** Replaces the records with the ids of `changes`, whichever group holds them. */
 export function mergeGroups<T extends Identified>(
   groups: RecordGroups<T>,
-  changes: readonly T[] | undefined,
+  changes: readonly T[],
   getParentId: (record: T) => string,
   getTimestamp: (record: T) => string
 ): RecordGroups<T> {
-  if (!changes?.length) return groups
-  const merged = { ...groups }
+  if (changes.length === 0) return groups
+  const merged = { ...removeFromGroups(groups, new Set(changes.map(record => record.id))) }
   for (const [parentId, groupChanges] of groupByKey(changes, getParentId)) {
-    merged[parentId] = mergeSorted(groups[parentId] ?? [], groupChanges, getTimestamp)
+    merged[parentId] = mergeSorted(merged[parentId] ?? [], groupChanges, getTimestamp)
   }
   return merged
 }
@@ -119,6 +125,7 @@ export function removeFromGroups<T extends Identified>(
   groups: RecordGroups<T>,
   ids: ReadonlySet<string>
 ): RecordGroups<T> {
+  if (ids.size === 0) return groups
   const entries = Object.entries(groups)
     .map(([parentId, records]) => [parentId, removeByIds(records, ids)] as const)
     .filter(([, records]) => records.length > 0)

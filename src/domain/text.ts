@@ -3,6 +3,8 @@ export const MAX_ROOM_NAME_LENGTH = 30
 export const MAX_SHAPE_LABEL_LENGTH = 30
 export const MAX_NOTE_LENGTH = 120
 export const MAX_BOOK_TITLE_LENGTH = 60
+export const MAX_CAPTION_LENGTH = 60
+export const MAX_ENTRY_NOTE_LENGTH = 500
 
 export type TextError = 'empty' | 'tooLong'
 

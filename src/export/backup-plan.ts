@@ -7,8 +7,8 @@ import {
 import { splitIntoParts } from '@/domain/backup-parts'
 import { getDayOneDate } from '@/domain/day-count'
 import { createSafeFileName } from '@/domain/file-names'
-import { getCat, getCatPhotos, listRecords, type Library } from '@/domain/library'
-import type { Photo, Settings } from '@/domain/schemas'
+import { getCat, getCatPhotos, getCats, listLiveRecords, type Library } from '@/domain/library'
+import { preferencesSchema, type Photo, type Settings } from '@/domain/schemas'
 import { getCalendarDate } from '@/domain/timestamps'
 import { formatPhotoDay } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
@@ -47,7 +47,7 @@ function listNamedPhotos({ library, unrecordedPhotoIds }: BackupSource): NamedPh
   // A cat's directory must not take the manifest's name.
   createName(MANIFEST_ENTRY_NAME)
 
-  const catPhotos = library.cats.flatMap(cat => {
+  const catPhotos = getCats(library).flatMap(cat => {
     const directoryName = createName(createSafeFileName(cat.name, unnamedCat))
     const photos = getCatPhotos(library, cat.id)
     const dayOneDate = getDayOneDate(cat, photos)
@@ -59,8 +59,8 @@ function listNamedPhotos({ library, unrecordedPhotoIds }: BackupSource): NamedPh
   })
 
   const directoryName = createName(orphanDirectory)
-  const photosWithoutCat = Object.entries(library.photosByCatId)
-    .flatMap(([catId, photos]) => (getCat(library, catId) ? [] : photos))
+  const photosWithoutCat = listLiveRecords(library)
+    .photos.filter(photo => !getCat(library, photo.catId))
     .map(record => {
       const baseName = `${directoryName}/${getCalendarDate(record.takenAt)}`
       return { id: record.id, entryName: createName(baseName, '.jpg'), record }
@@ -92,10 +92,10 @@ export async function planBackupArchives(
     throwIfCancelled(signal)
   }
 
-  const records = listRecords(source.library)
+  const records = listLiveRecords(source.library)
   const sharedManifest = createManifest(
     { ...records, photos: [] },
-    source.settings,
+    preferencesSchema.parse(source.settings),
     source.createdAt
   )
   const fileGroups = splitIntoParts(intactFiles, {

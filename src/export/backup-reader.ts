@@ -22,7 +22,7 @@ import {
   type ZipEntry,
 } from './zip-reader'
 
-type ReaderServices = Pick<Services, 'clock' | 'device' | 'files'>
+type ReaderServices = Pick<Services, 'clock' | 'device' | 'files' | 'logger'>
 
 export interface BackupArchive {
   manifest: BackupManifest
@@ -99,10 +99,10 @@ function createFileExtractor(
 
   async function extractEntry(entry: ZipEntry, uri: string): Promise<string | null> {
     try {
-      await writeFile(files, uri, await readZipEntry(reader, entry))
+      await writeFile(services, uri, await readZipEntry(reader, entry))
       return await files.getHash(uri)
     } catch (error) {
-      await discardFile(files, uri)
+      await discardFile(services, uri)
       if (error instanceof InvalidBackupError) return null
       throw error
     }
@@ -115,7 +115,7 @@ function createFileExtractor(
       const hash = await extractEntry(entry, uri)
       hashesByEntry.set(entry, hash)
       if (hash === file.contentHash) return uri
-      await discardFile(files, uri)
+      await discardFile(services, uri)
       await yieldToEventLoop()
       throwIfCancelled(signal)
     }

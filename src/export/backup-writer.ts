@@ -29,7 +29,7 @@ export function deleteBackupArchives(files: FileStorage): Promise<void> {
 
 /** Writes one part to the cache directory, and resolves with its URI. Progress counts photos. */
 export async function createBackupArchive(
-  services: Pick<Services, 'clock' | 'device' | 'files'>,
+  services: Pick<Services, 'clock' | 'device' | 'files' | 'logger'>,
   manifest: BackupManifest,
   { signal, onProgress }: TaskOptions
 ): Promise<string> {
@@ -52,7 +52,7 @@ export async function createBackupArchive(
     })),
   ]
   const uri = createExportUri(services, getArchiveName(manifest))
-  await writeZipFile(files, uri, entries, {
+  await writeZipFile(services, uri, entries, {
     signal,
     onProgress: ({ completedCount }) =>
       onProgress({

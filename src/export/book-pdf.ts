@@ -13,7 +13,7 @@ import type { Services } from '@/services'
 import type { FileStorage } from '@/services/files'
 import type { FontSet } from '@/services/fonts'
 import { createExportUri } from '@/storage/cache-files'
-import { streamFile } from '@/storage/file-writes'
+import { streamFile, type FileServices } from '@/storage/file-writes'
 import { getPhotoUri } from '@/storage/photo-files'
 import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
 
@@ -52,12 +52,12 @@ function requirePhotoFiles(files: FileStorage, pages: BookPage[]): void {
 
 /** File writes are synchronous on a phone, so this yields between chunks. */
 function writePdfFile(
-  files: FileStorage,
+  services: FileServices,
   uri: string,
   bytes: Uint8Array,
   signal: AbortSignal
 ): Promise<void> {
-  return streamFile(files, uri, async writeChunk => {
+  return streamFile(services, uri, async writeChunk => {
     for (let offset = 0; offset < bytes.length; offset += WRITE_CHUNK_BYTE_COUNT) {
       await writeChunk(bytes.subarray(offset, offset + WRITE_CHUNK_BYTE_COUNT))
       await yieldToEventLoop()
@@ -99,6 +99,6 @@ export async function exportBookPdf(
 
   const fileName = createSafeFileName(content.title, strings.books.export.fallbackFileName)
   const uri = createExportUri(services, `${fileName}.pdf`)
-  await writePdfFile(services.files, uri, await merger.serialize(), signal)
+  await writePdfFile(services, uri, await merger.serialize(), signal)
   return uri
 }

@@ -3,7 +3,7 @@ import type { Services } from '@/services'
 import { discardFile } from '@/storage/file-writes'
 import { applyTimeout, throwIfCancelled } from '@/utils/async'
 
-type PrintServices = Pick<Services, 'files' | 'printer'>
+type PrintServices = Pick<Services, 'files' | 'logger' | 'printer'>
 
 const PRINT_TIMEOUT_MS = 60_000
 
@@ -22,13 +22,11 @@ function createPagesHtml(pageImages: readonly string[]): string {
 }
 
 /** Deletes the printer's file even when the caller has stopped waiting for it. */
-async function renderPdfBytes(
-  { files, printer }: PrintServices,
-  html: string
-): Promise<Uint8Array> {
+async function renderPdfBytes(services: PrintServices, html: string): Promise<Uint8Array> {
+  const { files, printer } = services
   try {
     const uri = await printer.renderPdf(html)
-    return await files.readBytes(uri).finally(() => discardFile(files, uri))
+    return await files.readBytes(uri).finally(() => discardFile(services, uri))
   } catch (cause) {
     const ErrorClass = files.getFreeByteCount() < html.length ? StorageFullError : PdfRenderingError
     throw new ErrorClass(`printing failed: htmlLength=${html.length}`, { cause })

@@ -31,6 +31,6 @@ export async function writeJpegExport(
   bytes: Uint8Array
 ): Promise<string> {
   const uri = createExportUri(services, `${baseName}.jpg`)
-  await writeFile(services.files, uri, bytes)
+  await writeFile(services, uri, bytes)
   return uri
 }

@@ -25,7 +25,7 @@ async function saveOriginal(
   try {
     await services.gallery.saveImage(uri)
   } finally {
-    await discardFile(services.files, uri)
+    await discardFile(services, uri)
   }
 }
 

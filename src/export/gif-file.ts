@@ -89,7 +89,7 @@ export async function createGifFile(
   let frameCount = 0
   let remainingByteCount = MAX_GIF_BYTE_COUNT - GIF_TRAILER.length
 
-  await streamFile(services.files, uri, async writeChunk => {
+  await streamFile(services, uri, async writeChunk => {
     for (const [index, photo] of photos.entries()) {
       onProgress({ completedCount: index, totalCount: photos.length })
       await yieldToEventLoop()

@@ -64,6 +64,6 @@ export async function createPhotoArchive(
     loadBytes: () => encodePhoto(photo),
   }))
   const uri = createExportUri(services, `${getExportBaseName(subject.catName, description)}.zip`)
-  await writeZipFile(services.files, uri, entries, options)
+  await writeZipFile(services, uri, entries, options)
   return { uri, skippedCount: photos.length - intactPhotos.length }
 }

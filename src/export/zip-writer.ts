@@ -1,8 +1,7 @@
 import JSZip from 'jszip'
 
 import { ZipLimitError } from '@/domain/errors'
-import type { FileStorage } from '@/services/files'
-import { streamFile } from '@/storage/file-writes'
+import { streamFile, type FileServices } from '@/storage/file-writes'
 import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
 
 /** jszip writes no ZIP64 records, and silently corrupts an archive that needs them. */
@@ -98,7 +97,7 @@ function createEntryEncoder(entries: readonly ZipEntrySource[]): EncodeEntry {
  * entries. Rejects with `ZipLimitError` past 65,534 entries or 4 GiB; no failure leaves a file.
  */
 export async function writeZipFile(
-  files: FileStorage,
+  services: FileServices,
   uri: string,
   entries: readonly ZipEntrySource[],
   { signal, onProgress }: TaskOptions
@@ -108,7 +107,7 @@ export async function writeZipFile(
     throw new ZipLimitError(`entryCount=${totalCount} is outside 1..${MAX_ZIP_ENTRY_COUNT}`)
   }
   const encodeEntry = createEntryEncoder(entries)
-  await streamFile(files, uri, async writeChunk => {
+  await streamFile(services, uri, async writeChunk => {
     let byteCount = 0
     onProgress({ completedCount: 0, totalCount })
     for (const [index, { name, loadBytes }] of entries.entries()) {

@@ -5,7 +5,9 @@ import { useRequiredContext } from './use-app-context'
 export interface ToastMessage {
   message: string
   detail?: string
-  tone?: 'success' | 'error'
+  /** `info` is for what neither succeeded nor failed, such as a stopped task. */
+  tone?: 'success' | 'info' | 'error'
+  /** Pressing it also hides the toast. */
   action?: { label: string; onPress: () => void }
 }
 

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react'
 
 import type { Services } from '@/services'
 import type { AppContext } from '@/store/app-context'
+import { startOverduePurge } from '@/store/deleted-photo-actions'
 import { loadAppContext } from '@/store/hydration'
 import { startOrphanScan } from '@/store/orphan-scan'
 import { startPurchaseReconciliation } from '@/store/purchase-actions'
@@ -32,6 +33,7 @@ export function useStartup(services: Services): Startup {
       startPurchaseReconciliation(startup.context),
       startSnapshotRefresh(startup.context),
       startOrphanScan(startup.context),
+      startOverduePurge(startup.context),
     ]
     return () => stopFunctions.forEach(stop => stop())
   }, [services, startup])

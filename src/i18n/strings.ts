@@ -5,6 +5,7 @@ import { camera } from './en/camera'
 import { cats } from './en/cats'
 import { common, errors, progress, time } from './en/common'
 import { comparison } from './en/comparison'
+import { photoChanges } from './en/photo-changes'
 import { photoImport } from './en/photo-import'
 import { playback } from './en/playback'
 import { rooms } from './en/rooms'
@@ -23,6 +24,7 @@ export const strings = {
   common,
   comparison,
   errors,
+  photoChanges,
   photoImport,
   playback,
   progress,

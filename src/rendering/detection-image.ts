@@ -40,11 +40,12 @@ function reduceImage(image: SkImage): RgbaImage {
  * goes to twice the size off the JavaScript thread. Halving that bilinearly is area averaging.
  */
 export async function loadDetectionImage(
-  { files, images }: Pick<Services, 'files' | 'images'>,
+  services: Pick<Services, 'files' | 'images' | 'logger'>,
   uri: string
 ): Promise<RgbaImage> {
+  const { files, images } = services
   const copy = await images.resizeToFit(uri, 2 * MAX_DETECTION_SIZE)
-  const image = await loadImage(files, copy.uri).finally(() => discardFile(files, copy.uri))
+  const image = await loadImage(files, copy.uri).finally(() => discardFile(services, copy.uri))
   try {
     return reduceImage(image)
   } finally {

@@ -51,7 +51,7 @@ async function flattenImage(
     canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear)
   })
   const uri = createTemporaryUri(services, 'jpg')
-  await writeFile(services.files, uri, bytes)
+  await writeFile(services, uri, bytes)
   return { uri, width, height }
 }
 

@@ -99,7 +99,7 @@ export function createRenditionCache(
     const photoUri = getPhotoUri(files, photo.id)
     const uri = getRenditionUri(files, photo.id, frameSize)
     try {
-      await moveJpegFile(files, (await images.resizeToFit(photoUri, frameSize)).uri, uri)
+      await moveJpegFile(services, (await images.resizeToFit(photoUri, frameSize)).uri, uri)
     } catch (error) {
       if (!(error instanceof StorageFullError)) throw error
       logger.logError('buildRendition', error)

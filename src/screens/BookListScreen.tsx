@@ -6,6 +6,7 @@ import { BookCard } from '@/components/books/BookCard'
 import { SampleBook } from '@/components/books/SampleBook'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui/FloatingButton'
+import { getCatBooks } from '@/domain/library'
 import type { Book } from '@/domain/schemas'
 import { useAppState } from '@/hooks/use-app-context'
 import { useCatTimeline } from '@/hooks/use-records'
@@ -18,11 +19,8 @@ const COLUMN_COUNT = 2
 export function BookListScreen({ navigation, route }: CatTabScreenProps<'Books'>): JSX.Element {
   const { catId } = route.params
   const { cat, photos } = useCatTimeline(catId)
-  const allBooks = useAppState(state => state.library.books)
-  const books = useMemo(
-    () => allBooks.filter(book => book.catId === catId).reverse(),
-    [allBooks, catId]
-  )
+  const catBooks = useAppState(state => getCatBooks(state.library, catId))
+  const books = useMemo(() => [...catBooks].reverse(), [catBooks])
   const cellWidth = (useWindowDimensions().width - 2 * spacing.sm) / COLUMN_COUNT
   const startBook = (): void => navigation.navigate('BookBuilder', { catId })
   const openCamera = (): void => navigation.navigate('Camera', { catId })

@@ -3,33 +3,25 @@ import { useCallback, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { BackupReminderBanner } from '@/components/backup/BackupReminderBanner'
-import { RecoveryBanner } from '@/components/backup/RecoveryBanner'
-import { useBackup } from '@/components/backup/use-backup'
-import { useOrphanAssignment } from '@/components/backup/use-orphan-assignment'
-import { useRecovery } from '@/components/backup/use-recovery'
-import { useRestore } from '@/components/backup/use-restore'
+import { LibraryNotices } from '@/components/backup/LibraryNotices'
+import { useLibraryTasks } from '@/components/backup/use-library-tasks'
 import { CatCard } from '@/components/cats/CatCard'
 import { MascotPrints } from '@/components/cats/MascotPrints'
-import { UnreadableRecordsBanner } from '@/components/cats/UnreadableRecordsBanner'
 import { AppText } from '@/components/ui/AppText'
 import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { IconButton } from '@/components/ui/IconButton'
 import { Screen } from '@/components/ui/Screen'
+import { getCats } from '@/domain/library'
 import { useAppState } from '@/hooks/use-app-context'
 import { strings } from '@/i18n/strings'
 import type { RootScreenProps } from '@/navigation/types'
 import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
 export function CatListScreen({ navigation }: RootScreenProps<'CatList'>): JSX.Element {
-  const cats = useAppState(state => state.library.cats)
+  const cats = useAppState(state => getCats(state.library))
   const insets = useSafeAreaInsets()
-  // Unmounting cancels a task, and the controls that start these unmount when the first cat appears.
-  const backup = useBackup()
-  const restore = useRestore()
-  const recovery = useRecovery()
-  const orphanAssignment = useOrphanAssignment()
+  const tasks = useLibraryTasks()
   const openCatForm = (): void => navigation.navigate('CatForm', {})
   const openCat = useCallback(
     (catId: string) => navigation.navigate('CatDetail', { catId }),
@@ -37,9 +29,7 @@ export function CatListScreen({ navigation }: RootScreenProps<'CatList'>): JSX.E
   )
   const banners = (
     <View style={styles.banners}>
-      <RecoveryBanner onRecover={() => recovery.run()} onAssign={() => orphanAssignment.run()} />
-      <UnreadableRecordsBanner onRestore={() => restore.run()} />
-      <BackupReminderBanner onBackUp={() => backup.run()} />
+      <LibraryNotices tasks={tasks} />
     </View>
   )
 
@@ -82,7 +72,7 @@ export function CatListScreen({ navigation }: RootScreenProps<'CatList'>): JSX.E
           <Button
             variant="text"
             label={strings.backup.restore.open}
-            onPress={() => restore.run()}
+            onPress={() => tasks.restore.run()}
           />
         </EmptyState>
       ) : (

@@ -1,12 +1,12 @@
 import { useEffect, type JSX } from 'react'
 
+import { usePhotoDeletion } from '@/components/photos/use-photo-deletion'
 import { IconButton } from '@/components/ui/IconButton'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenHeader } from '@/components/ui/ScreenHeader'
 import { PhotoPager } from '@/components/viewer/PhotoPager'
 import { useIsPhotoUnreadable } from '@/components/viewer/use-is-photo-unreadable'
 import { usePhotoCursor } from '@/components/viewer/use-photo-cursor'
-import { usePhotoDeletion } from '@/components/viewer/use-photo-editing'
 import { useViewerPhotos } from '@/components/viewer/use-viewer-photos'
 import { ViewerActions } from '@/components/viewer/ViewerActions'
 import { useAsyncAction } from '@/hooks/use-async-action'
@@ -23,8 +23,8 @@ export function PhotoViewerScreen(props: RootScreenProps<'PhotoViewer'>): JSX.El
   const { moveToIndex, ...cursor } = usePhotoCursor(photos, route.params.photoId)
   const { photo } = cursor
   const isUnreadable = useIsPhotoUnreadable(photo) && photos.length > 0
-  const confirmDeletion = usePhotoDeletion(dayOneDate)
-  const deletePhoto = useAsyncAction(() => confirmDeletion(photo))
+  const confirmDeletion = usePhotoDeletion(cat)
+  const deletePhoto = useAsyncAction(() => confirmDeletion([photo]))
 
   useEffect(() => {
     if (photos.length === 0 && navigation.isFocused()) navigation.goBack()

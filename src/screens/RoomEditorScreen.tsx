@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/Screen'
 import { HeaderTextButton, ScreenHeader } from '@/components/ui/ScreenHeader'
 import { SegmentedControl } from '@/components/ui/SegmentedControl'
 import { useDiscardGuard } from '@/components/ui/use-discard-guard'
+import { getCatRooms } from '@/domain/library'
 import type { Shape } from '@/domain/schemas'
 import { useAppContext } from '@/hooks/use-app-context'
 import { useAsyncAction } from '@/hooks/use-async-action'
@@ -36,7 +37,7 @@ export function RoomEditorScreen(props: RootScreenProps<'RoomEditor'>): JSX.Elem
   const context = useAppContext()
   const [library] = useState(context.store.getState().library)
   const room = roomId === undefined ? undefined : requireRoom(library, roomId)
-  const roomCount = library.rooms.filter(other => other.catId === catId).length
+  const roomCount = getCatRooms(library, catId).length
   const initialName = room?.name ?? strings.rooms.editor.formatDefaultName(roomCount + 1)
   const initialShapes = room?.shapes ?? NO_SHAPES
   const [name, setName] = useState(initialName)

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { useCallback, useMemo, type JSX } from 'react'
+import { useCallback, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { RoomCard } from '@/components/rooms/RoomCard'
@@ -7,6 +7,7 @@ import { RoomIllustration } from '@/components/rooms/RoomIllustration'
 import { useRoomLimit } from '@/components/rooms/use-room-limit'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui/FloatingButton'
+import { getCatRooms } from '@/domain/library'
 import { useAppState } from '@/hooks/use-app-context'
 import { useAsyncAction } from '@/hooks/use-async-action'
 import { useCat } from '@/hooks/use-records'
@@ -17,8 +18,7 @@ import { spacing } from '@/theme/tokens'
 export function RoomListScreen({ navigation, route }: CatTabScreenProps<'Map'>): JSX.Element {
   const { catId } = route.params
   const cat = useCat(catId)
-  const allRooms = useAppState(state => state.library.rooms)
-  const rooms = useMemo(() => allRooms.filter(room => room.catId === catId), [allRooms, catId])
+  const rooms = useAppState(state => getCatRooms(state.library, catId))
   const checkRoomLimit = useRoomLimit()
   const openEditor = useAsyncAction(async () => {
     if (await checkRoomLimit()) navigation.navigate('RoomEditor', { catId })

@@ -12,11 +12,10 @@ import { FloatingButton } from '@/components/ui/FloatingButton'
 import { IconButton } from '@/components/ui/IconButton'
 import type { Photo } from '@/domain/schemas'
 import { useAppContext, useAppState } from '@/hooks/use-app-context'
-import { useAsyncAction } from '@/hooks/use-async-action'
 import { useCatTimeline } from '@/hooks/use-records'
 import { strings } from '@/i18n/strings'
 import type { CatTabScreenProps } from '@/navigation/types'
-import { updateSettings } from '@/store/settings-actions'
+import { setViewPreferences } from '@/store/settings-actions'
 import { spacing } from '@/theme/tokens'
 
 /** The window width, at a font scale of 1, below which the chips fit only without icons. */
@@ -29,9 +28,8 @@ export function TimelineScreen({ navigation, route }: CatTabScreenProps<'Timelin
   const layout = useAppState(state => state.settings.timelineLayout)
   const { width, fontScale } = useWindowDimensions()
   const hasChipIcons = width / fontScale >= MIN_WIDTH_FOR_CHIP_ICONS
-  const toggleLayout = useAsyncAction(() =>
-    updateSettings(context, { timelineLayout: layout === 'list' ? 'grid' : 'list' })
-  )
+  const toggleLayout = (): void =>
+    setViewPreferences(context, { timelineLayout: layout === 'list' ? 'grid' : 'list' })
   const photoPicker = usePhotoPicker(pickedPhotos =>
     navigation.navigate('PhotoImport', { catId, pickedPhotos })
   )
@@ -95,7 +93,7 @@ export function TimelineScreen({ navigation, route }: CatTabScreenProps<'Timelin
         <IconButton
           icon={layout === 'list' ? 'view-grid-outline' : 'view-agenda-outline'}
           label={layout === 'list' ? strings.timeline.showGrid : strings.timeline.showList}
-          onPress={toggleLayout.run}
+          onPress={toggleLayout}
         />
       </View>
       <TimelineList

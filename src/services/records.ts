@@ -4,6 +4,8 @@ export type RecordEntry = readonly [key: string, value: string]
 export interface RecordStorage {
   /** Rejects if any key cannot be read. */
   readAll(): Promise<RecordEntry[]>
+  /** Resolves with null when `key` is not stored. */
+  read(key: string): Promise<string | null>
   write(entries: readonly RecordEntry[]): Promise<void>
   remove(keys: readonly string[]): Promise<void>
 }

@@ -1,12 +1,14 @@
 import { StorageFullError } from '@/domain/errors'
+import type { Services } from '@/services'
 import type { FileStorage } from '@/services/files'
-import { ignoreError } from '@/utils/async'
+import { createErrorLogger } from '@/services/logger'
 
+export type FileServices = Pick<Services, 'files' | 'logger'>
 export type WriteChunk = (bytes: Uint8Array) => Promise<void>
 
-/** Deletes a file that is no longer needed. A failure only leaves it behind, so it is ignored. */
-export async function discardFile(files: FileStorage, uri: string): Promise<void> {
-  await files.deleteFile(uri).catch(ignoreError)
+/** Deletes a file that is no longer needed. A failure only leaves it behind, so it is logged. */
+export async function discardFile({ files, logger }: FileServices, uri: string): Promise<void> {
+  await files.deleteFile(uri).catch(createErrorLogger(logger, 'discardFile'))
 }
 
 /**
@@ -14,10 +16,11 @@ export async function discardFile(files: FileStorage, uri: string): Promise<void
  * file is deleted; a failed write rejects with `StorageFullError`.
  */
 export async function streamFile(
-  files: FileStorage,
+  services: FileServices,
   uri: string,
   produceChunks: (writeChunk: WriteChunk) => Promise<void>
 ): Promise<void> {
+  const { files } = services
   let byteCount = 0
   const throwStorageFull = (cause?: unknown): never => {
     throw new StorageFullError(`write failed: uri=${uri} byteCount=${byteCount}`, { cause })
@@ -34,13 +37,13 @@ export async function streamFile(
     }
     if (files.getInfo(uri)?.byteCount !== byteCount) throwStorageFull()
   } catch (error) {
-    await discardFile(files, uri)
+    await discardFile(services, uri)
     throw error
   }
 }
 
-export function writeFile(files: FileStorage, uri: string, bytes: Uint8Array): Promise<void> {
-  return streamFile(files, uri, writeChunk => writeChunk(bytes))
+export function writeFile(services: FileServices, uri: string, bytes: Uint8Array): Promise<void> {
+  return streamFile(services, uri, writeChunk => writeChunk(bytes))
 }
 
 async function hasJpegEndMarker(files: FileStorage, uri: string): Promise<boolean> {
@@ -59,17 +62,18 @@ async function hasJpegEndMarker(files: FileStorage, uri: string): Promise<boolea
  * deleted and the call rejects with `StorageFullError`.
  */
 export async function moveJpegFile(
-  files: FileStorage,
+  services: FileServices,
   sourceUri: string,
   destinationUri: string
 ): Promise<void> {
+  const { files } = services
   try {
     if (!(await hasJpegEndMarker(files, sourceUri))) {
       throw new Error(`JPEG end marker missing: uri=${sourceUri}`)
     }
     await files.move(sourceUri, destinationUri)
   } catch (cause) {
-    await discardFile(files, sourceUri)
+    await discardFile(services, sourceUri)
     throw new StorageFullError(`move failed: destinationUri=${destinationUri}`, { cause })
   }
 }

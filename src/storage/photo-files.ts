@@ -1,8 +1,12 @@
+import { imageDimensionsFromData } from 'image-dimensions'
+
+import { isOversizedImage } from '@/domain/backup-manifest'
 import { StorageFullError } from '@/domain/errors'
+import type { Size } from '@/domain/geometry'
 import { getPhotoFilePath, PHOTO_DIRECTORY_NAME, type Photo } from '@/domain/schemas'
 import type { FileStorage } from '@/services/files'
 
-import { discardFile, moveJpegFile } from './file-writes'
+import { discardFile, moveJpegFile, type FileServices } from './file-writes'
 
 export type StoredPhotoFile = Pick<Photo, 'filePath' | 'byteCount' | 'contentHash'>
 
@@ -43,21 +47,29 @@ export async function inspectPhotoFile(
   return info && contentHash !== null ? { byteCount: info.byteCount, contentHash } : null
 }
 
+/** Reads the size from the header. Returns null unless it is an image that is safe to decode. */
+export function readPhotoSize(bytes: Uint8Array): Size | null {
+  const size = imageDimensionsFromData(bytes)
+  if (!size || size.width * size.height === 0 || isOversizedImage(size)) return null
+  return { width: size.width, height: size.height }
+}
+
 /**
  * Verifies the JPEG at `sourceUri` and moves it into the document directory. On failure neither
  * file remains, and the call rejects with `StorageFullError`.
  */
 export async function storePhotoFile(
-  files: FileStorage,
+  services: FileServices,
   sourceUri: string,
   photoId: string
 ): Promise<StoredPhotoFile> {
+  const { files } = services
   const uri = getPhotoUri(files, photoId)
   const byteCount = files.getInfo(sourceUri)?.byteCount ?? 0
-  await moveJpegFile(files, sourceUri, uri)
+  await moveJpegFile(services, sourceUri, uri)
   const file = await inspectPhotoFile(files, photoId)
   if (file?.byteCount !== byteCount) {
-    await discardFile(files, uri)
+    await discardFile(services, uri)
     throw new StorageFullError(`verification failed: uri=${uri} byteCount=${byteCount}`)
   }
   return { filePath: getPhotoFilePath(photoId), ...file }

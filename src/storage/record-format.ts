@@ -1,47 +1,51 @@
-import { z } from 'zod'
+import type { z } from 'zod'
 
-import { NewerVersionError } from '@/domain/errors'
-import type { RecordSet } from '@/domain/library'
+import { deletionSchema, type Deletion } from '@/domain/deletion'
 import { groupByKey } from '@/domain/record-lists'
+import { FORMAT_VERSION, migrateRecords } from '@/domain/record-migration'
 import {
-  bookSchema,
-  catSchema,
-  deletionSchema,
+  createRecordSet,
+  RECORD_DEFINITIONS,
+  RECORD_TYPES,
+  type RecordSet,
+} from '@/domain/record-types'
+import {
   entitlementSchema,
-  photoSchema,
-  roamLogSchema,
-  roomSchema,
   settingsSchema,
-  type Deletion,
   type Entitlement,
   type Settings,
 } from '@/domain/schemas'
 import type { RecordEntry } from '@/services/records'
 
-const SCHEMA_VERSION = 1
-const SCHEMA_VERSION_KEY = 'schemaVersion'
+/** Written only after every record, so its absence shows that storage has been reset. */
+export const SCHEMA_VERSION_KEY = 'schemaVersion'
+/** Written before each change, so a lower count at start-up shows that a key is lost. */
+const RECORD_COUNT_KEY = 'recordCount'
+const DELETION_KEY_PREFIX = 'deletion'
 
 /** Everything that key-value storage holds. */
 export interface StoredRecords extends RecordSet {
-  pendingDeletions: readonly Deletion[]
+  deletions: readonly Deletion[]
   settings: Settings | null
   entitlement: Entitlement | null
+  recordCount: number
 }
 
 export type RecordChanges = Partial<StoredRecords>
 
-/**
- * Keys are `<prefix>:<id>`. Parents precede children, so an interrupted write leaves no orphan.
- * Photos and logs number in the thousands, and a compiled schema validates five times faster.
- */
+export interface ParsedRecords {
+  records: StoredRecords
+  /** Keys whose values are invalid. They stay in storage untouched. */
+  unreadableKeys: readonly string[]
+  /** False after a reset, and until a migration has been stored. */
+  isCurrentVersion: boolean
+}
+
+/** Keys are `<keyPrefix>:<id>`. Parents precede children, so an interrupted write leaves no orphan. */
 const COLLECTIONS = [
-  { name: 'cats', prefix: 'cat', schema: catSchema },
-  { name: 'photos', prefix: 'photo', schema: z.compile(photoSchema) },
-  { name: 'rooms', prefix: 'room', schema: roomSchema },
-  { name: 'logs', prefix: 'log', schema: z.compile(roamLogSchema) },
-  { name: 'books', prefix: 'book', schema: bookSchema },
-  { name: 'pendingDeletions', prefix: 'deletion', schema: deletionSchema },
-] as const
+  ...RECORD_TYPES.map(name => ({ name, ...RECORD_DEFINITIONS[name] })),
+  { name: 'deletions', keyPrefix: DELETION_KEY_PREFIX, schema: deletionSchema } as const,
+]
 
 /** The key is the name. */
 const SINGLETONS = [
@@ -55,10 +59,14 @@ export interface KeyedRecord {
   schema: z.ZodType
 }
 
+export function getDeletionKey({ id }: Deletion): string {
+  return `${DELETION_KEY_PREFIX}:${id}`
+}
+
 export function listKeyedRecords(changes: RecordChanges): KeyedRecord[] {
   return [
-    ...COLLECTIONS.flatMap(({ name, prefix, schema }) =>
-      (changes[name] ?? []).map(record => ({ key: `${prefix}:${record.id}`, record, schema }))
+    ...COLLECTIONS.flatMap(({ name, keyPrefix, schema }) =>
+      (changes[name] ?? []).map(record => ({ key: `${keyPrefix}:${record.id}`, record, schema }))
     ),
     ...SINGLETONS.flatMap(({ name, schema }) =>
       changes[name] ? [{ key: name, record: changes[name], schema }] : []
@@ -66,62 +74,62 @@ export function listKeyedRecords(changes: RecordChanges): KeyedRecord[] {
   ]
 }
 
-/** Validates each record, so that nothing unreadable is ever written. */
-export function serializeRecords(keyedRecords: readonly KeyedRecord[]): RecordEntry[] {
-  return [
-    [SCHEMA_VERSION_KEY, String(SCHEMA_VERSION)],
-    ...keyedRecords.map(({ key, record, schema }): RecordEntry => [
-      key,
-      JSON.stringify(schema.parse(record)),
-    ]),
-  ]
+/** Validates the record, so that nothing unreadable is ever written. */
+export function serializeRecord({ key, record, schema }: KeyedRecord): RecordEntry {
+  return [key, JSON.stringify(schema.parse(record))]
 }
 
-function parseValue<T>(schema: z.ZodType<T>, value: string): T | null {
+export function serializeRecords(changes: RecordChanges): RecordEntry[] {
+  const entries = listKeyedRecords(changes).map(serializeRecord)
+  if (changes.recordCount === undefined) return entries
+  return [[RECORD_COUNT_KEY, String(changes.recordCount)], ...entries]
+}
+
+/** Returns null for invalid JSON, which every schema then rejects. */
+function parseJson(value: string): unknown {
   try {
-    return schema.parse(JSON.parse(value))
+    return JSON.parse(value)
   } catch {
     return null
   }
 }
 
-export interface ParsedRecords {
-  records: StoredRecords
-  /** Keys whose values are invalid. They stay in storage untouched. */
-  unreadableKeys: readonly string[]
-}
-
-/** Throws `NewerVersionError` when a later release wrote `entries`. */
+/** Migrates and validates `entries`. Throws `NewerVersionError` when a later release wrote them. */
 export function parseRecords(entries: readonly RecordEntry[]): ParsedRecords {
-  const version = Number(entries.find(([key]) => key === SCHEMA_VERSION_KEY)?.[1])
-  if (version > SCHEMA_VERSION) {
-    throw new NewerVersionError(`schemaVersion=${version} supportedVersion=${SCHEMA_VERSION}`)
-  }
+  const entriesByPrefix = groupByKey(entries, ([key]) => key.split(':', 1)[0] ?? key)
+  const listEntries = (keyPrefix: string): RecordEntry[] => entriesByPrefix.get(keyPrefix) ?? []
+  const readNumber = (key: string): number => Number(listEntries(key)[0]?.[1]) || 0
+
+  const version = readNumber(SCHEMA_VERSION_KEY)
+  const lists = [...COLLECTIONS, ...SINGLETONS.map(({ name }) => ({ name, keyPrefix: name }))].map(
+    ({ name, keyPrefix }) => [name, listEntries(keyPrefix).map(([, value]) => parseJson(value))]
+  )
+  const json = migrateRecords(
+    Object.fromEntries(lists) as Record<string, unknown>,
+    Math.max(version, 1)
+  )
 
   const unreadableKeys: string[] = []
-  const entriesByPrefix = groupByKey(entries, ([key]) => key.split(':', 1)[0] ?? key)
-
-  function parseAll<T>(prefix: string, schema: z.ZodType<T>): T[] {
+  function parseList<T>(name: string, schema: z.ZodType<T>, keyPrefix = name): T[] {
+    const values = json[name] as unknown[]
     const records: T[] = []
-    for (const [key, value] of entriesByPrefix.get(prefix) ?? []) {
-      const record = parseValue(schema, value)
-      if (record === null) unreadableKeys.push(key)
-      else records.push(record)
-    }
+    listEntries(keyPrefix).forEach(([key], index) => {
+      const result = schema.safeParse(values[index])
+      if (result.success) records.push(result.data)
+      else unreadableKeys.push(key)
+    })
     return records
   }
 
-  const [cats, photos, rooms, logs, books, deletions] = COLLECTIONS
-  const [settings, entitlement] = SINGLETONS
   const records: StoredRecords = {
-    cats: parseAll(cats.prefix, cats.schema),
-    photos: parseAll(photos.prefix, photos.schema),
-    rooms: parseAll(rooms.prefix, rooms.schema),
-    logs: parseAll(logs.prefix, logs.schema),
-    books: parseAll(books.prefix, books.schema),
-    pendingDeletions: parseAll(deletions.prefix, deletions.schema),
-    settings: parseAll(settings.name, settings.schema)[0] ?? null,
-    entitlement: parseAll(entitlement.name, entitlement.schema)[0] ?? null,
+    ...createRecordSet(type => {
+      const { schema, keyPrefix } = RECORD_DEFINITIONS[type]
+      return parseList(type, schema, keyPrefix)
+    }),
+    deletions: parseList('deletions', deletionSchema, DELETION_KEY_PREFIX),
+    settings: parseList('settings', settingsSchema)[0] ?? null,
+    entitlement: parseList('entitlement', entitlementSchema)[0] ?? null,
+    recordCount: readNumber(RECORD_COUNT_KEY),
   }
-  return { records, unreadableKeys }
+  return { records, unreadableKeys, isCurrentVersion: version === FORMAT_VERSION }
 }

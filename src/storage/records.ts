@@ -1,10 +1,14 @@
 import { StorageFullError } from '@/domain/errors'
-import type { RecordStorage } from '@/services/records'
-import { ignoreError } from '@/utils/async'
+import { FORMAT_VERSION } from '@/domain/record-migration'
+import type { Services } from '@/services'
+import { createErrorLogger } from '@/services/logger'
+import type { RecordEntry, RecordStorage } from '@/services/records'
 
 import {
   listKeyedRecords,
   parseRecords,
+  SCHEMA_VERSION_KEY,
+  serializeRecord,
   serializeRecords,
   type ParsedRecords,
   type RecordChanges,
@@ -19,18 +23,34 @@ async function runWithRetry(operation: () => Promise<void>, description: string)
   }
 }
 
+function writeEntries(storage: RecordStorage, entries: readonly RecordEntry[]): Promise<void> {
+  return runWithRetry(() => storage.write(entries), `write failed: keyCount=${entries.length}`)
+}
+
 export async function readRecords(storage: RecordStorage): Promise<ParsedRecords> {
   return parseRecords(await storage.readAll())
 }
 
 /** Rejects with `StorageFullError`, after which any subset of `changes` can be stored. */
 export async function writeRecords(storage: RecordStorage, changes: RecordChanges): Promise<void> {
-  const entries = serializeRecords(listKeyedRecords(changes))
-  await runWithRetry(() => storage.write(entries), `write failed: keyCount=${entries.length}`)
+  await writeEntries(storage, serializeRecords(changes))
 }
 
-export async function removeRecords(storage: RecordStorage, records: RecordChanges): Promise<void> {
-  const keys = listKeyedRecords(records).map(({ key }) => key)
+/** Writes a whole library, and only then the version that marks storage as complete. */
+export async function writeAllRecords(
+  storage: RecordStorage,
+  records: RecordChanges
+): Promise<void> {
+  await writeRecords(storage, records)
+  await writeEntries(storage, [[SCHEMA_VERSION_KEY, String(FORMAT_VERSION)]])
+}
+
+/** False when storage has been reset, or its migration has not been stored. */
+export async function isStorageComplete(storage: RecordStorage): Promise<boolean> {
+  return (await storage.read(SCHEMA_VERSION_KEY)) === String(FORMAT_VERSION)
+}
+
+export async function removeKeys(storage: RecordStorage, keys: readonly string[]): Promise<void> {
   if (keys.length === 0) return
   await runWithRetry(() => storage.remove(keys), `removal failed: keyCount=${keys.length}`)
 }
@@ -40,14 +60,15 @@ export async function removeRecords(storage: RecordStorage, records: RecordChang
  * and persists it with the next one; reverting corrects that memory even when it fails in turn.
  */
 export async function revertRecords(
-  storage: RecordStorage,
+  { logger, records: storage }: Pick<Services, 'logger' | 'records'>,
   failedChanges: RecordChanges,
-  previous: ParsedRecords
+  previous: { records: RecordChanges; unreadableKeys: readonly string[] }
 ): Promise<void> {
+  const logError = createErrorLogger(logger, 'revertRecords')
   const changedKeys = new Set(listKeyedRecords(failedChanges).map(({ key }) => key))
   const replaced = listKeyedRecords(previous.records).filter(({ key }) => changedKeys.has(key))
   const previousKeys = new Set([...replaced.map(({ key }) => key), ...previous.unreadableKeys])
   const addedKeys = [...changedKeys].filter(key => !previousKeys.has(key))
-  if (addedKeys.length > 0) await storage.remove(addedKeys).catch(ignoreError)
-  if (replaced.length > 0) await storage.write(serializeRecords(replaced)).catch(ignoreError)
+  if (addedKeys.length > 0) await storage.remove(addedKeys).catch(logError)
+  if (replaced.length > 0) await storage.write(replaced.map(serializeRecord)).catch(logError)
 }

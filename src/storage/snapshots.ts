@@ -1,46 +1,40 @@
-import { parseManifest, type BackupManifest } from '@/domain/backup-manifest'
+import { parseManifestHeader, type BackupManifest } from '@/domain/backup-manifest'
+import { migrateRecords } from '@/domain/record-migration'
+import { createRecordSet, RECORD_DEFINITIONS, type RecordSet } from '@/domain/record-types'
+import { settingsSchema, type Settings } from '@/domain/schemas'
 import type { Services } from '@/services'
 import type { FileStorage } from '@/services/files'
 
 import { createTemporaryUri } from './cache-files'
 import { discardFile, streamFile } from './file-writes'
 
-/** `current` files follow the library. `recovery` files were set aside when its records were lost. */
-export type SnapshotKind = 'current' | 'recovery'
-
-/** The generation orders the files, because a clock can be set back. */
-const FILE_NAME_PATTERN = /^(current|recovery)-(\d+)\.json$/
+/** The generation orders the files, because a clock can be set back. Version 1 wrote `recovery`. */
+const FILE_NAME_PATTERN = /^(?:current|recovery)-(\d+)\.json$/
 const RECORDS_PER_CHUNK = 500
 
-interface SnapshotFile {
-  kind: SnapshotKind
-  generation: number
+export interface Snapshot {
+  records: RecordSet
+  settings: Settings | null
 }
 
 function getDirectoryUri(files: FileStorage): string {
   return `${files.documentDirectoryUri}snapshots/`
 }
 
-function getSnapshotUri(files: FileStorage, { kind, generation }: SnapshotFile): string {
-  return `${getDirectoryUri(files)}${kind}-${generation}.json`
-}
-
 /** Newest first. */
-function listSnapshotFiles(files: FileStorage): SnapshotFile[] {
+function listSnapshotFiles(files: FileStorage): { uri: string; generation: number }[] {
   return files
     .listDirectory(getDirectoryUri(files))
     .flatMap(({ name }) => {
       const match = FILE_NAME_PATTERN.exec(name)
-      return match ? [{ kind: match[1] as SnapshotKind, generation: Number(match[2]) }] : []
+      return match ? [{ uri: getDirectoryUri(files) + name, generation: Number(match[1]) }] : []
     })
     .sort((first, second) => second.generation - first.generation)
 }
 
 /** Newest first. */
-export function listSnapshotUris(files: FileStorage, kind: SnapshotKind): string[] {
-  return listSnapshotFiles(files)
-    .filter(file => file.kind === kind)
-    .map(file => getSnapshotUri(files, file))
+export function listSnapshotUris(files: FileStorage): string[] {
+  return listSnapshotFiles(files).map(file => file.uri)
 }
 
 /** Yields the manifest's JSON in chunks, none of which takes long to produce. */
@@ -66,14 +60,13 @@ function* serializeInChunks(manifest: BackupManifest): Generator<string> {
  * caller in the foreground keep the screen responsive.
  */
 export async function writeSnapshot(
-  services: Pick<Services, 'clock' | 'device' | 'files'>,
-  kind: SnapshotKind,
+  services: Pick<Services, 'clock' | 'device' | 'files' | 'logger'>,
   manifest: BackupManifest,
   waitBetweenChunks?: () => Promise<void>
 ): Promise<void> {
   const { files } = services
   const temporaryUri = createTemporaryUri(services, 'json')
-  await streamFile(files, temporaryUri, async writeChunk => {
+  await streamFile(services, temporaryUri, async writeChunk => {
     const encoder = new TextEncoder()
     let isFirstChunk = true
     for (const chunk of serializeInChunks(manifest)) {
@@ -84,30 +77,25 @@ export async function writeSnapshot(
   })
   try {
     const generation = (listSnapshotFiles(files)[0]?.generation ?? 0) + 1
-    await files.move(temporaryUri, getSnapshotUri(files, { kind, generation }))
+    await files.move(temporaryUri, `${getDirectoryUri(files)}current-${generation}.json`)
   } finally {
-    await discardFile(files, temporaryUri)
+    await discardFile(services, temporaryUri)
   }
 }
 
-/** Rejects with `InvalidBackupError` or `NewerVersionError` when the contents are unusable. */
-export async function readSnapshot(files: FileStorage, uri: string): Promise<BackupManifest> {
-  return parseManifest(await files.readBytes(uri))
+/** Returns the snapshot's valid records. Rejects with `InvalidBackupError` or `NewerVersionError`. */
+export async function readSnapshot(files: FileStorage, uri: string): Promise<Snapshot> {
+  const header = parseManifestHeader(await files.readBytes(uri))
+  const json = migrateRecords(header, header.formatVersion)
+  const records = createRecordSet(type => {
+    const list = json[type]
+    const { schema } = RECORD_DEFINITIONS[type]
+    return Array.isArray(list) ? list.flatMap(value => schema.safeParse(value).data ?? []) : []
+  })
+  return { records, settings: settingsSchema.safeParse(json.preferences).data ?? null }
 }
 
-/** Deletes all but the newest `retainedCount` snapshots of `kind`. */
-export async function deleteSnapshots(
-  files: FileStorage,
-  kind: SnapshotKind,
-  retainedCount = 0
-): Promise<void> {
-  for (const uri of listSnapshotUris(files, kind).slice(retainedCount)) await files.deleteFile(uri)
-}
-
-/** Renames the `current` snapshots to `recovery`, which no refresh replaces. */
-export async function setSnapshotsAside(files: FileStorage): Promise<void> {
-  for (const file of listSnapshotFiles(files).filter(({ kind }) => kind === 'current')) {
-    const recoveryUri = getSnapshotUri(files, { ...file, kind: 'recovery' })
-    await files.move(getSnapshotUri(files, file), recoveryUri)
-  }
+/** Deletes all but the newest `retainedCount` snapshots. */
+export async function deleteSnapshots(files: FileStorage, retainedCount: number): Promise<void> {
+  for (const uri of listSnapshotUris(files).slice(retainedCount)) await files.deleteFile(uri)
 }

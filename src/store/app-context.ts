@@ -1,7 +1,10 @@
+import isEqual from 'fast-deep-equal'
 import type { StoreApi } from 'zustand/vanilla'
 
+import type { Deletion } from '@/domain/deletion'
 import type { Library } from '@/domain/library'
-import type { Deletion, Entitlement, Settings } from '@/domain/schemas'
+import type { RecordCounts, RecordSet } from '@/domain/record-types'
+import type { Entitlement, Settings } from '@/domain/schemas'
 import { createTimestamp } from '@/domain/timestamps'
 import type { RenditionCache } from '@/rendering/rendition-cache'
 import type { Services } from '@/services'
@@ -12,10 +15,10 @@ export interface AppState {
   library: Library
   settings: Settings
   entitlement: Entitlement | null
-  /** Storage keys whose values are invalid. They are kept, and reported to the user. */
+  /** Storage keys whose values are invalid and in no snapshot. They are kept, and reported. */
   unreadableKeys: readonly string[]
-  /** True while a snapshot of lost records waits for the user to recover or discard it. */
-  hasRecoverySnapshot: boolean
+  /** The records that start-up brought back from the snapshots, until the user has seen that. */
+  repairedCounts: RecordCounts | null
   /** Photos that no cat shows, as of the last scan: their record or their cat's is missing. */
   orphanPhotoIds: readonly string[]
 }
@@ -34,18 +37,33 @@ export interface AppContext {
 
 export interface UnfinishedDeletion {
   deletion: Deletion
-  /** The library before the deletion, which holds the records to remove. */
-  previousLibrary: Library
+  /** The records that `deletion` names, with their descendants. */
+  records: RecordSet
 }
 
 export function getCurrentTimestamp({ services }: AppContext): string {
   return createTimestamp(services.clock.getCurrentTime())
 }
 
-/** Returns an `updatedAt` after `previousUpdatedAt`, even when the clock has been set back. */
-export function getNextUpdatedAt({ services }: AppContext, previousUpdatedAt: string): string {
+/** Returns the fields that every new record starts with. */
+export function createRecordFields(context: AppContext): { id: string; updatedAt: string } {
+  return { id: context.services.device.createUuid(), updatedAt: getCurrentTimestamp(context) }
+}
+
+/**
+ * Applies an edit by the owner. It raises `updatedAt`, even when the clock has been set back, unless
+ * `edits` change nothing.
+ */
+export function applyEdits<T extends { updatedAt: string }>(
+  { services }: AppContext,
+  record: T,
+  edits: NoInfer<Partial<T>>
+): T {
+  const editedRecord = { ...record, ...edits }
+  if (isEqual(editedRecord, record)) return record
   const nowMs = services.clock.getCurrentTime().getTime()
-  return createTimestamp(new Date(Math.max(nowMs, Date.parse(previousUpdatedAt) + 1)))
+  const updatedAt = createTimestamp(new Date(Math.max(nowMs, Date.parse(record.updatedAt) + 1)))
+  return { ...editedRecord, updatedAt }
 }
 
 export function isUnlocked(state: AppState): boolean {

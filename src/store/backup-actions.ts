@@ -1,8 +1,9 @@
-import { listRecords } from '@/domain/library'
+import { listRecordsOfType } from '@/domain/library'
 import { indexById } from '@/domain/record-lists'
 import { planBackupArchives, type BackupPlan } from '@/export/backup-plan'
 import { deleteBackupArchives } from '@/export/backup-writer'
-import { ignoreError, type TaskOptions } from '@/utils/async'
+import { createErrorLogger } from '@/services/logger'
+import type { TaskOptions } from '@/utils/async'
 
 import { getCurrentTimestamp, type AppContext } from './app-context'
 import { scanOrphanPhotos } from './orphan-scan'
@@ -10,11 +11,11 @@ import { runTransaction } from './transactions'
 
 /** Plans a backup of the whole library, including the photo files that have no record. */
 export async function planBackup(context: AppContext, options: TaskOptions): Promise<BackupPlan> {
-  const { files } = context.services
+  const { files, logger } = context.services
   // The part size depends on the free space, so earlier archives go first.
-  await deleteBackupArchives(files).catch(ignoreError)
+  await deleteBackupArchives(files).catch(createErrorLogger(logger, 'deleteBackupArchives'))
   const source = await runTransaction(context, async ({ library, settings }) => {
-    const photosById = indexById(listRecords(library).photos)
+    const photosById = indexById(listRecordsOfType(library, 'photos'))
     const unrecordedPhotoIds = scanOrphanPhotos(context).filter(id => !photosById.has(id))
     return { library, settings, unrecordedPhotoIds, createdAt: getCurrentTimestamp(context) }
   })

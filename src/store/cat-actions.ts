@@ -1,10 +1,10 @@
 import type { CatInput } from '@/domain/cat-input'
 import { RecordNotFoundError } from '@/domain/errors'
-import { getCat, getCatPhotos, type Library } from '@/domain/library'
-import type { Cat } from '@/domain/schemas'
+import { getCat, type Library } from '@/domain/library'
+import { catSchema, type Cat } from '@/domain/schemas'
 
-import { getCurrentTimestamp, type AppContext } from './app-context'
-import { commitDeletion, type DeletionTargets } from './deletions'
+import { applyEdits, createRecordFields, type AppContext } from './app-context'
+import { deleteRecord } from './deletions'
 import { commitChanges, runTransaction } from './transactions'
 
 export function requireCat(library: Library, catId: string): Cat {
@@ -13,14 +13,11 @@ export function requireCat(library: Library, catId: string): Cat {
   return cat
 }
 
-export function addCat(context: AppContext, { name, startDate }: CatInput): Promise<Cat> {
+export function addCat(context: AppContext, input: CatInput): Promise<Cat> {
   return runTransaction(context, async () => {
-    const cat: Cat = {
-      id: context.services.device.createUuid(),
-      name: name.trim(),
-      startDate,
-      createdAt: getCurrentTimestamp(context),
-    }
+    const fields = createRecordFields(context)
+    const name = input.name.trim()
+    const cat = catSchema.parse({ ...fields, ...input, name, createdAt: fields.updatedAt })
     await commitChanges(context, { cats: [cat] })
     return cat
   })
@@ -28,26 +25,15 @@ export function addCat(context: AppContext, { name, startDate }: CatInput): Prom
 
 export function updateCat(context: AppContext, catId: string, input: CatInput): Promise<void> {
   return runTransaction(context, ({ library }) => {
-    const cat = { ...requireCat(library, catId), ...input, name: input.name.trim() }
+    const cat = applyEdits(context, requireCat(library, catId), {
+      ...input,
+      name: input.name.trim(),
+    })
     return commitChanges(context, { cats: [cat] })
   })
 }
 
-export function getCatDeletionTargets(
-  library: Library,
-  catId: string
-): Required<Omit<DeletionTargets, 'logIds'>> {
-  return {
-    catIds: [catId],
-    photoIds: getCatPhotos(library, catId).map(photo => photo.id),
-    roomIds: library.rooms.filter(room => room.catId === catId).map(room => room.id),
-    bookIds: library.books.filter(book => book.catId === catId).map(book => book.id),
-  }
-}
-
-/** Deletes the cat with its photos, rooms, logs and books. */
+/** Permanently deletes the cat with everything of it, including its recently deleted photos. */
 export function deleteCat(context: AppContext, catId: string): Promise<void> {
-  return runTransaction(context, ({ library }) =>
-    commitDeletion(context, getCatDeletionTargets(library, catId))
-  )
+  return deleteRecord(context, 'cats', catId)
 }

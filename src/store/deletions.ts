@@ -1,52 +1,75 @@
-import { applyDeletion, getRoomLogs, listRecords, type RecordSet } from '@/domain/library'
-import { filterByIds } from '@/domain/record-lists'
-import type { Deletion } from '@/domain/schemas'
-import { getRenditionDirectoryUri } from '@/storage/cache-files'
+import { listRecords, putRecords } from '@/domain/library'
+import {
+  getRecordKey,
+  listIdsInKeys,
+  RECORD_TYPES,
+  selectWithDescendants,
+  type RecordType,
+} from '@/domain/record-types'
+import { createErrorLogger } from '@/services/logger'
 import { deletePhotoFile } from '@/storage/photo-files'
-import { removeRecords, writeRecords } from '@/storage/records'
-import { ignoreError, yieldToEventLoop } from '@/utils/async'
+import { getDeletionKey } from '@/storage/record-format'
+import { removeKeys } from '@/storage/records'
+import { yieldToEventLoop } from '@/utils/async'
 
-import type { AppContext, UnfinishedDeletion } from './app-context'
-import { removeFromSnapshots } from './snapshot-actions'
-import { persistChanges, runTransaction } from './transactions'
+import type { AppContext } from './app-context'
+import { replaceSnapshots } from './snapshot-actions'
+import {
+  commitChanges,
+  retryWithoutRenditions,
+  runTransaction,
+  type StateChanges,
+} from './transactions'
 
 /** File deletion is synchronous on a phone, so a long run yields after this many files. */
 const FILE_BATCH_SIZE = 25
 
-export type DeletionTargets = Partial<Omit<Deletion, 'id'>>
-
 /**
- * Deletes records and their files. Call it inside a transaction.
+ * Applies `changes`, and permanently deletes the records of `keys` with their descendants and
+ * files. Call it inside a transaction.
  *
  * Storing the marker commits the deletion, and the state changes at once. The removal itself is
  * queued as the next transaction; start-up repeats it for every marker that it finds.
  */
-export async function commitDeletion(context: AppContext, targets: DeletionTargets): Promise<void> {
-  const { device, files } = context.services
-  const deletion: Deletion = {
-    id: device.createUuid(),
-    catIds: [],
-    photoIds: [],
-    roomIds: [],
-    logIds: [],
-    bookIds: [],
-    ...targets,
+export async function commitDeletion(
+  context: AppContext,
+  keys: string[],
+  changes: StateChanges = {}
+): Promise<void> {
+  const library = putRecords(context.store.getState().library, changes)
+  const removal = {
+    deletion: { id: context.services.device.createUuid(), keys },
+    records: selectWithDescendants(listRecords(library), keys),
   }
-  const writeMarker = (): Promise<void> => persistChanges(context, { pendingDeletions: [deletion] })
-  await writeMarker().catch(async () => {
-    // Deleting is how the user frees a full disk, so renditions make room for the marker.
-    await files.deleteDirectory(getRenditionDirectoryUri(files)).catch(ignoreError)
-    await writeMarker()
-  })
-  startDeletion(context, deletion)
+  await retryWithoutRenditions(context, () => commitChanges(context, changes, removal))
+  runTransaction(context, () => finishDeletions(context)).catch(
+    createErrorLogger(context.services.logger, 'finishDeletions')
+  )
 }
 
-/** Removes the records of a committed deletion from the state, and queues their removal. */
-export function startDeletion(context: AppContext, deletion: Deletion): void {
-  const previousLibrary = context.store.getState().library
-  context.unfinishedDeletions.push({ deletion, previousLibrary })
-  context.store.setState({ library: applyDeletion(previousLibrary, deletion) })
-  runTransaction(context, () => finishDeletions(context)).catch(ignoreError)
+/** Permanently deletes one record with its descendants. */
+export function deleteRecord(context: AppContext, type: RecordType, id: string): Promise<void> {
+  return runTransaction(context, () => commitDeletion(context, [getRecordKey(type, id)]))
+}
+
+/** Returns the ids of `type` that the unfinished deletions remove, with or without a record. */
+export function listDeletedIds(context: AppContext, type: RecordType): Set<string> {
+  return new Set(
+    context.unfinishedDeletions.flatMap(({ deletion, records }) => [
+      ...listIdsInKeys(type, deletion.keys),
+      ...records[type].map(record => record.id),
+    ])
+  )
+}
+
+async function removePhotoFiles(context: AppContext, photoIds: readonly string[]): Promise<void> {
+  const { files, images, logger } = context.services
+  for (const [index, photoId] of photoIds.entries()) {
+    if (index % FILE_BATCH_SIZE === FILE_BATCH_SIZE - 1) await yieldToEventLoop()
+    await deletePhotoFile(files, photoId)
+    await context.renditions.deleteRenditions(photoId)
+  }
+  if (photoIds.length > 0) await images.clearCache().catch(createErrorLogger(logger, 'clearCache'))
 }
 
 /**
@@ -54,53 +77,18 @@ export function startDeletion(context: AppContext, deletion: Deletion): void {
  * Call it inside a transaction, and before writing a record whose id was deleted earlier.
  */
 export async function finishDeletions(context: AppContext): Promise<void> {
-  const unfinishedDeletions = [...context.unfinishedDeletions]
+  const { services, unfinishedDeletions } = context
   if (unfinishedDeletions.length === 0) return
-  for (const unfinished of unfinishedDeletions) {
-    try {
-      await removeStoredRecords(context, unfinished)
-    } finally {
-      // On a full disk, this frees the space that the next attempt needs for the records.
-      await removePhotoFiles(context, unfinished.deletion.photoIds)
-    }
+  // Files go first and children before parents, so that a marker still leads to whatever remains.
+  await removePhotoFiles(context, [...listDeletedIds(context, 'photos')])
+  for (const type of [...RECORD_TYPES].reverse()) {
+    const keys = [...listDeletedIds(context, type)].map(id => getRecordKey(type, id))
+    await removeKeys(services.records, keys)
   }
-  const deletions = unfinishedDeletions.map(({ deletion }) => deletion)
-  await removeFromSnapshots(context, deletions)
-  await removeRecords(context.services.records, { pendingDeletions: deletions })
-  context.unfinishedDeletions.splice(0, deletions.length)
-}
-
-function listDeletedRecords({ deletion, previousLibrary }: UnfinishedDeletion): RecordSet {
-  const records = listRecords(previousLibrary)
-  return {
-    cats: filterByIds(records.cats, deletion.catIds),
-    photos: filterByIds(records.photos, deletion.photoIds),
-    rooms: filterByIds(records.rooms, deletion.roomIds),
-    logs: [
-      ...filterByIds(records.logs, deletion.logIds),
-      ...deletion.roomIds.flatMap(roomId => getRoomLogs(previousLibrary, roomId)),
-    ],
-    books: filterByIds(records.books, deletion.bookIds),
-  }
-}
-
-async function removeStoredRecords(
-  context: AppContext,
-  unfinished: UnfinishedDeletion
-): Promise<void> {
-  const { records } = context.services
-  const { books } = context.store.getState().library
-  const changedBooks = books.filter(book => !unfinished.previousLibrary.books.includes(book))
-  if (changedBooks.length > 0) await writeRecords(records, { books: changedBooks })
-  await removeRecords(records, listDeletedRecords(unfinished))
-}
-
-async function removePhotoFiles(context: AppContext, photoIds: readonly string[]): Promise<void> {
-  const { files, images } = context.services
-  for (const [index, photoId] of photoIds.entries()) {
-    if (index % FILE_BATCH_SIZE === FILE_BATCH_SIZE - 1) await yieldToEventLoop()
-    await deletePhotoFile(files, photoId)
-    await context.renditions.deleteRenditions(photoId)
-  }
-  if (photoIds.length > 0) await images.clearCache().catch(ignoreError)
+  await replaceSnapshots(context)
+  await removeKeys(
+    services.records,
+    unfinishedDeletions.map(({ deletion }) => getDeletionKey(deletion))
+  )
+  unfinishedDeletions.splice(0)
 }

@@ -8,10 +8,11 @@ import {
 import { getCatPhotos } from '@/domain/library'
 import type { Photo } from '@/domain/schemas'
 import { convertPickedImage } from '@/rendering/import-conversion'
+import { createErrorLogger } from '@/services/logger'
 import type { PickedPhoto } from '@/services/pickers'
 import { moveToTemporaryDirectory } from '@/storage/cache-files'
 import { discardFile } from '@/storage/file-writes'
-import { ignoreError, throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
+import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
 
 import type { AppContext } from './app-context'
 import { addPhoto } from './photo-actions'
@@ -62,8 +63,8 @@ export async function discardImportFiles(
   { services }: AppContext,
   uris: readonly string[]
 ): Promise<void> {
-  for (const uri of uris) await discardFile(services.files, uri)
-  await services.images.clearCache().catch(ignoreError)
+  for (const uri of uris) await discardFile(services, uri)
+  await services.images.clearCache().catch(createErrorLogger(services.logger, 'clearCache'))
 }
 
 /**

@@ -3,8 +3,8 @@ import type { Point } from '@/domain/geometry'
 import { getRoomLogs } from '@/domain/library'
 import type { RoamLog } from '@/domain/schemas'
 
-import type { AppContext } from './app-context'
-import { commitDeletion } from './deletions'
+import { applyEdits, createRecordFields, type AppContext } from './app-context'
+import { deleteRecord } from './deletions'
 import { requireRoom } from './room-actions'
 import { commitChanges, runTransaction } from './transactions'
 
@@ -28,7 +28,7 @@ export function addRoamLog(
   return runTransaction(context, ({ library }) => {
     requireRoom(library, roomId)
     const log: RoamLog = {
-      id: context.services.device.createUuid(),
+      ...createRecordFields(context),
       roomId,
       x: point.x,
       y: point.y,
@@ -40,13 +40,12 @@ export function addRoamLog(
 
 export function updateRoamLog(context: AppContext, log: RoamLog, input: LogInput): Promise<void> {
   return runTransaction(context, ({ library }) => {
-    if (!getRoomLogs(library, log.roomId).some(({ id }) => id === log.id)) {
-      throw new RecordNotFoundError(`log not found: logId=${log.id}`)
-    }
-    return commitChanges(context, { logs: [{ ...log, ...getLogFields(input) }] })
+    const storedLog = getRoomLogs(library, log.roomId).find(({ id }) => id === log.id)
+    if (!storedLog) throw new RecordNotFoundError(`log not found: logId=${log.id}`)
+    return commitChanges(context, { logs: [applyEdits(context, storedLog, getLogFields(input))] })
   })
 }
 
 export function deleteRoamLog(context: AppContext, logId: string): Promise<void> {
-  return runTransaction(context, () => commitDeletion(context, { logIds: [logId] }))
+  return deleteRecord(context, 'logs', logId)
 }

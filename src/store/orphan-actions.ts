@@ -1,18 +1,19 @@
-import { UnreadableImageError } from '@/domain/errors'
-import { listRecords, mergeRecords } from '@/domain/library'
-import { indexById, mergeSorted, removeFromGroups } from '@/domain/record-lists'
-import { getPhotoFilePath, type Photo } from '@/domain/schemas'
+import { setDeletedAt } from '@/domain/deleted-photos'
+import { listRecords, listRecordsOfType, putRecords } from '@/domain/library'
+import { indexById, mergeSorted } from '@/domain/record-lists'
+import { getRecordKey } from '@/domain/record-types'
+import { getPhotoFilePath, photoSchema, type Photo } from '@/domain/schemas'
 import { createTimestamp } from '@/domain/timestamps'
-import { loadImage } from '@/rendering/offscreen'
 import type { FileStorage } from '@/services/files'
-import { getPhotoUri, inspectPhotoFile } from '@/storage/photo-files'
+import { getPhotoUri, inspectPhotoFile, readPhotoSize } from '@/storage/photo-files'
 import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
 
-import type { AppContext } from './app-context'
+import { applyEdits, type AppContext } from './app-context'
 import { requireCat } from './cat-actions'
 import { commitDeletion } from './deletions'
+import { commitRecordSet } from './merge-actions'
 import { scanOrphanPhotos } from './orphan-scan'
-import { commitChanges, runTransaction } from './transactions'
+import { runTransaction } from './transactions'
 
 /** The `catId` of a record that is not stored yet. */
 const NIL_UUID = '00000000-0000-0000-0000-000000000000'
@@ -29,26 +30,20 @@ async function createRecordFromFile(files: FileStorage, id: string): Promise<Pho
   const uri = getPhotoUri(files, id)
   const info = files.getInfo(uri)
   const file = await inspectPhotoFile(files, id)
-  const image = await loadImage(files, uri).catch((error: unknown) => {
-    if (error instanceof UnreadableImageError) return null
-    throw error
-  })
-  const size = image && { width: image.width(), height: image.height() }
-  image?.dispose()
+  const size = file && readPhotoSize(await files.readBytes(uri))
   if (!info || !file || !size) return null
   const timestamp = createTimestamp(new Date(info.modifiedAt))
-  return {
+  return photoSchema.parse({
     id,
+    updatedAt: timestamp,
     catId: NIL_UUID,
     filePath: getPhotoFilePath(id),
     takenAt: timestamp,
     ...size,
     ...file,
-    rotationDegrees: 0,
-    alignment: null,
-    sourceHash: null,
+    isPlaceholder: true,
     createdAt: timestamp,
-  }
+  })
 }
 
 /** Returns a record for each orphan: its own where it has one. It writes nothing. */
@@ -57,7 +52,7 @@ export async function loadOrphanPhotos(
   { signal, onProgress }: TaskOptions
 ): Promise<OrphanPhotos> {
   const ids = await runTransaction(context, async () => scanOrphanPhotos(context))
-  const storedById = indexById(listRecords(context.store.getState().library).photos)
+  const storedById = indexById(listRecordsOfType(context.store.getState().library, 'photos'))
   const photos: Photo[] = []
   const unreadableIds: string[] = []
   for (const [index, id] of ids.entries()) {
@@ -78,21 +73,23 @@ export function assignOrphanPhotos(
 ): Promise<void> {
   return runTransaction(context, async ({ library }) => {
     requireCat(library, catId)
-    const photos = orphans.map(photo => ({ ...photo, catId }))
-    await commitChanges(context, { photos })
-    // `commitChanges` leaves a record in the group of its previous cat as well.
-    const photosByCatId = removeFromGroups(
-      library.photosByCatId,
-      new Set(photos.map(({ id }) => id))
+    const photos = orphans.map(photo => applyEdits(context, setDeletedAt(photo, null), { catId }))
+    const ids = new Set(photos.map(photo => photo.id))
+    await commitRecordSet(
+      context,
+      listRecords(putRecords(library, { photos })),
+      (first, second) => ids.has(first.id) && ids.has(second.id)
     )
-    context.store.setState({ library: mergeRecords({ ...library, photosByCatId }, { photos }) })
     scanOrphanPhotos(context)
   })
 }
 
 export function deleteOrphanFiles(context: AppContext, photoIds: string[]): Promise<void> {
   return runTransaction(context, async () => {
-    await commitDeletion(context, { photoIds })
+    await commitDeletion(
+      context,
+      photoIds.map(id => getRecordKey('photos', id))
+    )
     scanOrphanPhotos(context)
   })
 }

@@ -1,21 +1,26 @@
-import { countPhotos, getCatPhotos } from '@/domain/library'
+import { countPhotos, getCats, listRecordsOfType, type Library } from '@/domain/library'
+import { createErrorLogger } from '@/services/logger'
 import { listPhotoFileIds } from '@/storage/photo-files'
-import { ignoreError } from '@/utils/async'
 
 import type { AppContext } from './app-context'
+import { listDeletedIds } from './deletions'
 import { runTransaction } from './transactions'
 
 const STARTUP_SCAN_DELAY_MS = 500
 /** Listing more files than this is a visible pause, so that scan waits for the background. */
 const MAX_STARTUP_SCAN_PHOTO_COUNT = 1000
 
+function listPhotoIdsWithCat(library: Library): string[] {
+  const catIds = new Set(getCats(library).map(cat => cat.id))
+  return listRecordsOfType(library, 'photos')
+    .filter(photo => catIds.has(photo.catId))
+    .map(photo => photo.id)
+}
+
 /** Updates and returns `orphanPhotoIds`. Call it inside a transaction. */
 export function scanOrphanPhotos(context: AppContext): readonly string[] {
   const { library } = context.store.getState()
-  const knownIds = new Set([
-    ...library.cats.flatMap(cat => getCatPhotos(library, cat.id).map(photo => photo.id)),
-    ...context.unfinishedDeletions.flatMap(({ deletion }) => deletion.photoIds),
-  ])
+  const knownIds = new Set([...listPhotoIdsWithCat(library), ...listDeletedIds(context, 'photos')])
   const orphanPhotoIds = listPhotoFileIds(context.services.files).filter(id => !knownIds.has(id))
   context.store.setState({ orphanPhotoIds })
   return orphanPhotoIds
@@ -23,10 +28,10 @@ export function scanOrphanPhotos(context: AppContext): readonly string[] {
 
 /** Scans once, after the first screen has appeared. Returns the stop function. */
 export function startOrphanScan(context: AppContext): () => void {
-  const { library, unreadableKeys } = context.store.getState()
+  const { library, unreadableKeys, repairedCounts } = context.store.getState()
   const isScanDue =
     unreadableKeys.length > 0 ||
-    Object.keys(library.photosByCatId).some(id => !library.cats.some(cat => cat.id === id)) ||
+    repairedCounts !== null ||
     countPhotos(library) <= MAX_STARTUP_SCAN_PHOTO_COUNT
   const timer = isScanDue ? setTimeout(runScan, STARTUP_SCAN_DELAY_MS) : undefined
   const unsubscribe = context.services.device.subscribeToForeground(isForeground => {
@@ -40,7 +45,9 @@ export function startOrphanScan(context: AppContext): () => void {
 
   function runScan(): void {
     stopScan()
-    runTransaction(context, async () => scanOrphanPhotos(context)).catch(ignoreError)
+    runTransaction(context, async () => scanOrphanPhotos(context)).catch(
+      createErrorLogger(context.services.logger, 'scanOrphanPhotos')
+    )
   }
 
   return stopScan

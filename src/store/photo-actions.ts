@@ -2,20 +2,19 @@ import { getNextRotation } from '@/domain/alignment'
 import { RecordNotFoundError } from '@/domain/errors'
 import { getCatPhotos } from '@/domain/library'
 import { getEditedTakenAt } from '@/domain/photo-date'
-import type { Photo } from '@/domain/schemas'
+import { photoSchema, type Photo } from '@/domain/schemas'
 import type { ImageFile } from '@/services/images'
 import { discardFile } from '@/storage/file-writes'
 import { getPhotoUri, storePhotoFile } from '@/storage/photo-files'
 
-import { getCurrentTimestamp, type AppContext } from './app-context'
+import { applyEdits, createRecordFields, getCurrentTimestamp, type AppContext } from './app-context'
 import { requireCat } from './cat-actions'
-import { commitDeletion } from './deletions'
 import { commitChanges, runTransaction } from './transactions'
 
 const MAX_CAPTURE_SIZE = 2048
 
 type PhotoReference = Pick<Photo, 'id' | 'catId'>
-type PhotoEdits = Partial<Pick<Photo, 'takenAt' | 'rotationDegrees' | 'alignment'>>
+type PhotoEdits = Partial<Omit<Photo, keyof PhotoReference>>
 
 /** Moves `image` into the library. On failure neither a file nor a record remains. */
 export function addPhoto(
@@ -23,26 +22,24 @@ export function addPhoto(
   image: ImageFile,
   details: Pick<Photo, 'catId' | 'takenAt' | 'sourceHash'>
 ): Promise<Photo> {
-  const { device, files } = context.services
+  const { services } = context
   return runTransaction(context, async ({ library }) => {
-    const id = device.createUuid()
+    const fields = createRecordFields(context)
     try {
       requireCat(library, details.catId)
-      const photo: Photo = {
-        id,
+      const photo = photoSchema.parse({
+        ...fields,
         ...details,
-        ...(await storePhotoFile(files, image.uri, id)),
+        ...(await storePhotoFile(services, image.uri, fields.id)),
         width: image.width,
         height: image.height,
-        rotationDegrees: 0,
-        alignment: null,
-        createdAt: getCurrentTimestamp(context),
-      }
+        createdAt: fields.updatedAt,
+      })
       await commitChanges(context, { photos: [photo] })
       return photo
     } catch (error) {
-      await discardFile(files, image.uri)
-      await discardFile(files, getPhotoUri(files, id))
+      await discardFile(services, image.uri)
+      await discardFile(services, getPhotoUri(services.files, fields.id))
       throw error
     }
   })
@@ -54,17 +51,17 @@ export async function addCapturedPhoto(
   catId: string,
   frame: ImageFile
 ): Promise<Photo> {
-  const { files, images } = context.services
+  const { services } = context
   const takenAt = getCurrentTimestamp(context)
   try {
-    const square = await images.cropToSquare(frame.uri, MAX_CAPTURE_SIZE)
+    const square = await services.images.cropToSquare(frame.uri, MAX_CAPTURE_SIZE)
     return await addPhoto(context, square, { catId, takenAt, sourceHash: null })
   } finally {
-    await discardFile(files, frame.uri)
+    await discardFile(services, frame.uri)
   }
 }
 
-/** Changes the record only: a stored photo's file is immutable. */
+/** Applies an edit by the owner to the record only: a stored photo's file is immutable. */
 export function updatePhoto(
   context: AppContext,
   { id, catId }: PhotoReference,
@@ -77,7 +74,7 @@ export function updatePhoto(
     if ('rotationDegrees' in edits || 'alignment' in edits) {
       await context.renditions.deleteRenditions(id)
     }
-    await commitChanges(context, { photos: [{ ...photo, ...edits }] })
+    await commitChanges(context, { photos: [applyEdits(context, photo, edits)] })
   })
 }
 
@@ -95,9 +92,6 @@ export function changePhotoDate(
   const now = context.services.clock.getCurrentTime()
   return updatePhoto(context, photo, ({ takenAt }) => ({
     takenAt: getEditedTakenAt(takenAt, calendarDate, now),
+    isPlaceholder: false,
   }))
-}
-
-export function deletePhoto(context: AppContext, photoId: string): Promise<void> {
-  return runTransaction(context, () => commitDeletion(context, { photoIds: [photoId] }))
 }

@@ -1,5 +1,5 @@
 import { UNLOCK_PRODUCT_ID, type Purchase, type PurchaseOutcome } from '@/services/billing'
-import { ignoreError } from '@/utils/async'
+import { createErrorLogger } from '@/services/logger'
 
 import { getCurrentTimestamp, isUnlocked, type AppContext } from './app-context'
 import { commitChanges, runTransaction } from './transactions'
@@ -18,7 +18,9 @@ async function grantPurchase(context: AppContext, purchase: Purchase): Promise<v
     })
   })
   // The next reconciliation finishes it again.
-  await context.services.billing.finishPurchase({ productId, transactionId }).catch(ignoreError)
+  await context.services.billing
+    .finishPurchase({ productId, transactionId })
+    .catch(createErrorLogger(context.services.logger, 'finishPurchase'))
 }
 
 /** Resolves with true when `purchases` include the unlock. An empty list never revokes it. */
@@ -44,15 +46,15 @@ export async function restorePurchases(context: AppContext): Promise<boolean> {
  * foreground, and when the store reports one. Returns the function that stops it.
  */
 export function startPurchaseReconciliation(context: AppContext): () => void {
-  const { billing, device } = context.services
+  const { billing, device, logger } = context.services
   const reconcilePurchases = (): void => {
     billing
       .getOwnedPurchases()
       .then(purchases => grantOwnedUnlock(context, purchases))
-      .catch(ignoreError)
+      .catch(createErrorLogger(logger, 'reconcilePurchases'))
   }
   const unsubscribeFromPurchases = billing.subscribeToPurchases(purchase => {
-    grantOwnedUnlock(context, [purchase]).catch(ignoreError)
+    grantOwnedUnlock(context, [purchase]).catch(createErrorLogger(logger, 'grantReportedPurchase'))
   })
   const unsubscribeFromForeground = device.subscribeToForeground(isForeground => {
     if (isForeground) reconcilePurchases()

@@ -1,26 +1,36 @@
 import type { BackupManifest } from '@/domain/backup-manifest'
-import { mergePreferences, planRecordMerge, type RecordMerge } from '@/domain/backup-merge'
 import { sumByteCounts } from '@/domain/backup-parts'
+import { joinCats, type CatPair } from '@/domain/cat-joins'
 import { InsufficientSpaceError } from '@/domain/errors'
 import { listRecords } from '@/domain/library'
+import { mergeRecords } from '@/domain/record-merge'
+import {
+  addRestoredPart,
+  getRestoredBackupTime,
+  getRestoreProgress,
+  listMissingPartNumbers,
+  selectPreferences,
+} from '@/domain/restore-rules'
+import { countRestoredRecords, type RestoredCounts } from '@/domain/restore-summary'
 import type { BackupArchive } from '@/export/backup-reader'
 import type { FileStorage } from '@/services/files'
+import { createErrorLogger } from '@/services/logger'
 import { finishPhotoReplacements, listPhotoFileIds } from '@/storage/photo-files'
-import { ignoreError, throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
+import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
 
-import type { AppContext } from './app-context'
+import { getCurrentTimestamp, type AppContext } from './app-context'
 import { finishDeletions } from './deletions'
+import { commitRecordSet } from './merge-actions'
 import { scanOrphanPhotos } from './orphan-scan'
-import { restorePhotos, type PhotoRestoreSummary } from './restore-photos'
+import { restorePhotos, type PhotoRestoreResult } from './restore-photos'
 import { refreshSnapshot } from './snapshot-actions'
 import { commitChanges, runTransaction } from './transactions'
 
 /** Room for the records and the snapshot, besides the photo files. */
 const RECORD_RESERVE_BYTE_COUNT = 20_000_000
 
-export interface RestoreSummary {
-  photos: PhotoRestoreSummary
-  records: RecordMerge
+export interface RestoreSummary extends RestoredCounts, PhotoRestoreResult {
+  missingPartNumbers: number[]
 }
 
 /** Throws `InsufficientSpaceError` unless the files that the phone lacks fit in its free space. */
@@ -35,40 +45,73 @@ export function requireRestoreSpace(files: FileStorage, manifest: BackupManifest
   }
 }
 
-/** Merges everything in `manifest` except its photos. Call it inside a transaction. */
-export async function restoreRecords(
+/** Merges everything but the photos, which depend on their files. Resolves with the conflict count. */
+async function restoreRecords(
   context: AppContext,
-  manifest: BackupManifest
-): Promise<RecordMerge> {
-  const { library, settings, unreadableKeys } = context.store.getState()
-  const { added, updated } = planRecordMerge(listRecords(library), manifest)
-  const mergedSettings = mergePreferences(settings, manifest.preferences)
-  const hasNewSettings = mergedSettings !== settings || unreadableKeys.includes('settings')
-  await commitChanges(context, {
-    ...added,
-    rooms: [...added.rooms, ...updated.rooms],
-    books: [...added.books, ...updated.books],
-    settings: hasNewSettings ? mergedSettings : undefined,
-  })
-  return { added, updated }
+  manifest: BackupManifest,
+  joinedCats: readonly CatPair[]
+): Promise<number> {
+  const cats = [...manifest.cats, ...joinedCats.map(joinCats)]
+  const stored = listRecords(context.store.getState().library)
+  const { records, conflictCount } = mergeRecords(stored, { ...manifest, cats, photos: [] })
+  await commitRecordSet(context, records)
+  return conflictCount
 }
 
-/** Merges the archive into the library and deletes nothing. After an interruption it can be repeated. */
+/** Resolves with the numbers of the backup's parts that are still to be restored. */
+async function finishPart(context: AppContext, manifest: BackupManifest): Promise<number[]> {
+  const { library, settings } = context.store.getState()
+  const progress = addRestoredPart(getRestoreProgress(settings, manifest), manifest.partNumber)
+  const missingPartNumbers = listMissingPartNumbers(progress)
+  const now = getCurrentTimestamp(context)
+  await commitChanges(context, {
+    settings:
+      missingPartNumbers.length > 0
+        ? { unfinishedRestore: progress }
+        : {
+            unfinishedRestore: null,
+            lastBackupAt: getRestoredBackupTime(library, settings, manifest, now),
+          },
+  })
+  return missingPartNumbers
+}
+
+/**
+ * Merges the archive into the library, joining each pair of `joinedCats`. What it has reported as
+ * progress stays after an interruption, and it can be repeated.
+ */
 export function restoreBackup(
   context: AppContext,
   archive: BackupArchive,
+  joinedCats: readonly CatPair[],
   options: TaskOptions
 ): Promise<RestoreSummary> {
-  return runTransaction(context, async () => {
+  const { files, logger } = context.services
+  const { manifest } = archive
+  return runTransaction(context, async ({ library, settings }) => {
     throwIfCancelled(options.signal)
     // A remaining marker would delete the restored records at the next start-up.
     await finishDeletions(context)
-    await finishPhotoReplacements(context.services.files)
+    await finishPhotoReplacements(files)
+    await commitChanges(context, {
+      settings: {
+        ...selectPreferences(settings, manifest.preferences),
+        unfinishedRestore: getRestoreProgress(settings, manifest),
+      },
+    })
     try {
-      const records = await restoreRecords(context, archive.manifest)
-      const photos = await restorePhotos(context, archive, options)
-      await refreshSnapshot(context, yieldToEventLoop).catch(ignoreError)
-      return { photos, records }
+      const recordConflictCount = await restoreRecords(context, manifest, joinedCats)
+      const photoResult = await restorePhotos(context, archive, options)
+      const missingPartNumbers = await finishPart(context, manifest)
+      await refreshSnapshot(context, yieldToEventLoop).catch(
+        createErrorLogger(logger, 'refreshSnapshot')
+      )
+      return {
+        ...countRestoredRecords(library, context.store.getState().library),
+        ...photoResult,
+        conflictCount: recordConflictCount + photoResult.conflictCount,
+        missingPartNumbers,
+      }
     } finally {
       scanOrphanPhotos(context)
     }

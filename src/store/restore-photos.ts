@@ -1,124 +1,146 @@
 import type { BackupFile } from '@/domain/backup-manifest'
-import { listRecords } from '@/domain/library'
-import { indexById } from '@/domain/record-lists'
+import { setDeletedAt } from '@/domain/deleted-photos'
+import { clampValue } from '@/domain/geometry'
+import { countRecords, listRecords, listRecordsOfType, putRecords } from '@/domain/library'
+import { filterByIds, indexById } from '@/domain/record-lists'
+import { mergeRecords } from '@/domain/record-merge'
+import { EMPTY_RECORD_SET } from '@/domain/record-types'
 import type { Photo } from '@/domain/schemas'
 import type { BackupArchive } from '@/export/backup-reader'
+import { createErrorLogger } from '@/services/logger'
 import { discardFile } from '@/storage/file-writes'
 import { getPhotoUri, inspectPhotoFile, replacePhotoFile } from '@/storage/photo-files'
-import { ignoreError, throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
+import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
 
 import type { AppContext } from './app-context'
-import { commitChanges } from './transactions'
+import { commitRecordSet } from './merge-actions'
 
-/** iOS rewrites all records on each write, and each commit renders the screen, so photos share one. */
-const BATCH_SIZE = 100
+/** A commit costs in proportion to the library, so the photos that share one grow with it. */
+const STORED_RECORDS_PER_BATCH_PHOTO = 50
+const MAX_BATCH_SIZE = 100
 
-export interface PhotoRestoreSummary {
-  addedCount: number
-  existingCount: number
+export interface PhotoRestoreResult {
   /** Photos on the phone whose missing or damaged files were replaced. */
-  repairedCount: number
+  repairedPhotoCount: number
   /** The entry names of needed photos that are missing or damaged in the archive. */
   damagedNames: string[]
+  conflictCount: number
 }
 
-interface PreparedPhoto {
-  file: BackupFile
-  outcome: 'added' | 'existing' | 'repaired' | 'damaged'
-  /** The record to write. */
-  record?: Photo
-  /** The verified temporary file to move into the library. */
-  extractedUri?: string
-}
+type FileOutcome = 'intact' | 'added' | 'repaired' | 'damaged'
 
-/** Returns a function that decides the outcome for one file, and extracts it if it is needed. */
-function createPhotoPreparer(
+/** Puts `file` into the photo directory, unless an intact copy is there. */
+async function restoreFile(
   context: AppContext,
   archive: BackupArchive,
+  { file, storedPhoto }: { file: BackupFile; storedPhoto: Photo | undefined },
   signal: AbortSignal
-): (file: BackupFile) => Promise<PreparedPhoto> {
-  const storedById = indexById(listRecords(context.store.getState().library).photos)
-  const archivedById = indexById(archive.manifest.photos)
-  return async file => {
-    const storedRecord = storedById.get(file.id)
-    const record = storedRecord ?? archivedById.get(file.id)
-    const storedFile = await inspectPhotoFile(context.services.files, file.id)
-    // Without a record, nothing shows that the phone's file is damaged.
-    if (storedFile && (!record || record.contentHash === storedFile.contentHash)) {
-      return record && !storedRecord
-        ? { file, outcome: 'added', record }
-        : { file, outcome: 'existing' }
-    }
-    const isSamePhoto = !record || record.contentHash === file.contentHash
-    const extractedUri = isSamePhoto ? await archive.extractFile(file, signal) : null
-    if (extractedUri === null) return { file, outcome: 'damaged' }
-    // A new record object makes the views of a repaired photo load it again.
-    return storedRecord
-      ? { file, outcome: 'repaired', record: { ...storedRecord }, extractedUri }
-      : { file, outcome: 'added', record, extractedUri }
-  }
-}
-
-/** Moves files before writing records, so that no record refers to a missing file. */
-async function commitBatch(context: AppContext, batch: readonly PreparedPhoto[]): Promise<void> {
-  const { files, images } = context.services
-  const createdUris: string[] = []
+): Promise<FileOutcome> {
+  const { services } = context
+  const hasRealRecord = storedPhoto !== undefined && !storedPhoto.isPlaceholder
+  const expectedHash = hasRealRecord ? storedPhoto.contentHash : file.contentHash
+  const storedFile = await inspectPhotoFile(services.files, file.id)
+  if (storedFile?.contentHash === expectedHash) return 'intact'
+  const uri = expectedHash === file.contentHash ? await archive.extractFile(file, signal) : null
+  if (uri === null) return 'damaged'
   try {
-    for (const { file, outcome, extractedUri } of batch) {
-      if (extractedUri === undefined) continue
-      const uri = getPhotoUri(files, file.id)
-      if (outcome === 'added' && files.getInfo(uri) === null) createdUris.push(uri)
-      else await context.renditions.deleteRenditions(file.id)
-      await replacePhotoFile(files, extractedUri, file.id)
-    }
-    // The image library caches by URI, so it would decode a repaired photo from its damaged copy.
-    const hasRepairedPhoto = batch.some(({ outcome }) => outcome === 'repaired')
-    if (hasRepairedPhoto) await images.clearCache().catch(ignoreError)
-    const photos = batch.flatMap(({ record }) => record ?? [])
-    if (photos.length > 0) await commitChanges(context, { photos })
-  } catch (error) {
-    for (const uri of createdUris) await discardFile(files, uri)
-    throw error
+    await replacePhotoFile(services.files, uri, file.id)
+  } finally {
+    await discardFile(services, uri)
   }
+  return storedPhoto || storedFile ? 'repaired' : 'added'
 }
 
-/** Adds and repairs the archive's photos. Call it inside a transaction. */
+/** Makes the views of repaired photos load them again. */
+async function reloadPhotos(context: AppContext, photoIds: readonly string[]): Promise<void> {
+  if (photoIds.length === 0) return
+  const { images, logger } = context.services
+  for (const id of photoIds) await context.renditions.deleteRenditions(id)
+  // The image library caches by URI, so it would decode a repaired photo from its damaged copy.
+  await images.clearCache().catch(createErrorLogger(logger, 'clearCache'))
+  context.store.setState(({ library }) => {
+    const photos = filterByIds(listRecordsOfType(library, 'photos'), photoIds)
+    return { library: putRecords(library, { photos: photos.map(photo => ({ ...photo })) }) }
+  })
+}
+
+/** Merges `photos`, taking them out of Recently deleted. Resolves with the conflict count. */
+async function commitPhotos(
+  context: AppContext,
+  photos: readonly Photo[],
+  archivedPhotosById: ReadonlyMap<string, Photo>
+): Promise<number> {
+  const stored = listRecords(context.store.getState().library)
+  const { records, conflictCount } = mergeRecords(stored, { ...EMPTY_RECORD_SET, photos })
+  const ids = new Set(photos.map(photo => photo.id))
+  const mergedPhotos = records.photos.map(photo =>
+    ids.has(photo.id) ? setDeletedAt(photo, null) : photo
+  )
+  await commitRecordSet(
+    context,
+    { ...records, photos: mergedPhotos },
+    (first, second) => archivedPhotosById.has(first.id) && archivedPhotosById.has(second.id)
+  )
+  return conflictCount
+}
+
+/**
+ * Adds, updates and repairs the archive's photos, each file before its record. Progress counts the
+ * photos that are committed. Call it inside a transaction.
+ */
 export async function restorePhotos(
   context: AppContext,
   archive: BackupArchive,
   { signal, onProgress }: TaskOptions
-): Promise<PhotoRestoreSummary> {
-  const preparePhoto = createPhotoPreparer(context, archive, signal)
-  const totalCount = archive.manifest.files.length
-  const namesByOutcome: Record<PreparedPhoto['outcome'], string[]> = {
-    added: [],
-    existing: [],
-    repaired: [],
-    damaged: [],
-  }
-  let batch: PreparedPhoto[] = []
-  try {
-    for (const [index, file] of archive.manifest.files.entries()) {
-      throwIfCancelled(signal)
-      const photo = await preparePhoto(file)
-      namesByOutcome[photo.outcome].push(file.entryName)
-      batch.push(photo)
-      if (batch.length === BATCH_SIZE || index === totalCount - 1) {
-        await commitBatch(context, batch)
-        batch = []
+): Promise<PhotoRestoreResult> {
+  const { services, store } = context
+  const { files, photos } = archive.manifest
+  const storedPhotosById = indexById(listRecordsOfType(store.getState().library, 'photos'))
+  const archivedPhotosById = indexById(photos)
+  const result: PhotoRestoreResult = { repairedPhotoCount: 0, damagedNames: [], conflictCount: 0 }
+
+  async function restoreBatch(batch: readonly BackupFile[]): Promise<void> {
+    const idsByOutcome: Record<FileOutcome, string[]> = {
+      intact: [],
+      added: [],
+      repaired: [],
+      damaged: [],
+    }
+    try {
+      for (const file of batch) {
+        await yieldToEventLoop()
+        throwIfCancelled(signal)
+        const storedPhoto = storedPhotosById.get(file.id)
+        const outcome = await restoreFile(context, archive, { file, storedPhoto }, signal)
+        idsByOutcome[outcome].push(file.id)
+        if (outcome === 'damaged') result.damagedNames.push(file.entryName)
       }
-      onProgress({ completedCount: index + 1, totalCount })
-      await yieldToEventLoop()
-    }
-  } finally {
-    for (const { extractedUri } of batch) {
-      if (extractedUri !== undefined) await discardFile(context.services.files, extractedUri)
+      const { intact, added, repaired } = idsByOutcome
+      const batchPhotos = [...intact, ...added, ...repaired].flatMap(
+        id => archivedPhotosById.get(id) ?? []
+      )
+      result.conflictCount += await commitPhotos(context, batchPhotos, archivedPhotosById)
+      result.repairedPhotoCount += repaired.length
+    } catch (error) {
+      for (const id of idsByOutcome.added)
+        await discardFile(services, getPhotoUri(services.files, id))
+      throw error
+    } finally {
+      await reloadPhotos(context, idsByOutcome.repaired)
     }
   }
-  return {
-    addedCount: namesByOutcome.added.length,
-    existingCount: namesByOutcome.existing.length,
-    repairedCount: namesByOutcome.repaired.length,
-    damagedNames: namesByOutcome.damaged,
+
+  let completedCount = 0
+  while (completedCount < files.length) {
+    const recordCount = countRecords(store.getState().library)
+    const batchSize = Math.ceil(recordCount / STORED_RECORDS_PER_BATCH_PHOTO)
+    const batch = files.slice(
+      completedCount,
+      completedCount + clampValue(batchSize, 1, MAX_BATCH_SIZE)
+    )
+    await restoreBatch(batch)
+    completedCount += batch.length
+    onProgress({ completedCount, totalCount: files.length })
   }
+  return result
 }

@@ -1,16 +1,16 @@
 import { RecordNotFoundError, RoomLimitError } from '@/domain/errors'
-import { getCat, getRoom, type Library } from '@/domain/library'
+import { getCatRooms, getCats, getRoom, type Library } from '@/domain/library'
 import type { Room, Shape } from '@/domain/schemas'
 
 import {
-  getCurrentTimestamp,
-  getNextUpdatedAt,
+  applyEdits,
+  createRecordFields,
   isUnlocked,
   type AppContext,
   type AppState,
 } from './app-context'
 import { requireCat } from './cat-actions'
-import { commitDeletion } from './deletions'
+import { deleteRecord } from './deletions'
 import { commitChanges, runTransaction } from './transactions'
 
 /** Counted across all cats. */
@@ -24,7 +24,7 @@ interface RoomInput {
 /** A room whose cat is missing does not count, because no screen can delete it. */
 export function canAddRoom(state: AppState): boolean {
   const { library } = state
-  const visibleRooms = library.rooms.filter(room => getCat(library, room.catId) !== undefined)
+  const visibleRooms = getCats(library).flatMap(cat => getCatRooms(library, cat.id))
   return isUnlocked(state) || visibleRooms.length < FREE_ROOM_COUNT
 }
 
@@ -38,16 +38,15 @@ export function addRoom(context: AppContext, catId: string, input: RoomInput): P
   return runTransaction(context, async state => {
     requireCat(state.library, catId)
     if (!canAddRoom(state)) {
-      throw new RoomLimitError(`room limit reached: roomCount=${state.library.rooms.length}`)
+      throw new RoomLimitError(`room limit reached: freeRoomCount=${FREE_ROOM_COUNT}`)
     }
-    const timestamp = getCurrentTimestamp(context)
+    const fields = createRecordFields(context)
     const room: Room = {
-      id: context.services.device.createUuid(),
+      ...fields,
       catId,
       name: input.name.trim(),
       shapes: [...input.shapes],
-      createdAt: timestamp,
-      updatedAt: timestamp,
+      createdAt: fields.updatedAt,
     }
     await commitChanges(context, { rooms: [room] })
     return room
@@ -56,18 +55,15 @@ export function addRoom(context: AppContext, catId: string, input: RoomInput): P
 
 export function updateRoom(context: AppContext, roomId: string, input: RoomInput): Promise<void> {
   return runTransaction(context, ({ library }) => {
-    const previousRoom = requireRoom(library, roomId)
-    const room: Room = {
-      ...previousRoom,
+    const room = applyEdits(context, requireRoom(library, roomId), {
       name: input.name.trim(),
       shapes: [...input.shapes],
-      updatedAt: getNextUpdatedAt(context, previousRoom.updatedAt),
-    }
+    })
     return commitChanges(context, { rooms: [room] })
   })
 }
 
 /** Deletes the room with its logs. */
 export function deleteRoom(context: AppContext, roomId: string): Promise<void> {
-  return runTransaction(context, () => commitDeletion(context, { roomIds: [roomId] }))
+  return deleteRecord(context, 'rooms', roomId)
 }

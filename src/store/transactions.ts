@@ -1,12 +1,15 @@
-import { listRecords, mergeRecords, type RecordSet } from '@/domain/library'
+import { countRecords, listRecords, putRecords, removeRecords } from '@/domain/library'
+import { EMPTY_RECORD_SET, type RecordSet } from '@/domain/record-types'
 import type { Entitlement, Settings } from '@/domain/schemas'
-import { listKeyedRecords, type RecordChanges } from '@/storage/record-format'
-import { revertRecords, writeRecords } from '@/storage/records'
+import { createErrorLogger } from '@/services/logger'
+import { getRenditionDirectoryUri } from '@/storage/cache-files'
+import { listKeyedRecords, type RecordChanges, type StoredRecords } from '@/storage/record-format'
+import { isStorageComplete, revertRecords, writeAllRecords, writeRecords } from '@/storage/records'
 
-import type { AppContext, AppState } from './app-context'
+import type { AppContext, AppState, UnfinishedDeletion } from './app-context'
 
 export interface StateChanges extends Partial<RecordSet> {
-  settings?: Settings
+  settings?: Partial<Settings>
   entitlement?: Entitlement
 }
 
@@ -18,28 +21,73 @@ export function runTransaction<T>(
   return context.writeQueue.run(() => task(context.store.getState()))
 }
 
-/** Stores `changes`, or leaves the previous values and rejects. Call it inside a transaction. */
-export async function persistChanges(context: AppContext, changes: RecordChanges): Promise<void> {
+function listStoredRecords({ store, unfinishedDeletions }: AppContext): StoredRecords {
+  const { library, settings, entitlement } = store.getState()
+  const deletions = unfinishedDeletions.map(({ deletion }) => deletion)
+  const recordCount = countRecords(library)
+  return { ...listRecords(library), deletions, settings, entitlement, recordCount }
+}
+
+/** Writes the whole state after a reset or a migration. Call it inside a transaction. */
+export async function completeStorage(context: AppContext): Promise<void> {
+  const { records } = context.services
+  if (!(await isStorageComplete(records)))
+    await writeAllRecords(records, listStoredRecords(context))
+}
+
+/** Stores `changes`, or leaves the previous values and rejects. */
+async function persistChanges(context: AppContext, changes: RecordChanges): Promise<void> {
+  const { services, store } = context
+  // After a failure here, start-up merges the snapshot, so the change itself can still be tried.
+  await completeStorage(context).catch(createErrorLogger(services.logger, 'completeStorage'))
   try {
-    await writeRecords(context.services.records, changes)
+    await writeRecords(services.records, changes)
   } catch (error) {
-    const { library, settings, entitlement, unreadableKeys } = context.store.getState()
-    await revertRecords(context.services.records, changes, {
-      records: { ...listRecords(library), settings, entitlement, pendingDeletions: [] },
-      unreadableKeys,
-    })
+    const { unreadableKeys } = store.getState()
+    await revertRecords(services, changes, { records: listStoredRecords(context), unreadableKeys })
     throw error
   }
 }
 
-/** Stores `changes`, then applies them to the state. Call it inside a transaction. */
-export async function commitChanges(context: AppContext, changes: StateChanges): Promise<void> {
-  await persistChanges(context, changes)
-  const writtenKeys = new Set(listKeyedRecords(changes).map(({ key }) => key))
+/**
+ * Stores `changes`, then applies them to the state. Call it inside a transaction. Only
+ * `commitDeletion` passes `removal`.
+ */
+export async function commitChanges(
+  context: AppContext,
+  changes: StateChanges,
+  removal?: UnfinishedDeletion
+): Promise<void> {
+  const previous = context.store.getState()
+  const removedRecords = removal?.records ?? EMPTY_RECORD_SET
+  const library = removeRecords(putRecords(previous.library, changes), removedRecords)
+  const recordChanges = {
+    ...changes,
+    settings: changes.settings && { ...previous.settings, ...changes.settings },
+    deletions: removal && [removal.deletion],
+    recordCount: countRecords(library),
+  }
+  await persistChanges(context, recordChanges)
+  if (removal) context.unfinishedDeletions.push(removal)
+  const writtenKeys = listKeyedRecords(recordChanges).map(({ key }) => key)
+  const replacedKeys = new Set([...writtenKeys, ...(removal?.deletion.keys ?? [])])
   context.store.setState(state => ({
-    library: mergeRecords(state.library, changes),
-    settings: changes.settings ?? state.settings,
+    library,
+    settings: changes.settings ? { ...state.settings, ...changes.settings } : state.settings,
     entitlement: changes.entitlement ?? state.entitlement,
-    unreadableKeys: state.unreadableKeys.filter(key => !writtenKeys.has(key)),
+    unreadableKeys: state.unreadableKeys.filter(key => !replacedKeys.has(key)),
   }))
+}
+
+/** Deleting is how the user frees a full disk, so renditions make room when `commit` fails. */
+export async function retryWithoutRenditions(
+  { services }: AppContext,
+  commit: () => Promise<void>
+): Promise<void> {
+  await commit().catch(async () => {
+    await services.files
+      .deleteDirectory(getRenditionDirectoryUri(services.files))
+      .catch(createErrorLogger(services.logger, 'deleteRenditionDirectory'))
+    await commit()
+  })
 }

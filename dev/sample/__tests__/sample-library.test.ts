@@ -1,6 +1,6 @@
 import { getDayNumber } from '@/domain/day-count'
 import { getPhotoUri } from '@/storage/photo-files'
-import { readRecords, removeRecords, writeRecords } from '@/storage/records'
+import { readRecords, writeRecords } from '@/storage/records'
 
 import { createFakeServices } from '../../services.fake'
 import { loadSampleLibrary } from '../sample-library'
@@ -67,7 +67,7 @@ describe('a second load', () => {
   test('restores a photo whose file has no record', async () => {
     const { services, records } = await createLoadedLibrary()
     const [removedPhoto] = records.photos
-    await removeRecords(services.records, { photos: [removedPhoto] })
+    services.records.values.delete(`photo:${removedPhoto.id}`)
 
     await loadSampleLibrary(services)
 

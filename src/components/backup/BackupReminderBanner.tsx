@@ -1,7 +1,7 @@
 import type { JSX } from 'react'
 
 import { getBackupAgeDays, isBackupDue } from '@/domain/backup-reminder'
-import { countPhotos } from '@/domain/library'
+import { countPhotos, getCats } from '@/domain/library'
 import { useAppState } from '@/hooks/use-app-context'
 import { useToday } from '@/hooks/use-today'
 import { strings } from '@/i18n/strings'
@@ -9,7 +9,7 @@ import { strings } from '@/i18n/strings'
 import { Banner } from '../ui/Banner'
 
 export function BackupReminderBanner({ onBackUp }: { onBackUp: () => void }): JSX.Element | null {
-  const hasCats = useAppState(state => state.library.cats.length > 0)
+  const hasCats = useAppState(state => getCats(state.library).length > 0)
   const photoCount = useAppState(state => countPhotos(state.library))
   const lastBackupAt = useAppState(state => state.settings.lastBackupAt)
   const today = useToday()

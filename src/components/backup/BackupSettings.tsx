@@ -2,6 +2,7 @@ import type { JSX } from 'react'
 
 import { sumByteCounts } from '@/domain/backup-parts'
 import { getBackupAgeDays } from '@/domain/backup-reminder'
+import { listLiveRecords } from '@/domain/library'
 import { useAppState } from '@/hooks/use-app-context'
 import { useToday } from '@/hooks/use-today'
 import { joinDetails } from '@/i18n/captions'
@@ -17,8 +18,8 @@ export function BackupSettings(): JSX.Element {
   const restore = useRestore()
   const today = useToday()
   const lastBackupAt = useAppState(state => state.settings.lastBackupAt)
-  const photosByCatId = useAppState(state => state.library.photosByCatId)
-  const byteCount = sumByteCounts(Object.values(photosByCatId).flat())
+  const library = useAppState(state => state.library)
+  const byteCount = sumByteCounts(listLiveRecords(library).photos)
   const { heading, start, neverBackedUp, formatLastBackup, formatSize } = strings.backup
   const status =
     lastBackupAt === null

@@ -2,6 +2,7 @@ import type { JSX } from 'react'
 
 import type { BackupManifest } from '@/domain/backup-manifest'
 import { sumByteCounts } from '@/domain/backup-parts'
+import { countByType, getRecordKey, selectWithDescendants } from '@/domain/record-types'
 import type { Cat } from '@/domain/schemas'
 import type { CloseSheet } from '@/hooks/use-overlays'
 import { joinDetails } from '@/i18n/captions'
@@ -22,14 +23,10 @@ interface RestorePreviewSheetProps {
 }
 
 function formatCatContents(manifest: BackupManifest, cat: Cat): string {
-  const roomIds = new Set(manifest.rooms.filter(room => room.catId === cat.id).map(({ id }) => id))
-  const contents = strings.backup.formatRecordCounts({
-    photo: manifest.photos.filter(photo => photo.catId === cat.id).length,
-    room: roomIds.size,
-    sighting: manifest.logs.filter(log => roomIds.has(log.roomId)).length,
-    book: manifest.books.filter(book => book.catId === cat.id).length,
-  })
-  return contents ?? strings.cats.noPhotos
+  const records = selectWithDescendants(manifest, [getRecordKey('cats', cat.id)])
+  return (
+    strings.backup.formatRecordCounts({ ...countByType(records), cats: 0 }) || strings.cats.noPhotos
+  )
 }
 
 export function RestorePreviewSheet({ manifest, close }: RestorePreviewSheetProps): JSX.Element {

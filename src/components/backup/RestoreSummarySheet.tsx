@@ -1,14 +1,19 @@
 import type { JSX } from 'react'
 
 import type { BackupManifest } from '@/domain/backup-manifest'
+import { mapRecordTypes, sumCounts, type RecordCounts } from '@/domain/record-types'
 import { strings } from '@/i18n/strings'
 import type { RestoreSummary } from '@/store/restore-actions'
 
 import { PhotoNamesBanner } from './PhotoNamesBanner'
+import { Banner } from '../ui/Banner'
 import { Button } from '../ui/Button'
+import type { IconName } from '../ui/Icon'
 import { ListGroup } from '../ui/ListGroup'
 import { ListRow } from '../ui/ListRow'
 import { SheetContent } from '../ui/SheetContent'
+
+const restoreStrings = strings.backup.restore
 
 interface RestoreSummarySheetProps {
   manifest: BackupManifest
@@ -16,70 +21,65 @@ interface RestoreSummarySheetProps {
   close: () => void
 }
 
-type Outcome = keyof typeof OUTCOME_ICONS
+interface Outcome {
+  icon: IconName
+  title: string
+  counts: Partial<RecordCounts>
+}
 
-const OUTCOME_ICONS = {
-  added: 'plus-circle-outline',
-  updated: 'update',
-  repaired: 'bandage',
-  existing: 'check-circle-outline',
-} as const
+function listOutcomes(manifest: BackupManifest, summary: RestoreSummary): Outcome[] {
+  const { addedCounts, updatedCounts, repairedPhotoCount, damagedNames } = summary
+  const existingCounts = mapRecordTypes(
+    type => manifest[type].length - addedCounts[type] - updatedCounts[type]
+  )
+  existingCounts.photos -= repairedPhotoCount + damagedNames.length
+  return [
+    { icon: 'plus-circle-outline', title: restoreStrings.added, counts: addedCounts },
+    { icon: 'update', title: restoreStrings.updated, counts: updatedCounts },
+    { icon: 'bandage', title: restoreStrings.repaired, counts: { photos: repairedPhotoCount } },
+    { icon: 'check-circle-outline', title: restoreStrings.existing, counts: existingCounts },
+  ]
+}
 
-/** Each value is null when no record had that outcome. */
-function formatOutcomes(
-  manifest: BackupManifest,
-  { photos, records: { added, updated } }: RestoreSummary
-): Record<Outcome, string | null> {
-  const { formatRecordCounts } = strings.backup
-  return {
-    added: formatRecordCounts({
-      cat: added.cats.length,
-      photo: photos.addedCount,
-      room: added.rooms.length,
-      sighting: added.logs.length,
-      book: added.books.length,
-    }),
-    updated: formatRecordCounts({ room: updated.rooms.length, book: updated.books.length }),
-    repaired: formatRecordCounts({ photo: photos.repairedCount }),
-    existing: formatRecordCounts({
-      cat: manifest.cats.length - added.cats.length,
-      photo: photos.existingCount,
-      room: manifest.rooms.length - added.rooms.length - updated.rooms.length,
-      sighting: manifest.logs.length - added.logs.length,
-      book: manifest.books.length - added.books.length - updated.books.length,
-    }),
+function getTitle({ partNumber, partCount }: BackupManifest, summary: RestoreSummary): string {
+  if (summary.damagedNames.length > 0) return restoreStrings.partlyRestored
+  if (summary.missingPartNumbers.length > 0) {
+    return restoreStrings.formatPartRestored(partNumber, partCount)
   }
+  if (partCount > 1) return restoreStrings.formatAllPartsRestored(partCount)
+  const changeCount =
+    sumCounts(summary.addedCounts) + sumCounts(summary.updatedCounts) + summary.repairedPhotoCount
+  if (changeCount > 0) return restoreStrings.restored
+  return summary.conflictCount > 0 ? restoreStrings.nothingChanged : restoreStrings.unchanged
 }
 
 export function RestoreSummarySheet(props: RestoreSummarySheetProps): JSX.Element {
   const { manifest, summary, close } = props
-  const text = strings.backup.restore
-  const details = formatOutcomes(manifest, summary)
-  const outcomes = (Object.keys(details) as Outcome[]).filter(outcome => details[outcome] !== null)
-  const { damagedNames } = summary.photos
-  const isComplete = damagedNames.length === 0
-  const completeTitle = outcomes.every(outcome => outcome === 'existing')
-    ? text.unchanged
-    : text.restored
+  const { conflictCount, damagedNames, missingPartNumbers } = summary
+  const rows = listOutcomes(manifest, summary)
+    .map(({ counts, ...row }) => ({ ...row, detail: strings.backup.formatRecordCounts(counts) }))
+    .filter(row => row.detail !== '')
   return (
     <SheetContent
-      icon={isComplete ? 'check' : 'alert-outline'}
-      title={isComplete ? completeTitle : text.partlyRestored}
-      message={manifest.partCount > 1 ? text.partRule : undefined}
+      icon={damagedNames.length === 0 ? 'check' : 'alert-outline'}
+      title={getTitle(manifest, summary)}
+      message={
+        missingPartNumbers.length > 0
+          ? restoreStrings.formatMissingParts(missingPartNumbers)
+          : undefined
+      }
     >
-      {outcomes.length > 0 && (
+      {rows.length > 0 && (
         <ListGroup>
-          {outcomes.map(outcome => (
-            <ListRow
-              key={outcome}
-              icon={OUTCOME_ICONS[outcome]}
-              title={text[outcome]}
-              detail={details[outcome] ?? undefined}
-            />
+          {rows.map(row => (
+            <ListRow key={row.title} {...row} />
           ))}
         </ListGroup>
       )}
-      <PhotoNamesBanner names={damagedNames} formatTitle={text.formatDamaged} />
+      {conflictCount > 0 && (
+        <Banner icon="information-outline" {...restoreStrings.formatConflicts(conflictCount)} />
+      )}
+      <PhotoNamesBanner names={damagedNames} formatTitle={restoreStrings.formatDamaged} />
       <Button label={strings.common.done} onPress={() => close()} />
     </SheetContent>
   )

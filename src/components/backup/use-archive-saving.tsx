@@ -12,7 +12,8 @@ import { useProgressTask } from '../ui/use-progress-task'
  * with true after a verified copy or the user's confirmation, and then the archive is deleted.
  */
 export function useArchiveSaving(): (archive: PackedArchive) => Promise<boolean> {
-  const { directoryPicker, files, sharing } = useServices()
+  const services = useServices()
+  const { directoryPicker, sharing } = services
   const { showSheet } = useOverlays()
   const requestConfirmation = useConfirmation()
   const runProgressTask = useProgressTask()
@@ -50,7 +51,7 @@ export function useArchiveSaving(): (archive: PackedArchive) => Promise<boolean>
       }
     }
     // A recipient can still be reading an unconfirmed archive, so that one is left to expire.
-    if (isSaved || !isShared) await discardFile(files, archive.uri)
+    if (isSaved || !isShared) await discardFile(services, archive.uri)
     return isSaved
   }
 }

@@ -1,4 +1,5 @@
 import type { BackupManifest } from '@/domain/backup-manifest'
+import { getCats } from '@/domain/library'
 import { createBackupArchive } from '@/export/backup-writer'
 import { useAppContext } from '@/hooks/use-app-context'
 import { useAsyncAction, type AsyncAction } from '@/hooks/use-async-action'
@@ -30,7 +31,7 @@ export function useBackup(): AsyncAction<[]> {
 
   return useAsyncAction(async () => {
     const { library, orphanPhotoIds } = context.store.getState()
-    if (library.cats.length === 0 && orphanPhotoIds.length === 0) return showToast(text.empty)
+    if (getCats(library).length === 0 && orphanPhotoIds.length === 0) return showToast(text.empty)
 
     const { parts, skippedNames, createdAt } = await runProgressTask(
       { ...TASK_APPEARANCE, title: text.checking },

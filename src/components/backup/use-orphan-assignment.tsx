@@ -1,3 +1,4 @@
+import { getCats } from '@/domain/library'
 import type { Cat, Photo } from '@/domain/schemas'
 import { MAX_CAT_NAME_LENGTH } from '@/domain/text'
 import { useAppContext } from '@/hooks/use-app-context'
@@ -39,7 +40,7 @@ export function useOrphanAssignment(): AsyncAction<[]> {
   }
 
   function chooseCat(photos: Photo[]): Promise<void> {
-    const catItems = context.store.getState().library.cats.map((cat): MenuItem => ({
+    const catItems = getCats(context.store.getState().library).map((cat): MenuItem => ({
       icon: 'cat',
       title: cat.name,
       onSelect: () => assignToCat(photos, cat),

@@ -68,7 +68,7 @@ export function useRestore(): AsyncAction<[]> {
     ))
     if (!isConfirmed) return
     const summary = await runProgressTask({ ...TASK_APPEARANCE, title: text.restoring }, options =>
-      restoreBackup(context, archive, options)
+      restoreBackup(context, archive, [], options)
     )
     services.haptics.play('success')
     await showSheet(close => (
@@ -85,7 +85,7 @@ export function useRestore(): AsyncAction<[]> {
       await confirmAndRestore(archive)
     } finally {
       archive?.close()
-      await discardFile(services.files, uri)
+      await discardFile(services, uri)
     }
   }
 

@@ -2,7 +2,7 @@ import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { getDayOneDate } from '@/domain/day-count'
-import { getCatPhotos } from '@/domain/library'
+import { getCatPhotos, getCats } from '@/domain/library'
 import { sampleEvenly } from '@/domain/record-lists'
 import { useAppState } from '@/hooks/use-app-context'
 import { formatPhotoDay } from '@/i18n/captions'
@@ -15,7 +15,7 @@ const PRINT_COUNT = 3
 /** Three of the user's own prints, or the mascot's until a cat has that many. */
 export function UnlockArtwork(): JSX.Element {
   const library = useAppState(state => state.library)
-  const cat = library.cats.find(({ id }) => getCatPhotos(library, id).length >= PRINT_COUNT)
+  const cat = getCats(library).find(({ id }) => getCatPhotos(library, id).length >= PRINT_COUNT)
   const photos = cat ? getCatPhotos(library, cat.id) : []
   const dayOneDate = cat ? getDayOneDate(cat, photos) : null
   return (

@@ -1,8 +1,10 @@
+import { listRecords } from '@/domain/library'
+import { countByType, getRecordKey, selectWithDescendants } from '@/domain/record-types'
 import type { Cat } from '@/domain/schemas'
 import { useAppContext } from '@/hooks/use-app-context'
 import { useOverlays } from '@/hooks/use-overlays'
 import { strings } from '@/i18n/strings'
-import { deleteCat, getCatDeletionTargets } from '@/store/cat-actions'
+import { deleteCat } from '@/store/cat-actions'
 
 import { useConfirmation } from '../ui/use-confirmation'
 
@@ -12,15 +14,15 @@ export function useCatDeletion(): (cat: Cat) => Promise<boolean> {
   const { showToast } = useOverlays()
   const requestConfirmation = useConfirmation()
   return async ({ id, name }) => {
-    const targets = getCatDeletionTargets(context.store.getState().library, id)
+    const records = listRecords(context.store.getState().library)
+    const counts = countByType(selectWithDescendants(records, [getRecordKey('cats', id)]))
     const isConfirmed = await requestConfirmation({
       icon: 'trash-can-outline',
       title: strings.cats.formatDeleteTitle(name),
-      message: strings.cats.formatDeleteMessage(name, {
-        photoCount: targets.photoIds.length,
-        roomCount: targets.roomIds.length,
-        bookCount: targets.bookIds.length,
-      }),
+      message: strings.common.permanentDeletion,
+      acknowledgment: strings.common.formatDeletion(
+        strings.backup.formatRecordCounts({ ...counts, cats: 0 }, name)
+      ),
       confirmLabel: strings.common.delete,
       isDestructive: true,
     })

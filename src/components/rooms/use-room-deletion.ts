@@ -17,7 +17,10 @@ export function useRoomDeletion(): (room: Room) => Promise<boolean> {
     const isConfirmed = await requestConfirmation({
       icon: 'trash-can-outline',
       title: strings.rooms.editor.formatDeleteTitle(name),
-      message: strings.rooms.editor.formatDeleteMessage(logCount),
+      message: strings.common.permanentDeletion,
+      acknowledgment: strings.common.formatDeletion(
+        strings.backup.formatRecordCounts({ logs: logCount }, strings.rooms.editor.drawing)
+      ),
       confirmLabel: strings.common.delete,
       isDestructive: true,
     })

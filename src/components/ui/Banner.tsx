@@ -1,11 +1,13 @@
 import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { strings } from '@/i18n/strings'
 import { useTheme } from '@/theme/ThemeProvider'
 import { radii, sizes, spacing } from '@/theme/tokens'
 
 import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
+import { IconButton } from './IconButton'
 import { ScalingPressable } from './ScalingPressable'
 
 /** The action moves below the text when the text would be narrower than this. */
@@ -16,9 +18,10 @@ interface BannerProps {
   title?: string
   message?: string
   action?: { label: string; onPress: () => void }
+  onDismiss?: () => void
 }
 
-export function Banner({ icon, title, message, action }: BannerProps): JSX.Element {
+export function Banner({ icon, title, message, action, onDismiss }: BannerProps): JSX.Element {
   const { warningContainer } = useTheme()
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: warningContainer }]}>
@@ -36,6 +39,11 @@ export function Banner({ icon, title, message, action }: BannerProps): JSX.Eleme
           </ScalingPressable>
         )}
       </View>
+      {onDismiss && (
+        <View style={styles.dismissal}>
+          <IconButton icon="close" label={strings.common.hideNotice} onPress={onDismiss} />
+        </View>
+      )}
     </View>
   )
 }
@@ -58,5 +66,6 @@ const styles = StyleSheet.create({
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH, paddingVertical: 2 },
   action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  dismissal: { marginHorizontal: -spacing.md },
   actionLabel: { textDecorationLine: 'underline' },
 })

@@ -1,4 +1,4 @@
-import type { JSX } from 'react'
+import type { JSX, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { sizes, spacing } from '@/theme/tokens'
@@ -13,6 +13,8 @@ export interface ListRowProps {
   /** Shown at the trailing edge, or under the title when both do not fit on one line. */
   value?: string
   icon?: IconName
+  /** Shown after the text, such as a switch. */
+  trailing?: ReactNode
   onPress?: () => void
   hasChevron?: boolean
   isDestructive?: boolean
@@ -23,6 +25,7 @@ export function ListRow({
   detail,
   value,
   icon,
+  trailing,
   onPress,
   hasChevron = onPress !== undefined,
   isDestructive = false,
@@ -47,6 +50,7 @@ export function ListRow({
           </AppText>
         )}
       </View>
+      {trailing}
       {hasChevron && <Icon name="chevron-right" size={22} color="onSurfaceVariant" />}
     </>
   )

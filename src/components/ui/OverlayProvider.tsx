@@ -51,7 +51,9 @@ export function OverlayProvider({ children }: { children: ReactNode }): JSX.Elem
   const overlays = useMemo<Overlays>(() => ({ showSheet, showToast: setToast }), [showSheet])
 
   // A sheet is a modal, so a toast has to render inside it to be seen.
-  const toastView = toast && <Toast toast={toast} placement={sheet ? 'top' : 'bottom'} />
+  const toastView = toast && (
+    <Toast toast={toast} onHide={() => setToast(null)} placement={sheet ? 'top' : 'bottom'} />
+  )
   return (
     <OverlayContext value={overlays}>
       {children}

@@ -14,12 +14,15 @@ import { Icon } from './Icon'
 /** Clears a tab bar with a floating button above it, and a screen's bottom buttons. */
 const BOTTOM_OFFSET = 152
 
+const TONE_ICONS = { success: 'check-circle', info: 'information', error: 'alert-circle' } as const
+
 interface ToastProps {
   toast: ToastMessage
   placement: 'top' | 'bottom'
+  onHide: () => void
 }
 
-export function Toast({ toast, placement }: ToastProps): JSX.Element {
+export function Toast({ toast, placement, onHide }: ToastProps): JSX.Element {
   const insets = useSafeAreaInsets()
   const opacity = useSharedValue(0)
   const offset =
@@ -42,25 +45,35 @@ export function Toast({ toast, placement }: ToastProps): JSX.Element {
       ]}
     >
       <ThemeProvider isAlwaysDark>
-        <ToastContent {...toast} />
+        <ToastContent toast={toast} onHide={onHide} />
       </ThemeProvider>
     </Animated.View>
   )
 }
 
-function ToastContent({ message, detail, tone = 'success', action }: ToastMessage): JSX.Element {
+function ToastContent({ toast, onHide }: Omit<ToastProps, 'placement'>): JSX.Element {
+  const { message, detail, tone = 'success', action } = toast
   const { surfaceVariant, onSurfaceVariant } = useTheme()
   return (
     <View
       role="alert"
       style={[styles.toast, { backgroundColor: surfaceVariant, borderColor: onSurfaceVariant }]}
     >
-      <Icon name={tone === 'error' ? 'alert-circle' : 'check-circle'} size={22} color="link" />
+      <Icon name={TONE_ICONS[tone]} size={22} color="link" />
       <View style={styles.text}>
         <AppText variant="detailStrong">{message}</AppText>
         {detail !== undefined && <AppText variant="detail">{detail}</AppText>}
       </View>
-      {action && <Button variant="text" {...action} />}
+      {action && (
+        <Button
+          variant="text"
+          label={action.label}
+          onPress={() => {
+            onHide()
+            action.onPress()
+          }}
+        />
+      )}
     </View>
   )
 }

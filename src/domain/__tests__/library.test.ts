@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
-import { createBook, createId, createPhoto } from '../../../testing/library'
-import { applyDeletion, EMPTY_LIBRARY, getCatPhotos, mergeRecords } from '../library'
+import { createId, createPhoto } from '../../../testing/library'
+import { EMPTY_LIBRARY, getCatPhotos, putRecords } from '../library'
 import { createTimelineRows } from '../timeline-rows'
 
 const catId = createId()
@@ -10,19 +10,10 @@ function createPhotos(...timestamps) {
   return timestamps.map(takenAt => createPhoto({ catId, takenAt }))
 }
 
-function deletePhotos(library, photos) {
-  const noTargets = { catIds: [], roomIds: [], logIds: [], bookIds: [] }
-  return applyDeletion(library, {
-    id: createId(),
-    ...noTargets,
-    photoIds: photos.map(({ id }) => id),
-  })
-}
-
-test('sorts photos by instant, not by their written time', () => {
+test('sorts the photos of a day by instant, not by their written time', () => {
   const [later, earlier] = createPhotos('2025-03-01T09:00:00-08:00', '2025-03-01T10:00:00+01:00')
 
-  const library = mergeRecords(EMPTY_LIBRARY, { photos: [later, earlier] })
+  const library = putRecords(EMPTY_LIBRARY, { photos: [later, earlier] })
 
   expect(getCatPhotos(library, catId)).toEqual([earlier, later])
 })
@@ -38,39 +29,38 @@ test('merging in batches equals merging the final records at once', () => {
       const finalPhotos = [...new Map(batches.flat().map(photo => [photo.id, photo])).values()]
 
       const library = batches.reduce(
-        (library, photos) => mergeRecords(library, { photos }),
+        (library, photos) => putRecords(library, { photos }),
         EMPTY_LIBRARY
       )
 
-      expect(library).toEqual(mergeRecords(EMPTY_LIBRARY, { photos: finalPhotos }))
+      expect(library).toEqual(putRecords(EMPTY_LIBRARY, { photos: finalPhotos }))
     })
   )
 })
 
 test('keeps the identity of another cat’s photo list', () => {
-  const library = mergeRecords(EMPTY_LIBRARY, { photos: createPhotos('2025-03-01T12:00:00Z') })
+  const library = putRecords(EMPTY_LIBRARY, { photos: createPhotos('2025-03-01T12:00:00Z') })
 
-  const changedLibrary = mergeRecords(library, { photos: [createPhoto()] })
+  const changedLibrary = putRecords(library, { photos: [createPhoto()] })
 
   expect(getCatPhotos(changedLibrary, catId)).toBe(getCatPhotos(library, catId))
 })
 
-test('moves a deleted cover to the book’s oldest remaining photo', () => {
-  const photos = createPhotos(
-    '2025-03-01T12:00:00Z',
-    '2025-03-03T12:00:00Z',
-    '2025-03-02T12:00:00Z'
-  )
-  const library = mergeRecords(EMPTY_LIBRARY, { photos, books: [createBook(photos)] })
+test('sorts by the written day before the instant', () => {
+  const [tokyo, losAngeles] = createPhotos('2025-07-01T08:00:00+09:00', '2025-06-30T20:00:00-07:00')
 
-  expect(deletePhotos(library, [photos[0]]).books[0].coverPhotoId).toBe(photos[2].id)
+  const library = putRecords(EMPTY_LIBRARY, { photos: [tokyo, losAngeles] })
+
+  expect(getCatPhotos(library, catId)).toEqual([losAngeles, tokyo])
 })
 
-test('keeps a book whose photos are all deleted', () => {
+test('takes a record out of its previous parent’s list', () => {
   const photos = createPhotos('2025-03-01T12:00:00Z')
-  const library = mergeRecords(EMPTY_LIBRARY, { photos, books: [createBook(photos)] })
+  const library = putRecords(EMPTY_LIBRARY, { photos })
 
-  expect(deletePhotos(library, photos).books).toMatchObject([{ photoIds: [], coverPhotoId: null }])
+  const changedLibrary = putRecords(library, { photos: [{ ...photos[0], catId: createId() }] })
+
+  expect(getCatPhotos(changedLibrary, catId)).toEqual([])
 })
 
 test('lists timeline rows newest first, under one heading for each month', () => {

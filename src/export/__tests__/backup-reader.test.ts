@@ -148,13 +148,14 @@ describe('an unusable file is refused before any write', () => {
     ],
   ])('%s is %s', async (_, reason, createBytes) => {
     const target = await startEmptyLibrary()
+    const { writeCount } = target.services.disk
 
     await expect(restoreArchive(target, createBytes())).rejects.toMatchObject({ reason })
-    expect(target.services.disk.writeCount).toBe(0)
+    expect(target.services.disk.writeCount).toBe(writeCount)
   })
 
   test('a later format version needs an update', async () => {
-    const bytes = rewriteManifest(archive, ({ format }) => ({ format, formatVersion: 2 }))
+    const bytes = rewriteManifest(archive, ({ format }) => ({ format, formatVersion: 3 }))
 
     await expect(restoreOntoEmptyLibrary(bytes)).rejects.toThrow(NewerVersionError)
   })

@@ -11,11 +11,12 @@ function createEntry(name, bytes = Uint8Array.of(1, 2, 3)) {
 }
 
 function createWriter() {
-  const { files, disk } = createFakeServices()
+  const services = createFakeServices()
+  const { files, disk } = services
   const uri = `${files.cacheDirectoryUri}test.zip`
   const controller = new AbortController()
   const writeEntries = (entries, onProgress = jest.fn()) =>
-    writeZipFile(files, uri, entries, { signal: controller.signal, onProgress })
+    writeZipFile(services, uri, entries, { signal: controller.signal, onProgress })
   return { files, disk, uri, controller, writeEntries }
 }
 

@@ -1,17 +1,24 @@
+import { RECORD_TYPES, type RecordCounts, type RecordType } from '@/domain/record-types'
+
 import { formatCount, formatList, formatNumber } from '../formats'
 
-export interface RecordCounts {
-  cat: number
-  photo: number
-  room: number
-  sighting: number
-  book: number
+const RECORD_NOUNS: Record<RecordType, string> = {
+  cats: 'cat',
+  photos: 'photo',
+  entries: 'journal note',
+  rooms: 'room',
+  logs: 'sighting',
+  books: 'book',
 }
 
 const NOTHING_CHANGED = 'Nothing on this phone was changed.'
 
 function formatPhotos(count: number): string {
   return formatCount(count, 'photo')
+}
+
+function formatParts(partNumbers: readonly number[]): string {
+  return `${partNumbers.length === 1 ? 'part' : 'parts'} ${formatList(partNumbers.map(String))}`
 }
 
 export const backup = {
@@ -26,12 +33,13 @@ export const backup = {
     if (byteCount < 1e9) return `${formatNumber(Math.round(byteCount / 1e6))}\u00A0MB`
     return `${formatNumber(Math.round(byteCount / 1e8) / 10)}\u00A0GB`
   },
-  /** Formats "2 cats, 18 photos and 1 book", or returns null when every count is 0. */
-  formatRecordCounts: (counts: Partial<RecordCounts>): string | null => {
-    const items = Object.entries(counts)
-      .filter(([, count]) => count > 0)
-      .map(([noun, count]) => formatCount(count, noun))
-    return items.length > 0 ? formatList(items) : null
+  /** Formats "2 cats, 18 photos and 1 book", after `firstItems`. Counts of 0 are left out. */
+  formatRecordCounts: (counts: Partial<RecordCounts>, ...firstItems: string[]): string => {
+    const items = RECORD_TYPES.flatMap(type => {
+      const count = counts[type] ?? 0
+      return count > 0 ? formatCount(count, RECORD_NOUNS[type]) : []
+    })
+    return formatList([...firstItems, ...items])
   },
   formatShowAll: (count: number): string => `Show all ${formatNumber(count)}`,
   fileNames: {
@@ -83,8 +91,25 @@ export const backup = {
     opening: 'Opening your backup',
     previewTitle: 'Restore this backup?',
     noRecords: 'This backup is empty.',
-    mergeRule: 'Whatever is missing from this phone is added. Nothing is deleted.',
-    partRule: 'Restore the other parts too, in any order.',
+    mergeRule: 'What is missing from this phone is added, and later edits win. Nothing is deleted.',
+    partRule: 'The parts restore in any order.',
+    formatMissingParts: (partNumbers: readonly number[]): string =>
+      `Still to restore: ${formatParts(partNumbers)}.`,
+    formatPartRestored: (partNumber: number, partCount: number): string =>
+      `Part ${partNumber} of ${partCount} restored`,
+    formatAllPartsRestored: (partCount: number): string => `All ${partCount} parts restored`,
+    formatConflicts: (count: number): { title: string; message: string } => ({
+      title: `Kept this phone’s version of ${formatCount(count, 'item')}`,
+      message: 'The backup has another version, but its format doesn’t say which is newer.',
+    }),
+    unfinished: {
+      title: 'Your restore isn’t finished',
+      formatMessage: (missingPartNumbers: readonly number[]): string =>
+        missingPartNumbers.length === 0
+          ? 'Choose the same backup again to get the rest.'
+          : `Choose ${formatParts(missingPartNumbers)} of the backup to get the rest.`,
+      action: 'Go on',
+    },
     formatOrphans: (count: number): string => formatCount(count, 'unsorted photo'),
     formatMoreCats: (count: number): string => formatCount(count, 'more cat'),
     confirm: 'Restore',
@@ -92,6 +117,7 @@ export const backup = {
     restored: 'Backup restored',
     partlyRestored: 'Backup partly restored',
     unchanged: 'Everything is already here',
+    nothingChanged: 'Nothing was changed',
     added: 'Added',
     updated: 'Updated to a newer version',
     repaired: 'Repaired',
@@ -155,31 +181,15 @@ export const backup = {
       },
     },
   },
-  recovery: {
-    bannerTitle: 'Your journal can be recovered',
-    bannerMessage: 'This phone lost its list of cats, but a safety copy is still here.',
-    action: 'Recover',
-    title: 'Recover your journal?',
-    message:
-      'Your cats, photo dates, rooms and books come back from the safety copy. Anything you’ve added since stays.',
-    confirm: 'Recover my journal',
-    discard: 'Discard the safety copy',
-    recovering: 'Recovering your journal',
-    recovered: 'Journal recovered',
-    formatMissing: (count: number): string =>
-      `${formatPhotos(count)} couldn’t be found. Restoring a backup can help.`,
-    discardConfirmation: {
-      title: 'Discard the safety copy?',
-      message:
-        'Its cats, photo dates, rooms and books will be gone for good. The photos stay, and you can add them to a cat.',
-      confirmLabel: 'Discard',
-    },
-    damagedConfirmation: {
-      title: 'The safety copy is damaged',
-      message:
-        'Restore a backup if you have one. Or discard the copy: the photos stay, and you can add them to a cat.',
-      confirmLabel: 'Discard',
-    },
+  repair: {
+    title: 'Your journal was repaired',
+    formatMessage: (records: string): string =>
+      `This phone had lost ${records}. Purrlapse’s own safety copy filled the gap.`,
+  },
+  unreadable: {
+    formatTitle: (count: number): string => `${formatCount(count, 'saved item')} can’t be read`,
+    message: 'Nothing was deleted. Restoring a backup can help.',
+    action: 'Restore',
   },
   orphans: {
     formatBannerTitle: (count: number): string => `Found ${formatCount(count, 'unsorted photo')}`,

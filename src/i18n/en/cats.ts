@@ -1,11 +1,3 @@
-import { formatCount, formatList } from '../formats'
-
-interface CatContents {
-  photoCount: number
-  roomCount: number
-  bookCount: number
-}
-
 export const cats = {
   listTitle: 'Your cats',
   add: 'Add a cat',
@@ -30,16 +22,5 @@ export const cats = {
   },
   formatDelete: (name: string): string => `Delete ${name}`,
   formatDeleteTitle: (name: string): string => `Delete ${name}?`,
-  formatDeleteMessage: (name: string, contents: CatContents): string => {
-    const counts = [
-      [contents.photoCount, 'photo'],
-      [contents.roomCount, 'room'],
-      [contents.bookCount, 'book'],
-    ] as const
-    const items = counts
-      .filter(([count]) => count > 0)
-      .map(([count, noun]) => formatCount(count, noun))
-    return `${formatList([name, ...items])} will be gone from this phone for good.`
-  },
   formatDeleted: (name: string): string => `${name} was deleted`,
 }

@@ -10,11 +10,15 @@ export const common = {
   save: 'Save',
   saveOrCancel: 'Save your changes, or tap Cancel to discard them.',
   share: 'Share',
+  undo: 'Undo',
+  hideNotice: 'Hide this notice',
   tryAgain: 'Try again',
   optional: '(optional)',
   clearDate: 'Clear date',
   chooseDate: 'Choose a date',
   futureDate: 'Choose today or an earlier day.',
+  permanentDeletion: 'This is for good: nothing goes to Recently deleted.',
+  formatDeletion: (contents: string): string => `Delete ${contents}`,
   formatRequired: (label: string): string => `${label} can’t be empty.`,
   formatTooLong: (maxLength: number): string => `Use ${maxLength} characters or fewer.`,
   formatPhotoCount: (count: number): string => formatCount(count, 'photo'),
@@ -78,10 +82,5 @@ export const errors = {
   newerVersion: {
     title: 'Update Purrlapse',
     message: 'Your journal was saved by a newer version. Update the app to open it.',
-  },
-  unreadableRecords: {
-    formatTitle: (count: number): string => `${formatCount(count, 'saved item')} can’t be read`,
-    message: 'Nothing was deleted. Restoring a backup can help.',
-    action: 'Restore',
   },
 }

@@ -61,10 +61,7 @@ export const rooms = {
     shapeLimitDetail: 'Delete one to add another.',
     deleteRoom: 'Delete room',
     formatDeleteTitle: (roomName: string): string => `Delete “${roomName}”?`,
-    formatDeleteMessage: (logCount: number): string =>
-      logCount === 0
-        ? 'The drawing will be gone from this phone for good.'
-        : `The drawing and ${formatLogCount(logCount)} will be gone from this phone for good.`,
+    drawing: 'the drawing',
     formatDeleted: (roomName: string): string => `${roomName} was deleted`,
   },
   view: {

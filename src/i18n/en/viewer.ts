@@ -12,14 +12,6 @@ export const viewer = {
   datePrompt: { title: 'Date taken', message: 'The day count and the order follow this date.' },
   dateChanged: 'Date changed',
   missing: { message: 'Photo missing or damaged', action: 'Restore from a backup' },
-  deletion: {
-    title: 'Delete this photo?',
-    formatMessage: (photoLabel: string, bookCount: number): string => {
-      const books = bookCount === 0 ? '' : ` and from ${formatCount(bookCount, 'book')}`
-      return `${photoLabel} will be removed from the timeline${books}. This can’t be undone.`
-    },
-    done: 'Photo deleted',
-  },
   gallery: {
     progressTitle: 'Saving to your gallery',
     stopped: 'Saving stopped',

@@ -3,7 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { getPhotoUri } from '@/storage/photo-files'
 import { writeRecords } from '@/storage/records'
-import { deletePhoto, updatePhoto } from '@/store/photo-actions'
+import { deletePhotos } from '@/store/deleted-photo-actions'
+import { updatePhoto } from '@/store/photo-actions'
 
 import { createFakeServices } from '../../../dev/services.fake'
 import {
@@ -265,7 +266,7 @@ test('reported case 8: a book follows a change of date', async () => {
 test('reported case 9: a deleted cover photo leaves the book, and the cover falls back', async () => {
   const { photos } = await seedBook(['2025-03-01', '2025-03-02', '2025-03-03'])
   const context = await restartStore(services)
-  await deletePhoto(context, photos[0].id)
+  await deletePhotos(context, [photos[0].id])
   await waitForTransactions(context)
 
   await openStoredBook()

@@ -45,7 +45,7 @@ test('opens the journal when a retry succeeds', async () => {
 })
 
 test('refuses records from a newer version', async () => {
-  services.records.values.set('schemaVersion', '2')
+  services.records.values.set('schemaVersion', '3')
 
   await renderApp(services)
 

@@ -105,9 +105,9 @@ describe('purchase', () => {
 describe('restore', () => {
   test('acceptance 11: restoring offline says so and leaves the data unchanged', async () => {
     await seedCat(services, { photoDates: ['2025-03-02'] })
-    const expectedValues = new Map(services.records.values)
     services.billing.mode = 'offline'
     await openSettings()
+    const expectedValues = new Map(services.records.values)
     await pressControl('Restore purchase')
 
     expect(await screen.findByText("Can't reach the store, try again")).toBeOnTheScreen()

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
+import { getBookPhotos } from '@/domain/book'
 import { getPhotoUri } from '@/storage/photo-files'
 import { writeRecords } from '@/storage/records'
 
@@ -14,8 +15,10 @@ import {
 } from '../../../testing/app'
 import {
   createBook,
+  getStateRecords,
   listPhotoFileNames,
   readStoredRecords,
+  restartStore,
   seedCat,
   seedPhoto,
 } from '../../../testing/library'
@@ -263,14 +266,13 @@ describe('reported case 8: a date changes from 1 January to 31 December', () => 
   })
 })
 
-test('reported case 9: deleting a cover photo in the viewer makes the cover fall back', async () => {
+test('deleting a cover photo in the viewer makes the cover fall back', async () => {
   const { photos } = await seedCat(services, { photoDates: ['2025-03-02', '2025-03-04'] })
   await writeRecords(services.records, { books: [createBook(photos)] })
   await openViewer(services, 'Day 2')
   await confirmDeletion()
+  await screen.findByText('Photo deleted')
 
-  await waitFor(async () => {
-    const { books } = await readStoredRecords(services)
-    expect(books).toMatchObject([{ coverPhotoId: photos[1].id, photoIds: [photos[1].id] }])
-  })
+  const records = getStateRecords(await restartStore(services))
+  expect(getBookPhotos(records.books[0], records.photos).coverPhoto).toEqual(photos[1])
 })

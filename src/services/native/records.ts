@@ -23,6 +23,8 @@ export const recordStorage: RecordStorage = {
     return entries
   },
 
+  read: key => AsyncStorage.getItem(key),
+
   async write(entries) {
     // `multiSet` throws on an empty list.
     if (entries.length > 0) await AsyncStorage.multiSet(entries)

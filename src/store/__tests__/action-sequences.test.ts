@@ -16,8 +16,9 @@ import {
 } from '../../../testing/library'
 import { deleteBook, saveBook } from '../book-actions'
 import { addCat, deleteCat, updateCat } from '../cat-actions'
+import { deleteRecord } from '../deletions'
 import { addRoamLog, deleteRoamLog } from '../log-actions'
-import { addCapturedPhoto, deletePhoto, updatePhoto } from '../photo-actions'
+import { addCapturedPhoto, updatePhoto } from '../photo-actions'
 import { addRoom, deleteRoom } from '../room-actions'
 
 const DAY_MS = 86_400_000
@@ -27,7 +28,6 @@ function removeFromModel(model, id) {
   for (const [name, records] of Object.entries(model)) {
     model[name] = records.filter(record => record.id !== id)
   }
-  for (const book of model.books) book.photoIds = book.photoIds.filter(photoId => photoId !== id)
   const children = Object.values(model)
     .flat()
     .filter(record => record.catId === id || record.roomId === id)
@@ -102,7 +102,7 @@ const ACTIONS = {
     },
   },
   deleteCat: createDeletion('cats', deleteCat),
-  deletePhoto: createDeletion('photos', deletePhoto),
+  deletePhoto: createDeletion('photos', (context, id) => deleteRecord(context, 'photos', id)),
   deleteBook: createDeletion('books', deleteBook),
   deleteRoom: createDeletion('rooms', deleteRoom),
   deleteLog: createDeletion('logs', deleteRoamLog),

@@ -2,8 +2,10 @@ import fc from 'fast-check'
 import { strFromU8, unzipSync } from 'fflate'
 import { readFileSync } from 'node:fs'
 
+import { getCats } from '@/domain/library'
 import { getPhotoUri } from '@/storage/photo-files'
 import { writeRecords } from '@/storage/records'
+import { deleteSnapshots } from '@/storage/snapshots'
 
 import { createFakeServices } from '../../../dev/services.fake'
 import {
@@ -97,6 +99,7 @@ test.each([
   ['an unreadable cat', ({ otherCat }) => `cat:${otherCat.id}`],
 ])('a photo with %s is backed up, and restored as an orphan', async (_, getKey) => {
   const library = await startFullLibrary()
+  await deleteSnapshots(library.services.files, 0)
   library.services.records.values.set(getKey(library), '{')
   const target = await startEmptyLibrary()
 
@@ -184,7 +187,7 @@ describe('the format-1 fixtures, which every later version must open', () => {
     const { unreadableKeys, library } = (await hydrateRecordsFixture()).store.getState()
 
     expect(unreadableKeys).toEqual([])
-    expect(library.cats.map(cat => cat.name)).toEqual(['Miso', 'Zoë'])
+    expect(getCats(library).map(cat => cat.name)).toEqual(['Miso', 'Zoë'])
   })
 
   test('the archive restores the same records', async () => {

@@ -14,7 +14,8 @@ import {
   seedCat,
   waitForTransactions,
 } from '../../../testing/library'
-import { addCapturedPhoto, deletePhoto, rotatePhoto } from '../photo-actions'
+import { deletePhotos, purgeDeletedPhotos } from '../deleted-photo-actions'
+import { addCapturedPhoto, rotatePhoto } from '../photo-actions'
 import { updateSettings } from '../settings-actions'
 
 const { signal } = new AbortController()
@@ -85,10 +86,11 @@ test('a change that iOS retains after a failed write does not reach a later laun
   expect(getStateRecords(await restartStore(services)).photos).toEqual([photo])
 })
 
-test('deleting a photo removes its file and its renditions', async () => {
+test('purging a photo removes its file and its renditions', async () => {
   await context.renditions.loadRendition(photo, THUMBNAIL_SIZE, signal)
 
-  await deletePhoto(context, photo.id)
+  await deletePhotos(context, [photo.id])
+  await purgeDeletedPhotos(context, [photo.id])
   await waitForTransactions(context)
 
   expect(services.files.getInfo(getPhotoUri(services.files, photo.id))).toBeNull()

@@ -16,9 +16,10 @@ import {
 } from '../../../testing/library'
 import { deleteBook, saveBook } from '../book-actions'
 import { addCat, deleteCat, updateCat } from '../cat-actions'
+import { deletePhotos } from '../deleted-photo-actions'
 import { importPhotos } from '../import-actions'
 import { addRoamLog, deleteRoamLog, updateRoamLog } from '../log-actions'
-import { addCapturedPhoto, deletePhoto, rotatePhoto, updatePhoto } from '../photo-actions'
+import { addCapturedPhoto, rotatePhoto, updatePhoto } from '../photo-actions'
 import { purchaseUnlock } from '../purchase-actions'
 import { addRoom, deleteRoom, updateRoom } from '../room-actions'
 import { updateSettings } from '../settings-actions'
@@ -54,7 +55,7 @@ const ATOMIC_OPERATIONS = {
   'rotate a photo': ({ context, photos }) => rotatePhoto(context, photos[0]),
   'align a photo': ({ context, photos }) =>
     updatePhoto(context, photos[0], () => ({ alignment: ALIGNMENT })),
-  'delete a cover photo': ({ context, photos }) => deletePhoto(context, photos[0].id),
+  'delete a cover photo': ({ context, photos }) => deletePhotos(context, [photos[0].id]),
   'add a book': ({ context, newBook }) => saveBook(context, newBook, {}),
   'edit a book': ({ context, book }) => saveBook(context, book, { title: 'Spring' }),
   'delete a book': ({ context, book }) => deleteBook(context, book.id),

@@ -1,0 +1,39 @@
+import { clampValue } from './geometry'
+import type { Photo } from './schemas'
+import { getEpochDay } from './timestamps'
+
+export const RETENTION_DAY_COUNT = 30
+/** A wrong clock rarely lasts for launches on this many different days. */
+const PURGE_OVERDUE_DAY_COUNT = 3
+
+export function setDeletedAt(photo: Photo, deletedAt: string | null): Photo {
+  return { ...photo, deletedAt, overdueDates: [] }
+}
+
+/** Returns `now`, or the newest photo's creation time when the clock has been set back before it. */
+export function getDeletionTime(photos: readonly Photo[], now: string): string {
+  return photos.reduce((latest, { createdAt }) => (createdAt > latest ? createdAt : latest), now)
+}
+
+function countDaysSinceDeletion(photo: Photo, today: string): number {
+  return getEpochDay(today) - getEpochDay(photo.deletedAt ?? today)
+}
+
+/** Returns 0 on the last day of the retention period, and after it. */
+export function getRemainingDayCount(photo: Photo, today: string): number {
+  const dayCount = RETENTION_DAY_COUNT - countDaysSinceDeletion(photo, today)
+  return clampValue(dayCount, 0, RETENTION_DAY_COUNT)
+}
+
+/** Records that a deleted photo is overdue `today`, or is not. Returns `photo` if nothing changes. */
+export function updateOverdueDates(photo: Photo, today: string): Photo {
+  const { overdueDates } = photo
+  if (countDaysSinceDeletion(photo, today) <= RETENTION_DAY_COUNT) {
+    return overdueDates.length === 0 ? photo : { ...photo, overdueDates: [] }
+  }
+  return overdueDates.includes(today) ? photo : { ...photo, overdueDates: [...overdueDates, today] }
+}
+
+export function isPurgeDue(photo: Photo): boolean {
+  return photo.overdueDates.length >= PURGE_OVERDUE_DAY_COUNT
+}

@@ -1,0 +1,6 @@
+export * from './book'
+export * from './cat'
+export * from './journal-entry'
+export * from './photo'
+export * from './room'
+export * from './settings'

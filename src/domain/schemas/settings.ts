@@ -1,0 +1,44 @@
+import { z } from 'zod'
+
+import { timestampSchema } from './fields'
+
+export const MAX_OVERLAY_OPACITY = 0.8
+export const PLAYBACK_SECONDS_OPTIONS = [0.5, 1, 2] as const
+
+/** The owner's choices, which a backup carries to another phone. */
+export const preferencesSchema = z.object({
+  overlayOpacity: z.number().min(0).max(MAX_OVERLAY_OPACITY).default(0.4),
+  playbackSeconds: z.literal(PLAYBACK_SECONDS_OPTIONS).default(1),
+  isScaleMatched: z.boolean().default(true),
+  timelineLayout: z.enum(['list', 'grid']).default('list'),
+  isAutoAlignmentEnabled: z.boolean().default(true),
+  isGalleryCopyEnabled: z.boolean().default(false),
+})
+
+const restoreProgressSchema = z.object({
+  /** Identifies the backup: it is the same in every part. */
+  backupCreatedAt: timestampSchema,
+  partCount: z.int().positive(),
+  restoredPartNumbers: z.array(z.int().positive()),
+})
+
+/** The preferences, and the state that describes this phone only. */
+export const settingsSchema = preferencesSchema.extend({
+  lastBackupAt: timestampSchema.nullable().default(null),
+  /** Set from the start of a restore until the backup's last part is restored. */
+  unfinishedRestore: restoreProgressSchema.nullable().default(null),
+})
+
+export const entitlementSchema = z.object({
+  unlocked: z.boolean(),
+  productId: z.string(),
+  transactionId: z.string().nullable(),
+  verifiedAt: timestampSchema.nullable(),
+})
+
+export type Preferences = z.infer<typeof preferencesSchema>
+export type RestoreProgress = z.infer<typeof restoreProgressSchema>
+export type Settings = z.infer<typeof settingsSchema>
+export type Entitlement = z.infer<typeof entitlementSchema>
+
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({})
