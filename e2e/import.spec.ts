@@ -113,6 +113,7 @@ test('stores and exports no GPS tag', async ({ app, page }) => {
 
   await page.getByRole('button', { name: /^Day / }).first().click()
   for (const name of ['Share print', 'Save to gallery']) {
+    if (name === 'Save to gallery') await page.getByLabel('More for this photo').click()
     const { bytes } = await app.captureDownload(() => page.getByRole('button', { name }).click())
     expect(listGpsTagNames(bytes), name).toEqual([])
   }

@@ -15,6 +15,11 @@ function pressButton(page: Page, name: string | RegExp) {
   return getButton(page, name).last().click()
 }
 
+async function chooseMenuItem(page: Page, name: string) {
+  await pressButton(page, 'More for this photo')
+  await pressButton(page, name)
+}
+
 async function openViewer(page: Page, dayCaption: string) {
   await pressButton(page, 'Show as grid')
   await pressButton(page, new RegExp(`^${dayCaption},`))
@@ -81,7 +86,7 @@ test('saves a rotated original with its edited date', async ({ app, page }) => {
   await expect(page.getByText('12 of 12')).toBeVisible()
   await expect(page.getByTestId('pager-page').last()).toBeInViewport({ ratio: 1 })
 
-  const saveToGallery = () => pressButton(page, 'Save to gallery')
+  const saveToGallery = () => chooseMenuItem(page, 'Save to gallery')
   const original = await app.captureDownload(saveToGallery, 'gallery-original.jpg')
   await app.saveScreen('viewer-saved')
 
@@ -91,7 +96,7 @@ test('saves a rotated original with its edited date', async ({ app, page }) => {
 test('offers sharing when gallery access is denied', async ({ app, page }) => {
   await app.setFaults({ isGalleryDenied: true })
   await openViewer(page, 'Day 314')
-  await pressButton(page, 'Save to gallery')
+  await chooseMenuItem(page, 'Save to gallery')
   await app.saveScreen('viewer-gallery-denied')
 
   const original = await app.captureDownload(() => pressButton(page, 'Share instead'))
@@ -105,7 +110,7 @@ test('explains a missing file, and deletes its photo', async ({ app, page }) => 
   await expect(page.getByRole('button', { name: 'Restore from a backup' })).toBeVisible()
   await app.saveScreen('viewer-missing')
 
-  await pressButton(page, 'Delete photo')
+  await chooseMenuItem(page, 'Delete photo')
   await app.saveScreen('viewer-delete')
   await pressButton(page, 'Delete')
 

@@ -3,7 +3,8 @@ import type { Alignment, Photo, RotationDegrees } from './schemas'
 
 // The functions marked as worklets also run on the UI thread, during a drag.
 
-export type PhotoGeometry = Pick<Photo, 'width' | 'height' | 'rotationDegrees' | 'alignment'>
+export type PhotoGeometry = Pick<Photo, 'width' | 'height' | 'rotationDegrees' | 'alignment'> &
+  Partial<Pick<Photo, 'crop'>>
 
 /** Maps stored pixels to the unit square: `source` lands on `target`, scaled and rotated there. */
 export interface AlignmentTransform {
@@ -68,14 +69,16 @@ export function createAlignment(
   return { eyePoints: [first, second], isScaleMatched }
 }
 
-/** Without an alignment, the transform shows the photo's rotated center square. */
+/** Without an alignment, the transform shows the photo's crop, or else its center square. */
 export function getAlignmentTransform(photo: PhotoGeometry): AlignmentTransform {
   'worklet'
-  const { width, height, rotationDegrees, alignment } = photo
+  const { width, height, rotationDegrees, alignment, crop } = photo
   const coverScale = 1 / Math.min(width, height)
   if (alignment === null) {
-    const source = { x: width / 2, y: height / 2 }
-    return { source, target: { x: 0.5, y: 0.5 }, scale: coverScale, rotationDegrees }
+    const target = { x: 0.5, y: 0.5 }
+    const center = crop?.center ?? target
+    const source = { x: center.x * width, y: center.y * height }
+    return { source, target, scale: coverScale * (crop?.zoom ?? 1), rotationDegrees }
   }
 
   const [first, second] = alignment.eyePoints

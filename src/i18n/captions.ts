@@ -1,4 +1,5 @@
 import { getDayNumber, getElapsedTime } from '@/domain/day-count'
+import type { Photo } from '@/domain/schemas'
 
 import { formatLongDate, formatShortDate } from './formats'
 import { strings } from './strings'
@@ -29,6 +30,13 @@ export function getPrintCaption(
 /** The accessibility label of a print, whose caption a screen reader cannot see. */
 export function formatPhotoLabel(dayOneDate: string, takenAt: string): string {
   return `${formatPhotoDay(dayOneDate, takenAt)}, ${formatLongDate(takenAt)}`
+}
+
+/** `formatPhotoLabel`, with what else the print shows: its caption and its heart. */
+export function formatPrintLabel(dayOneDate: string, photo: Photo): string {
+  const favoriteLabel = photo.isFavorite ? strings.viewer.favorite : null
+  const parts = [formatPhotoLabel(dayOneDate, photo.takenAt), photo.caption, favoriteLabel]
+  return parts.filter(part => part !== null).join(', ')
 }
 
 /** Formats "3 weeks" or "1 year 2 months", and returns null for less than a week. */

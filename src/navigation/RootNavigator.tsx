@@ -11,9 +11,11 @@ import { CameraScreen } from '@/screens/CameraScreen'
 import { CatFormScreen } from '@/screens/CatFormScreen'
 import { CatListScreen } from '@/screens/CatListScreen'
 import { ComparisonScreen } from '@/screens/ComparisonScreen'
+import { PhotoCropScreen } from '@/screens/PhotoCropScreen'
 import { PhotoImportScreen } from '@/screens/PhotoImportScreen'
 import { PhotoSelectionScreen } from '@/screens/PhotoSelectionScreen'
 import { PhotoViewerScreen } from '@/screens/PhotoViewerScreen'
+import { PhotoZoomScreen } from '@/screens/PhotoZoomScreen'
 import { PlaybackScreen } from '@/screens/PlaybackScreen'
 import { RoomEditorScreen } from '@/screens/RoomEditorScreen'
 import { RoomScreen } from '@/screens/RoomScreen'
@@ -67,6 +69,12 @@ export function RootNavigator(): JSX.Element {
         </Stack.Group>
         <Stack.Group screenOptions={modalOptions} screenLayout={renderDarkRouteLayout}>
           <Stack.Screen name="BookPreview" component={BookPreviewScreen} />
+          <Stack.Screen name="PhotoCrop" component={PhotoCropScreen} />
+          <Stack.Screen
+            name="PhotoZoom"
+            component={PhotoZoomScreen}
+            options={{ animation: 'fade' }}
+          />
           <Stack.Screen name="Camera" component={CameraScreen} />
           <Stack.Screen name="Playback" component={PlaybackScreen} />
           <Stack.Screen name="Alignment" component={AlignmentScreen} />

@@ -13,6 +13,9 @@ export type RootStackParamList = {
   Camera: { catId: string }
   /** `photoIds` limits the viewer to the photos that a filtered timeline shows. */
   PhotoViewer: { catId: string; photoId: string; photoIds?: string[] }
+  /** `zoom` is 1 for the whole photo. */
+  PhotoZoom: { catId: string; photoId: string; zoom: number }
+  PhotoCrop: { catId: string; photoId: string }
   PhotoSelection: { catId: string; initialPhotoId?: string }
   /** Without `photoIds` it plays every photo. */
   Playback: { catId: string; photoIds?: string[] }

@@ -1,7 +1,5 @@
 import { useEffect, type JSX } from 'react'
 
-import { usePhotoDeletion } from '@/components/photos/use-photo-deletion'
-import { IconButton } from '@/components/ui/IconButton'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenHeader } from '@/components/ui/ScreenHeader'
 import { PhotoPager } from '@/components/viewer/PhotoPager'
@@ -9,7 +7,7 @@ import { useIsPhotoUnreadable } from '@/components/viewer/use-is-photo-unreadabl
 import { usePhotoCursor } from '@/components/viewer/use-photo-cursor'
 import { useViewerPhotos } from '@/components/viewer/use-viewer-photos'
 import { ViewerActions } from '@/components/viewer/ViewerActions'
-import { useAsyncAction } from '@/hooks/use-async-action'
+import { ViewerMenuButton } from '@/components/viewer/ViewerMenuButton'
 import { useCatTimeline } from '@/hooks/use-records'
 import { formatElapsedTime } from '@/i18n/captions'
 import { formatLongDate } from '@/i18n/formats'
@@ -23,8 +21,9 @@ export function PhotoViewerScreen(props: RootScreenProps<'PhotoViewer'>): JSX.El
   const { moveToIndex, ...cursor } = usePhotoCursor(photos, route.params.photoId)
   const { photo } = cursor
   const isUnreadable = useIsPhotoUnreadable(photo) && photos.length > 0
-  const confirmDeletion = usePhotoDeletion(cat)
-  const deletePhoto = useAsyncAction(() => confirmDeletion([photo]))
+  const subject = { catName: cat.name, dayOneDate }
+  const openZoom = (zoom: number): void =>
+    navigation.navigate('PhotoZoom', { catId: cat.id, photoId: photo.id, zoom })
 
   useEffect(() => {
     if (photos.length === 0 && navigation.isFocused()) navigation.goBack()
@@ -36,11 +35,7 @@ export function PhotoViewerScreen(props: RootScreenProps<'PhotoViewer'>): JSX.El
         title={formatLongDate(photo.takenAt)}
         subtitle={formatElapsedTime(dayOneDate, photo.takenAt)}
         trailing={
-          <IconButton
-            icon="trash-can-outline"
-            label={strings.viewer.deletePhoto}
-            onPress={deletePhoto.run}
-          />
+          <ViewerMenuButton cat={cat} photo={photo} subject={subject} isUnreadable={isUnreadable} />
         }
       />
       <PhotoPager
@@ -49,12 +44,9 @@ export function PhotoViewerScreen(props: RootScreenProps<'PhotoViewer'>): JSX.El
         dayOneDate={dayOneDate}
         notice={isUnreadable ? strings.viewer.missing.message : null}
         onIndexChange={moveToIndex}
+        onZoom={isUnreadable ? null : openZoom}
       />
-      <ViewerActions
-        photo={photo}
-        subject={{ catName: cat.name, dayOneDate }}
-        isUnreadable={isUnreadable}
-      />
+      <ViewerActions photo={photo} subject={subject} isUnreadable={isUnreadable} />
     </Screen>
   )
 }

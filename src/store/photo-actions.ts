@@ -70,11 +70,7 @@ export function updatePhoto(
   return runTransaction(context, async ({ library }) => {
     const photo = getCatPhotos(library, catId).find(candidate => candidate.id === id)
     if (!photo) throw new RecordNotFoundError(`photo not found: photoId=${id} catId=${catId}`)
-    const edits = getEdits(photo)
-    if ('rotationDegrees' in edits || 'alignment' in edits) {
-      await context.renditions.deleteRenditions(id)
-    }
-    await commitChanges(context, { photos: [applyEdits(context, photo, edits)] })
+    await commitChanges(context, { photos: [applyEdits(context, photo, getEdits(photo))] })
   })
 }
 

@@ -73,5 +73,7 @@ export const paperColors = {
   coral: '#FF715B',
   photoPlaceholder: '#FFE9E3',
   exportBackground: '#FFF9F0',
+  sharedPrintBackground: '#FFF2E1',
+  heart: '#E5493A',
   white: '#FFFFFF',
 } as const

@@ -17,11 +17,15 @@ interface PhotoPrintProps {
   fadeMs?: number
 }
 
-/** A photo as a full print. It has no accessibility label: use `formatPhotoLabel` around it. */
+/** A photo as a full print. It has no accessibility label: use `formatPrintLabel` around it. */
 export function PhotoPrint(props: PhotoPrintProps): JSX.Element {
   const { photo, dayOneDate, fadeMs, ...frameProps } = props
   return (
-    <PrintFrame caption={getPrintCaption(dayOneDate, photo)} {...frameProps}>
+    <PrintFrame
+      caption={getPrintCaption(dayOneDate, photo)}
+      isFavorite={photo.isFavorite}
+      {...frameProps}
+    >
       <PhotoImage
         photo={photo}
         size={DISPLAY_SIZE}

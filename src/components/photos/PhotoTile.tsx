@@ -2,11 +2,12 @@ import { memo, type JSX } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import type { Photo } from '@/domain/schemas'
-import { formatPhotoDay, formatPhotoLabel } from '@/i18n/captions'
+import { formatPhotoDay, formatPrintLabel } from '@/i18n/captions'
 import { paperColors } from '@/theme/colors'
 import { useTheme } from '@/theme/ThemeProvider'
 import { radii, spacing } from '@/theme/tokens'
 
+import { FavoriteBadge } from './FavoriteBadge'
 import { getPhotoPressProps, type PhotoPressHandlers } from './photo-press-props'
 import { SmallPrint } from './SmallPrint'
 import { Icon } from '../ui/Icon'
@@ -31,7 +32,7 @@ export const PhotoTile = memo(function PhotoTile(props: PhotoTileProps): JSX.Ele
   return (
     <ScalingPressable
       role={isChecked === undefined ? 'button' : 'checkbox'}
-      aria-label={formatPhotoLabel(dayOneDate, photo.takenAt)}
+      aria-label={formatPrintLabel(dayOneDate, photo)}
       aria-checked={isChecked}
       {...getPhotoPressProps(photo, props)}
       style={styles.tile}
@@ -41,6 +42,12 @@ export const PhotoTile = memo(function PhotoTile(props: PhotoTileProps): JSX.Ele
         title={formatPhotoDay(dayOneDate, photo.takenAt)}
         width={cellWidth - 2 * spacing.sm}
       />
+      {photo.isFavorite && (
+        <FavoriteBadge
+          size={24}
+          style={isChecked === undefined ? styles.badge : styles.badgeBesideTick}
+        />
+      )}
       {isChecked !== undefined && (
         <View style={[styles.tick, isChecked && [styles.checked, { backgroundColor: primary }]]}>
           {isChecked && <Icon name="check-bold" size={15} color="onPrimary" />}
@@ -52,6 +59,8 @@ export const PhotoTile = memo(function PhotoTile(props: PhotoTileProps): JSX.Ele
 
 const styles = StyleSheet.create({
   tile: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md - 2 },
+  badge: { top: 4, right: 2 },
+  badgeBesideTick: { top: 4, left: 2 },
   tick: {
     position: 'absolute',
     top: 3,

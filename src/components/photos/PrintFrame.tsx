@@ -7,6 +7,7 @@ import type { PrintCaption } from '@/i18n/captions'
 import { drawPrintFrame } from '@/rendering/print'
 import { getPrintLayout } from '@/rendering/print-layout'
 
+import { FavoriteBadge } from './FavoriteBadge'
 import { SkiaPicture } from '../ui/SkiaPicture'
 
 interface PrintFrameProps {
@@ -14,13 +15,14 @@ interface PrintFrameProps {
   caption: PrintCaption
   hasTape?: boolean
   tiltDegrees?: number
+  isFavorite?: boolean
   /** Fills the photo window. */
   children: ReactNode
 }
 
 /** An instant-film frame drawn by Skia, exactly as exports draw it. */
 export function PrintFrame(props: PrintFrameProps): JSX.Element {
-  const { width, caption, hasTape = false, tiltDegrees = 0, children } = props
+  const { width, caption, hasTape = false, tiltDegrees = 0, isFavorite = false, children } = props
   const { fonts } = useAppContext()
   const { frame, photo, overflow } = getPrintLayout(width)
   const { title, date, text } = caption
@@ -41,10 +43,12 @@ export function PrintFrame(props: PrintFrameProps): JSX.Element {
         style={[styles.layer, { left: -overflow, top: -overflow }]}
       />
       <View style={[styles.layer, photoWindow]}>{children}</View>
+      {isFavorite && <FavoriteBadge size={Math.max(width * 0.11, 22)} style={styles.badge} />}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
+  badge: { top: '-2.5%', right: '-3%' },
   layer: { position: 'absolute' },
 })

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import type { Photo } from '@/domain/schemas'
 import { useServices } from '@/hooks/use-app-context'
-import { formatPhotoLabel } from '@/i18n/captions'
+import { formatPrintLabel } from '@/i18n/captions'
 import { getPrintTiltDegrees } from '@/rendering/print-layout'
 import { motion, spacing } from '@/theme/tokens'
 
@@ -27,7 +27,7 @@ export const TimelinePrint = memo(function TimelinePrint(props: TimelinePrintPro
   const ageMs = clock.getCurrentTime().getTime() - Date.parse(photo.createdAt)
   return (
     <ScalingPressable
-      aria-label={formatPhotoLabel(dayOneDate, photo.takenAt)}
+      aria-label={formatPrintLabel(dayOneDate, photo)}
       {...getPhotoPressProps(photo, props)}
       style={styles.print}
     >

@@ -10,8 +10,8 @@ import { strings } from '@/i18n/strings'
 import { rotatePhoto } from '@/store/photo-actions'
 import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
-import { useGallerySaving } from './use-gallery-saving'
-import { usePhotoDateEditing } from './use-photo-editing'
+import { FavoriteButton } from './FavoriteButton'
+import { usePhotoCaptionEditing, usePhotoDateEditing } from './use-photo-editing'
 import { usePhotoSharing } from './use-photo-sharing'
 import { ViewerTool } from './ViewerTool'
 import { Button } from '../ui/Button'
@@ -27,14 +27,15 @@ export function ViewerActions({ photo, subject, isUnreadable }: ViewerActionsPro
   const context = useAppContext()
   const navigation = useNavigation()
   const sharePhotos = usePhotoSharing(subject)
-  const savePhotos = useGallerySaving(subject)
+  const editPhotoCaption = usePhotoCaptionEditing()
   const editPhotoDate = usePhotoDateEditing()
   const sharePrint = useAsyncAction(() => sharePhotos([photo], 'print'))
-  const saveToGallery = useAsyncAction(() => savePhotos([photo]))
+  const editCaption = useAsyncAction(() => editPhotoCaption(photo))
   const editDate = useAsyncAction(() => editPhotoDate(photo))
   const rotate = useAsyncAction(() => rotatePhoto(context, photo))
-  const openAlignment = (): void =>
-    navigation.navigate('Alignment', { catId: photo.catId, photoIds: [photo.id] })
+  const { id: photoId, catId } = photo
+  const openAlignment = (): void => navigation.navigate('Alignment', { catId, photoIds: [photoId] })
+  const openCrop = (): void => navigation.navigate('PhotoCrop', { catId, photoId })
   const openSettings = (): void => {
     // Replacing the viewer makes it read the restored file when it opens again.
     if (navigation.isFocused()) navigation.dispatch(StackActions.replace('Settings'))
@@ -44,10 +45,9 @@ export function ViewerActions({ photo, subject, isUnreadable }: ViewerActionsPro
     <View style={styles.actions}>
       <View style={styles.tools}>
         <ViewerTool
-          icon="tray-arrow-down"
-          label={strings.viewer.saveToGallery}
-          isDisabled={isUnreadable}
-          onPress={saveToGallery.run}
+          icon="pencil-outline"
+          label={strings.viewer.caption.title}
+          onPress={editCaption.run}
         />
         <ViewerTool icon="calendar-edit" label={strings.viewer.editDate} onPress={editDate.run} />
         <ViewerTool
@@ -57,33 +57,46 @@ export function ViewerActions({ photo, subject, isUnreadable }: ViewerActionsPro
           onPress={openAlignment}
         />
         <ViewerTool
+          icon="crop"
+          label={strings.viewer.crop.title}
+          isDisabled={isUnreadable}
+          onPress={openCrop}
+        />
+        <ViewerTool
           icon="rotate-right"
           label={strings.viewer.rotate}
           isDisabled={isUnreadable}
           onPress={rotate.run}
         />
       </View>
-      {isUnreadable ? (
-        <Button
-          icon="backup-restore"
-          label={strings.viewer.missing.action}
-          maxFontScale={MAX_BAR_FONT_SCALE}
-          onPress={openSettings}
-        />
-      ) : (
-        <Button
-          icon="export-variant"
-          label={strings.viewer.sharePrint}
-          maxFontScale={MAX_BAR_FONT_SCALE}
-          isBusy={sharePrint.isRunning}
-          onPress={sharePrint.run}
-        />
-      )}
+      <View style={styles.buttons}>
+        <FavoriteButton photo={photo} />
+        {isUnreadable ? (
+          <Button
+            icon="backup-restore"
+            label={strings.viewer.missing.action}
+            maxFontScale={MAX_BAR_FONT_SCALE}
+            onPress={openSettings}
+            style={styles.mainButton}
+          />
+        ) : (
+          <Button
+            icon="export-variant"
+            label={strings.viewer.sharePrint}
+            maxFontScale={MAX_BAR_FONT_SCALE}
+            isBusy={sharePrint.isRunning}
+            onPress={sharePrint.run}
+            style={styles.mainButton}
+          />
+        )}
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  actions: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  buttons: { flexDirection: 'row', gap: spacing.md },
+  mainButton: { flex: 1 },
   tools: { flexDirection: 'row', marginHorizontal: -spacing.sm },
 })

@@ -2,13 +2,11 @@ import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useTheme } from '@/theme/ThemeProvider'
-import { MAX_BAR_FONT_SCALE, radii, spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '@/theme/tokens'
 
 import { AppText } from '../ui/AppText'
 import { Icon, type IconName } from '../ui/Icon'
 import { ScalingPressable } from '../ui/ScalingPressable'
-
-const CIRCLE_SIZE = 48
 
 interface ViewerToolProps {
   icon: IconName
@@ -45,8 +43,8 @@ export function ViewerTool({ icon, label, onPress, isDisabled }: ViewerToolProps
 const styles = StyleSheet.create({
   tool: { flex: 1, alignItems: 'center', gap: spacing.xs },
   circle: {
-    width: CIRCLE_SIZE,
-    height: CIRCLE_SIZE,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

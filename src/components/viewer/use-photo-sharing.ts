@@ -6,6 +6,7 @@ import { renderPrintImage } from '@/export/print-image'
 import { useAppContext } from '@/hooks/use-app-context'
 import { useJpegSharing } from '@/hooks/use-jpeg-sharing'
 import { useOverlays } from '@/hooks/use-overlays'
+import { formatElapsedTime } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
 import { isUnlocked } from '@/store/app-context'
 
@@ -26,8 +27,11 @@ export function usePhotoSharing(subject: ExportSubject): SharePhotos {
 
   function createEncoder(format: PhotoFormat): PhotoEncoder {
     if (format === 'original') return photo => readOriginalImage(services.files, photo)
-    const options = { dayOneDate: subject.dayOneDate, hasWatermark: !isUnlocked(store.getState()) }
-    return photo => renderPrintImage(services.files, fonts, photo, options)
+    const hasWatermark = !isUnlocked(store.getState())
+    return photo => {
+      const ageText = formatElapsedTime(subject.dayOneDate, photo.takenAt)
+      return renderPrintImage(services.files, fonts, photo, { ...subject, ageText, hasWatermark })
+    }
   }
 
   async function shareArchive(photos: readonly Photo[], format: PhotoFormat): Promise<void> {

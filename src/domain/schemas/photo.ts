@@ -64,4 +64,5 @@ export const photoSchema = recordSchema
 
 export type Photo = z.infer<typeof photoSchema>
 export type Alignment = z.infer<typeof alignmentSchema>
+export type Crop = z.infer<typeof cropSchema>
 export type RotationDegrees = z.infer<typeof rotationSchema>

@@ -6,6 +6,26 @@ export const viewer = {
   editDate: 'Edit date',
   lineUp: 'Line up',
   rotate: 'Rotate',
+  favorite: 'Favorite',
+  more: 'More for this photo',
+  caption: { title: 'Caption', placeholder: 'Discovered the top of the fridge' },
+  crop: {
+    title: 'Crop',
+    label: 'Part of the photo on the print',
+    hint: 'Drag and pinch to choose what the print shows. The whole photo is kept.',
+    alignedHint: 'Drag and pinch to choose what the print shows. Saving replaces the line-up.',
+    reset: 'Reset',
+  },
+  zoom: {
+    label: 'Whole photo',
+    formatPercent: (percent: number): string => `Zoom ${formatNumber(percent)}%`,
+    panActions: {
+      showLeft: 'Show more on the left',
+      showRight: 'Show more on the right',
+      showTop: 'Show more above',
+      showBottom: 'Show more below',
+    },
+  },
   deletePhoto: 'Delete photo',
   formatPosition: (photoNumber: number, photoCount: number): string =>
     `${formatNumber(photoNumber)} of ${formatNumber(photoCount)}`,

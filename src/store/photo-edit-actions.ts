@@ -1,0 +1,26 @@
+import { getCoveringCrop, type Framing } from '@/domain/crop'
+import type { Photo } from '@/domain/schemas'
+import { getTextError, MAX_CAPTION_LENGTH } from '@/domain/text'
+
+import type { AppContext } from './app-context'
+import { updatePhoto } from './photo-actions'
+
+/** `text` has at most `MAX_CAPTION_LENGTH` characters. Blank text removes the caption. */
+export function changePhotoCaption(context: AppContext, photo: Photo, text: string): Promise<void> {
+  const isBlank = getTextError(text, MAX_CAPTION_LENGTH) === 'empty'
+  return updatePhoto(context, photo, () => ({ caption: isBlank ? null : text.trim() }))
+}
+
+export function toggleFavorite(context: AppContext, photo: Photo): Promise<void> {
+  return updatePhoto(context, photo, ({ isFavorite }) => ({ isFavorite: !isFavorite }))
+}
+
+/** Replaces the photo's alignment. The `manual` status keeps automatic alignment from undoing it. */
+export function cropPhoto(context: AppContext, photo: Photo, framing: Framing): Promise<void> {
+  return updatePhoto(context, photo, () => ({
+    rotationDegrees: framing.rotationDegrees,
+    crop: getCoveringCrop(framing.crop, photo),
+    alignment: null,
+    alignmentStatus: 'manual',
+  }))
+}
