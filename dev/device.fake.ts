@@ -32,6 +32,7 @@ let uuidCount = 0
 
 export class FakeDevice implements Device {
   appVersion = '1.0.0'
+  systemVersion = 'fake 1.0'
   hasSystemBackup = true
   isSplashScreenVisible = true
   openSettingsCount = 0

@@ -34,7 +34,7 @@ function AppContent({ services }: AppProps): JSX.Element {
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: background }]}>
       {startup.status === 'failed' && (
-        <StartupErrorScreen error={startup.error} onRetry={startup.retry} />
+        <StartupErrorScreen services={services} error={startup.error} onRetry={startup.retry} />
       )}
       {startup.status === 'ready' && (
         <ErrorBoundary

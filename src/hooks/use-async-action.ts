@@ -3,6 +3,7 @@ import { useRef, useState } from 'react'
 import { CancellationError } from '@/domain/errors'
 import { getErrorMessage } from '@/i18n/error-messages'
 
+import { useServices } from './use-app-context'
 import { useOverlays } from './use-overlays'
 
 export interface AsyncAction<Arguments extends unknown[]> {
@@ -10,11 +11,13 @@ export interface AsyncAction<Arguments extends unknown[]> {
   isRunning: boolean
 }
 
-/** Returns a rejection handler that shows an error in a toast, and ignores a cancellation. */
+/** Returns a rejection handler that logs an error and shows a toast, unless it is a cancellation. */
 export function useErrorReporter(): (error: unknown) => void {
+  const { logger } = useServices()
   const { showToast } = useOverlays()
   return error => {
     if (error instanceof CancellationError) return
+    logger.logError('runUserAction', error)
     showToast({ ...getErrorMessage(error), tone: 'error' })
   }
 }

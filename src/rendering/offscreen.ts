@@ -4,9 +4,26 @@ import { UnreadableImageError } from '@/domain/errors'
 import type { Size } from '@/domain/geometry'
 import type { FileStorage } from '@/services/files'
 
+import { createSrgbFilter, parseWideGamutJpeg } from './color-profile'
+
 export type DrawFunction = (canvas: SkCanvas) => void
 
 const DEFAULT_JPEG_QUALITY = 88
+
+/** Draws on a CPU surface. The caller disposes the result. */
+function renderImage(size: Size, draw: DrawFunction): SkImage {
+  const surface = Skia.Surface.Make(size.width, size.height)
+  if (!surface) {
+    throw new Error(`surface allocation failed: width=${size.width} height=${size.height}`)
+  }
+  try {
+    draw(surface.getCanvas())
+    surface.flush()
+    return surface.makeImageSnapshot()
+  } finally {
+    surface.dispose()
+  }
+}
 
 /** Draws on a CPU surface and returns what `readImage` extracts. Both are disposed afterwards. */
 export function renderOffscreen<T>(
@@ -14,19 +31,13 @@ export function renderOffscreen<T>(
   draw: DrawFunction,
   readImage: (image: SkImage) => T | null
 ): T {
-  const description = `width=${size.width} height=${size.height}`
-  const surface = Skia.Surface.Make(size.width, size.height)
-  if (!surface) throw new Error(`surface allocation failed: ${description}`)
+  const image = renderImage(size, draw)
   try {
-    draw(surface.getCanvas())
-    surface.flush()
-    const image = surface.makeImageSnapshot()
     const result = readImage(image)
-    image.dispose()
-    if (result === null) throw new Error(`surface readback failed: ${description}`)
-    return result
+    if (result !== null) return result
+    throw new Error(`surface readback failed: width=${size.width} height=${size.height}`)
   } finally {
-    surface.dispose()
+    image.dispose()
   }
 }
 
@@ -39,15 +50,28 @@ export function renderJpeg(
   return renderOffscreen(size, draw, image => image.encodeToBytes(ImageFormat.JPEG, quality))
 }
 
-/** Decodes the image at `uri` at full size. The caller disposes it. */
+/** A phone's surfaces have no color space, so Skia would copy Display P3 pixels unconverted. */
+function convertToSrgb(image: SkImage, matrix: number[][]): SkImage {
+  const paint = Skia.Paint()
+  paint.setColorFilter(createSrgbFilter(matrix))
+  const size = { width: image.width(), height: image.height() }
+  try {
+    return renderImage(size, canvas => canvas.drawImage(image, 0, 0, paint))
+  } finally {
+    image.dispose()
+  }
+}
+
+/** Decodes the image at `uri` at full size, a JPEG in sRGB. The caller disposes it. */
 export async function loadImage(files: FileStorage, uri: string): Promise<SkImage> {
   const bytes = await files.readBytes(uri).catch((cause: unknown) => {
     throw new UnreadableImageError(`image read failed: uri=${uri}`, { cause })
   })
-  const data = Skia.Data.fromBytes(bytes)
+  const wideGamutJpeg = parseWideGamutJpeg(bytes)
+  const data = Skia.Data.fromBytes(wideGamutJpeg?.untaggedBytes ?? bytes)
   const image = Skia.Image.MakeImageFromEncoded(data)
   if (!image) {
     throw new UnreadableImageError(`image decoding failed: uri=${uri} byteCount=${bytes.length}`)
   }
-  return image
+  return wideGamutJpeg ? convertToSrgb(image, wideGamutJpeg.matrix) : image
 }

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native'
 
 import { BackupSettings } from '@/components/backup/BackupSettings'
 import { UnlockCard } from '@/components/billing/UnlockCard'
+import { ProblemReportRow } from '@/components/settings/ProblemReportRow'
 import { AppText } from '@/components/ui/AppText'
 import { ListGroup } from '@/components/ui/ListGroup'
 import { ListRow } from '@/components/ui/ListRow'
@@ -33,6 +34,7 @@ export function SettingsScreen(): JSX.Element {
               detail={strings.settings.systemBackupMessage}
             />
           )}
+          <ProblemReportRow />
         </ListGroup>
         <AppText variant="caption" color="onSurfaceVariant" isCentered>
           {strings.settings.formatVersion(device.appVersion)}

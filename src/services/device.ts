@@ -9,6 +9,8 @@ export interface Clock {
 
 export interface Device {
   readonly appVersion: string
+  /** The system's name and version, and on Android the phone's model. */
+  readonly systemVersion: string
   /** True when the system's own backup includes the records and photos. */
   readonly hasSystemBackup: boolean
   createUuid(): string

@@ -27,9 +27,10 @@ const MESSAGE_CATEGORIES = {
 }
 
 /** A stack starts with the message, whose lines could imitate frames. */
-function formatFrames({ message, stack = '' }: Error): string[] {
-  const messageIndex = stack.indexOf(`${message}\n`)
-  if (messageIndex === -1) return []
+function formatFrames({ message, stack }: Error): string[] {
+  if (typeof stack !== 'string') return []
+  const messageIndex = message === '' ? 0 : stack.indexOf(': ') + 2
+  if (!stack.startsWith(message, messageIndex)) return []
   return stack
     .slice(messageIndex + message.length)
     .split('\n')

@@ -5,7 +5,8 @@ export interface Gallery {
   saveImage(uri: string): Promise<void>
 }
 
-export type SharedMimeType = 'image/jpeg' | 'image/gif' | 'application/pdf' | 'application/zip'
+export type SharedMimeType =
+  'image/jpeg' | 'image/gif' | 'application/pdf' | 'application/zip' | 'text/plain'
 
 export interface Sharing {
   /**

@@ -1,4 +1,4 @@
-import type { JSX } from 'react'
+import type { JSX, ReactNode } from 'react'
 
 import { strings } from '@/i18n/strings'
 
@@ -12,16 +12,19 @@ interface ErrorStateProps {
   title: string
   message: string
   onRetry?: () => void
+  children?: ReactNode
 }
 
 export function ErrorState(props: ErrorStateProps): JSX.Element {
-  const { icon = 'alert-circle-outline', title, message, onRetry } = props
+  const { icon = 'alert-circle-outline', title, message, onRetry, children } = props
   return (
     <EmptyState
       illustration={<IconBadge name={icon} size={STATE_ICON_SIZE} />}
       title={title}
       message={message}
       action={onRetry && { label: strings.common.tryAgain, onPress: onRetry }}
-    />
+    >
+      {children}
+    </EmptyState>
   )
 }

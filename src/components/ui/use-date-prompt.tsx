@@ -10,6 +10,7 @@ import { AppText } from './AppText'
 import { Button } from './Button'
 import { useDismissHandler } from './Sheet'
 import { SheetContent } from './SheetContent'
+import { SheetSwipeBlocker } from './SheetSwipeBlocker'
 
 interface DatePrompt {
   title: string
@@ -45,16 +46,18 @@ function DatePromptContent(props: DatePrompt & { close: CloseSheet<string> }): J
 
   return (
     <SheetContent title={title} message={message}>
-      <datePicker.Picker
-        mode="date"
-        value={getWallClockDate(date)}
-        maximumDate={openedAt}
-        accessibilityLabel={strings.common.chooseDate}
-        colorScheme={theme.colorScheme}
-        accentColor={theme.link}
-        onChange={changeDate}
-        onClose={() => close()}
-      />
+      <SheetSwipeBlocker>
+        <datePicker.Picker
+          mode="date"
+          value={getWallClockDate(date)}
+          maximumDate={openedAt}
+          accessibilityLabel={strings.common.chooseDate}
+          colorScheme={theme.colorScheme}
+          accentColor={theme.link}
+          onChange={changeDate}
+          onClose={() => close()}
+        />
+      </SheetSwipeBlocker>
       {(isFuture || isDismissalRefused) && (
         <AppText role="alert" variant="detail" color={isFuture ? 'error' : 'onSurfaceVariant'}>
           {isFuture ? strings.common.futureDate : strings.common.saveOrCancel}

@@ -7,6 +7,11 @@ export const settings = {
   systemBackupTitle: 'Part of your iPhone’s backup',
   systemBackupMessage:
     'If you back up this iPhone to iCloud or a computer, your journal is included. Keep a backup file of your own as well.',
+  problemReport: {
+    title: 'Share a problem report',
+    detail: 'No photos, names or notes in it',
+    fileName: 'Purrlapse problem report',
+  },
   formatVersion: (version: string): string => `Purrlapse ${version}`,
 }
 

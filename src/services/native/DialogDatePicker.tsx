@@ -1,8 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { useEffect, useEffectEvent } from 'react'
 
-import { ignoreError } from '@/utils/async'
-
 import type { DatePickerProps } from '../pickers'
 
 /**
@@ -11,16 +9,20 @@ import type { DatePickerProps } from '../pickers'
  */
 const OPEN_DELAY_MS = 100
 
-/** Resolves with null when the dialog is dismissed or fails to open. */
+interface DialogDatePickerProps extends DatePickerProps {
+  onError: (error: unknown) => void
+}
+
+/** Resolves with null when the dialog is dismissed. */
 function openDialog(mode: 'date' | 'time', value: Date, maximumDate?: Date): Promise<Date | null> {
-  return new Promise(resolve => {
+  return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
       mode,
       value,
       maximumDate,
       onValueChange: (_event, date) => resolve(date),
       onDismiss: () => resolve(null),
-      onError: () => resolve(null),
+      onError: reject,
     })
   })
 }
@@ -32,7 +34,11 @@ async function pickDate({ mode, value, maximumDate }: DatePickerProps): Promise<
 }
 
 /** Opens the Android dialog once per mount. The library's component reopens it on a new prop. */
-export function DialogDatePicker(props: DatePickerProps): null {
+export function DialogDatePicker(props: DialogDatePickerProps): null {
+  const reportError = useEffectEvent((error: unknown) => {
+    props.onError(error)
+    return null
+  })
   const openPicker = useEffectEvent(() => pickDate(props))
   const reportResult = useEffectEvent((date: Date | null) => {
     if (date !== null) props.onChange(date)
@@ -42,18 +48,20 @@ export function DialogDatePicker(props: DatePickerProps): null {
   useEffect(() => {
     let isOpen = true
     const timer = setTimeout(() => {
-      void openPicker().then(date => {
-        if (!isOpen) return
-        isOpen = false
-        reportResult(date)
-      })
+      void openPicker()
+        .catch(reportError)
+        .then(date => {
+          if (!isOpen) return
+          isOpen = false
+          reportResult(date)
+        })
     }, OPEN_DELAY_MS)
     return () => {
       clearTimeout(timer)
       if (!isOpen) return
       isOpen = false
-      DateTimePickerAndroid.dismiss('date').catch(ignoreError)
-      DateTimePickerAndroid.dismiss('time').catch(ignoreError)
+      DateTimePickerAndroid.dismiss('date').catch(reportError)
+      DateTimePickerAndroid.dismiss('time').catch(reportError)
     }
   }, [])
 

@@ -9,9 +9,8 @@ import {
   type Purchase as StorePurchase,
 } from 'expo-iap'
 
-import { ignoreError } from '@/utils/async'
-
 import { type Billing, type Purchase, type PurchaseOutcome, UNLOCK_PRODUCT_ID } from '../billing'
+import { createErrorLogger, type Logger } from '../logger'
 import { classifyPurchaseError } from './purchase-errors'
 import { createStoreConnection } from './store-connection'
 
@@ -34,12 +33,13 @@ function isAcknowledged(storePurchase: StorePurchase): boolean {
 
 async function fetchUnlockPrice(): Promise<string> {
   const products = await fetchProducts({ skus: [UNLOCK_PRODUCT_ID], type: 'in-app' })
-  const product = products?.[0]
-  if (!product) throw new Error(`store returned no product: productId=${UNLOCK_PRODUCT_ID}`)
-  return product.displayPrice
+  const price = products?.[0]?.displayPrice
+  // For a product that it does not list, Google Play returns a placeholder with an empty price.
+  if (!price) throw new Error(`store returned no price: productId=${UNLOCK_PRODUCT_ID}`)
+  return price
 }
 
-export function createBilling(): Billing {
+export function createBilling(logger: Logger): Billing {
   const connection = createStoreConnection(() => {
     purchaseUpdatedListener(handlePurchaseUpdate)
     purchaseErrorListener(error => activeRequest?.reject(error))
@@ -94,6 +94,7 @@ export function createBilling(): Billing {
     } catch (error) {
       const errorKind = classifyPurchaseError(error)
       if (errorKind === 'unreachable') throw error
+      if (errorKind === 'refused') logger.logError('purchaseUnlock', error)
       if (errorKind !== 'alreadyOwned') return { status: errorKind }
       const ownedPurchase = (await getAvailablePurchases()).find(isUnlockPurchase)
       return ownedPurchase ? getOutcome(ownedPurchase) : { status: 'refused' }
@@ -139,7 +140,9 @@ export function createBilling(): Billing {
     subscribeToPurchases(listener) {
       subscribers.add(listener)
       // Events need an open connection. After a failure, the next store call reconnects.
-      connection.run('subscribeToPurchases', async () => undefined).catch(ignoreError)
+      connection
+        .run('subscribeToPurchases', async () => undefined)
+        .catch(createErrorLogger(logger, 'subscribeToPurchases'))
       return () => {
         subscribers.delete(listener)
       }

@@ -11,7 +11,7 @@ import { documentPicker } from './document-picker'
 import { createFileStorage } from './files'
 import { fontLoader } from './fonts'
 import { gallery } from './gallery'
-import { haptics } from './haptics'
+import { createHaptics } from './haptics'
 import { createImageProcessor } from './images'
 import { photoPicker } from './photo-picker'
 import { printer } from './printer'
@@ -25,14 +25,14 @@ export function createDeviceServices(): Omit<Services, 'billing'> {
   return {
     camera,
     clock,
-    datePicker: createDatePicker(),
-    device: createDevice(),
+    datePicker: createDatePicker(logger),
+    device: createDevice(logger),
     directoryPicker: Platform.OS === 'android' ? directoryPicker : null,
     documentPicker,
     files,
     fonts: fontLoader,
     gallery,
-    haptics,
+    haptics: createHaptics(logger),
     images: createImageProcessor(),
     logger,
     photoPicker,

@@ -5,16 +5,15 @@ import { openSettings } from 'expo-linking'
 import * as SplashScreen from 'expo-splash-screen'
 import { AppState, Platform } from 'react-native'
 
-import { ignoreError } from '@/utils/async'
-
 import type { Device } from '../device'
+import { createErrorLogger, type Logger } from '../logger'
 
-function keepScreenAwake(): () => void {
+function keepScreenAwake(logger: Logger): () => void {
   // Each hold has its own tag, so that releasing one leaves the others active.
   const tag = randomUUID()
-  activateKeepAwakeAsync(tag).catch(ignoreError)
+  activateKeepAwakeAsync(tag).catch(createErrorLogger(logger, 'activateKeepAwake'))
   return () => {
-    deactivateKeepAwake(tag).catch(ignoreError)
+    deactivateKeepAwake(tag).catch(createErrorLogger(logger, 'deactivateKeepAwake'))
   }
 }
 
@@ -26,16 +25,23 @@ function subscribeToForeground(listener: (isForeground: boolean) => void): () =>
   return () => subscription.remove()
 }
 
+function getSystemVersion(): string {
+  if (Platform.OS !== 'android') return `${Platform.OS} ${Platform.Version}`
+  const { Release, Manufacturer, Model } = Platform.constants
+  return `android ${Release} (${Manufacturer} ${Model})`
+}
+
 /** Holds the splash screen until `hideSplashScreen`, so call it before the first render. */
-export function createDevice(): Device {
-  SplashScreen.preventAutoHideAsync().catch(ignoreError)
+export function createDevice(logger: Logger): Device {
+  SplashScreen.preventAutoHideAsync().catch(createErrorLogger(logger, 'holdSplashScreen'))
   return {
     appVersion: Constants.expoConfig?.version ?? '',
+    systemVersion: getSystemVersion(),
     hasSystemBackup: Platform.OS === 'ios',
     createUuid: randomUUID,
     openAppSettings: openSettings,
     hideSplashScreen: SplashScreen.hide,
-    keepScreenAwake,
+    keepScreenAwake: () => keepScreenAwake(logger),
     subscribeToForeground,
   }
 }

@@ -6,9 +6,8 @@ import {
   selectionAsync,
 } from 'expo-haptics'
 
-import { ignoreError } from '@/utils/async'
-
 import type { Haptics } from '../device'
+import { createErrorLogger, type Logger } from '../logger'
 
 const EFFECT_PLAYERS = {
   selection: () => selectionAsync(),
@@ -16,8 +15,10 @@ const EFFECT_PLAYERS = {
   success: () => notificationAsync(NotificationFeedbackType.Success),
 }
 
-export const haptics: Haptics = {
-  play(effect) {
-    EFFECT_PLAYERS[effect]().catch(ignoreError)
-  },
+export function createHaptics(logger: Logger): Haptics {
+  return {
+    play(effect) {
+      EFFECT_PLAYERS[effect]().catch(createErrorLogger(logger, 'playHaptics'))
+    },
+  }
 }

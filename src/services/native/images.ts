@@ -96,9 +96,12 @@ async function resizeToFit(sourceUri: string, maxSize: number): Promise<ImageFil
 export function createImageProcessor(): ImageProcessor {
   // One conversion at a time bounds the memory held by decoded bitmaps.
   const queue = createSerialQueue()
+  // On iOS, `Image.loadAsync` copies each source to a disk cache that has no size limit.
+  const runConversion = (convert: () => Promise<ImageFile>): Promise<ImageFile> =>
+    queue.run(() => convert().finally(() => Image.clearDiskCache()))
   return {
-    cropToSquare: (sourceUri, maxSize) => queue.run(() => cropToSquare(sourceUri, maxSize)),
-    resizeToFit: (sourceUri, maxSize) => queue.run(() => resizeToFit(sourceUri, maxSize)),
+    cropToSquare: (sourceUri, maxSize) => runConversion(() => cropToSquare(sourceUri, maxSize)),
+    resizeToFit: (sourceUri, maxSize) => runConversion(() => resizeToFit(sourceUri, maxSize)),
     async clearCache() {
       await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()])
     },

@@ -3,5 +3,6 @@ import { createBilling } from './billing'
 import { createDeviceServices } from './device-services'
 
 export function createNativeServices(): Services {
-  return { ...createDeviceServices(), billing: createBilling() }
+  const services = createDeviceServices()
+  return { ...services, billing: createBilling(services.logger) }
 }

@@ -52,7 +52,12 @@ beforeEach(() => {
   iap.fetchProducts.mockResolvedValue([{ id: UNLOCK_PRODUCT_ID, displayPrice: '4,99 €' }])
   iap.getAvailablePurchases.mockResolvedValue([])
   iap.requestPurchase.mockResolvedValue(null)
-  billing = createBilling()
+  billing = createBilling({ logError: jest.fn() })
+})
+
+it('reports the store as unreachable for a placeholder product without a price', async () => {
+  iap.fetchProducts.mockResolvedValue([{ id: UNLOCK_PRODUCT_ID, displayPrice: '' }])
+  await expect(billing.getProduct()).rejects.toThrow(StoreUnreachableError)
 })
 
 describe('connection', () => {

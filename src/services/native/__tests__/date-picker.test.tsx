@@ -22,6 +22,7 @@ function renderPicker(Picker, mode) {
     maximumDate: new Date(2027, 0, 10),
     onChange: jest.fn(),
     onClose: jest.fn(),
+    onError: jest.fn(),
   }
   render(<Picker {...props} />)
   return props

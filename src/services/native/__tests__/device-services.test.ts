@@ -3,7 +3,9 @@ import { Platform } from 'react-native'
 import { createDeviceServices } from '../device-services'
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}))
-jest.mock('expo-media-library', () => ({}))
+jest.mock('expo-media-library', () => {
+  throw new Error('device-services imported expo-media-library, which throws in Expo Go')
+})
 jest.mock('expo-iap', () => {
   throw new Error('device-services imported expo-iap, which Expo Go lacks')
 })

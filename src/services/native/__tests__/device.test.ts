@@ -15,22 +15,24 @@ jest.mock('expo-splash-screen', () => ({
   hide: jest.fn(),
 }))
 
+const logger = { logError: jest.fn() }
+
 beforeEach(() => jest.clearAllMocks())
 
 it('holds the splash screen on creation', () => {
-  createDevice()
+  createDevice(logger)
   expect(SplashScreen.preventAutoHideAsync).toHaveBeenCalledTimes(1)
   expect(SplashScreen.hide).not.toHaveBeenCalled()
 })
 
 it('hides the splash screen on request', () => {
-  createDevice().hideSplashScreen()
+  createDevice(logger).hideSplashScreen()
   expect(SplashScreen.hide).toHaveBeenCalledTimes(1)
 })
 
 it('releases one keep-awake hold without the other', () => {
   randomUUID.mockReturnValueOnce('tag-1').mockReturnValueOnce('tag-2')
-  const device = createDevice()
+  const device = createDevice(logger)
   const releaseFirstHold = device.keepScreenAwake()
   device.keepScreenAwake()
   releaseFirstHold()
@@ -44,13 +46,13 @@ it.each([
   ['inactive', []],
 ])('reports the app state %s as %j', (state, expectedCalls) => {
   const listener = jest.fn()
-  createDevice().subscribeToForeground(listener)
+  createDevice(logger).subscribeToForeground(listener)
   const [, emitChange] = AppState.addEventListener.mock.lastCall
   emitChange(state)
   expect(listener.mock.calls).toEqual(expectedCalls)
 })
 
 it('removes the app state listener on unsubscribe', () => {
-  createDevice().subscribeToForeground(jest.fn())()
+  createDevice(logger).subscribeToForeground(jest.fn())()
   expect(AppState.addEventListener.mock.results[0].value.remove).toHaveBeenCalledTimes(1)
 })

@@ -2,7 +2,7 @@ import * as ExpoHaptics from 'expo-haptics'
 
 import { yieldToEventLoop } from '@/utils/async'
 
-import { haptics } from '../haptics'
+import { createHaptics } from '../haptics'
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -15,9 +15,11 @@ it.each([
   ['selection', 'selectionAsync'],
   ['impact', 'impactAsync'],
   ['success', 'notificationAsync'],
-])('plays %s with %s and leaves no rejection unhandled', async (effect, functionName) => {
+])('plays %s with %s and logs its failure', async (effect, functionName) => {
   ExpoHaptics[functionName].mockRejectedValue(new Error('haptics are unavailable'))
-  haptics.play(effect)
+  const logger = { logError: jest.fn() }
+  createHaptics(logger).play(effect)
   await yieldToEventLoop()
   expect(ExpoHaptics[functionName]).toHaveBeenCalledTimes(1)
+  expect(logger.logError).toHaveBeenCalledWith('playHaptics', expect.any(Error))
 })

@@ -13,7 +13,7 @@ jest.mock('expo-file-system', () => ({
     }
   },
 }))
-jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn() } }))
+jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn(), clearDiskCache: jest.fn() } }))
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -179,4 +179,17 @@ describe.each(['cropToSquare', 'resizeToFit'])('%s resources and failures', meth
     const [firstSaveOrder] = saveBitmap.mock.invocationCallOrder
     expect(Image.loadAsync.mock.invocationCallOrder[1]).toBeGreaterThan(firstSaveOrder)
   })
+})
+
+it.each(['cropToSquare', 'resizeToFit'])('%s leaves no source in the disk cache', async name => {
+  const cachedUris = new Set()
+  Image.loadAsync.mockImplementation((uri, options) => {
+    cachedUris.add(uri)
+    return loadImage(uri, options)
+  })
+  Image.clearDiskCache.mockImplementation(async () => cachedUris.clear())
+
+  await images[name]('4032x3024', 320)
+
+  expect(cachedUris).toEqual(new Set())
 })
