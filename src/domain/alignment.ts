@@ -18,7 +18,7 @@ export interface AlignmentTransform {
 export type EyePointStatus = 'empty' | 'incomplete' | 'tooClose' | 'complete'
 
 /** A fraction of the image's shorter side. */
-const MIN_EYE_DISTANCE = 0.02
+const MIN_EYE_DISTANCE = 0.01
 const TARGET_EYE_DISTANCE = EYE_TARGETS[1].x - EYE_TARGETS[0].x
 const UNIT_SQUARE_CORNERS: readonly Point[] = [
   { x: 0, y: 0 },
@@ -123,6 +123,7 @@ export function getNextRotation({ rotationDegrees, alignment }: PhotoGeometry): 
   return alignment === null ? quarterTurn : addQuarterTurn(quarterTurn)
 }
 
-export function listUnalignedPhotos(photos: readonly Photo[]): Photo[] {
-  return photos.filter(photo => photo.alignment === null)
+/** Returns the rotation that the photo has once its alignment is removed. */
+export function getUnalignedRotation(photo: PhotoGeometry): RotationDegrees {
+  return photo.alignment?.previousRotationDegrees ?? photo.rotationDegrees
 }

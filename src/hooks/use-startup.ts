@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react'
 
 import type { Services } from '@/services'
 import type { AppContext } from '@/store/app-context'
+import { startQueuedAlignment } from '@/store/auto-alignment-actions'
 import { startOverduePurge } from '@/store/deleted-photo-actions'
 import { loadAppContext } from '@/store/hydration'
 import { startOrphanScan } from '@/store/orphan-scan'
@@ -34,6 +35,7 @@ export function useStartup(services: Services): Startup {
       startSnapshotRefresh(startup.context),
       startOrphanScan(startup.context),
       startOverduePurge(startup.context),
+      startQueuedAlignment(startup.context),
     ]
     return () => stopFunctions.forEach(stop => stop())
   }, [services, startup])

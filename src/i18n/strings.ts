@@ -5,6 +5,7 @@ import { camera } from './en/camera'
 import { cats } from './en/cats'
 import { common, errors, progress, time } from './en/common'
 import { comparison } from './en/comparison'
+import { licenses } from './en/licenses'
 import { photoChanges } from './en/photo-changes'
 import { photoImport } from './en/photo-import'
 import { playback } from './en/playback'
@@ -25,6 +26,7 @@ export const strings = {
   comparison,
   errors,
   photoChanges,
+  licenses,
   photoImport,
   playback,
   progress,

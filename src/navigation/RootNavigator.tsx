@@ -4,6 +4,7 @@ import type { JSX } from 'react'
 import { useReducedMotion } from 'react-native-reanimated'
 
 import { AlignmentScreen } from '@/screens/AlignmentScreen'
+import { AutoAlignmentScreen } from '@/screens/AutoAlignmentScreen'
 import { BookBuilderScreen } from '@/screens/BookBuilderScreen'
 import { BookPhotosScreen } from '@/screens/BookPhotosScreen'
 import { BookPreviewScreen } from '@/screens/BookPreviewScreen'
@@ -11,6 +12,7 @@ import { CameraScreen } from '@/screens/CameraScreen'
 import { CatFormScreen } from '@/screens/CatFormScreen'
 import { CatListScreen } from '@/screens/CatListScreen'
 import { ComparisonScreen } from '@/screens/ComparisonScreen'
+import { LicensesScreen } from '@/screens/LicensesScreen'
 import { PhotoCropScreen } from '@/screens/PhotoCropScreen'
 import { PhotoImportScreen } from '@/screens/PhotoImportScreen'
 import { PhotoSelectionScreen } from '@/screens/PhotoSelectionScreen'
@@ -55,6 +57,7 @@ export function RootNavigator(): JSX.Element {
         <Stack.Screen name="BookBuilder" component={BookBuilderScreen} />
         <Stack.Screen name="Room" component={RoomScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
         <Stack.Screen
           name="PhotoSelection"
           component={PhotoSelectionScreen}
@@ -78,6 +81,7 @@ export function RootNavigator(): JSX.Element {
           <Stack.Screen name="Camera" component={CameraScreen} />
           <Stack.Screen name="Playback" component={PlaybackScreen} />
           <Stack.Screen name="Alignment" component={AlignmentScreen} />
+          <Stack.Screen name="AutoAlignment" component={AutoAlignmentScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -21,6 +21,8 @@ export type RootStackParamList = {
   Playback: { catId: string; photoIds?: string[] }
   Comparison: { catId: string }
   PhotoImport: { catId: string; pickedPhotos: PickedPhoto[] }
+  /** Aligns those of the photos that have not been tried yet, then shows the result for all. */
+  AutoAlignment: { catId: string; photoIds: string[] }
   Alignment: { catId: string; photoIds: string[] }
   /** Without `bookId` it starts a draft, from `photoIds` when they are given. */
   BookBuilder: { catId: string; bookId?: string; photoIds?: string[] }
@@ -31,6 +33,7 @@ export type RootStackParamList = {
   RoomEditor: { catId: string; roomId?: string }
   Room: { catId: string; roomId: string }
   Settings: undefined
+  Licenses: undefined
 }
 
 export type CatTabParamList = {

@@ -1,6 +1,7 @@
 import { useState, type JSX } from 'react'
 
 import { AlignmentStep, type StepOutcome } from '@/components/alignment/AlignmentStep'
+import { useDoubleTapGuard } from '@/components/alignment/use-double-tap-guard'
 import { Screen } from '@/components/ui/Screen'
 import { getCatPhotos } from '@/domain/library'
 import { useOverlays } from '@/hooks/use-overlays'
@@ -12,7 +13,10 @@ export function AlignmentScreen({ navigation, route }: RootScreenProps<'Alignmen
   const { catId, photoIds } = route.params
   const { showToast } = useOverlays()
   const { dayOneDate } = useCatTimeline(catId)
-  const [{ stepIndex, alignedCount }, setProgress] = useState({ stepIndex: 0, alignedCount: 0 })
+  const [stepIndex, setStepIndex] = useState(0)
+  /** The latest saved outcome of each step, by its index. */
+  const [outcomes, setOutcomes] = useState<Record<number, StepOutcome>>({})
+  const isStepLocked = useDoubleTapGuard(stepIndex)
   const photoId = photoIds[stepIndex]
   const photo = useRetainedRecord(
     library => getCatPhotos(library, catId).find(({ id }) => id === photoId),
@@ -20,15 +24,16 @@ export function AlignmentScreen({ navigation, route }: RootScreenProps<'Alignmen
   )
 
   function finishStep(outcome: StepOutcome): void {
-    const newAlignedCount = alignedCount + (outcome === 'aligned' ? 1 : 0)
+    const newOutcomes = outcome === 'unchanged' ? outcomes : { ...outcomes, [stepIndex]: outcome }
     if (stepIndex + 1 < photoIds.length) {
-      setProgress({ stepIndex: stepIndex + 1, alignedCount: newAlignedCount })
+      setOutcomes(newOutcomes)
+      setStepIndex(stepIndex + 1)
       return
     }
     // The second tap of a double tap arrives after the screen has lost focus.
     if (!navigation.isFocused()) return
-    if (newAlignedCount > 0)
-      showToast({ message: strings.alignment.formatAligned(newAlignedCount) })
+    const alignedCount = Object.values(newOutcomes).filter(value => value === 'aligned').length
+    if (alignedCount > 0) showToast({ message: strings.alignment.formatAligned(alignedCount) })
     else if (outcome === 'removed') showToast({ message: strings.alignment.removed })
     navigation.goBack()
   }
@@ -40,7 +45,9 @@ export function AlignmentScreen({ navigation, route }: RootScreenProps<'Alignmen
         dayOneDate={dayOneDate}
         stepIndex={stepIndex}
         stepCount={photoIds.length}
+        isLocked={isStepLocked}
         onFinished={finishStep}
+        onPrevious={() => setStepIndex(stepIndex - 1)}
       />
     </Screen>
   )

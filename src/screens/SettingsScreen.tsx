@@ -1,6 +1,7 @@
 import type { JSX } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
+import { AutoAlignmentRow } from '@/components/alignment/AutoAlignmentRow'
 import { BackupSettings } from '@/components/backup/BackupSettings'
 import { UnlockCard } from '@/components/billing/UnlockCard'
 import { ProblemReportRow } from '@/components/settings/ProblemReportRow'
@@ -11,9 +12,10 @@ import { Screen } from '@/components/ui/Screen'
 import { ScreenHeader } from '@/components/ui/ScreenHeader'
 import { useServices } from '@/hooks/use-app-context'
 import { strings } from '@/i18n/strings'
+import type { RootScreenProps } from '@/navigation/types'
 import { spacing } from '@/theme/tokens'
 
-export function SettingsScreen(): JSX.Element {
+export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): JSX.Element {
   const { device } = useServices()
   return (
     <Screen>
@@ -21,6 +23,9 @@ export function SettingsScreen(): JSX.Element {
       <ScrollView contentContainerStyle={styles.content}>
         <UnlockCard />
         <BackupSettings />
+        <ListGroup heading={strings.settings.photosHeading}>
+          <AutoAlignmentRow />
+        </ListGroup>
         <ListGroup heading={strings.settings.dataHeading}>
           <ListRow
             icon="shield-lock-outline"
@@ -35,6 +40,13 @@ export function SettingsScreen(): JSX.Element {
             />
           )}
           <ProblemReportRow />
+        </ListGroup>
+        <ListGroup>
+          <ListRow
+            icon="file-document-outline"
+            title={strings.licenses.title}
+            onPress={() => navigation.navigate('Licenses')}
+          />
         </ListGroup>
         <AppText variant="caption" color="onSurfaceVariant" isCentered>
           {strings.settings.formatVersion(device.appVersion)}

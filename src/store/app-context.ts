@@ -31,6 +31,8 @@ export interface AppContext {
   renditions: RenditionCache
   /** Used only through `runTransaction`. */
   writeQueue: SerialQueue
+  /** Runs one eye detection at a time. */
+  detectionQueue: SerialQueue
   /** Deletions that are committed, but whose records or files are not all removed yet. */
   unfinishedDeletions: UnfinishedDeletion[]
 }

@@ -109,6 +109,7 @@ export async function loadAppContext(services: Services): Promise<AppContext> {
     store: createStore<AppState>(() => state),
     renditions: createRenditionCache(services),
     writeQueue: createSerialQueue(),
+    detectionQueue: createSerialQueue(),
     unfinishedDeletions,
   }
   runTransaction(context, () => finishDeletions(context)).catch(

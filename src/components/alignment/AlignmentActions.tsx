@@ -11,13 +11,19 @@ import { IconButton } from '../ui/IconButton'
 interface AlignmentActionsProps {
   draft: AlignmentDraft
   hasNextPhoto: boolean
+  isLocked: boolean
   isSaving: boolean
   onSave: () => void
 }
 
+function getSaveLabel({ status }: AlignmentDraft, hasNextPhoto: boolean): string {
+  if (status === 'cleared') return strings.alignment.remove
+  if (status === 'rejected') return strings.alignment.keep
+  return hasNextPhoto ? strings.alignment.saveAndNext : strings.common.save
+}
+
 export function AlignmentActions(props: AlignmentActionsProps): JSX.Element {
-  const { draft, hasNextPhoto, isSaving, onSave } = props
-  const saveLabel = hasNextPhoto ? strings.alignment.saveAndNext : strings.common.save
+  const { draft, hasNextPhoto, isLocked, isSaving, onSave } = props
   return (
     <View style={styles.actions}>
       <IconButton
@@ -35,9 +41,9 @@ export function AlignmentActions(props: AlignmentActionsProps): JSX.Element {
         onPress={() => draft.setEyePoints([])}
       />
       <Button
-        label={draft.status === 'cleared' ? strings.alignment.remove : saveLabel}
+        label={getSaveLabel(draft, hasNextPhoto)}
         maxFontScale={MAX_BAR_FONT_SCALE}
-        isDisabled={!draft.canSave}
+        isDisabled={isLocked || !draft.canSave}
         isBusy={isSaving}
         onPress={onSave}
         style={styles.save}

@@ -49,7 +49,8 @@ function ImageDisposer({ image }: { image: SkImage }): null {
 /** The print as `drawPhoto` will draw it, redrawn on the UI thread while a point moves. */
 export function AlignmentPreview(props: AlignmentPreviewProps): JSX.Element {
   const { image, title, width, draft } = props
-  const { liveEyePoints, isScaleMatched, rotationDegrees } = draft
+  const { liveEyePoints, isScaleMatched } = draft
+  const { rotationDegrees } = draft.result
   const { width: imageWidth, height: imageHeight } = props.imageSize
   const { fonts } = useAppContext()
   const { frame, photo: bounds } = useMemo(() => getPrintLayout(width), [width])

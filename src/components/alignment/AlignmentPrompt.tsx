@@ -1,12 +1,16 @@
-import { useNavigation } from '@react-navigation/native'
-import type { JSX } from 'react'
+import { useMemo, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { listUnalignedPhotos } from '@/domain/alignment'
+import { listPromptedPhotos } from '@/domain/auto-alignment'
 import type { Photo } from '@/domain/schemas'
+import { useAppContext, useAppState } from '@/hooks/use-app-context'
+import { useAsyncAction } from '@/hooks/use-async-action'
 import { strings } from '@/i18n/strings'
+import { dismissAlignmentPrompt } from '@/store/alignment-actions'
 import { spacing } from '@/theme/tokens'
 
+import { useAlignmentLauncher } from './use-alignment-launcher'
+import { IconButton } from '../ui/IconButton'
 import { ListGroup } from '../ui/ListGroup'
 import { ListRow } from '../ui/ListRow'
 
@@ -16,21 +20,39 @@ interface AlignmentPromptProps {
   photos: readonly Photo[]
 }
 
+function formatTitle(photos: readonly Photo[]): string {
+  const queuedCount = photos.filter(photo => photo.alignmentStatus === 'queued').length
+  if (queuedCount > 0) return strings.alignment.prompt.formatQueued(queuedCount)
+  return photos.every(photo => photo.alignmentStatus === 'unsure')
+    ? strings.alignment.prompt.formatUnsure(photos.length)
+    : strings.alignment.prompt.formatOffer(photos.length)
+}
+
 /** Offers to align the imported photos. Captures are already framed by the camera's overlay. */
 export function AlignmentPrompt({ catId, photos }: AlignmentPromptProps): JSX.Element | null {
-  const navigation = useNavigation()
-  const photoIds = listUnalignedPhotos(photos)
-    .filter(photo => photo.sourceHash !== null)
-    .map(photo => photo.id)
-  if (photoIds.length === 0) return null
+  const context = useAppContext()
+  const openAlignment = useAlignmentLauncher(catId)
+  const dismissedAt = useAppState(state => state.settings.alignmentPromptDismissals[catId])
+  const promptedPhotos = useMemo(
+    () => listPromptedPhotos(photos, dismissedAt),
+    [photos, dismissedAt]
+  )
+  const dismiss = useAsyncAction(() => dismissAlignmentPrompt(context, catId, promptedPhotos))
+  if (promptedPhotos.length === 0) return null
   return (
     <View style={styles.prompt}>
       <ListGroup>
-        <ListRow
-          icon="image-filter-center-focus"
-          title={strings.alignment.formatPrompt(photoIds.length)}
-          onPress={() => navigation.navigate('Alignment', { catId, photoIds })}
-        />
+        <View style={styles.row}>
+          <View style={styles.offer}>
+            <ListRow
+              icon="image-filter-center-focus"
+              title={formatTitle(promptedPhotos)}
+              hasChevron={false}
+              onPress={() => openAlignment(promptedPhotos)}
+            />
+          </View>
+          <IconButton icon="close" label={strings.alignment.prompt.dismiss} onPress={dismiss.run} />
+        </View>
       </ListGroup>
     </View>
   )
@@ -38,4 +60,6 @@ export function AlignmentPrompt({ catId, photos }: AlignmentPromptProps): JSX.El
 
 const styles = StyleSheet.create({
   prompt: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
+  offer: { flex: 1 },
 })

@@ -7,7 +7,9 @@ import { useAsyncAction } from '@/hooks/use-async-action'
 import { usePhotoImage } from '@/hooks/use-photo-image'
 import { formatPhotoDay, formatPhotoLabel } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
+import { saveAlignment } from '@/store/alignment-actions'
 import { updatePhoto } from '@/store/photo-actions'
+import { setViewPreferences } from '@/store/settings-actions'
 
 import { AlignmentActions } from './AlignmentActions'
 import { AlignmentPanel } from './AlignmentPanel'
@@ -15,14 +17,16 @@ import { AlignmentPreview } from './AlignmentPreview'
 import { EyePointEditor } from './EyePointEditor'
 import { useAlignmentDraft } from './use-alignment-draft'
 import { ErrorState } from '../ui/ErrorState'
+import { IconButton } from '../ui/IconButton'
 import { HeaderTextButton, ScreenHeader } from '../ui/ScreenHeader'
+import { useConfirmation } from '../ui/use-confirmation'
 import { useDiscardGuard } from '../ui/use-discard-guard'
 
 const MAX_COMPACT_WINDOW_HEIGHT = 700
 const COMPACT_PREVIEW_WIDTH = 92
 const REGULAR_PREVIEW_WIDTH = 120
 
-/** `unchanged` covers a skipped photo and one that was only rotated. */
+/** `unchanged` covers a photo that was skipped, only rotated, or kept as it is. */
 export type StepOutcome = 'aligned' | 'removed' | 'unchanged'
 
 interface AlignmentStepProps {
@@ -30,38 +34,60 @@ interface AlignmentStepProps {
   dayOneDate: string
   stepIndex: number
   stepCount: number
+  /** Disables the controls that go to another photo. */
+  isLocked: boolean
   onFinished: (outcome: StepOutcome) => void
+  onPrevious: () => void
 }
 
 /** Aligns one photo of a sequence. It stays mounted for the next, which reuses its Skia canvas. */
 export function AlignmentStep(props: AlignmentStepProps): JSX.Element {
-  const { photo, dayOneDate, stepIndex, stepCount, onFinished } = props
+  const { photo, dayOneDate, stepIndex, stepCount, isLocked, onFinished, onPrevious } = props
   const context = useAppContext()
   const draft = useAlignmentDraft(photo)
   const { image, isUnreadable } = usePhotoImage(photo.id)
-  const liftDiscardGuard = useDiscardGuard(draft.isEdited)
+  const disableDiscardGuard = useDiscardGuard(draft.isEdited)
+  const requestConfirmation = useConfirmation()
   const isCompact = useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT
   const isSequence = stepCount > 1
   const hasNextPhoto = stepIndex + 1 < stepCount
 
   function finishStep(outcome: StepOutcome): void {
-    if (!hasNextPhoto) liftDiscardGuard()
+    if (!hasNextPhoto) disableDiscardGuard()
     onFinished(outcome)
   }
 
   const save = useAsyncAction(async () => {
-    const { alignment, rotationDegrees, status } = draft
-    await updatePhoto(context, photo, () => ({ alignment, rotationDegrees }))
-    if (alignment !== null) finishStep('aligned')
-    else finishStep(status === 'cleared' ? 'removed' : 'unchanged')
+    const { result, status, isScaleMatched, isScaleMatchingEdited } = draft
+    const { alignment, rotationDegrees } = result
+    if (status === 'empty') await updatePhoto(context, photo, () => ({ rotationDegrees }))
+    else await saveAlignment(context, photo, result)
+    if (alignment === null) return finishStep(status === 'cleared' ? 'removed' : 'unchanged')
+    if (isScaleMatchingEdited) setViewPreferences(context, { isScaleMatched })
+    finishStep('aligned')
   })
 
-  const skipButton = (
-    <HeaderTextButton
-      label={strings.alignment.skip}
-      isDisabled={save.isRunning}
-      onPress={() => finishStep('unchanged')}
-    />
+  const goToPrevious = useAsyncAction(async () => {
+    const confirmation = { ...strings.common.discard, isDestructive: true }
+    if (!draft.isEdited || (await requestConfirmation(confirmation))) onPrevious()
+  })
+
+  const sequenceButtons = (
+    <>
+      {stepIndex > 0 && (
+        <IconButton
+          icon="arrow-u-left-top"
+          label={strings.alignment.previous}
+          isDisabled={isLocked || save.isRunning}
+          onPress={goToPrevious.run}
+        />
+      )}
+      <HeaderTextButton
+        label={strings.alignment.skip}
+        isDisabled={isLocked || save.isRunning}
+        onPress={() => finishStep('unchanged')}
+      />
+    </>
   )
   const preview = (
     <AlignmentPreview
@@ -80,7 +106,7 @@ export function AlignmentStep(props: AlignmentStepProps): JSX.Element {
         leading="close"
         title={strings.alignment.title}
         subtitle={isSequence ? strings.alignment.formatPosition(stepIndex + 1, stepCount) : null}
-        trailing={isSequence && skipButton}
+        trailing={isSequence && sequenceButtons}
       />
       {isUnreadable ? (
         <ErrorState icon="image-broken-variant" title={message} message={detail} />
@@ -95,6 +121,7 @@ export function AlignmentStep(props: AlignmentStepProps): JSX.Element {
           <AlignmentActions
             draft={draft}
             hasNextPhoto={hasNextPhoto}
+            isLocked={isLocked}
             isSaving={save.isRunning}
             onSave={save.run}
           />

@@ -1,35 +1,35 @@
-import { useMemo, type JSX } from 'react'
+import { useLayoutEffect, useMemo, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Gesture, GestureDetector } from 'react-native-gesture-handler'
-import { useSharedValue, withDelay, withTiming } from 'react-native-reanimated'
-import { scheduleOnRN } from 'react-native-worklets'
+import { GestureDetector } from 'react-native-gesture-handler'
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
 
 import {
-  applyEyeDrag,
-  createEyeDrag,
+  applyZoom,
   createViewport,
   getEyePoint,
   getViewportPosition,
-  type EyeDrag,
+  getZoomLimits,
 } from '@/domain/alignment-viewport'
-import { EYE_TARGETS, type Point } from '@/domain/geometry'
+import { EYE_TARGETS } from '@/domain/geometry'
 import type { Photo } from '@/domain/schemas'
+import { applyPinch, NO_ZOOM } from '@/domain/zoom'
 import { useServices } from '@/hooks/use-app-context'
 import { useLayoutSize } from '@/hooks/use-layout-size'
 import { strings } from '@/i18n/strings'
 import { getPhotoUri } from '@/storage/photo-files'
-import { motion } from '@/theme/tokens'
 
 import { EyeRing } from './EyeRing'
 import { Magnifier } from './Magnifier'
 import type { AlignmentDraft } from './use-alignment-draft'
+import { useEyePointGesture } from './use-eye-point-gesture'
 import { ViewportImage } from './ViewportImage'
 
-/** Estimates the header, the controls and the insets until the first layout. */
-const RESERVED_HEIGHT = 380
-/** The magnifier stays this long after a touch, so that a quick tap can be checked too. */
-const MAGNIFIER_LINGER_MS = 600
-const PLACE_ACTIONS = [{ name: 'activate', label: strings.alignment.placeRings }]
+const ZOOM_STEP = 2
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'activate', label: strings.alignment.placeRings },
+  { name: 'zoomIn', label: strings.alignment.zoomIn },
+  { name: 'zoomOut', label: strings.alignment.zoomOut },
+]
 
 interface EyePointEditorProps {
   photo: Photo
@@ -38,83 +38,71 @@ interface EyePointEditorProps {
   draft: AlignmentDraft
 }
 
-/** Shows the whole photo, and lets the user place and drag its eye points on the UI thread. */
+/** Shows the whole photo, and lets the user zoom into it, and place and drag its eye points. */
 export function EyePointEditor({ photo, label, draft }: EyePointEditorProps): JSX.Element {
-  const { eyePoints, liveEyePoints, rotationDegrees, commitEyePoints, setEyePoints } = draft
-  const { files, haptics } = useServices()
-  const { size, onLayout } = useLayoutSize(RESERVED_HEIGHT)
+  const { eyePoints, rotationDegrees, setEyePoints } = draft
+  const { files } = useServices()
+  const { size, isMeasured, onLayout } = useLayoutSize()
   const viewport = useMemo(
     () => createViewport(size, photo, rotationDegrees),
     [size, photo, rotationDegrees]
   )
   const imageUri = files.getImageUri(getPhotoUri(files, photo.id))
-  const drag = useSharedValue<EyeDrag | null>(null)
-  const magnifierPosition = useSharedValue<Point>({ x: 0, y: 0 })
-  const magnifierOpacity = useSharedValue(0)
+  const zoom = useSharedValue(NO_ZOOM)
+  useLayoutEffect(() => zoom.set(NO_ZOOM), [photo.id, rotationDegrees, zoom])
+  const { gesture, magnifiedPoint, magnifierOpacity } = useEyePointGesture(viewport, zoom, draft)
+  const zoomStyle = useAnimatedStyle(() => {
+    const { scale, x, y } = zoom.get()
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] }
+  })
 
-  const finishDrag = (points: readonly Point[]): void => {
-    haptics.play('selection')
-    commitEyePoints(points)
-  }
-
-  const updateDrag = (position: Point): void => {
-    'worklet'
-    const activeDrag = drag.get()
-    if (activeDrag === null) return
-    const points = applyEyeDrag(viewport, liveEyePoints.get(), activeDrag, position)
-    const draggedPoint = points[activeDrag.pointIndex]
-    liveEyePoints.set(points)
-    if (draggedPoint) magnifierPosition.set(getViewportPosition(viewport, draggedPoint))
-  }
-
-  const pan = Gesture.Pan()
-    .withTestId('eye-point-editor')
-    .minDistance(0)
-    .maxPointers(1)
-    .onBegin(position => {
-      const newDrag = createEyeDrag(viewport, liveEyePoints.get(), position)
-      drag.set(newDrag)
-      if (newDrag === null) return
-      updateDrag(position)
-      magnifierOpacity.set(withTiming(1, { duration: motion.pressMs }))
-    })
-    .onUpdate(updateDrag)
-    .onFinalize(() => {
-      if (drag.get() === null) return
-      drag.set(null)
-      const fadeOut = withTiming(0, { duration: motion.transitionMs })
-      magnifierOpacity.set(withDelay(MAGNIFIER_LINGER_MS, fadeOut))
-      scheduleOnRN(finishDrag, liveEyePoints.get())
-    })
-
-  /** Gives a screen reader's user two points to nudge, keeping any that exist. */
+  /** Gives a screen reader's user two points to move, keeping any that exist. */
   function placeMissingPoints(): void {
     const defaultPoints = EYE_TARGETS.map(({ x, y }) =>
-      getEyePoint(viewport, { x: x * size.width, y: y * size.height })
+      getEyePoint(applyZoom(viewport, zoom.get()), { x: x * size.width, y: y * size.height })
     )
     setEyePoints(defaultPoints.map((point, index) => eyePoints[index] ?? point))
   }
 
+  function zoomAtFirstPoint(scaleChange: number): void {
+    const focus = eyePoints[0]
+      ? getViewportPosition(applyZoom(viewport, zoom.get()), eyePoints[0])
+      : viewport.imageCenter
+    zoom.set(applyPinch(zoom.get(), scaleChange, focus, getZoomLimits(viewport)))
+  }
+
+  function performAction(actionName: string): void {
+    if (actionName === 'activate') placeMissingPoints()
+    else zoomAtFirstPoint(actionName === 'zoomIn' ? ZOOM_STEP : 1 / ZOOM_STEP)
+  }
+
   return (
-    <GestureDetector gesture={pan}>
-      <View collapsable={false} onLayout={onLayout} style={styles.editor}>
+    <GestureDetector gesture={gesture}>
+      <View
+        collapsable={false}
+        onLayout={onLayout}
+        style={[styles.editor, !isMeasured && styles.hidden]}
+      >
         <View
           accessible
           role="img"
           aria-label={label}
-          accessibilityActions={PLACE_ACTIONS}
-          onAccessibilityAction={placeMissingPoints}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={event => performAction(event.nativeEvent.actionName)}
           style={StyleSheet.absoluteFill}
         >
-          <ViewportImage key={photo.id} imageUri={imageUri} viewport={viewport} />
+          <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
+            <ViewportImage key={photo.id} imageUri={imageUri} viewport={viewport} />
+          </Animated.View>
         </View>
-        <EyeRing pointIndex={0} viewport={viewport} draft={draft} />
-        <EyeRing pointIndex={1} viewport={viewport} draft={draft} />
+        <EyeRing pointIndex={0} viewport={viewport} zoom={zoom} draft={draft} />
+        <EyeRing pointIndex={1} viewport={viewport} zoom={zoom} draft={draft} />
         <Magnifier
           key={photo.id}
           imageUri={imageUri}
           viewport={viewport}
-          position={magnifierPosition}
+          zoom={zoom}
+          eyePoint={magnifiedPoint}
           opacity={magnifierOpacity}
         />
       </View>
@@ -124,4 +112,5 @@ export function EyePointEditor({ photo, label, draft }: EyePointEditorProps): JS
 
 const styles = StyleSheet.create({
   editor: { flex: 1, overflow: 'hidden' },
+  hidden: { opacity: 0 },
 })

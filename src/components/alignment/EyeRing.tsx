@@ -1,9 +1,15 @@
 import type { JSX } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
-import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated'
 
-import { applyEyeDrag, getViewportPosition, type Viewport } from '@/domain/alignment-viewport'
+import {
+  applyEyeDrag,
+  applyZoom,
+  getViewportPosition,
+  type Viewport,
+} from '@/domain/alignment-viewport'
 import type { Point } from '@/domain/geometry'
+import type { Zoom } from '@/domain/zoom'
 import { strings } from '@/i18n/strings'
 import { paperColors } from '@/theme/colors'
 import { radii } from '@/theme/tokens'
@@ -12,27 +18,29 @@ import type { AlignmentDraft } from './use-alignment-draft'
 
 const DIAMETER = 32
 /** In points. */
-const NUDGE_DISTANCE = 4
-const NUDGE_ACTIONS = [
-  { name: 'moveLeft', label: strings.alignment.moves.left, offset: { x: -NUDGE_DISTANCE, y: 0 } },
-  { name: 'moveRight', label: strings.alignment.moves.right, offset: { x: NUDGE_DISTANCE, y: 0 } },
-  { name: 'moveUp', label: strings.alignment.moves.up, offset: { x: 0, y: -NUDGE_DISTANCE } },
-  { name: 'moveDown', label: strings.alignment.moves.down, offset: { x: 0, y: NUDGE_DISTANCE } },
+const MOVE_DISTANCE = 4
+const MOVE_ACTIONS = [
+  { name: 'moveLeft', label: strings.alignment.moves.left, offset: { x: -MOVE_DISTANCE, y: 0 } },
+  { name: 'moveRight', label: strings.alignment.moves.right, offset: { x: MOVE_DISTANCE, y: 0 } },
+  { name: 'moveUp', label: strings.alignment.moves.up, offset: { x: 0, y: -MOVE_DISTANCE } },
+  { name: 'moveDown', label: strings.alignment.moves.down, offset: { x: 0, y: MOVE_DISTANCE } },
 ]
 
 interface EyeRingProps {
   pointIndex: number
   viewport: Viewport
+  zoom: SharedValue<Zoom>
   draft: AlignmentDraft
 }
 
 /** Marks one eye point. It stays mounted without one, so that it appears with the touch. */
-export function EyeRing({ pointIndex, viewport, draft }: EyeRingProps): JSX.Element {
+export function EyeRing({ pointIndex, viewport, zoom, draft }: EyeRingProps): JSX.Element {
   const { eyePoints, liveEyePoints, setEyePoints } = draft
   const eyePoint = eyePoints[pointIndex]
   const ringStyle = useAnimatedStyle(() => {
     const livePoint = liveEyePoints.get()[pointIndex]
-    const { x, y } = livePoint ? getViewportPosition(viewport, livePoint) : { x: 0, y: 0 }
+    const zoomedViewport = applyZoom(viewport, zoom.get())
+    const { x, y } = livePoint ? getViewportPosition(zoomedViewport, livePoint) : { x: 0, y: 0 }
     return { opacity: livePoint ? 1 : 0, transform: [{ translateX: x }, { translateY: y }] }
   })
 
@@ -42,11 +50,12 @@ export function EyeRing({ pointIndex, viewport, draft }: EyeRingProps): JSX.Elem
     return strings.alignment.formatRingLabel(pointIndex + 1, x / width, y / height)
   }
 
-  function nudgePoint(actionName: string): void {
-    const offset = NUDGE_ACTIONS.find(action => action.name === actionName)?.offset
+  function offsetEyePoint(actionName: string): void {
+    const offset = MOVE_ACTIONS.find(action => action.name === actionName)?.offset
     if (!eyePoint || !offset) return
-    const position = getViewportPosition(viewport, eyePoint)
-    const points = applyEyeDrag(viewport, eyePoints, { pointIndex, offset }, position)
+    const zoomedViewport = applyZoom(viewport, zoom.get())
+    const position = getViewportPosition(zoomedViewport, eyePoint)
+    const points = applyEyeDrag(zoomedViewport, { eyePoints, pointIndex, offset }, position)
     setEyePoints(points)
     AccessibilityInfo.announceForAccessibility(formatLabel(points[pointIndex] ?? eyePoint))
   }
@@ -57,8 +66,8 @@ export function EyeRing({ pointIndex, viewport, draft }: EyeRingProps): JSX.Elem
       role="img"
       aria-hidden={!eyePoint}
       aria-label={eyePoint && formatLabel(eyePoint)}
-      accessibilityActions={NUDGE_ACTIONS.map(({ name, label }) => ({ name, label }))}
-      onAccessibilityAction={event => nudgePoint(event.nativeEvent.actionName)}
+      accessibilityActions={MOVE_ACTIONS.map(({ name, label }) => ({ name, label }))}
+      onAccessibilityAction={event => offsetEyePoint(event.nativeEvent.actionName)}
       style={[styles.ring, ringStyle]}
     >
       <View style={styles.innerRing} />

@@ -7,23 +7,22 @@ import type { Viewport } from '@/domain/alignment-viewport'
 interface ViewportImageProps {
   imageUri: string
   viewport: Viewport
-  zoom?: number
 }
 
-/** Lays out a photo as `viewport` describes it, with every length multiplied by `zoom`. */
-export function ViewportImage({ imageUri, viewport, zoom = 1 }: ViewportImageProps): JSX.Element {
+/** Lays out a photo as `viewport` describes it. It keeps every pixel, for a parent to enlarge. */
+export function ViewportImage({ imageUri, viewport }: ViewportImageProps): JSX.Element {
   const { size, imageSize, rotationDegrees } = viewport
   const frame = {
-    left: ((size.width - imageSize.width) / 2) * zoom,
-    top: ((size.height - imageSize.height) / 2) * zoom,
-    width: imageSize.width * zoom,
-    height: imageSize.height * zoom,
+    left: (size.width - imageSize.width) / 2,
+    top: (size.height - imageSize.height) / 2,
+    ...imageSize,
     transform: [{ rotate: `${rotationDegrees}deg` }],
   }
   return (
     <Image
       source={{ uri: imageUri }}
       cachePolicy="none"
+      allowDownscaling={false}
       accessibilityLabel=""
       style={[styles.image, frame]}
     />

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import type { JSX } from 'react'
 
-import { listUnalignedPhotos } from '@/domain/alignment'
+import { isAwaitingAlignment } from '@/domain/auto-alignment'
 import { useAsyncAction } from '@/hooks/use-async-action'
 import { useCatTimeline } from '@/hooks/use-records'
 import { formatElapsedTime, formatPhotoDay, joinDetails } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
 
+import { useAlignmentLauncher } from '../alignment/use-alignment-launcher'
 import { IconButton } from '../ui/IconButton'
 import { ScreenHeader } from '../ui/ScreenHeader'
 import { useMenu, type MenuItem } from '../ui/use-menu'
@@ -15,6 +16,7 @@ export function CatHeader({ catId }: { catId: string }): JSX.Element {
   const navigation = useNavigation()
   const { cat, photos, dayOneDate, hasDayCount, today } = useCatTimeline(catId)
   const showMenu = useMenu()
+  const openAlignment = useAlignmentLauncher(catId)
 
   const menuItems: MenuItem[] = [
     {
@@ -30,14 +32,14 @@ export function CatHeader({ catId }: { catId: string }): JSX.Element {
   ]
 
   function listAlignmentItems(): MenuItem[] {
-    const photoIds = listUnalignedPhotos(photos).map(photo => photo.id)
-    if (photoIds.length === 0) return []
+    const unalignedCount = photos.filter(isAwaitingAlignment).length
+    if (unalignedCount === 0) return []
     return [
       {
         icon: 'image-filter-center-focus',
         title: strings.alignment.title,
-        detail: strings.alignment.formatUnalignedCount(photoIds.length),
-        onSelect: () => navigation.navigate('Alignment', { catId, photoIds }),
+        detail: strings.alignment.formatUnalignedCount(unalignedCount),
+        onSelect: () => openAlignment(photos),
       },
     ]
   }

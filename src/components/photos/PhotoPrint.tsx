@@ -14,6 +14,7 @@ interface PhotoPrintProps {
   width: number
   hasTape?: boolean
   tiltDegrees?: number
+  isStacked?: boolean
   fadeMs?: number
 }
 

@@ -6,9 +6,12 @@ import { useAppContext } from '@/hooks/use-app-context'
 import type { PrintCaption } from '@/i18n/captions'
 import { drawPrintFrame } from '@/rendering/print'
 import { getPrintLayout } from '@/rendering/print-layout'
+import { paperColors } from '@/theme/colors'
 
 import { FavoriteBadge } from './FavoriteBadge'
 import { SkiaPicture } from '../ui/SkiaPicture'
+
+const STACK_ROTATIONS = ['-3deg', '2.5deg']
 
 interface PrintFrameProps {
   width: number
@@ -16,6 +19,8 @@ interface PrintFrameProps {
   hasTape?: boolean
   tiltDegrees?: number
   isFavorite?: boolean
+  /** Shows the edges of more prints underneath. */
+  isStacked?: boolean
   /** Fills the photo window. */
   children: ReactNode
 }
@@ -23,6 +28,7 @@ interface PrintFrameProps {
 /** An instant-film frame drawn by Skia, exactly as exports draw it. */
 export function PrintFrame(props: PrintFrameProps): JSX.Element {
   const { width, caption, hasTape = false, tiltDegrees = 0, isFavorite = false, children } = props
+  const { isStacked = false } = props
   const { fonts } = useAppContext()
   const { frame, photo, overflow } = getPrintLayout(width)
   const { title, date, text } = caption
@@ -36,6 +42,13 @@ export function PrintFrame(props: PrintFrameProps): JSX.Element {
   const photoWindow = { left: photo.x, top: photo.y, width: photo.width, height: photo.height }
   return (
     <View style={{ width, height: frame.height, transform: [{ rotate: `${tiltDegrees}deg` }] }}>
+      {isStacked &&
+        STACK_ROTATIONS.map(rotate => (
+          <View
+            key={rotate}
+            style={[StyleSheet.absoluteFill, styles.sheet, { transform: [{ rotate }] }]}
+          />
+        ))}
       <SkiaPicture
         width={Math.ceil(width + 2 * overflow)}
         height={Math.ceil(frame.height + 2 * overflow)}
@@ -51,4 +64,5 @@ export function PrintFrame(props: PrintFrameProps): JSX.Element {
 const styles = StyleSheet.create({
   badge: { top: '-2.5%', right: '-3%' },
   layer: { position: 'absolute' },
+  sheet: { borderRadius: 4, backgroundColor: paperColors.paper, opacity: 0.92 },
 })

@@ -24,11 +24,12 @@ interface PlaybackStageProps {
   photos: readonly Photo[]
   dayOneDate: string
   frameDurationMs: number
+  isStacked?: boolean
 }
 
 /** One print whose photos crossfade. Its caption belongs to the photo that is fading in. */
 export function PlaybackStage(props: PlaybackStageProps): JSX.Element {
-  const { playback, photos, dayOneDate, frameDurationMs } = props
+  const { playback, photos, dayOneDate, frameDurationMs, isStacked } = props
   const { state, dispatch } = playback
   const { previousLayer, currentLayer } = state
   const { size, onLayout } = useLayoutSize(RESERVED_HEIGHT)
@@ -41,7 +42,11 @@ export function PlaybackStage(props: PlaybackStageProps): JSX.Element {
   return (
     <View onLayout={onLayout} style={styles.stage}>
       <View accessible role="img" aria-label={formatPhotoLabel(dayOneDate, currentPhoto.takenAt)}>
-        <PrintFrame width={width} caption={getPrintCaption(dayOneDate, currentPhoto)}>
+        <PrintFrame
+          isStacked={isStacked}
+          width={width}
+          caption={getPrintCaption(dayOneDate, currentPhoto)}
+        >
           <View style={styles.placeholder}>
             {currentLayer === null && (
               <ActivityIndicator aria-label={strings.playback.loading} color={paperColors.ink} />

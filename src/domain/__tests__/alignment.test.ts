@@ -126,22 +126,26 @@ describe('viewport', () => {
     const position = { x: 310, y: 240 }
     const drag = createEyeDrag(viewport, eyePoints, position)
 
-    expect(applyEyeDrag(viewport, eyePoints, drag, position)).toEqual(eyePoints)
+    expect(applyEyeDrag(viewport, drag, position)).toEqual(eyePoints)
   })
 
   test('moves the nearer point to a touch away from both', () => {
     const position = { x: 0, y: 100 }
     const drag = createEyeDrag(viewport, eyePoints, position)
 
-    expect(applyEyeDrag(viewport, eyePoints, drag, position)).toEqual([
-      { x: 0, y: 0 },
-      eyePoints[1],
-    ])
+    expect(applyEyeDrag(viewport, drag, position)).toEqual([{ x: 0, y: 0 }, eyePoints[1]])
+  })
+
+  test('starts over at a touch away from both suggested points', () => {
+    const position = { x: 0, y: 100 }
+    const drag = createEyeDrag(viewport, eyePoints, position, true)
+
+    expect(applyEyeDrag(viewport, drag, position)).toEqual([{ x: 0, y: 0 }])
   })
 
   test('keeps a dragged point inside the image', () => {
     const drag = createEyeDrag(viewport, [], { x: 200, y: 250 })
 
-    expect(applyEyeDrag(viewport, [], drag, { x: 900, y: 900 })).toEqual([{ x: 1, y: 1 }])
+    expect(applyEyeDrag(viewport, drag, { x: 900, y: 900 })).toEqual([{ x: 1, y: 1 }])
   })
 })

@@ -22,10 +22,14 @@ export function getPhotoFilePath(photoId: string): string {
 const fractionSchema = z.number().min(0).max(1)
 const pointSchema = z.object({ x: fractionSchema, y: fractionSchema })
 
+const eyePointsSchema = z.tuple([pointSchema, pointSchema])
+
 const alignmentSchema = z.object({
   /** Fractions of the stored image's width and height, before rotation, in either order. */
-  eyePoints: z.tuple([pointSchema, pointSchema]),
+  eyePoints: eyePointsSchema,
   isScaleMatched: z.boolean(),
+  /** The photo's rotation before it was aligned. Version 1 did not record it. */
+  previousRotationDegrees: rotationSchema.optional(),
 })
 
 const cropSchema = z.object({
@@ -49,6 +53,8 @@ export const photoSchema = recordSchema
     rotationDegrees: rotationSchema.default(0),
     alignment: alignmentSchema.nullable().default(null),
     alignmentStatus: z.enum(ALIGNMENT_STATUSES).default('none'),
+    /** The detector's best guess, while the status is `unsure`. */
+    suggestedEyePoints: eyePointsSchema.nullable().default(null),
     crop: cropSchema.nullable().default(null),
     caption: createTextSchema(MAX_CAPTION_LENGTH).nullable().default(null),
     isFavorite: z.boolean().default(false),

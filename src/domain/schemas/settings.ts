@@ -25,6 +25,8 @@ const restoreProgressSchema = z.object({
 /** The preferences, and the state that describes this phone only. */
 export const settingsSchema = preferencesSchema.extend({
   lastBackupAt: timestampSchema.nullable().default(null),
+  /** By cat id, the `createdAt` of the latest photo whose alignment prompt was dismissed. */
+  alignmentPromptDismissals: z.record(z.string(), timestampSchema).default({}),
   /** Set from the start of a restore until the backup's last part is restored. */
   unfinishedRestore: restoreProgressSchema.nullable().default(null),
 })

@@ -1,21 +1,48 @@
 import { formatCount, formatNumber } from '../formats'
 
+const formatNeed = (count: number): string => `${count === 1 ? 'needs' : 'need'} your help`
+
 export const alignment = {
   title: 'Line up',
   formatPosition: (photoNumber: number, totalCount: number): string =>
     `${formatNumber(photoNumber)} of ${formatNumber(totalCount)}`,
   formatUnalignedCount: (count: number): string =>
     `${formatCount(count, 'photo')} not lined up yet`,
-  formatPrompt: (count: number): string => `Line up ${formatCount(count, 'imported photo')}`,
+  prompt: {
+    formatOffer: (count: number): string => `Line up ${formatCount(count, 'imported photo')}`,
+    formatQueued: (count: number): string => `${formatCount(count, 'photo')} left to line up`,
+    formatUnsure: (count: number): string => `${formatCount(count, 'photo')} ${formatNeed(count)}`,
+    dismiss: 'Dismiss line-up reminder',
+  },
+  setting: { title: 'Line up automatically', detail: 'Finds the eyes on this phone' },
+  automatic: {
+    progressTitle: 'Lining up your photos',
+    title: 'Lined up',
+    emptyTitle: 'Not lined up yet',
+    formatCounts: (alignedCount: number, totalCount: number): string =>
+      `${formatNumber(alignedCount)} of ${formatCount(totalCount, 'photo')}`,
+    formatUnsure: (count: number): string => `${formatNumber(count)} ${formatNeed(count)}`,
+    unsureHint: 'The eyes were hard to find, or too far away. Tap a print to place them.',
+    adjustHeading: 'Tap any print to adjust it',
+    formatHelpLabel: (photoLabel: string): string => `Place the eyes: ${photoLabel}`,
+    formatAdjustLabel: (photoLabel: string): string => `Adjust: ${photoLabel}`,
+    makeVideo: 'Make a video',
+    alignByHand: 'Line up by hand',
+  },
   hints: {
     empty: {
       title: 'Tap each eye',
-      message: 'Either one first. Your original never changes.',
+      message: 'Pinch to zoom in. Your original never changes.',
     },
     cleared: {
       title: 'Tap each eye',
       message: 'Or remove the line-up to show it as it was taken.',
     },
+    suggested: {
+      title: 'Check the rings',
+      message: 'If they are off, tap each eye. Pinch to zoom in.',
+    },
+    rejected: { title: 'Tap each eye', message: 'No face to line up? Keep the photo as it is.' },
     incomplete: { title: 'Now the other eye', message: 'Hold and slide to see it up close.' },
     tooClose: { title: 'Too close together', message: 'Drag one ring onto the other eye.' },
     complete: {
@@ -27,6 +54,10 @@ export const alignment = {
   rotate: 'Rotate',
   reset: 'Reset',
   skip: 'Skip',
+  previous: 'Previous photo',
+  keep: 'Keep as it is',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
   saveAndNext: 'Save and next',
   remove: 'Remove line-up',
   removed: 'Line-up removed',

@@ -1,5 +1,6 @@
 export const settings = {
   title: 'Settings',
+  photosHeading: 'Photos',
   dataHeading: 'Your data',
   storageTitle: 'Stored only on this phone',
   storageMessage:

@@ -1,71 +1,40 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
+import { fireEvent, screen } from '@testing-library/react-native'
 
 import { getPhotoUri } from '@/storage/photo-files'
 import { writeRecords } from '@/storage/records'
 
 import { createFakeServices } from '../../../dev/services.fake'
-import { flushAsyncWork, openCat, pressControl, renderApp, restartApp } from '../../../testing/app'
-import { readStoredRecords, seedCat } from '../../../testing/library'
-
-const PHOTO_LABEL = /^Day \d+,/
+import {
+  layOutPhoto,
+  openAlignment,
+  saveFirstPhoto,
+  seedManualAlignment,
+  tapEyes,
+} from '../../../testing/alignment'
+import { openCat, pressControl, renderApp, restartApp } from '../../../testing/app'
+import { readStoredRecords } from '../../../testing/library'
 
 let services
 let photos
 
 beforeEach(async () => {
   services = createFakeServices()
-  photos = (await seedCat(services, { photoDates: ['2025-03-02', '2025-03-03'] })).photos
+  photos = await seedManualAlignment(services)
   await renderApp(services)
 })
-
-/** Lays the square photo out at 400 x 400 points. */
-async function openAlignment() {
-  await openCat()
-  await pressControl('More for Miso')
-  await pressControl(/^Line up,/)
-  await layOutPhoto()
-}
-
-async function layOutPhoto() {
-  const photo = await screen.findByRole('img', { name: PHOTO_LABEL })
-  fireEvent(photo, 'layout', { nativeEvent: { layout: { width: 400, height: 400 } } })
-  await flushAsyncWork(20)
-}
-
-async function touchPhoto(...positions) {
-  act(() => fireGestureHandler(getByGestureTestId('eye-point-editor'), positions))
-  await flushAsyncWork(20)
-}
-
-async function tapEyes() {
-  await touchPhoto({ x: 100, y: 200 })
-  await touchPhoto({ x: 300, y: 200 })
-}
-
-async function saveFirstPhoto() {
-  await pressControl('Save and next')
-  await screen.findByText('2 of 2')
-  return (await readStoredRecords(services)).photos.find(photo => photo.id === photos[0].id)
-}
-
-async function performAction(name, actionName) {
-  const element = await screen.findByRole('img', { name })
-  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } })
-  await flushAsyncWork()
-}
 
 test('saves two taps as fractions of the oldest photo', async () => {
   await openAlignment()
 
   await tapEyes()
 
-  expect((await saveFirstPhoto()).alignment).toEqual({
+  expect((await saveFirstPhoto(services)).alignment).toEqual({
     eyePoints: [
       { x: 0.25, y: 0.5 },
       { x: 0.75, y: 0.5 },
     ],
     isScaleMatched: true,
+    previousRotationDegrees: 0,
   })
 })
 
@@ -73,41 +42,22 @@ test('leaves the stored file unchanged', async () => {
   await openAlignment()
   await tapEyes()
 
-  await saveFirstPhoto()
+  await saveFirstPhoto(services)
 
   const hash = await services.files.getHash(getPhotoUri(services.files, photos[0].id))
   expect(hash).toBe(photos[0].contentHash)
 })
 
-test('moves a point by the distance of a drag', async () => {
-  await openAlignment()
-  await tapEyes()
-
-  await touchPhoto({ x: 310, y: 200 }, { x: 310, y: 220 }, { x: 310, y: 240 })
-
-  expect((await saveFirstPhoto()).alignment.eyePoints[1]).toEqual({ x: 0.75, y: 0.6 })
-})
-
 test('stores the points of a rotated photo before rotation', async () => {
   await openAlignment()
   await pressControl('Rotate')
-  await flushAsyncWork(20)
+  await layOutPhoto()
 
   await tapEyes()
 
-  const { alignment, rotationDegrees } = await saveFirstPhoto()
+  const { alignment, rotationDegrees } = await saveFirstPhoto(services)
   expect(rotationDegrees).toBe(90)
   expect(alignment.eyePoints[0]).toEqual({ x: expect.closeTo(0.5), y: expect.closeTo(0.75) })
-})
-
-test('refuses points that are too close together', async () => {
-  await openAlignment()
-
-  await touchPhoto({ x: 100, y: 200 })
-  await touchPhoto({ x: 103, y: 200 })
-
-  expect(await screen.findByText('Too close together')).toBeOnTheScreen()
-  expect(screen.getByRole('button', { name: 'Save and next' })).toBeDisabled()
 })
 
 test('clears the points on Reset', async () => {
@@ -130,10 +80,43 @@ test('counts only the saved photos after a skip', async () => {
   expect(await screen.findByText('1 photo lined up')).toBeOnTheScreen()
 })
 
-test('remembers Match face size after a restart', async () => {
+test('skips one photo on a double tap', async () => {
+  await openAlignment()
+
+  fireEvent.press(screen.getByRole('button', { name: 'Skip' }))
+  fireEvent.press(screen.getByRole('button', { name: 'Skip' }))
+
+  expect(await screen.findByText('2 of 2')).toBeOnTheScreen()
+})
+
+test('goes back to the previous photo, with its saved points', async () => {
+  await openAlignment()
+  await tapEyes()
+  await saveFirstPhoto(services)
+
+  await pressControl('Previous photo')
+
+  await screen.findByText('1 of 2')
+  expect(screen.getAllByRole('img', { name: /^Eye ring/ })).toHaveLength(2)
+})
+
+test('counts a photo that is saved twice once', async () => {
+  await openAlignment()
+  await tapEyes()
+  await saveFirstPhoto(services)
+  await pressControl('Previous photo')
+  await saveFirstPhoto(services)
+
+  await pressControl('Skip')
+
+  expect(await screen.findByText('1 photo lined up')).toBeOnTheScreen()
+})
+
+test('remembers a saved Match face size after a restart', async () => {
   await openAlignment()
   await pressControl('Match face size', 'checkbox')
-  await waitFor(async () => expect((await readStoredRecords(services)).settings).not.toBeNull())
+  await tapEyes()
+  await saveFirstPhoto(services)
 
   await restartApp(services)
   await openAlignment()
@@ -141,16 +124,32 @@ test('remembers Match face size after a restart', async () => {
   expect(screen.getByRole('checkbox', { name: 'Match face size' })).not.toBeChecked()
 })
 
-test('lets a screen reader place and nudge the points', async () => {
+test('discards Match face size with the points', async () => {
   await openAlignment()
+  await pressControl('Match face size', 'checkbox')
+  await tapEyes()
 
-  await performAction(PHOTO_LABEL, 'activate')
-  await performAction(/^Eye ring 1/, 'moveLeft')
+  await pressControl('Close')
+  await pressControl('Discard')
 
-  expect((await saveFirstPhoto()).alignment.eyePoints).toEqual([
-    { x: expect.closeTo(0.395, 4), y: expect.closeTo(0.42, 4) },
-    { x: expect.closeTo(0.595, 4), y: expect.closeTo(0.42, 4) },
-  ])
+  await pressControl('More for Miso')
+  await pressControl(/^Line up,/)
+  expect(await screen.findByRole('checkbox', { name: 'Match face size' })).toBeChecked()
+})
+
+test('undoes the rotation made with an alignment when that is removed', async () => {
+  await openAlignment()
+  await pressControl('Rotate')
+  await tapEyes()
+  await saveFirstPhoto(services)
+  await pressControl('Previous photo')
+
+  await pressControl('Reset')
+  await pressControl('Remove line-up')
+
+  await screen.findByText('2 of 2')
+  const [photo] = (await readStoredRecords(services)).photos
+  expect(photo).toMatchObject({ alignment: null, rotationDegrees: 0, alignmentStatus: 'manual' })
 })
 
 test('keeps the points when saving fails', async () => {

@@ -1,0 +1,32 @@
+export const licenses = {
+  title: 'Licenses',
+  groups: [
+    {
+      heading: 'Finding your cat’s eyes',
+      credits: [
+        {
+          title: 'The Oxford-IIIT Pet Dataset',
+          detail:
+            'By Omkar M. Parkhi, Andrea Vedaldi, Andrew Zisserman and C. V. Jawahar. Purrlapse’s eye detector learned from these photos, with eye positions added.\nCC BY-SA 4.0\nrobots.ox.ac.uk/~vgg/data/pets',
+        },
+        {
+          title: 'The eye detector',
+          detail:
+            'It runs on this phone, and is shared under the same license.\ncreativecommons.org/licenses/by-sa/4.0',
+        },
+        {
+          title: 'The CAT dataset',
+          detail: 'By Zhang, Sun and Tang. Used only to measure the detector.',
+        },
+      ],
+    },
+    {
+      heading: 'Fonts and icons',
+      credits: [
+        { title: 'Caveat', detail: 'The Caveat Project Authors\nSIL Open Font License 1.1' },
+        { title: 'Inter', detail: 'The Inter Project Authors\nSIL Open Font License 1.1' },
+        { title: 'Material Design Icons', detail: 'Pictogrammers\nApache License 2.0' },
+      ],
+    },
+  ],
+}
