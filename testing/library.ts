@@ -56,6 +56,7 @@ export function createRoom(fields = {}) {
     catId: createId(),
     name: 'Our home',
     shapes: [],
+    removedShapes: [],
     ...CREATION_TIMES,
     ...fields,
   }

@@ -2,6 +2,7 @@ import { set } from 'date-fns/set'
 import { subDays } from 'date-fns/subDays'
 import { subMinutes } from 'date-fns/subMinutes'
 
+import { createLogAnchor } from '@/domain/log-anchors'
 import type { RoamLog, Room, Shape, StampType } from '@/domain/schemas'
 import { createTimestamp } from '@/domain/timestamps'
 
@@ -25,26 +26,25 @@ const STAMPS = {
   plant: { stampType: 'plant', x: 490, y: 100, w: 100, h: 100 },
   sofa: { stampType: 'sofa', x: 150, y: 290, w: 340, h: 140 },
   table: { stampType: 'table', x: 230, y: 480, w: 180, h: 140 },
-  shelf: {
-    stampType: 'shelf',
-    x: 80,
-    y: 640,
-    w: 70,
-    h: 250,
-    rotationDegrees: 90,
-    label: 'cat tree',
-  },
+  catTree: { stampType: 'catTree', x: 90, y: 730, w: 140, h: 170 },
+  cardboardBox: { stampType: 'cardboardBox', x: 630, y: 440, w: 120, h: 100 },
+  foodBowl: { stampType: 'foodBowl', x: 630, y: 600, w: 80, h: 80 },
   door: { stampType: 'door', x: 420, y: 810, w: 120, h: 120 },
   bed: { stampType: 'bed', x: 680, y: 100, w: 220, h: 290, label: 'our bed' },
   litter: { stampType: 'litter', x: 790, y: 780, w: 120, h: 120, label: 'litter' },
-} satisfies Record<StampType, Stamp>
+} satisfies Partial<Record<StampType, Stamp>>
+
+type SampleStampType = keyof typeof STAMPS
 
 /** The stamps of consecutive logs, newest first. The window is the most frequent. */
 // prettier-ignore
-const VISITED_STAMP_TYPES: [StampType, ...StampType[]] = [
-  'window', 'sofa', 'bed', 'window', 'shelf', 'table', 'bed', 'window', 'sofa', 'litter', 'window',
+const VISITED_STAMP_TYPES: [SampleStampType, ...SampleStampType[]] = [
+  'window', 'sofa', 'bed', 'window', 'catTree', 'table', 'bed', 'window', 'sofa', 'litter', 'window',
   'plant', 'door',
 ]
+
+/** The hour of the logs before today, for the stamps that have a usual time. */
+const USUAL_HOURS: Partial<Record<StampType, number>> = { window: 8, sofa: 19 }
 
 const NOTES_BY_LOG_INDEX: Record<number, string> = {
   0: 'Watching the pigeons',
@@ -62,17 +62,20 @@ const DAILY_LOG_COUNTS = [3, 2, 1, 4, 2, 1, 2, 3, 1, 0, 2, 4, 2, 1, 3, 1, 2, 2, 
 const LAST_LOG_HOUR = 20
 const LOG_INTERVAL_HOURS = 4
 
+const SHAPES = [
+  ...WALLS.map(bounds => ({ kind: 'rect' as const, stampType: null, ...bounds })),
+  ...Object.values<Stamp>(STAMPS).map(stamp => ({ kind: 'stamp' as const, ...stamp })),
+].map((shape, index): Shape => ({
+  id: createSampleId('shape', index),
+  rotationDegrees: 0,
+  label: null,
+  ...shape,
+}))
+
 export function createSampleRoom(catId: string, now: Date): Room {
   const createdAt = createTimestamp(subDays(now, ROOM_AGE_DAYS))
-  const walls = WALLS.map(bounds => ({ kind: 'rect' as const, stampType: null, ...bounds }))
-  const stamps = Object.values<Stamp>(STAMPS).map(stamp => ({ kind: 'stamp' as const, ...stamp }))
-  const shapes = [...walls, ...stamps].map((shape, index): Shape => ({
-    id: createSampleId('shape', index),
-    rotationDegrees: 0,
-    label: null,
-    ...shape,
-  }))
-  return { id: ROOM_ID, catId, name: 'Our home', shapes, createdAt, updatedAt: createdAt }
+  const timestamps = { createdAt, updatedAt: createdAt }
+  return { id: ROOM_ID, catId, name: 'Our home', shapes: SHAPES, removedShapes: [], ...timestamps }
 }
 
 /** Returns times in the three weeks before `now`. */
@@ -93,13 +96,21 @@ function listLogTimes(now: Date): Date[] {
 /** Returns the logs of the sample room. Each lies inside a stamp. */
 export function createSampleLogs(now: Date): RoamLog[] {
   const getRandomValue = createSeededRandom(2)
-  return listLogTimes(now).map((time, index) => {
-    const { x, y, w, h } = STAMPS[getCyclicItem(VISITED_STAMP_TYPES, index)]
+  return listLogTimes(now).map((listedTime, index) => {
+    const stampType = getCyclicItem(VISITED_STAMP_TYPES, index)
+    const isToday = index < TODAY_LOG_AGES_MINUTES.length
+    const time = isToday ? listedTime : set(listedTime, { hours: USUAL_HOURS[stampType] })
+    const { x, y, w, h } = STAMPS[stampType]
+    const point = {
+      x: Math.round(x + w * getRandomValue(0.15, 0.85)),
+      y: Math.round(y + h * getRandomValue(0.3, 0.8)),
+    }
+    const stamp = SHAPES.find(shape => shape.stampType === stampType)
     return {
       id: createSampleId('log', index),
       roomId: ROOM_ID,
-      x: Math.round(x + w * getRandomValue(0.15, 0.85)),
-      y: Math.round(y + h * getRandomValue(0.3, 0.8)),
+      ...point,
+      anchor: createLogAnchor(stamp, point),
       loggedAt: createTimestamp(time),
       updatedAt: createTimestamp(time),
       note: NOTES_BY_LOG_INDEX[index] ?? null,

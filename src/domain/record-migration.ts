@@ -1,4 +1,5 @@
 import { NewerVersionError } from './errors'
+import { createVersion1Anchors } from './log-migration'
 import { getRecordKey, type RecordType } from './record-types'
 
 /** The version of the records in storage, in snapshots and in backups. */
@@ -55,12 +56,13 @@ function migrateDeletion(deletion: RawRecord): RawRecord {
 }
 
 function migrateFromVersion1(json: RawRecords): RawRecords {
+  const anchorsByLog = createVersion1Anchors(json.logs, json.rooms)
   return {
     entries: [],
     ...json,
     cats: addVersion2Fields(json.cats),
     photos: addVersion2Fields(json.photos, getPhotoFields),
-    logs: addVersion2Fields(json.logs),
+    logs: addVersion2Fields(json.logs, log => ({ anchor: anchorsByLog.get(log) ?? null })),
     deletions: mapRawRecords(json.deletions, migrateDeletion),
   }
 }

@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal'
 
 import { VERSION_1_UPDATED_AT } from './record-migration'
 import { RECORD_DEFINITIONS, type RecordsByType, type RecordType } from './record-types'
-import { ALIGNMENT_STATUSES, type Book, type Cat, type Photo } from './schemas'
+import { ALIGNMENT_STATUSES, type Book, type Cat, type Photo, type RoamLog } from './schemas'
 
 type VersionPair<T> = [stored: T, incoming: T]
 
@@ -79,12 +79,22 @@ function reconcileBooks(stored: Book, incoming: Book): VersionPair<Book> {
   ]
 }
 
+/** Migration derives a version 1 log's anchor from its room, which can differ between two copies. */
+function reconcileLogs(stored: RoamLog, incoming: RoamLog): VersionPair<RoamLog> {
+  if (stored.updatedAt !== incoming.updatedAt) return [stored, incoming]
+  const anchor = stored.anchor ?? incoming.anchor
+  return [
+    { ...stored, anchor },
+    { ...incoming, anchor },
+  ]
+}
+
 /** Each function settles the differences between two versions that are not the owner's edits. */
 const RECONCILERS: {
   [Type in RecordType]?: (
     ...pair: VersionPair<RecordsByType[Type]>
   ) => VersionPair<RecordsByType[Type]>
-} = { cats: reconcileCats, photos: reconcilePhotos, books: reconcileBooks }
+} = { cats: reconcileCats, photos: reconcilePhotos, logs: reconcileLogs, books: reconcileBooks }
 
 /** The one merge rule: of two versions of a record, the one with the later `updatedAt` wins. */
 export function selectVersion<Type extends RecordType>(

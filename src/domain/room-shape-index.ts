@@ -1,5 +1,5 @@
 import { clampValue, type Point } from './geometry'
-import { expandBounds, getCenter, GRID_SIZE } from './room-bounds'
+import { expandBounds, getCenter, GRID_SIZE, type Bounds } from './room-bounds'
 import { sortShapesByArea } from './room-shapes'
 import { ROOM_CANVAS_SIZE, type Shape } from './schemas'
 
@@ -16,6 +16,10 @@ const NO_SHAPE = -1
 const COLUMN_COUNT = ROOM_CANVAS_SIZE / GRID_SIZE + 1
 /** A thin shape, such as a window, also covers the taps that narrowly miss it. */
 const MIN_COVERED_SIZE = 80
+
+export function getCoveredBounds(shape: Shape): Bounds {
+  return expandBounds(shape, MIN_COVERED_SIZE)
+}
 
 function getCellRange(start: number, length: number): [number, number] {
   return [
@@ -35,7 +39,7 @@ export function createShapeIndex(allShapes: readonly Shape[]): ShapeIndex {
   )
   const cells = new Int32Array(COLUMN_COUNT * COLUMN_COUNT).fill(NO_SHAPE)
   shapes.forEach((shape, index) => {
-    const { x, y, w, h } = expandBounds(shape, MIN_COVERED_SIZE)
+    const { x, y, w, h } = getCoveredBounds(shape)
     const [startColumn, endColumn] = getCellRange(x, w)
     const [startRow, endRow] = getCellRange(y, h)
     for (let row = startRow; row < endRow; row++) {

@@ -20,7 +20,13 @@ export const STAMP_SIZES: Record<StampType, Pick<Bounds, 'w' | 'h'>> = {
   door: { w: 120, h: 120 },
   plant: { w: 100, h: 100 },
   shelf: { w: 240, h: 80 },
+  catTree: { w: 140, h: 160 },
+  foodBowl: { w: 80, h: 80 },
+  cardboardBox: { w: 140, h: 120 },
 }
+
+/** A drawn rectangle of up to this area is an object, such as a rug, and a larger one is a floor. */
+const MAX_FURNITURE_AREA = 250 * 250
 
 const CANVAS_CENTER = getCenter(CANVAS_BOUNDS)
 const PLACEMENT_COORDINATES = [500, 350, 650, 200, 800]
@@ -28,6 +34,12 @@ const PLACEMENT_COORDINATES = [500, 350, 650, 200, 800]
 const PLACEMENT_POINTS: Point[] = PLACEMENT_COORDINATES.flatMap(x =>
   PLACEMENT_COORDINATES.map(y => ({ x, y }))
 ).sort((first, second) => getDistance(first, CANVAS_CENTER) - getDistance(second, CANVAS_CENTER))
+
+/** True for a stamp, a single wall or a small rectangle. */
+export function isFurniture({ kind, w, h }: Shape): boolean {
+  'worklet'
+  return kind === 'stamp' || w * h <= MAX_FURNITURE_AREA
+}
 
 export function createRectShape(id: string, bounds: Bounds): Shape {
   return { id, kind: 'rect', stampType: null, ...bounds, rotationDegrees: 0, label: null }

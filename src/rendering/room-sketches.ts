@@ -48,6 +48,14 @@ function createSolidStyle(fill: string): Options {
 
 const PAPER_STYLE = createSolidStyle(paperColors.paper)
 const CUSHION_STYLE = createSolidStyle(roomColors.lightPink)
+const FLAP_STYLE: Options = { ...createSolidStyle(roomColors.lightWood), strokeWidth: 3 }
+const KIBBLE_STYLE: Options = {
+  ...GRANULE_STYLE,
+  fill: roomColors.kibble,
+  fillWeight: 7,
+  hachureGap: 11,
+  dashGap: 10,
+}
 
 /** Each stamp seen from above, unrotated, back to front. */
 const STAMP_PARTS: Record<StampType, SketchPart[]> = {
@@ -89,6 +97,29 @@ const STAMP_PARTS: Record<StampType, SketchPart[]> = {
     { form: 'line', extent: [0.25, 0, 0.25, 1] },
     { form: 'line', extent: [0.5, 0, 0.5, 1] },
     { form: 'line', extent: [0.75, 0, 0.75, 1] },
+  ],
+  catTree: [
+    { form: 'rectangle', extent: [0.2, 0.15, 0.36, 0.88], style: { fill: roomColors.wood } },
+    { form: 'rectangle', extent: [0.66, 0.5, 0.82, 0.88], style: { fill: roomColors.wood } },
+    { form: 'rectangle', extent: [0, 0.88, 1, 1], style: FLAP_STYLE },
+    { form: 'ellipse', extent: [0, 0, 0.6, 0.22], style: CUSHION_STYLE },
+    { form: 'ellipse', extent: [0.46, 0.38, 1, 0.58], style: CUSHION_STYLE },
+  ],
+  foodBowl: [
+    { form: 'ellipse', extent: FULL_EXTENT, style: createSolidStyle(roomColors.lightBlue) },
+    { form: 'ellipse', extent: [0.17, 0.17, 0.83, 0.83], style: FLAP_STYLE },
+    {
+      form: 'ellipse',
+      extent: [0.24, 0.24, 0.76, 0.76],
+      style: { ...KIBBLE_STYLE, stroke: 'none' },
+    },
+  ],
+  cardboardBox: [
+    { form: 'rectangle', extent: [0.18, 0, 0.82, 0.2], style: FLAP_STYLE },
+    { form: 'rectangle', extent: [0.18, 0.8, 0.82, 1], style: FLAP_STYLE },
+    { form: 'rectangle', extent: [0, 0.2, 0.18, 0.8], style: FLAP_STYLE },
+    { form: 'rectangle', extent: [0.82, 0.2, 1, 0.8], style: FLAP_STYLE },
+    { form: 'rectangle', extent: [0.18, 0.2, 0.82, 0.8], style: { fill: roomColors.kibble } },
   ],
 }
 

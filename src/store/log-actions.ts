@@ -1,6 +1,8 @@
 import { RecordNotFoundError } from '@/domain/errors'
 import type { Point } from '@/domain/geometry'
 import { getRoomLogs } from '@/domain/library'
+import { createLogAnchor } from '@/domain/log-anchors'
+import { createShapeIndex, findShapeAt } from '@/domain/room-shape-index'
 import type { RoamLog } from '@/domain/schemas'
 
 import { applyEdits, createRecordFields, type AppContext } from './app-context'
@@ -26,12 +28,13 @@ export function addRoamLog(
   input: LogInput
 ): Promise<void> {
   return runTransaction(context, ({ library }) => {
-    requireRoom(library, roomId)
+    const shape = findShapeAt(createShapeIndex(requireRoom(library, roomId).shapes), point)
     const log: RoamLog = {
       ...createRecordFields(context),
       roomId,
       x: point.x,
       y: point.y,
+      anchor: createLogAnchor(shape, point),
       ...getLogFields(input),
     }
     return commitChanges(context, { logs: [log] })

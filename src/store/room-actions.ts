@@ -1,5 +1,6 @@
 import { RecordNotFoundError, RoomLimitError } from '@/domain/errors'
-import { getCatRooms, getCats, getRoom, type Library } from '@/domain/library'
+import { getCatRooms, getCats, getRoom, getRoomLogs, type Library } from '@/domain/library'
+import { listRemovedShapes } from '@/domain/log-anchors'
 import type { Room, Shape } from '@/domain/schemas'
 
 import {
@@ -46,6 +47,7 @@ export function addRoom(context: AppContext, catId: string, input: RoomInput): P
       catId,
       name: input.name.trim(),
       shapes: [...input.shapes],
+      removedShapes: [],
       createdAt: fields.updatedAt,
     }
     await commitChanges(context, { rooms: [room] })
@@ -55,9 +57,11 @@ export function addRoom(context: AppContext, catId: string, input: RoomInput): P
 
 export function updateRoom(context: AppContext, roomId: string, input: RoomInput): Promise<void> {
   return runTransaction(context, ({ library }) => {
-    const room = applyEdits(context, requireRoom(library, roomId), {
+    const storedRoom = requireRoom(library, roomId)
+    const room = applyEdits(context, storedRoom, {
       name: input.name.trim(),
       shapes: [...input.shapes],
+      removedShapes: listRemovedShapes(storedRoom, input.shapes, getRoomLogs(library, roomId)),
     })
     return commitChanges(context, { rooms: [room] })
   })

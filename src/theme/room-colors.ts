@@ -6,6 +6,8 @@ export const roomColors = {
   pink: '#F7A596',
   lightPink: '#FFE9E3',
   wood: '#E3BB72',
+  lightWood: '#F6E3BD',
+  kibble: '#B5793F',
   green: '#A5D9A7',
   granule: '#9C8F7A',
 } as const

@@ -84,7 +84,7 @@ test('labels the selected shape', async () => {
   await openExistingRoom()
   await dragOnCanvas(SOFA_CENTER)
   await pressControl('Label')
-  await screen.findByPlaceholderText('Sunny window, cat tree…')
+  await screen.findByPlaceholderText('Sunny window, nap corner…')
   await submitPrompt('Label', ' nap corner ')
 
   expect((await saveRoom()).shapes).toMatchObject([{ label: 'nap corner' }])
