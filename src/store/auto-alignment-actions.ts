@@ -124,9 +124,12 @@ export function setAutoAlignmentEnabled(context: AppContext, isEnabled: boolean)
 }
 
 async function alignQueuedPhotos(context: AppContext, signal: AbortSignal): Promise<void> {
-  const state = context.store.getState()
-  if (!state.settings.isAutoAlignmentEnabled) return
-  for (const photo of listQueuedPhotos(state)) await alignQueuedPhoto(context, photo, signal)
+  for (;;) {
+    const state = context.store.getState()
+    const [photo] = listQueuedPhotos(state)
+    if (!photo || !state.settings.isAutoAlignmentEnabled) return
+    await alignQueuedPhoto(context, photo, signal)
+  }
 }
 
 /** Resumes, in the background, what the previous launch left queued. Returns the stop function. */

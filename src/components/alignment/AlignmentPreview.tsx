@@ -15,8 +15,8 @@ import { StyleSheet, View } from 'react-native'
 import { useDerivedValue } from 'react-native-reanimated'
 
 import { createAlignment, getAlignmentTransform } from '@/domain/alignment'
-import type { Size } from '@/domain/geometry'
 import { BACKDROP_SCALE, PHOTO_EDGE_WIDTH } from '@/domain/photo-placement'
+import type { Photo } from '@/domain/schemas'
 import { useAppContext } from '@/hooks/use-app-context'
 import { strings } from '@/i18n/strings'
 import { BACKDROP_BLUR_SIGMA } from '@/rendering/photo'
@@ -31,7 +31,7 @@ const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear }
 interface AlignmentPreviewProps {
   /** Null while loading. The preview disposes it. */
   image: SkImage | null
-  imageSize: Size
+  photo: Photo
   title: string
   width: number
   draft: AlignmentDraft
@@ -51,7 +51,7 @@ export function AlignmentPreview(props: AlignmentPreviewProps): JSX.Element {
   const { image, title, width, draft } = props
   const { liveEyePoints, isScaleMatched } = draft
   const { rotationDegrees } = draft.result
-  const { width: imageWidth, height: imageHeight } = props.imageSize
+  const { width: imageWidth, height: imageHeight, crop } = props.photo
   const { fonts } = useAppContext()
   const { frame, photo: bounds } = useMemo(() => getPrintLayout(width), [width])
   const framePicture = useMemo(
@@ -64,7 +64,7 @@ export function AlignmentPreview(props: AlignmentPreviewProps): JSX.Element {
   const alignmentTransform = useDerivedValue(() => {
     const size = { width: imageWidth, height: imageHeight }
     const alignment = createAlignment(liveEyePoints.get(), size, isScaleMatched)
-    return getAlignmentTransform({ ...size, rotationDegrees, alignment })
+    return getAlignmentTransform({ ...size, rotationDegrees, alignment, crop })
   })
   // Half of the stroke lies under the image.
   const edgeStrokeWidth = useDerivedValue(

@@ -92,7 +92,7 @@ export function AlignmentStep(props: AlignmentStepProps): JSX.Element {
   const preview = (
     <AlignmentPreview
       image={image}
-      imageSize={photo}
+      photo={photo}
       title={formatPhotoDay(dayOneDate, photo.takenAt)}
       width={isCompact ? COMPACT_PREVIEW_WIDTH : REGULAR_PREVIEW_WIDTH}
       draft={draft}

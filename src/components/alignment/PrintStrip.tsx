@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
 import type { JSX } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import type { Photo } from '@/domain/schemas'
 import { formatPhotoDay, formatPhotoLabel } from '@/i18n/captions'
@@ -18,8 +18,8 @@ const BADGE_SIZE = 26
 /** The print, and the room that its badge needs. */
 const ITEM_WIDTH = PRINT_WIDTH + spacing.md
 const STRIP_HEIGHT = getPrintLayout(PRINT_WIDTH).frame.height + spacing.sm
-/** A hint goes beside this many prints at most, and otherwise above them. */
-const MAX_COUNT_BESIDE_HINT = 2
+/** The hint goes beside the prints when they leave it this width, and otherwise above them. */
+const MIN_HINT_WIDTH = 165
 
 interface PrintStripProps {
   heading: string
@@ -32,7 +32,9 @@ interface PrintStripProps {
 /** A heading over a horizontal list of small prints. One that the detector is unsure of has a badge. */
 export function PrintStrip(props: PrintStripProps): JSX.Element {
   const { heading, hint, photos, dayOneDate, onPress } = props
-  const isHintBeside = hint !== undefined && photos.length <= MAX_COUNT_BESIDE_HINT
+  const { width, fontScale } = useWindowDimensions()
+  const printsWidth = spacing.lg + photos.length * ITEM_WIDTH
+  const isHintBeside = hint !== undefined && width - printsWidth >= MIN_HINT_WIDTH * fontScale
 
   function renderPrint({ item: photo }: { item: Photo }): JSX.Element {
     const label = formatPhotoLabel(dayOneDate, photo.takenAt)
@@ -65,7 +67,6 @@ export function PrintStrip(props: PrintStripProps): JSX.Element {
       {hint}
     </AppText>
   )
-  const stripWidth = isHintBeside ? spacing.lg + photos.length * ITEM_WIDTH : '100%'
   return (
     <View>
       <View style={styles.heading}>
@@ -75,7 +76,7 @@ export function PrintStrip(props: PrintStripProps): JSX.Element {
         {!isHintBeside && hintText}
       </View>
       <View style={styles.row}>
-        <View style={{ width: stripWidth, height: STRIP_HEIGHT }}>
+        <View style={{ width: isHintBeside ? printsWidth : '100%', height: STRIP_HEIGHT }}>
           <FlashList
             horizontal
             data={photos}
@@ -94,10 +95,10 @@ export function PrintStrip(props: PrintStripProps): JSX.Element {
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: spacing.lg },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   list: { paddingLeft: spacing.lg },
   item: { width: ITEM_WIDTH, paddingTop: spacing.sm },
-  sideHint: { flexGrow: 1, flexBasis: 160, paddingLeft: spacing.xs, paddingRight: spacing.lg },
+  sideHint: { flex: 1, paddingLeft: spacing.xs, paddingRight: spacing.lg },
   badge: {
     position: 'absolute',
     top: 2,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { Photo } from '@/domain/schemas'
 import { strings } from '@/i18n/strings'
-import { spacing } from '@/theme/tokens'
+import { sizes, spacing } from '@/theme/tokens'
 
 import { PlaybackStage } from '../playback/PlaybackStage'
 import { usePlayback } from '../playback/use-playback'
@@ -28,7 +28,7 @@ export function ResultPlayer({ photos, dayOneDate }: ResultPlayerProps): JSX.Ele
   useEffect(() => dispatch({ type: isFocused ? 'play' : 'pause' }), [dispatch, isFocused])
 
   return (
-    <>
+    <View style={styles.player}>
       <PlaybackStage
         playback={playback}
         photos={photos}
@@ -46,10 +46,12 @@ export function ResultPlayer({ photos, dayOneDate }: ResultPlayerProps): JSX.Ele
           />
         </View>
       )}
-    </>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  control: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+  // The padding leaves room for the control, and for the corners of the stack.
+  player: { flex: 1, paddingHorizontal: sizes.touchTarget, paddingVertical: spacing.xs },
+  control: { position: 'absolute', right: spacing.xs, bottom: spacing.md },
 })

@@ -139,6 +139,15 @@ test('detects each photo once when a task joins the resumed one', async () => {
   expect(services.images.conversionCount).toBe(2)
 })
 
+test('stops the resumed task when it is turned off', async () => {
+  await seedKittens([{ alignmentStatus: 'queued' }, { alignmentStatus: 'queued' }])
+  interceptDetection(() => setAutoAlignmentEnabled(context, false))
+
+  startQueuedAlignment(context)
+
+  expect(await readStatuses()).toEqual(['none', 'none'])
+})
+
 test('empties the queue when it is turned off', async () => {
   await seedKittens([{ alignmentStatus: 'queued' }])
 
