@@ -10,6 +10,7 @@ import { createErrorLogger } from '@/services/logger'
 import { deletePhotoFile } from '@/storage/photo-files'
 import { getDeletionKey } from '@/storage/record-format'
 import { removeKeys } from '@/storage/records'
+import { removeRoomDrafts } from '@/storage/room-drafts'
 import { yieldToEventLoop } from '@/utils/async'
 
 import type { AppContext } from './app-context'
@@ -81,6 +82,8 @@ export async function finishDeletions(context: AppContext): Promise<void> {
   if (unfinishedDeletions.length === 0) return
   // Files go first and children before parents, so that a marker still leads to whatever remains.
   await removePhotoFiles(context, [...listDeletedIds(context, 'photos')])
+  const draftOwnerIds = [...listDeletedIds(context, 'cats'), ...listDeletedIds(context, 'rooms')]
+  await removeRoomDrafts(services.records, draftOwnerIds)
   for (const type of [...RECORD_TYPES].reverse()) {
     const keys = [...listDeletedIds(context, type)].map(id => getRecordKey(type, id))
     await removeKeys(services.records, keys)

@@ -1,15 +1,15 @@
 import { useEffect, type JSX } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { useStore, type StoreApi } from 'zustand'
 
 import { joinDetails } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
-import { useTheme } from '@/theme/ThemeProvider'
-import { radii, spacing } from '@/theme/tokens'
+import { spacing } from '@/theme/tokens'
 import type { Progress } from '@/utils/async'
 
 import { Button } from './Button'
 import type { IconName } from './Icon'
+import { ProgressBar } from './ProgressBar'
 import { useDismissHandler } from './Sheet'
 import { SheetContent } from './SheetContent'
 
@@ -48,9 +48,8 @@ function formatTaskState(state: TaskState, unit: TaskDescription['unit']): strin
 
 export function ProgressSheet(props: ProgressSheetProps): JSX.Element {
   const { title, icon, unit, store, onCancel, close } = props
-  const theme = useTheme()
   const state = useStore(store)
-  const percent = Math.round((state.completedCount / Math.max(state.totalCount, 1)) * 100)
+  const fraction = state.completedCount / Math.max(state.totalCount, 1)
 
   useDismissHandler(source => {
     if (source === 'back') onCancel()
@@ -61,17 +60,7 @@ export function ProgressSheet(props: ProgressSheetProps): JSX.Element {
 
   return (
     <SheetContent title={title} icon={icon} message={formatTaskState(state, unit)}>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={title}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={[styles.track, { backgroundColor: theme.surfaceVariant }]}
-      >
-        <View style={[styles.fill, { width: `${percent}%`, backgroundColor: theme.primary }]} />
-      </View>
+      <ProgressBar label={title} fraction={fraction} style={styles.bar} />
       <Button
         variant="secondary"
         label={strings.common.cancel}
@@ -83,6 +72,5 @@ export function ProgressSheet(props: ProgressSheetProps): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  track: { height: 8, marginBottom: spacing.sm, borderRadius: radii.pill, overflow: 'hidden' },
-  fill: { height: '100%', borderRadius: radii.pill },
+  bar: { marginBottom: spacing.sm },
 })

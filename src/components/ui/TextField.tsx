@@ -16,6 +16,8 @@ interface TextFieldProps extends FieldProps {
   /** In code points. Longer text is kept, and flagged at once. */
   maxLength: number
   placeholder?: string
+  /** Wraps the text and grows with it. The return key still ends the input. */
+  isMultiline?: boolean
   autoFocus?: boolean
   autoCapitalize?: 'words' | 'sentences'
   onSubmit?: () => void
@@ -26,6 +28,7 @@ export function TextField({
   onChangeText,
   maxLength,
   placeholder,
+  isMultiline = false,
   autoFocus,
   autoCapitalize = 'sentences',
   onSubmit,
@@ -56,11 +59,13 @@ export function TextField({
         selectionColor={theme.primary}
         keyboardAppearance={theme.colorScheme}
         autoCapitalize={autoCapitalize}
+        multiline={isMultiline}
+        submitBehavior="blurAndSubmit"
         returnKeyType="done"
         onSubmitEditing={onSubmit}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, { color: theme.onSurface }]}
+        style={[styles.input, isMultiline && styles.multilineInput, { color: theme.onSurface }]}
       />
       <AppText
         variant="caption"
@@ -85,5 +90,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  multilineInput: { paddingTop: spacing.md + 3, paddingBottom: spacing.md + 3 },
   counter: { paddingHorizontal: spacing.md },
 })

@@ -7,25 +7,27 @@ import { strings } from '@/i18n/strings'
 import { useConfirmation } from './use-confirmation'
 
 /**
- * Asks before the screen closes with unsaved edits. Returns the function that lifts the guard, to
- * call after saving and before navigating away.
+ * Asks before the screen closes with unsaved edits, and calls `onDiscard` when the user gives them
+ * up. Returns the function that disables the guard, to call after saving and before navigating away.
  */
-export function useDiscardGuard(hasUnsavedEdits: boolean): () => void {
+export function useDiscardGuard(hasUnsavedEdits: boolean, onDiscard?: () => void): () => void {
   const navigation = useNavigation()
   const requestConfirmation = useConfirmation()
-  const isLiftedRef = useRef(false)
+  const isDisabledRef = useRef(false)
 
   const confirmDiscard = useAsyncAction(async (action: NavigationAction) => {
     const confirmation = { ...strings.common.discard, isDestructive: true }
-    if (await requestConfirmation(confirmation)) navigation.dispatch(action)
+    if (!(await requestConfirmation(confirmation))) return
+    onDiscard?.()
+    navigation.dispatch(action)
   })
 
   usePreventRemove(hasUnsavedEdits, ({ data }) => {
-    if (isLiftedRef.current) navigation.dispatch(data.action)
+    if (isDisabledRef.current) navigation.dispatch(data.action)
     else confirmDiscard.run(data.action)
   })
 
   return () => {
-    isLiftedRef.current = true
+    isDisabledRef.current = true
   }
 }
