@@ -51,6 +51,11 @@ export class FakeBilling implements Billing {
     return [...this.ownedPurchases]
   }
 
+  async isPurchasePending(): Promise<boolean> {
+    await this.connectToStore()
+    return this.hasPendingPurchase
+  }
+
   async finishPurchase({ productId, transactionId }: Purchase): Promise<void> {
     await this.connectToStore()
     if (this.finishedPurchases.some(purchase => purchase.transactionId === transactionId)) return

@@ -96,6 +96,9 @@ export function createSampleBooks(now: Date): Book[] {
     catName: MISO.name,
     coverPhotoId: book.photoIds[book.coverIndex] ?? null,
     photoIds: book.photoIds,
+    theme: index === 0 ? 'blush' : 'mint',
+    dedication: index === 0 ? 'For Mom, with love and fur' : null,
+    hasClosingPage: index === 0,
     updatedAt: createTimestamp(subDays(now, book.ageDays)),
   }))
 }

@@ -55,6 +55,9 @@ export function createBookDraft(
     catId: cat.id,
     title: cat.name,
     catName: cat.name,
+    theme: 'blush',
+    dedication: null,
+    hasClosingPage: false,
     ...createPhotoFields(photos, null),
   }
 }

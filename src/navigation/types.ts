@@ -19,13 +19,14 @@ export type RootStackParamList = {
   PhotoSelection: { catId: string; initialPhotoId?: string }
   /** Without `photoIds` it plays every photo. */
   Playback: { catId: string; photoIds?: string[] }
-  Comparison: { catId: string }
+  /** `earlierPhotoId` is paired with the latest photo. The default is the first photo. */
+  Comparison: { catId: string; earlierPhotoId?: string }
   PhotoImport: { catId: string; pickedPhotos: PickedPhoto[] }
   /** Aligns those of the photos that have not been tried yet, then shows the result for all. */
   AutoAlignment: { catId: string; photoIds: string[] }
   Alignment: { catId: string; photoIds: string[] }
-  /** Without `bookId` it starts a draft, from `photoIds` when they are given. */
-  BookBuilder: { catId: string; bookId?: string; photoIds?: string[] }
+  /** Without `bookId` it starts a book: of `photoIds`, of the `preset`, or of every photo. */
+  BookBuilder: { catId: string; bookId?: string; photoIds?: string[]; preset?: 'firstYear' }
   /** `book` is passed whole, because a new draft is not stored yet. */
   BookPhotos: { book: Book }
   BookPreview: { book: Book; pageIndex: number }

@@ -11,10 +11,12 @@ import { strings } from '@/i18n/strings'
 import type { RootScreenProps } from '@/navigation/types'
 
 export function ComparisonScreen(props: RootScreenProps<'Comparison'>): JSX.Element {
-  const { catId } = props.route.params
+  const { catId, earlierPhotoId } = props.route.params
   const timeline = useCatTimeline(catId)
   const { cat, photos } = timeline
-  const [chosenIds, setChosenIds] = useState<string[]>([])
+  const [chosenIds, setChosenIds] = useState(() =>
+    [earlierPhotoId, photos.at(-1)?.id].filter(id => id !== undefined)
+  )
   const pair = useMemo(() => getPhotoPair(photos, chosenIds), [photos, chosenIds])
   const { title, formatInterval, empty } = strings.comparison
   const openCamera = (): void => props.navigation.navigate('Camera', { catId })

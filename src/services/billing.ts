@@ -21,6 +21,8 @@ export interface Billing {
   restore(): Promise<Purchase[]>
   /** Lists owned products, finished or not, without prompting the user. */
   getOwnedPurchases(): Promise<Purchase[]>
+  /** True when the store lists an unpaid purchase of the unlock. The App Store lists none. */
+  isPurchasePending(): Promise<boolean>
   /** Acknowledges `purchase`. Call it only after the entitlement is stored; it is idempotent. */
   finishPurchase(purchase: Purchase): Promise<void>
   /** Reports purchases that complete outside `purchase()`. Returns the unsubscribe function. */

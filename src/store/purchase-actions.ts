@@ -1,8 +1,30 @@
 import { UNLOCK_PRODUCT_ID, type Purchase, type PurchaseOutcome } from '@/services/billing'
 import { createErrorLogger } from '@/services/logger'
 
-import { getCurrentTimestamp, isUnlocked, type AppContext } from './app-context'
+import { getCurrentTimestamp, isUnlocked, type AppContext, type AppState } from './app-context'
+import { updateSettings } from './settings-actions'
 import { commitChanges, runTransaction } from './transactions'
+
+/** The App Store never reports a declined Ask to Buy request, which expires after a day. */
+const PENDING_PURCHASE_LIFETIME_MS = 24 * 60 * 60 * 1000
+
+type RestoreOutcome = 'restored' | 'pending' | 'none'
+
+/** True for a day after the store last reported a purchase that waits for approval. */
+export function isAwaitingApproval({ settings }: AppState, now: Date): boolean {
+  if (settings.purchasePendingAt === null) return false
+  const ageMs = Math.abs(now.getTime() - Date.parse(settings.purchasePendingAt))
+  return ageMs < PENDING_PURCHASE_LIFETIME_MS
+}
+
+/** Changes the state first, so that a full disk does not lead to a second purchase. */
+async function recordPendingPurchase(context: AppContext): Promise<void> {
+  const purchasePendingAt = getCurrentTimestamp(context)
+  context.store.setState(({ settings }) => ({ settings: { ...settings, purchasePendingAt } }))
+  await updateSettings(context, {}).catch(
+    createErrorLogger(context.services.logger, 'recordPendingPurchase')
+  )
+}
 
 /**
  * Stores the entitlement, and only then finishes the transaction: the store reports an unfinished
@@ -30,15 +52,25 @@ async function grantOwnedUnlock(context: AppContext, purchases: Purchase[]): Pro
   return purchase !== undefined
 }
 
+/** Grants the unlock if `purchases` include it, and otherwise asks for a pending one. */
+async function reconcilePurchases(context: AppContext, purchases: Purchase[]): Promise<void> {
+  if (await grantOwnedUnlock(context, purchases)) return
+  if (await context.services.billing.isPurchasePending()) await recordPendingPurchase(context)
+}
+
 export async function purchaseUnlock(context: AppContext): Promise<PurchaseOutcome['status']> {
   const outcome = await context.services.billing.purchase()
   if (outcome.status === 'purchased') await grantPurchase(context, outcome)
+  if (outcome.status === 'pending') await recordPendingPurchase(context)
   return outcome.status
 }
 
-/** Resolves with true when the store account owns the unlock. */
-export async function restorePurchases(context: AppContext): Promise<boolean> {
-  return grantOwnedUnlock(context, await context.services.billing.restore())
+export async function restorePurchases(context: AppContext): Promise<RestoreOutcome> {
+  const { billing, clock } = context.services
+  await reconcilePurchases(context, await billing.restore())
+  const state = context.store.getState()
+  if (isUnlocked(state)) return 'restored'
+  return isAwaitingApproval(state, clock.getCurrentTime()) ? 'pending' : 'none'
 }
 
 /**
@@ -47,19 +79,19 @@ export async function restorePurchases(context: AppContext): Promise<boolean> {
  */
 export function startPurchaseReconciliation(context: AppContext): () => void {
   const { billing, device, logger } = context.services
-  const reconcilePurchases = (): void => {
+  const queryPurchases = (): void => {
     billing
       .getOwnedPurchases()
-      .then(purchases => grantOwnedUnlock(context, purchases))
+      .then(purchases => reconcilePurchases(context, purchases))
       .catch(createErrorLogger(logger, 'reconcilePurchases'))
   }
   const unsubscribeFromPurchases = billing.subscribeToPurchases(purchase => {
     grantOwnedUnlock(context, [purchase]).catch(createErrorLogger(logger, 'grantReportedPurchase'))
   })
   const unsubscribeFromForeground = device.subscribeToForeground(isForeground => {
-    if (isForeground) reconcilePurchases()
+    if (isForeground) queryPurchases()
   })
-  reconcilePurchases()
+  queryPurchases()
   return () => {
     unsubscribeFromPurchases()
     unsubscribeFromForeground()

@@ -34,7 +34,10 @@ export function UnlockCard(): JSX.Element {
       </View>
       {!hasUnlock && (
         <View style={styles.actions}>
-          <Button label={strings.unlock.open} onPress={openUnlockSheet.run} />
+          <Button
+            label={strings.unlock.open}
+            onPress={() => openUnlockSheet.run(strings.unlock.reasons.settings)}
+          />
           <Button
             variant="text"
             label={strings.unlock.restore}

@@ -1,13 +1,14 @@
 import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { useAppState } from '@/hooks/use-app-context'
+import { useAppState, useServices } from '@/hooks/use-app-context'
 import { strings } from '@/i18n/strings'
 import { isUnlocked } from '@/store/app-context'
+import { isAwaitingApproval } from '@/store/purchase-actions'
 import { spacing } from '@/theme/tokens'
 
 import { UnlockArtwork } from './UnlockArtwork'
-import { usePurchaseFlow } from './use-purchase-flow'
+import { usePurchaseFlow, type PurchaseFlow } from './use-purchase-flow'
 import { usePurchaseRestore } from './use-purchase-restore'
 import { AppText } from '../ui/AppText'
 import { Banner } from '../ui/Banner'
@@ -21,10 +22,21 @@ const BENEFITS = [
   { icon: 'floor-plan', ...strings.unlock.benefits.rooms },
 ] as const
 
-export function UnlockSheet({ close }: { close: () => void }): JSX.Element {
+interface UnlockSheetProps {
+  reason: string
+  close: () => void
+}
+
+export function UnlockSheet({ reason, close }: UnlockSheetProps): JSX.Element {
   const hasUnlock = useAppState(isUnlocked)
+  const flow = usePurchaseFlow()
   return (
     <SheetContent>
+      {!hasUnlock && (
+        <AppText variant="detailStrong" color="link" isCentered>
+          {reason}
+        </AppText>
+      )}
       <UnlockArtwork />
       <View aria-live="polite" style={styles.heading}>
         <AppText role="heading" variant="headline" isCentered>
@@ -46,39 +58,60 @@ export function UnlockSheet({ close }: { close: () => void }): JSX.Element {
         </View>
       ))}
       <View style={styles.actions}>
-        {hasUnlock ? <Button label={strings.common.done} onPress={close} /> : <PurchaseActions />}
+        {hasUnlock ? (
+          <Button label={strings.common.done} onPress={close} />
+        ) : (
+          <PurchaseActions flow={flow} />
+        )}
       </View>
     </SheetContent>
   )
 }
 
-function PurchaseActions(): JSX.Element {
-  const { price, reloadPrice, purchase, notice } = usePurchaseFlow()
+function PurchaseButton({
+  flow,
+  isDisabled,
+}: {
+  flow: PurchaseFlow
+  isDisabled: boolean
+}): JSX.Element {
+  const { price, reloadPrice, purchase } = flow
+  return price.status === 'ready' ? (
+    <Button
+      label={purchase.isRunning ? strings.unlock.buying : strings.unlock.formatBuy(price.text)}
+      isBusy={purchase.isRunning}
+      isDisabled={isDisabled}
+      onPress={purchase.run}
+    />
+  ) : (
+    <Button
+      label={price.status === 'loading' ? strings.unlock.loadingPrice : strings.common.tryAgain}
+      isBusy={price.status === 'loading'}
+      onPress={reloadPrice}
+    />
+  )
+}
+
+function PurchaseActions({ flow }: { flow: PurchaseFlow }): JSX.Element {
+  const { clock } = useServices()
+  const isPending = useAppState(state => isAwaitingApproval(state, clock.getCurrentTime()))
   const restore = usePurchaseRestore()
+  const notice = isPending ? strings.unlock.pending : flow.notice
   return (
     <>
       {notice && (
-        <Banner icon="information-outline" title={notice.message} message={notice.detail} />
-      )}
-      {price.status === 'ready' ? (
-        <Button
-          label={purchase.isRunning ? strings.unlock.buying : strings.unlock.formatBuy(price.text)}
-          isBusy={purchase.isRunning}
-          isDisabled={restore.isRunning}
-          onPress={purchase.run}
-        />
-      ) : (
-        <Button
-          label={price.status === 'loading' ? strings.unlock.loadingPrice : strings.common.tryAgain}
-          isBusy={price.status === 'loading'}
-          onPress={reloadPrice}
+        <Banner
+          icon={isPending ? 'clock-outline' : 'information-outline'}
+          title={notice.message}
+          message={notice.detail}
         />
       )}
+      {!isPending && <PurchaseButton flow={flow} isDisabled={restore.isRunning} />}
       <Button
         variant="text"
         label={strings.unlock.restore}
         isBusy={restore.isRunning}
-        isDisabled={purchase.isRunning}
+        isDisabled={flow.purchase.isRunning}
         onPress={restore.run}
       />
     </>

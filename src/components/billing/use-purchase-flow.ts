@@ -1,15 +1,16 @@
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 
 import { StorageFullError } from '@/domain/errors'
 import { useAppContext } from '@/hooks/use-app-context'
 import { useAsyncAction, type AsyncAction } from '@/hooks/use-async-action'
+import { useOverlays, type ToastMessage } from '@/hooks/use-overlays'
 import { getErrorMessage, type ErrorMessage } from '@/i18n/error-messages'
 import { strings } from '@/i18n/strings'
 import { purchaseUnlock } from '@/store/purchase-actions'
 
 type Price = { status: 'loading' } | { status: 'failed' } | { status: 'ready'; text: string }
 
-interface PurchaseFlow {
+export interface PurchaseFlow {
   price: Price
   reloadPrice: () => void
   purchase: AsyncAction<[]>
@@ -19,6 +20,8 @@ interface PurchaseFlow {
 
 export function usePurchaseFlow(): PurchaseFlow {
   const context = useAppContext()
+  const { showToast } = useOverlays()
+  const isSheetOpenRef = useRef(true)
   const [price, setPrice] = useState<Price>({ status: 'loading' })
   const [notice, setNotice] = useState<ErrorMessage | null>(null)
 
@@ -30,15 +33,36 @@ export function usePurchaseFlow(): PurchaseFlow {
     )
   }, [context, price])
 
+  useEffect(() => {
+    isSheetOpenRef.current = true
+    return () => {
+      isSheetOpenRef.current = false
+    }
+  }, [])
+
+  /** The store can answer after the sheet has closed, when only a toast is still visible. */
+  function reportLateOutcome(toast: ToastMessage): void {
+    if (!isSheetOpenRef.current) showToast(toast)
+  }
+
+  function reportFailure(message: ErrorMessage): void {
+    setNotice(message)
+    reportLateOutcome({ ...message, tone: 'error' })
+  }
+
   const purchase = useAsyncAction(async () => {
     setNotice(null)
     try {
       const status = await purchaseUnlock(context)
-      if (status === 'purchased') context.services.haptics.play('success')
-      if (status === 'pending' || status === 'refused') setNotice(strings.unlock[status])
+      if (status === 'refused') reportFailure(strings.unlock.refused)
+      if (status === 'pending') reportLateOutcome({ ...strings.unlock.pending, tone: 'info' })
+      if (status === 'purchased') {
+        context.services.haptics.play('success')
+        reportLateOutcome({ message: strings.unlock.unlockedTitle })
+      }
     } catch (error) {
       const isPaid = error instanceof StorageFullError
-      setNotice(isPaid ? strings.unlock.notStored : getErrorMessage(error))
+      reportFailure(isPaid ? strings.unlock.notStored : getErrorMessage(error))
     }
   })
 

@@ -9,7 +9,8 @@ export function usePurchaseRestore(): AsyncAction<[]> {
   const context = useAppContext()
   const { showToast } = useOverlays()
   return useAsyncAction(async () => {
-    const isRestored = await restorePurchases(context)
-    if (!isRestored) showToast({ ...strings.unlock.nothingToRestore, tone: 'error' })
+    const outcome = await restorePurchases(context)
+    if (outcome === 'pending') showToast({ ...strings.unlock.pending, tone: 'info' })
+    if (outcome === 'none') showToast({ ...strings.unlock.nothingToRestore, tone: 'error' })
   })
 }

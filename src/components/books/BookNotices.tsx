@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
 import type { JSX } from 'react'
 
-import { isExportTruncated, MAX_BOOK_PHOTO_COUNT } from '@/domain/book'
+import {
+  FREE_EXPORT_PAGE_COUNT,
+  getPageCount,
+  isExportTruncated,
+  MAX_BOOK_PHOTO_COUNT,
+} from '@/domain/book'
 import { useAsyncAction } from '@/hooks/use-async-action'
 import { useCatTimeline } from '@/hooks/use-records'
 import { strings } from '@/i18n/strings'
@@ -52,11 +57,15 @@ export function PhotoNotice(props: PhotoNoticeProps): JSX.Element | null {
 export function FreeExportNotice({ content }: { content: BookContent }): JSX.Element | null {
   const unlock = useAsyncAction(useUnlockSheet())
   if (!isExportTruncated(content.photos.length, content.isUnlocked)) return null
+  const reason = strings.unlock.reasons.formatBook(
+    getPageCount(content.photos.length),
+    FREE_EXPORT_PAGE_COUNT
+  )
   return (
     <Banner
       icon="lock-outline"
       message={strings.books.builder.freeLimit}
-      action={{ label: strings.books.builder.unlock, onPress: unlock.run }}
+      action={{ label: strings.books.builder.unlock, onPress: () => unlock.run(reason) }}
     />
   )
 }

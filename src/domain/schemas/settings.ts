@@ -24,6 +24,8 @@ const restoreProgressSchema = z.object({
 
 /** The preferences, and the state that describes this phone only. */
 export const settingsSchema = preferencesSchema.extend({
+  /** When the store last reported a purchase that waits for approval. */
+  purchasePendingAt: timestampSchema.nullable().default(null),
   lastBackupAt: timestampSchema.nullable().default(null),
   /** By cat id, the `createdAt` of the latest photo whose alignment prompt was dismissed. */
   alignmentPromptDismissals: z.record(z.string(), timestampSchema).default({}),

@@ -25,9 +25,15 @@ export const unlock = {
   open: 'Unlock full version',
   title: 'Unlock the full version',
   subtitle: 'Pay once. No subscription.',
+  reasons: {
+    settings: 'You’re using the free version',
+    formatRoom: (catName: string): string => `${catName}’s home is your free room`,
+    formatBook: (pageCount: number, freePageCount: number): string =>
+      `This book has ${pageCount} pages; the free version exports ${freePageCount}`,
+  },
   benefits: {
     books: { title: 'Full book export', detail: 'Every page, ready to print' },
-    watermark: { title: 'No watermark', detail: 'On prints, book pages and GIFs' },
+    watermark: { title: 'No watermark', detail: 'On videos, prints, book pages and GIFs' },
     rooms: { title: 'Unlimited rooms', detail: 'Map the whole home' },
   },
   loadingPrice: 'Getting the price…',
@@ -35,7 +41,8 @@ export const unlock = {
   buying: 'Waiting for the store…',
   pending: {
     message: 'Waiting for approval',
-    detail: 'The full version unlocks by itself once the store confirms the purchase.',
+    detail:
+      'The full version unlocks by itself once the store confirms the purchase. If it doesn’t, you can try again in a day.',
   },
   refused: {
     message: 'The store declined the purchase',

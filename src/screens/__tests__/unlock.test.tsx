@@ -1,7 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { addHours } from 'date-fns/addHours'
 
 import { createFakeServices } from '../../../dev/services.fake'
-import { flushAsyncWork, pressControl, renderApp } from '../../../testing/app'
+import {
+  flushAsyncWork,
+  pressControl,
+  renderApp,
+  restartApp,
+  waitUntilSheetCloses,
+} from '../../../testing/app'
 import { readStoredRecords, seedCat, seedEntitlement } from '../../../testing/library'
 
 const BUY_LABEL = 'Unlock for $4.99'
@@ -23,6 +30,11 @@ async function buyUnlock(billingMode) {
   await screen.findByRole('button', { name: BUY_LABEL })
   services.billing.mode = billingMode
   await pressControl(BUY_LABEL)
+}
+
+async function dismissSheet() {
+  fireEvent.press(screen.getByLabelText('Dismiss', { includeHiddenElements: true }))
+  await waitUntilSheetCloses()
 }
 
 const readEntitlement = async () => (await readStoredRecords(services)).entitlement
@@ -99,6 +111,85 @@ describe('purchase', () => {
     await pressControl('Try again')
 
     expect(await screen.findByRole('button', { name: BUY_LABEL })).toBeOnTheScreen()
+  })
+})
+
+describe('after the sheet has closed', () => {
+  test.each([
+    ['refused', 'The store declined the purchase'],
+    ['pending', 'Waiting for approval'],
+  ])('shows a late %s outcome', async (status, message) => {
+    let resolvePurchase
+    services.billing.purchase = () => new Promise(resolve => (resolvePurchase = resolve))
+    await buyUnlock('ok')
+    await dismissSheet()
+
+    await act(async () => resolvePurchase({ status }))
+
+    expect(await screen.findByText(message)).toBeOnTheScreen()
+  })
+})
+
+describe('a pending purchase', () => {
+  async function reopenSheet() {
+    await restartApp(services)
+    await pressControl('Settings')
+    await pressControl('Unlock full version')
+  }
+
+  /** Like an Ask to Buy request in the App Store. */
+  async function startUnlistedPurchase() {
+    await buyUnlock('pending')
+    await screen.findByText('Waiting for approval')
+    services.billing.hasPendingPurchase = false
+  }
+
+  function advanceClock(hourCount) {
+    services.clock.setTime(addHours(services.clock.getCurrentTime(), hourCount))
+  }
+
+  test('replaces the buy button after a restart', async () => {
+    await startUnlistedPurchase()
+
+    await reopenSheet()
+
+    expect(await screen.findByText('Waiting for approval')).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: BUY_LABEL })).toBeNull()
+  })
+
+  test('is what Restore purchase reports', async () => {
+    await startUnlistedPurchase()
+    await dismissSheet()
+
+    await pressControl('Restore purchase')
+
+    expect(await screen.findByText('Waiting for approval')).toBeOnTheScreen()
+  })
+
+  test('can be tried again after a day without an answer', async () => {
+    await startUnlistedPurchase()
+    advanceClock(24)
+
+    await reopenSheet()
+
+    expect(await screen.findByRole('button', { name: BUY_LABEL })).toBeOnTheScreen()
+  })
+
+  test('lasts for as long as the store lists it', async () => {
+    await buyUnlock('pending')
+    advanceClock(72)
+
+    await reopenSheet()
+
+    expect(await screen.findByText('Waiting for approval')).toBeOnTheScreen()
+  })
+
+  test('is shown on a full disk', async () => {
+    services.disk.fault = 'full'
+
+    await buyUnlock('pending')
+
+    expect(await screen.findByText('Waiting for approval')).toBeOnTheScreen()
   })
 })
 

@@ -39,6 +39,11 @@ async function fetchUnlockPrice(): Promise<string> {
   return price
 }
 
+async function isPurchasePending(): Promise<boolean> {
+  const storePurchases = await getAvailablePurchases()
+  return storePurchases.filter(isUnlockPurchase).some(item => item.purchaseState === 'pending')
+}
+
 export function createBilling(logger: Logger): Billing {
   const connection = createStoreConnection(() => {
     purchaseUpdatedListener(handlePurchaseUpdate)
@@ -126,6 +131,7 @@ export function createBilling(logger: Logger): Billing {
   return {
     getProduct: () => connection.run('getProduct', fetchUnlockPrice),
     getOwnedPurchases: () => connection.run('getOwnedPurchases', listOwnedPurchases),
+    isPurchasePending: () => connection.run('isPurchasePending', isPurchasePending),
     restore: () => connection.run('restore', restoreOwnedPurchases),
     finishPurchase: purchase => connection.run('finishPurchase', () => finishPurchase(purchase)),
 

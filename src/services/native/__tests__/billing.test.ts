@@ -60,6 +60,14 @@ it('reports the store as unreachable for a placeholder product without a price',
   await expect(billing.getProduct()).rejects.toThrow(StoreUnreachableError)
 })
 
+it.each([
+  [PENDING, true],
+  [PAID, false],
+])('reports whether %j is pending', async (storePurchase, expected) => {
+  iap.getAvailablePurchases.mockResolvedValue([storePurchase])
+  await expect(billing.isPurchasePending()).resolves.toBe(expected)
+})
+
 describe('connection', () => {
   it('stays closed until the first call', () => {
     expect(iap.initConnection).not.toHaveBeenCalled()
