@@ -15,6 +15,26 @@ const SAVE_PHOTOS_USAGE = 'Purrlapse adds a photo to your library when you choos
 /** Never requested, but the App Store requires the text of any app that links the Photos API. */
 const READ_PHOTOS_USAGE = 'Purrlapse opens only the photos that you choose to import.'
 
+/** From ShortcutBadger, which expo-notifications links. The app sets no badge. */
+const LAUNCHER_BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+]
+
 const config: ExpoConfig = {
   name: 'Purrlapse',
   slug: 'purrlapse',
@@ -47,9 +67,17 @@ const config: ExpoConfig = {
       'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+      ...LAUNCHER_BADGE_PERMISSIONS,
     ],
   },
   plugins: [
+    // iOS 27 stops an app that has no scene manifest at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     [
       'expo-camera',
       {
@@ -79,6 +107,9 @@ const config: ExpoConfig = {
       },
     ],
     'expo-iap',
+    'expo-localization',
+    './plugins/without-push-notifications',
+    ['expo-notifications', { icon: './assets/monochrome-icon.png', color: ICON_BACKGROUND_COLOR }],
     ['./plugins/with-async-storage-size', { maxSizeMegabytes: 256 }],
   ],
 }

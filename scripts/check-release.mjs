@@ -1,7 +1,16 @@
 import { checkBundles } from './release/check-bundles.mjs'
-import { checkPermissions } from './release/check-permissions.mjs'
+import { checkConfig, readGeneratedConfig } from './release/check-config.mjs'
+import { checkSkiaCalls } from './release/check-skia-calls.mjs'
+import { checkWorklets } from './release/check-worklets.mjs'
+import { loadSources } from './release/sources.mjs'
 
-const violations = [...(await checkPermissions()), ...checkBundles()]
+const sources = loadSources(['index.ts'])
+const violations = [
+  ...checkConfig(await readGeneratedConfig()),
+  ...checkWorklets(sources),
+  ...checkSkiaCalls(sources),
+  ...checkBundles(),
+]
 
 if (violations.length > 0) {
   console.error(violations.join('\n'))

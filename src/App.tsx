@@ -1,9 +1,9 @@
 import type { JSX } from 'react'
+import { ErrorBoundary } from 'react-error-boundary'
 import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
-import { ErrorBoundary } from '@/components/ui/ErrorBoundary'
 import { ErrorState } from '@/components/ui/ErrorState'
 import { OverlayProvider } from '@/components/ui/OverlayProvider'
 import { AppReactContext } from '@/hooks/use-app-context'
@@ -12,6 +12,7 @@ import { strings } from '@/i18n/strings'
 import { RootNavigator } from '@/navigation/RootNavigator'
 import { StartupErrorScreen } from '@/screens/StartupErrorScreen'
 import type { Services } from '@/services'
+import { createErrorLogger } from '@/services/logger'
 import { ThemeProvider, useTheme } from '@/theme/ThemeProvider'
 
 interface AppProps {
@@ -38,7 +39,10 @@ function AppContent({ services }: AppProps): JSX.Element {
       )}
       {startup.status === 'ready' && (
         <ErrorBoundary
-          renderFallback={retry => <ErrorState {...strings.errors.crash} onRetry={retry} />}
+          onError={createErrorLogger(services.logger, 'renderApp')}
+          fallbackRender={({ resetErrorBoundary }) => (
+            <ErrorState {...strings.errors.crash} onRetry={resetErrorBoundary} />
+          )}
         >
           <AppReactContext value={startup.context}>
             <OverlayProvider>

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process'
 import { createRequire } from 'node:module'
 import { fileURLToPath } from 'node:url'
 
-const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url))
+export const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url))
 const require = createRequire(import.meta.url)
 
 function runNodeScript(moduleName, commandArguments) {
