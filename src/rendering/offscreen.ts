@@ -11,7 +11,7 @@ export type DrawFunction = (canvas: SkCanvas) => void
 const DEFAULT_JPEG_QUALITY = 88
 
 /** Draws on a CPU surface. The caller disposes the result. */
-function renderImage(size: Size, draw: DrawFunction): SkImage {
+export function renderImage(size: Size, draw: DrawFunction): SkImage {
   const surface = Skia.Surface.Make(size.width, size.height)
   if (!surface) {
     throw new Error(`surface allocation failed: width=${size.width} height=${size.height}`)

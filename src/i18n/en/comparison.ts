@@ -1,6 +1,7 @@
 import { formatCount } from '../formats'
 
 export const comparison = {
+  closingTitle: 'Look how you grew',
   title: 'Then and now',
   formatInterval: (dayCount: number): string =>
     dayCount === 0 ? 'On the same day' : `${formatCount(dayCount, 'day')} apart`,
