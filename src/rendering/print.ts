@@ -22,7 +22,7 @@ const SHADOW_COLOR = '#3C2814'
 const OUTLINED_PAPER_COLOR = '#FFFBF3'
 /** The height and font sizes of the row with the title and the date, as fractions of the width. */
 const HEADING_SIZES = { height: 0.235, title: 0.125, date: 0.072 }
-const HEADING_SIZES_ABOVE_TEXT = { height: 0.138, title: 0.105, date: 0.065 }
+const HEADING_SIZES_ABOVE_TEXT = { height: 0.122, title: 0.105, date: 0.065 }
 
 function drawPaper(canvas: SkCanvas, { width, edge = 'shadow' }: PrintFrameOptions): void {
   const { frame, cornerRadius } = getPrintLayout(width)
@@ -61,6 +61,7 @@ function drawCaption(canvas: SkCanvas, fonts: FontSet, options: PrintFrameOption
     font: 'handwriting',
     fontSize: width * sizes.title,
     color: paperColors.ink,
+    lineHeight: 1.1,
     maxLineCount: caption.date === null ? 2 : 1,
   })
   if (caption.date !== null) {
@@ -73,11 +74,11 @@ function drawCaption(canvas: SkCanvas, fonts: FontSet, options: PrintFrameOption
     })
   }
   if (caption.text !== undefined) {
-    const textBounds = { ...captionBand, y: captionBand.y + width * 0.115, height: width * 0.11 }
+    const textBounds = { ...captionBand, y: captionBand.y + width * 0.113, height: width * 0.102 }
     drawText(canvas, fonts, caption.text, textBounds, {
       font: 'handwriting',
       fontSize: width * 0.068,
-      lineHeight: 1,
+      lineHeight: 0.92,
       color: paperColors.ink,
       maxLineCount: 2,
     })

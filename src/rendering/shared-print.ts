@@ -16,6 +16,8 @@ const SIDE_MARGIN = 140
 const HEADER_HEIGHT = 464
 const FOOTER_HEIGHT = 240
 const WATERMARK_HEIGHT = 100
+/** The blank space at the watermark's right, which lies past the print's edge. */
+const WATERMARK_PADDING = 45
 
 export const SHARED_PRINT_SIZE: Size = {
   width: PRINT_WIDTH + 2 * SIDE_MARGIN,
@@ -68,7 +70,10 @@ export function drawSharedPrint(
   canvas.translate(SIDE_MARGIN, HEADER_HEIGHT)
   drawPrint(canvas, fonts, { width: PRINT_WIDTH, caption, geometry, image })
   if (hasWatermark) {
-    const bottomRight = { x: PRINT_WIDTH, y: PRINT_HEIGHT + (FOOTER_HEIGHT + WATERMARK_HEIGHT) / 2 }
+    const bottomRight = {
+      x: PRINT_WIDTH + WATERMARK_PADDING,
+      y: PRINT_HEIGHT + (FOOTER_HEIGHT + WATERMARK_HEIGHT) / 2,
+    }
     drawWatermark(canvas, fonts, { bottomRight, height: WATERMARK_HEIGHT, background: 'paper' })
   }
   canvas.restore()

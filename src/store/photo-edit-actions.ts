@@ -8,7 +8,9 @@ import { updatePhoto } from './photo-actions'
 /** `text` has at most `MAX_CAPTION_LENGTH` characters. Blank text removes the caption. */
 export function changePhotoCaption(context: AppContext, photo: Photo, text: string): Promise<void> {
   const isBlank = getTextError(text, MAX_CAPTION_LENGTH) === 'empty'
-  return updatePhoto(context, photo, () => ({ caption: isBlank ? null : text.trim() }))
+  // Pasted line breaks would push the text off the print.
+  const caption = isBlank ? null : text.trim().replace(/\s*[\r\n]\s*/g, ' ')
+  return updatePhoto(context, photo, () => ({ caption }))
 }
 
 export function toggleFavorite(context: AppContext, photo: Photo): Promise<void> {

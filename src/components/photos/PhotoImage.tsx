@@ -43,11 +43,13 @@ export function PhotoImage(props: PhotoImageProps): JSX.Element {
   const imageProps = {
     recyclingKey: photo.id,
     cachePolicy,
+    // Android does not downsample for `fill`, although the photo's view has its aspect ratio.
+    contentFit: 'cover',
     transition: fadeMs,
     accessibilityLabel: '',
     // Otherwise iOS decodes at full size, and then scales on the main thread.
     enforceEarlyResizing: true,
-  }
+  } as const
   return (
     <View style={[styles.frame, style]}>
       {rendition.status === 'ready' && (
@@ -59,7 +61,6 @@ export function PhotoImage(props: PhotoImageProps): JSX.Element {
                 {...imageProps}
                 testID="photo-backdrop"
                 source={{ uri: rendition.imageUri }}
-                contentFit="cover"
                 blurRadius={1}
                 style={getBackdropStyle(size, filler.backdropRotationDegrees)}
               />
@@ -70,7 +71,6 @@ export function PhotoImage(props: PhotoImageProps): JSX.Element {
             {...imageProps}
             testID="photo-image"
             source={{ uri: rendition.imageUri }}
-            contentFit="fill"
             onDisplay={onDisplay}
             onError={reload}
             style={getRectStyle(frame, rotationDegrees)}

@@ -22,7 +22,6 @@ interface DateFieldProps extends FieldProps {
   valueText: string | null
   onChange: (date: Date) => void
   onClear?: () => void
-  isInitiallyOpen?: boolean
 }
 
 /** A field that opens the platform's date picker, limited to the present and the past. */
@@ -33,12 +32,11 @@ export function DateField({
   valueText,
   onChange,
   onClear,
-  isInitiallyOpen = false,
   ...fieldProps
 }: DateFieldProps): JSX.Element {
   const { clock, datePicker } = useServices()
   const theme = useTheme()
-  const [openedAt, setOpenedAt] = useState(isInitiallyOpen ? clock.getCurrentTime() : null)
+  const [openedAt, setOpenedAt] = useState<Date | null>(null)
   const text = valueText ?? strings.common.chooseDate
 
   function togglePicker(): void {

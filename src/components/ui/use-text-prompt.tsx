@@ -16,6 +16,8 @@ interface TextPrompt {
   placeholder?: string
   /** Accepts empty text. */
   isOptional?: boolean
+  /** Wraps text that is wider than the field. */
+  isMultiline?: boolean
 }
 
 /** Returns a function that edits one line in a sheet, and resolves with it trimmed, if saved. */
@@ -25,7 +27,15 @@ export function useTextPrompt(): (prompt: TextPrompt) => Promise<string | undefi
 }
 
 function TextPromptContent(props: TextPrompt & { close: CloseSheet<string> }): JSX.Element {
-  const { label, initialText, maxLength, placeholder, isOptional = false, close } = props
+  const {
+    label,
+    initialText,
+    maxLength,
+    placeholder,
+    isOptional = false,
+    isMultiline,
+    close,
+  } = props
   const [text, setText] = useState(initialText)
   const [hint, setHint] = useState<string>()
   const [isSubmitted, setIsSubmitted] = useState(false)
@@ -50,6 +60,7 @@ function TextPromptContent(props: TextPrompt & { close: CloseSheet<string> }): J
         placeholder={placeholder}
         hint={hint}
         error={isSubmitted && isMissing ? strings.common.formatRequired(label) : null}
+        isMultiline={isMultiline}
         autoFocus
         onSubmit={submitText}
       />

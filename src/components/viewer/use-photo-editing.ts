@@ -28,6 +28,7 @@ export function usePhotoCaptionEditing(): (photo: Photo) => Promise<void> {
       initialText: unsavedTexts.get(photo.id) ?? storedText,
       maxLength: MAX_CAPTION_LENGTH,
       isOptional: true,
+      isMultiline: true,
     })
     if (text !== undefined && text !== storedText) {
       unsavedTexts.set(photo.id, text)

@@ -32,12 +32,12 @@ describe('a caption', () => {
   test('is written under the day', () => {
     const caption = { ...HEADING, text: 'First purr' }
 
-    expect(countInk(caption, { top: 1.085, bottom: 1.17 })).toBeGreaterThan(300)
+    expect(countInk(caption, { top: 1.075, bottom: 1.17 })).toBeGreaterThan(300)
   })
 
   test.each([
-    ['first', 1.07, 1.11],
-    ['second', 1.125, 1.17],
+    ['first', 1.062, 1.105],
+    ['second', 1.118, 1.165],
   ])('of 60 characters has a %s line', (_, top, bottom) => {
     const caption = { title: '', date: null, text: LONG_CAPTION }
 
@@ -45,7 +45,7 @@ describe('a caption', () => {
   })
 
   test.each([LONG_CAPTION, 'W'.repeat(60)])('stays off the lower edge: %s', text => {
-    expect(countInk({ ...HEADING, text }, { top: 1.173, bottom: 1.179 })).toBe(0)
+    expect(countInk({ ...HEADING, text }, { top: 1.168, bottom: 1.179 })).toBe(0)
   })
 })
 

@@ -44,6 +44,13 @@ describe('a caption', () => {
     await expectStoredFields({ caption: 'First purr 🐾' })
   })
 
+  test('loses pasted line breaks', async () => {
+    await openPhoto()
+    await saveCaption('First\r\n\r\npurr')
+
+    await expectStoredFields({ caption: 'First purr' })
+  })
+
   test('is removed by blank text', async () => {
     await openPhoto({ caption: 'First purr' })
     await saveCaption(' ')

@@ -78,16 +78,10 @@ describe('settling', () => {
 })
 
 describe('pan gesture', () => {
-  const dateField = (
-    <DateField
-      onChange={jest.fn()}
-      label="Date"
-      mode="date"
-      icon="cat"
-      value={null}
-      isInitiallyOpen
-    />
-  )
+  function openCalendar() {
+    renderSheet(<DateField onChange={jest.fn()} label="Date" mode="date" icon="cat" value={null} />)
+    fireEvent.press(screen.getByRole('button', { name: /^Date,/ }))
+  }
 
   test('is free in a swipeable sheet', () => {
     renderSheet(<Text>Content</Text>)
@@ -102,13 +96,13 @@ describe('pan gesture', () => {
   })
 
   test('is blocked over an inline calendar', () => {
-    renderSheet(dateField)
+    openCalendar()
 
     expect(isSheetPanBlocked()).toBe(true)
   })
 
   test('moves the sheet again after the calendar closes', () => {
-    renderSheet(dateField)
+    openCalendar()
     expect(screen.UNSAFE_getByType(ActionSheet).props.gestureEnabled).toBe(false)
 
     fireEvent.press(screen.getByRole('button', { name: 'Done' }))
