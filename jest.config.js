@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   '@expo',
   'image-dimensions',
+  'p-(queue|timeout)',
   'roughjs',
   'standard-navigation',
 ]

@@ -1,4 +1,5 @@
 import { ImageFormat } from '@shopify/react-native-skia'
+import { LRUCache } from 'lru-cache'
 
 import type { Size } from '@/domain/geometry'
 import { createSerialQueue, throwIfCancelled, yieldToEventLoop } from '@/utils/async'
@@ -24,30 +25,23 @@ interface ImageUriCache {
 /** Evicts the least recently loaded URIs once their total length exceeds `maxCharacterCount`. */
 export function createImageUriCache(maxCharacterCount: number): ImageUriCache {
   const queue = createSerialQueue()
-  const urisByKey = new Map<string, string>()
-
-  function storeUri(key: string, uri: string): string {
-    urisByKey.delete(key)
-    urisByKey.set(key, uri)
-    let characterCount = [...urisByKey.values()].reduce((sum, { length }) => sum + length, 0)
-    for (const [oldestKey, oldestUri] of urisByKey) {
-      if (characterCount <= maxCharacterCount) break
-      urisByKey.delete(oldestKey)
-      characterCount -= oldestUri.length
-    }
-    return uri
-  }
+  const urisByKey = new LRUCache<string, string>({
+    maxSize: maxCharacterCount,
+    sizeCalculation: uri => uri.length,
+  })
 
   return {
-    getCachedUri: key => urisByKey.get(key),
+    getCachedUri: key => urisByKey.peek(key),
     loadUri(key, render, signal) {
       const cachedUri = urisByKey.get(key)
-      if (cachedUri !== undefined) return Promise.resolve(storeUri(key, cachedUri))
+      if (cachedUri !== undefined) return Promise.resolve(cachedUri)
       return queue.run(async () => {
         throwIfCancelled(signal)
         await yieldToEventLoop()
         throwIfCancelled(signal)
-        return storeUri(key, urisByKey.get(key) ?? (await render()))
+        const uri = urisByKey.get(key) ?? (await render())
+        urisByKey.set(key, uri)
+        return uri
       })
     },
   }

@@ -1,10 +1,13 @@
+import { LRUCache } from 'lru-cache'
+import PQueue from 'p-queue'
+
 import { StorageFullError, UnreadableImageError } from '@/domain/errors'
 import type { Photo } from '@/domain/schemas'
 import type { Services } from '@/services'
 import { createErrorLogger } from '@/services/logger'
-import { moveJpegFile } from '@/storage/file-writes'
+import { discardFile, moveJpegFile } from '@/storage/file-writes'
 import { getPhotoUri } from '@/storage/photo-files'
-import { createSerialQueue, throwIfCancelled, yieldToEventLoop } from '@/utils/async'
+import { throwIfCancelled, yieldToEventLoop } from '@/utils/async'
 
 import {
   deleteLegacyRenditions,
@@ -14,7 +17,6 @@ import {
   listRenditionFiles,
   THUMBNAIL_SIZE,
 } from './rendition-files'
-import { createRenditionIndex } from './rendition-index'
 
 /** Holds the prints and tiles of 1,000 photos, so that a replay builds none. */
 const MAX_CACHE_BYTE_COUNT = 700_000_000
@@ -35,24 +37,32 @@ export interface RenditionCache {
   deleteRenditions(photoId: string): Promise<void>
 }
 
-interface RenditionRequest {
-  photo: Photo
-  squareSize: number
-  signal: AbortSignal
-  resolve: (uri: string) => void
-  reject: (error: unknown) => void
-}
-
 export function createRenditionCache(
   services: Services,
   maxByteCount: number = MAX_CACHE_BYTE_COUNT
 ): RenditionCache {
   const { files, images, logger } = services
   // One build at a time bounds memory, and keeps a deletion from racing with a build.
-  const fileQueue = createSerialQueue()
-  const requests: RenditionRequest[] = []
-  const index = createRenditionIndex()
+  const fileQueue = new PQueue({ concurrency: 1 })
+  const byteCountsByUri = new LRUCache<string, number>({
+    maxSize: maxByteCount,
+    sizeCalculation: byteCount => Math.max(byteCount, 1),
+    dispose(_, uri, reason) {
+      if (reason === 'evict') void discardFile(services, uri)
+    },
+  })
   let isOpen = false
+
+  /** Counts the files of earlier launches, as less recently used than those of this one. */
+  async function indexStoredFiles(): Promise<void> {
+    const storedFiles = await listRenditionFiles(files)
+    const usedFiles = new Map([...byteCountsByUri.entries()].reverse())
+    byteCountsByUri.clear()
+    for (const { uri, byteCount } of storedFiles) {
+      if (!usedFiles.has(uri)) byteCountsByUri.set(uri, byteCount)
+    }
+    for (const [uri, byteCount] of usedFiles) byteCountsByUri.set(uri, byteCount)
+  }
 
   /** Runs before the first write of a launch, so that start-up does not pay for it. */
   async function openCache(): Promise<void> {
@@ -60,20 +70,13 @@ export function createRenditionCache(
     isOpen = true
     const logError = createErrorLogger(logger, 'openRenditionCache')
     await deleteLegacyRenditions(files).catch(logError)
-    void listRenditionFiles(files).then(olderFiles => index.addOlderFiles(olderFiles), logError)
-  }
-
-  async function deleteFiles(uris: readonly string[]): Promise<void> {
-    for (const uri of uris) {
-      index.removeFile(uri)
-      await files.deleteFile(uri).catch(createErrorLogger(logger, 'deleteRendition'))
-    }
+    indexStoredFiles().catch(logError)
   }
 
   /** Returns false when no rendition exists at `uri`. */
   function markUsed(uri: string): boolean {
     const info = files.getInfo(uri)
-    if (info) index.markUsed(uri, info.byteCount)
+    if (info) byteCountsByUri.set(uri, info.byteCount)
     return info !== null
   }
 
@@ -87,7 +90,11 @@ export function createRenditionCache(
     return markUsed(uri) ? uri : null
   }
 
-  async function buildRendition({ photo, squareSize, signal }: RenditionRequest): Promise<string> {
+  async function buildRendition(
+    photo: Photo,
+    squareSize: number,
+    signal: AbortSignal
+  ): Promise<string> {
     throwIfCancelled(signal)
     const cachedUri = getCachedUri(photo, squareSize)
     if (cachedUri !== null) return cachedUri
@@ -95,6 +102,7 @@ export function createRenditionCache(
     if (frameSize === null) throw new UnreadableImageError(`file not found: photoId=${photo.id}`)
 
     await yieldToEventLoop()
+    throwIfCancelled(signal)
     await openCache()
     const photoUri = getPhotoUri(files, photo.id)
     const uri = getRenditionUri(files, photo.id, frameSize)
@@ -106,15 +114,7 @@ export function createRenditionCache(
       return photoUri
     }
     markUsed(uri)
-    await deleteFiles(index.removeExcessFiles(maxByteCount))
     return uri
-  }
-
-  /** Large images go first, because they belong to the screen in front. */
-  async function processNextRequest(): Promise<void> {
-    const largeIndex = requests.findIndex(({ squareSize }) => squareSize > THUMBNAIL_SIZE)
-    const [request] = requests.splice(Math.max(largeIndex, 0), 1)
-    if (request) await buildRendition(request).then(request.resolve, request.reject)
   }
 
   return {
@@ -122,15 +122,18 @@ export function createRenditionCache(
     loadRendition(photo, squareSize, signal) {
       const cachedUri = getCachedUri(photo, squareSize)
       if (cachedUri !== null) return Promise.resolve(cachedUri)
-      return new Promise((resolve, reject) => {
-        requests.push({ photo, squareSize, signal, resolve, reject })
-        void fileQueue.run(processNextRequest)
-      })
+      // Large images go first, because they belong to the screen in front. The queue's own `signal`
+      // option calls `throwIfAborted`, which React Native lacks.
+      const priority = squareSize > THUMBNAIL_SIZE ? 1 : 0
+      return fileQueue.add(() => buildRendition(photo, squareSize, signal), { priority })
     },
     deleteRenditions(photoId) {
-      return fileQueue.run(async () => {
+      return fileQueue.add(async () => {
         await openCache()
-        await deleteFiles(listPhotoRenditionUris(files, photoId))
+        for (const uri of listPhotoRenditionUris(files, photoId)) {
+          byteCountsByUri.delete(uri)
+          await discardFile(services, uri)
+        }
       })
     },
   }

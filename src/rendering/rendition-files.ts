@@ -47,7 +47,7 @@ export async function deleteLegacyRenditions(files: FileStorage): Promise<void> 
   }
 }
 
-export interface RenditionFile extends FileInfo {
+interface RenditionFile extends FileInfo {
   uri: string
 }
 

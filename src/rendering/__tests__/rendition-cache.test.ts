@@ -104,6 +104,17 @@ test('concurrent requests build once', async () => {
   expect(services.images.conversionCount).toBe(1)
 })
 
+test('a print is built before the tiles that wait', async () => {
+  const tiles = [photo, storePhoto()].map(loadThumbnail)
+  const lastTile = storePhoto()
+  tiles.push(loadThumbnail(lastTile))
+
+  await cache.loadRendition(storePhoto(), DISPLAY_SIZE, signal)
+
+  expect(isCached(lastTile)).toBe(false)
+  await Promise.all(tiles)
+})
+
 test('a request that is aborted while it waits builds nothing', async () => {
   const controller = new AbortController()
   const request = cache.loadRendition(photo, THUMBNAIL_SIZE, controller.signal)
