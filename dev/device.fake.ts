@@ -34,6 +34,7 @@ export class FakeDevice implements Device {
   appVersion = '1.0.0'
   systemVersion = 'fake 1.0'
   hasSystemBackup = true
+  isPoundRegion = false
   isSplashScreenVisible = true
   openSettingsCount = 0
   /** The number of unreleased `keepScreenAwake` holds. */

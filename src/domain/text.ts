@@ -5,6 +5,7 @@ export const MAX_NOTE_LENGTH = 120
 export const MAX_BOOK_TITLE_LENGTH = 60
 export const MAX_CAPTION_LENGTH = 60
 export const MAX_ENTRY_NOTE_LENGTH = 500
+export const MAX_MILESTONE_TITLE_LENGTH = 40
 
 export type TextError = 'empty' | 'tooLong'
 

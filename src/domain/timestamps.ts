@@ -24,6 +24,11 @@ export function getEpochDay(dateOrTimestamp: string): number {
   return Date.parse(getCalendarDate(dateOrTimestamp)) / MILLISECONDS_PER_DAY
 }
 
+/** Returns the `YYYY-MM-DD` day for a result of `getEpochDay`. */
+export function getEpochDayDate(epochDay: number): string {
+  return getCalendarDate(new Date(epochDay * MILLISECONDS_PER_DAY).toISOString())
+}
+
 /**
  * Returns a `Date` whose local fields are those written in a calendar date or a timestamp, for
  * formatters and pickers. A calendar date becomes noon, which no clock change skips.

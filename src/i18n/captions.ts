@@ -1,4 +1,4 @@
-import { getDayNumber, getElapsedTime } from '@/domain/day-count'
+import { getDayNumber } from '@/domain/day-count'
 import type { Photo } from '@/domain/schemas'
 
 import { formatLongDate, formatShortDate } from './formats'
@@ -37,14 +37,6 @@ export function formatPrintLabel(dayOneDate: string, photo: Photo): string {
   const favoriteLabel = photo.isFavorite ? strings.viewer.favorite : null
   const parts = [formatPhotoLabel(dayOneDate, photo.takenAt), photo.caption, favoriteLabel]
   return parts.filter(part => part !== null).join(', ')
-}
-
-/** Formats "3 weeks" or "1 year 2 months", and returns null for less than a week. */
-export function formatElapsedTime(startDate: string, endDate: string): string | null {
-  const { dayCount, monthCount } = getElapsedTime(startDate, endDate)
-  if (dayCount < 7) return null
-  if (monthCount < 2) return strings.time.formatWeeks(Math.floor(dayCount / 7))
-  return strings.time.formatYearsAndMonths(Math.floor(monthCount / 12), monthCount % 12)
 }
 
 /** Joins the parts of a subtitle, skipping absent ones. */

@@ -9,7 +9,7 @@ import { useViewerPhotos } from '@/components/viewer/use-viewer-photos'
 import { ViewerActions } from '@/components/viewer/ViewerActions'
 import { ViewerMenuButton } from '@/components/viewer/ViewerMenuButton'
 import { useCatTimeline } from '@/hooks/use-records'
-import { formatElapsedTime } from '@/i18n/captions'
+import { formatAge } from '@/i18n/ages'
 import { formatLongDate } from '@/i18n/formats'
 import { strings } from '@/i18n/strings'
 import type { RootScreenProps } from '@/navigation/types'
@@ -33,7 +33,7 @@ export function PhotoViewerScreen(props: RootScreenProps<'PhotoViewer'>): JSX.El
     <Screen>
       <ScreenHeader
         title={formatLongDate(photo.takenAt)}
-        subtitle={formatElapsedTime(dayOneDate, photo.takenAt)}
+        subtitle={formatAge({ cat, dayOneDate }, photo.takenAt)}
         trailing={
           <ViewerMenuButton cat={cat} photo={photo} subject={subject} isUnreadable={isUnreadable} />
         }

@@ -97,6 +97,7 @@ export function TimelineScreen({ navigation, route }: CatTabScreenProps<'Timelin
         />
       </View>
       <TimelineList
+        cat={cat}
         photos={photos}
         dayOneDate={dayOneDate}
         layout={layout}

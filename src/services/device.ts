@@ -13,6 +13,8 @@ export interface Device {
   readonly systemVersion: string
   /** True when the system's own backup includes the records and photos. */
   readonly hasSystemBackup: boolean
+  /** True when the device's region, or its owner's system setting, weighs in pounds. */
+  readonly isPoundRegion: boolean
   createUuid(): string
   openAppSettings(): Promise<void>
   hideSplashScreen(): void

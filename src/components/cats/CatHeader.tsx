@@ -4,7 +4,8 @@ import type { JSX } from 'react'
 import { isAwaitingAlignment } from '@/domain/auto-alignment'
 import { useAsyncAction } from '@/hooks/use-async-action'
 import { useCatTimeline } from '@/hooks/use-records'
-import { formatElapsedTime, formatPhotoDay, joinDetails } from '@/i18n/captions'
+import { formatAge } from '@/i18n/ages'
+import { formatPhotoDay, joinDetails } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
 
 import { useAlignmentLauncher } from '../alignment/use-alignment-launcher'
@@ -47,7 +48,7 @@ export function CatHeader({ catId }: { catId: string }): JSX.Element {
   const openMenu = useAsyncAction(() => showMenu(cat.name, [...listAlignmentItems(), ...menuItems]))
   const dayCount = joinDetails(
     formatPhotoDay(dayOneDate, today),
-    formatElapsedTime(dayOneDate, today)
+    formatAge({ cat, dayOneDate }, today)
   )
 
   return (

@@ -1,19 +1,21 @@
 import { memo, type JSX } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { formatElapsedTime } from '@/i18n/captions'
+import type { Cat } from '@/domain/schemas'
+import { formatAge } from '@/i18n/ages'
 import { formatMonth } from '@/i18n/formats'
 import { spacing } from '@/theme/tokens'
 
 import { AppText } from '../ui/AppText'
 
 interface MonthHeadingProps {
+  cat: Cat
   takenAt: string
   dayOneDate: string
 }
 
 export const MonthHeading = memo(function MonthHeading(props: MonthHeadingProps): JSX.Element {
-  const elapsedTime = formatElapsedTime(props.dayOneDate, props.takenAt)
+  const elapsedTime = formatAge(props, props.takenAt)
   return (
     <AppText role="heading" variant="detailStrong" style={styles.heading}>
       {formatMonth(props.takenAt)}

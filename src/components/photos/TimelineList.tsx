@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list'
 import { useMemo, type JSX, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 
-import type { Photo, Settings } from '@/domain/schemas'
+import type { Cat, Photo, Settings } from '@/domain/schemas'
 import { createTimelineRows, type TimelineRow } from '@/domain/timeline-rows'
 
 import { MonthHeading } from './MonthHeading'
@@ -13,6 +13,7 @@ import { useScrollToNewest } from './use-scroll-to-newest'
 import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton'
 
 interface PrintListProps extends PhotoPressHandlers {
+  cat: Cat
   /** Oldest first. */
   photos: readonly Photo[]
   dayOneDate: string
@@ -23,13 +24,13 @@ interface TimelineListProps extends PrintListProps {
   layout: Settings['timelineLayout']
 }
 
-export function TimelineList({ layout, ...listProps }: TimelineListProps): JSX.Element {
+export function TimelineList({ layout, cat, ...listProps }: TimelineListProps): JSX.Element {
   if (layout === 'grid')
     return <PhotoGrid {...listProps} bottomPadding={FLOATING_BUTTON_CLEARANCE} />
-  return <PrintList {...listProps} />
+  return <PrintList cat={cat} {...listProps} />
 }
 
-function PrintList({ photos, header, ...printProps }: PrintListProps): JSX.Element {
+function PrintList({ cat, photos, header, ...printProps }: PrintListProps): JSX.Element {
   const rows = useMemo(() => createTimelineRows(photos), [photos])
   const listRef = useScrollToNewest<TimelineRow>(photos)
   return (
@@ -40,7 +41,7 @@ function PrintList({ photos, header, ...printProps }: PrintListProps): JSX.Eleme
       getItemType={row => row.type}
       renderItem={({ item: { type, photo } }) =>
         type === 'heading' ? (
-          <MonthHeading takenAt={photo.takenAt} dayOneDate={printProps.dayOneDate} />
+          <MonthHeading cat={cat} takenAt={photo.takenAt} dayOneDate={printProps.dayOneDate} />
         ) : (
           <TimelinePrint photo={photo} {...printProps} />
         )

@@ -21,10 +21,11 @@ interface ChipProps {
 export function Chip({ label, icon, onPress, isChecked, isDisabled }: ChipProps): JSX.Element {
   const theme = useTheme()
   const foreground = isChecked ? 'background' : 'onSurface'
-  const backgroundColor = isChecked ? theme.onSurface : theme.surfaceVariant
+  const backgroundColor = isChecked ? theme.onSurface : theme.surface
+  const borderColor = isChecked ? theme.onSurface : theme.outline
   const visibleIcon = isChecked ? 'check' : icon
   const pill = (
-    <View style={[styles.pill, { backgroundColor }]}>
+    <View style={[styles.pill, { backgroundColor, borderColor }]}>
       {visibleIcon && <Icon name={visibleIcon} size={18} color={foreground} />}
       <AppText
         variant="detailStrong"
@@ -63,7 +64,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.sm - 1,
+    borderWidth: 1,
     borderRadius: radii.sheet,
   },
   label: { flexShrink: 1 },

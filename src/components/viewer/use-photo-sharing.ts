@@ -6,9 +6,10 @@ import { renderPrintImage } from '@/export/print-image'
 import { useAppContext } from '@/hooks/use-app-context'
 import { useJpegSharing } from '@/hooks/use-jpeg-sharing'
 import { useOverlays } from '@/hooks/use-overlays'
-import { formatElapsedTime } from '@/i18n/captions'
+import { formatAge } from '@/i18n/ages'
 import { strings } from '@/i18n/strings'
 import { isUnlocked } from '@/store/app-context'
+import { requireCat } from '@/store/cat-actions'
 
 import { useProgressTask } from '../ui/use-progress-task'
 
@@ -29,7 +30,8 @@ export function usePhotoSharing(subject: ExportSubject): SharePhotos {
     if (format === 'original') return photo => readOriginalImage(services.files, photo)
     const hasWatermark = !isUnlocked(store.getState())
     return photo => {
-      const ageText = formatElapsedTime(subject.dayOneDate, photo.takenAt)
+      const cat = requireCat(store.getState().library, photo.catId)
+      const ageText = formatAge({ cat, dayOneDate: subject.dayOneDate }, photo.takenAt)
       return renderPrintImage(services.files, fonts, photo, { ...subject, ageText, hasWatermark })
     }
   }

@@ -4,18 +4,19 @@ import { getPrintCaption } from '@/i18n/captions'
 
 import { createCat, createPhoto } from '../../../testing/library'
 import { getDayNumber, getDayOneDate, getElapsedTime } from '../day-count'
+import { EMPTY_LIBRARY, getCatPhotos, putRecords } from '../library'
 import { createCalendarDate, createTimestamp } from '../timestamps'
 
 const TIME_ZONES = ['America/Los_Angeles', 'Europe/Berlin', 'Australia/Lord_Howe', 'Asia/Kathmandu']
 
-test('reported case 1: photos 20 minutes apart across midnight are Day 1 and Day 2', () => {
+test('photos 20 minutes apart across midnight are Day 1 and Day 2', () => {
   setTimeZone('America/Los_Angeles')
   const dates = [new Date(2025, 2, 1, 23, 50), new Date(2025, 2, 2, 0, 10)]
 
   expect(dates.map(date => getDayNumber('2025-03-01', createTimestamp(date)))).toEqual([1, 2])
 })
 
-test('reported case 2: a clock change does not lose a day', () => {
+test('a clock change does not lose a day', () => {
   setTimeZone('Europe/Berlin')
   const takenAt = createTimestamp(new Date(2025, 2, 31, 0, 30))
 
@@ -23,7 +24,7 @@ test('reported case 2: a clock change does not lose a day', () => {
   expect(getDayNumber('2025-03-01', takenAt)).toBe(31)
 })
 
-test('reported case 3: a caption stays the same after the phone changes time zone', () => {
+test('a caption stays the same after the phone changes time zone', () => {
   setTimeZone('Pacific/Auckland')
   const takenAt = createTimestamp(new Date(2025, 2, 10, 8))
   setTimeZone('Europe/Berlin')
@@ -67,17 +68,24 @@ test('captions a photo before the start date "Before day 1"', () => {
 })
 
 test('counts from the earliest written day when the cat has no start date', () => {
+  const cat = createCat({ startDate: null })
   const photos = ['2025-03-02T08:00:00+13:00', '2025-03-01T20:00:00-08:00'].map(takenAt =>
-    createPhoto({ takenAt })
+    createPhoto({ catId: cat.id, takenAt })
   )
+  const library = putRecords(EMPTY_LIBRARY, { photos })
 
-  expect(getDayOneDate(createCat({ startDate: null }), photos)).toBe('2025-03-01')
+  expect(getDayOneDate(cat, getCatPhotos(library, cat.id))).toBe('2025-03-01')
 })
 
 test.each([
   ['2026-03-01', '2027-01-10', 10],
   ['2026-03-15', '2026-04-14', 0],
   ['2026-03-15', '2026-04-15', 1],
+  ['2024-02-29', '2025-02-27', 11],
+  ['2024-02-29', '2025-02-28', 12],
+  ['2024-02-29', '2028-02-28', 47],
+  ['2026-03-31', '2026-06-29', 2],
+  ['2026-03-31', '2026-06-30', 3],
 ])('counts whole months from %s to %s', (startDate, endDate, expectedCount) => {
   expect(getElapsedTime(startDate, endDate).monthCount).toBe(expectedCount)
 })

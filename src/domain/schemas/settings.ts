@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import { timestampSchema } from './fields'
+import { WEIGHT_SYSTEMS } from './journal-entry'
 
 export const MAX_OVERLAY_OPACITY = 0.8
 export const PLAYBACK_SECONDS_OPTIONS = [0.5, 1, 2] as const
@@ -11,6 +12,8 @@ export const preferencesSchema = z.object({
   playbackSeconds: z.literal(PLAYBACK_SECONDS_OPTIONS).default(1),
   isScaleMatched: z.boolean().default(true),
   timelineLayout: z.enum(['list', 'grid']).default('list'),
+  /** Null follows the device's region. */
+  weightSystem: z.enum(WEIGHT_SYSTEMS).nullable().default(null),
   isAutoAlignmentEnabled: z.boolean().default(true),
   isGalleryCopyEnabled: z.boolean().default(false),
 })

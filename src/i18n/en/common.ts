@@ -47,6 +47,11 @@ export const time = {
   yesterday: 'Yesterday',
   beforeDayOne: 'Before day 1',
   formatDay: (dayNumber: number): string => `Day ${dayNumber}`,
+  newborn: 'Newborn',
+  sameDay: 'On the same day',
+  formatOld: (duration: string): string => `${duration} old`,
+  formatApart: (duration: string): string => `${duration} apart`,
+  formatDays: (dayCount: number): string => formatCount(dayCount, 'day'),
   formatWeeks: (weekCount: number): string => formatCount(weekCount, 'week'),
   formatYearsAndMonths: (yearCount: number, monthCount: number): string => {
     if (yearCount === 0) return formatCount(monthCount, 'month')

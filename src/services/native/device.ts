@@ -2,6 +2,7 @@ import Constants from 'expo-constants'
 import { randomUUID } from 'expo-crypto'
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 import { openSettings } from 'expo-linking'
+import { getLocales } from 'expo-localization'
 import * as SplashScreen from 'expo-splash-screen'
 import { AppState, Platform } from 'react-native'
 
@@ -38,6 +39,7 @@ export function createDevice(logger: Logger): Device {
     appVersion: Constants.expoConfig?.version ?? '',
     systemVersion: getSystemVersion(),
     hasSystemBackup: Platform.OS === 'ios',
+    isPoundRegion: getLocales()[0].measurementSystem === 'us',
     createUuid: randomUUID,
     openAppSettings: openSettings,
     hideSplashScreen: SplashScreen.hide,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto'
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
+import { getLocales } from 'expo-localization'
 import * as SplashScreen from 'expo-splash-screen'
 import { AppState } from 'react-native'
 
@@ -10,6 +11,7 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }))
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ measurementSystem: null }]) }))
 jest.mock('expo-splash-screen', () => ({
   preventAutoHideAsync: jest.fn(async () => true),
   hide: jest.fn(),
@@ -55,4 +57,14 @@ it.each([
 it('removes the app state listener on unsubscribe', () => {
   createDevice(logger).subscribeToForeground(jest.fn())()
   expect(AppState.addEventListener.mock.results[0].value.remove).toHaveBeenCalledTimes(1)
+})
+
+it.each([
+  ['us', true],
+  ['uk', false],
+  ['metric', false],
+  [null, false],
+])('reads the measurement system %s as isPoundRegion=%s', (measurementSystem, expectedValue) => {
+  getLocales.mockReturnValueOnce([{ measurementSystem }])
+  expect(createDevice(logger).isPoundRegion).toBe(expectedValue)
 })
