@@ -10,7 +10,7 @@ const SETTINGS = JSON.stringify({ lastBackupAt: '2026-12-07T10:00:00.000Z' })
 let library
 
 async function readLibraryRecords(app) {
-  return { ...(await app.readRecords()), settings: undefined }
+  return { ...(await app.readRecords()), settings: undefined, recordCount: undefined }
 }
 
 async function pickArchive(app, page, filePath) {
@@ -91,22 +91,45 @@ test('explains a truncated backup and a damaged photo', async ({ app, page }, te
   writeFileSync(filePath, bytes)
   await pickArchive(app, page, filePath)
   await getButton(page, 'Restore').click()
+  await expect(page.getByText('Is this the same Miso?')).toBeVisible()
+  await app.saveScreen('restore-join')
+  await getButton(page, 'No, keep both').click()
   await expect(page.getByText('Miso/2025-03-02 Day 2.jpg')).toBeVisible()
   await app.saveScreen('restore-summary-damaged')
 })
 
-test('recovers from the snapshot after the records are lost', async ({ app, page }) => {
+test('repairs the journal after the records are lost', async ({ app, page }) => {
   const expectedRecords = await readLibraryRecords(app)
   await app.setForeground(false)
   await expect.poll(() => app.listFiles()).toContain('snapshots/current-1.json')
-  await resetRecords(app, page)
-  await app.saveScreen('recovery-banner')
-  await getButton(page, 'Recover').click()
-  await app.saveScreen('recovery-sheet')
-  await getButton(page, 'Recover my journal').click()
 
-  await expect(page.getByText('Journal recovered')).toBeVisible()
+  await resetRecords(app, page)
+
+  await expect(page.getByText('Your journal was repaired')).toBeVisible()
+  await app.saveScreen('repair-banner')
   expect(await readLibraryRecords(app)).toEqual(expectedRecords)
+})
+
+test('puts deleted photos back from Settings', async ({ app, page }) => {
+  await page.getByRole('button', { name: /^Miso,/ }).click()
+  await getButton(page, 'Select').click()
+  await getButton(page, 'All').click()
+  await app.saveScreen('selection-all')
+  await getButton(page, 'Delete').click()
+  await app.saveScreen('selection-delete')
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click()
+  await expect(getButton(page, 'Undo')).toBeVisible()
+  await app.reload()
+  await getButton(page, 'Settings').click()
+  await page.getByRole('button', { name: /^Recently deleted/ }).click()
+  await page.getByRole('checkbox').first().click()
+  await app.saveScreen('recently-deleted')
+  await getButton(page, 'All').click()
+
+  await getButton(page, 'Put back 4').click()
+
+  await expect(page.getByText('Nothing here')).toBeVisible()
+  await app.saveScreen('recently-deleted-empty')
 })
 
 test('adds photos whose cat is unreadable to another cat', async ({ app, page }) => {

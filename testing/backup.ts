@@ -19,6 +19,9 @@ import {
 } from './library'
 import { createFakeServices } from '../dev/services.fake'
 
+/** Leaves room for one photo of the test library in each part. */
+export const ONE_PHOTO_FREE_BYTE_COUNT = 13_000
+
 export function createTaskOptions(overrides = {}) {
   return { signal: new AbortController().signal, onProgress: () => undefined, ...overrides }
 }
@@ -58,10 +61,20 @@ export async function createArchive(context) {
   return (await createArchives(context))[0]
 }
 
-export async function restoreArchive(context, bytes, options = createTaskOptions()) {
+export async function restoreArchive(
+  context,
+  bytes,
+  options = createTaskOptions(),
+  joinedCats = []
+) {
   const uri = createTemporaryUri(context.services, 'zip')
   context.services.files.setBytes(uri, bytes)
-  return restoreBackup(context, await openBackupArchive(context.services, uri), [], options)
+  return restoreBackup(
+    context,
+    await openBackupArchive(context.services, uri, options.signal),
+    joinedCats,
+    options
+  )
 }
 
 /** Returns the records, and the hash of each file in the photo directory. */

@@ -1,4 +1,5 @@
 import { clampValue } from './geometry'
+import { mergeSorted } from './record-lists'
 import type { Photo } from './schemas'
 import { getEpochDay } from './timestamps'
 
@@ -36,4 +37,8 @@ export function updateOverdueDates(photo: Photo, today: string): Photo {
 
 export function isPurgeDue(photo: Photo): boolean {
   return photo.overdueDates.length >= PURGE_OVERDUE_DAY_COUNT
+}
+
+export function sortByLatestDeletion(photos: readonly Photo[]): Photo[] {
+  return [...mergeSorted([], photos, photo => photo.deletedAt ?? photo.takenAt)].reverse()
 }

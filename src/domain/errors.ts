@@ -38,6 +38,7 @@ export class CancellationError extends Error {
 export type InvalidBackupReason =
   | 'notZip'
   | 'notBackup'
+  | 'nestedZip'
   | 'multipleBackups'
   | 'truncated'
   | 'damaged'

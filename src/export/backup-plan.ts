@@ -23,6 +23,7 @@ export interface BackupSource {
   settings: Settings
   /** Photo files without a record. They are backed up as they are. */
   unrecordedPhotoIds: readonly string[]
+  unreadableRecordCount: number
   createdAt: string
 }
 
@@ -31,6 +32,8 @@ export interface BackupPlan {
   parts: BackupManifest[]
   /** The entry names of photos whose files are missing or damaged. */
   skippedNames: string[]
+  /** Records that are left out because their stored values are invalid. */
+  unreadableRecordCount: number
   createdAt: string
 }
 
@@ -112,5 +115,6 @@ export async function planBackupArchives(
       files: partFiles,
     }
   })
-  return { parts, skippedNames, createdAt: source.createdAt }
+  const { unreadableRecordCount, createdAt } = source
+  return { parts, skippedNames, unreadableRecordCount, createdAt }
 }

@@ -2,7 +2,6 @@ import { Inflate, ZipPassThrough } from 'fflate'
 
 import { InvalidBackupError } from '@/domain/errors'
 import type { FileReader } from '@/services/files'
-import { ignoreError } from '@/utils/async'
 
 // Field offsets follow sections 4.3 and 4.5.3 of PKWARE's APPNOTE.TXT. All values are little-endian.
 const LOCAL_HEADER = { signature: 0x04034b50, byteCount: 30 }
@@ -200,7 +199,7 @@ export async function readZipEntry(reader: FileReader, entry: ZipEntry): Promise
 /** fflate exposes its CRC-32 only as a property of a zip input stream. */
 export function computeCrc(bytes: Uint8Array): number {
   const stream = new ZipPassThrough('')
-  stream.ondata = ignoreError
+  stream.ondata = () => undefined
   stream.push(bytes, true)
   return stream.crc >>> 0
 }

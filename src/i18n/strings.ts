@@ -10,6 +10,7 @@ import { photoChanges } from './en/photo-changes'
 import { photoImport } from './en/photo-import'
 import { playback } from './en/playback'
 import { rooms } from './en/rooms'
+import { selection } from './en/selection'
 import { settings, unlock } from './en/settings'
 import { timeline } from './en/timeline'
 import { viewer } from './en/viewer'
@@ -31,6 +32,7 @@ export const strings = {
   playback,
   progress,
   rooms,
+  selection,
   settings,
   time,
   timeline,

@@ -19,6 +19,7 @@ import { PhotoSelectionScreen } from '@/screens/PhotoSelectionScreen'
 import { PhotoViewerScreen } from '@/screens/PhotoViewerScreen'
 import { PhotoZoomScreen } from '@/screens/PhotoZoomScreen'
 import { PlaybackScreen } from '@/screens/PlaybackScreen'
+import { RecentlyDeletedScreen } from '@/screens/RecentlyDeletedScreen'
 import { RoomEditorScreen } from '@/screens/RoomEditorScreen'
 import { RoomScreen } from '@/screens/RoomScreen'
 import { SettingsScreen } from '@/screens/SettingsScreen'
@@ -57,6 +58,7 @@ export function RootNavigator(): JSX.Element {
         <Stack.Screen name="BookBuilder" component={BookBuilderScreen} />
         <Stack.Screen name="Room" component={RoomScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />
         <Stack.Screen
           name="PhotoSelection"

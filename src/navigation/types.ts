@@ -34,6 +34,7 @@ export type RootStackParamList = {
   RoomEditor: { catId: string; roomId?: string }
   Room: { catId: string; roomId: string }
   Settings: undefined
+  RecentlyDeleted: undefined
   Licenses: undefined
 }
 

@@ -1,10 +1,10 @@
 import type { JSX } from 'react'
 
 import { PhotoGrid } from '@/components/photos/PhotoGrid'
+import { SelectionActions } from '@/components/selection/SelectionActions'
+import { usePhotoSelection } from '@/components/selection/use-photo-selection'
 import { Screen } from '@/components/ui/Screen'
 import { HeaderTextButton, ScreenHeader } from '@/components/ui/ScreenHeader'
-import { SelectionActions } from '@/components/viewer/SelectionActions'
-import { usePhotoSelection } from '@/components/viewer/use-photo-selection'
 import { useCatTimeline } from '@/hooks/use-records'
 import { strings } from '@/i18n/strings'
 import type { RootScreenProps } from '@/navigation/types'
@@ -13,7 +13,7 @@ export function PhotoSelectionScreen({ route }: RootScreenProps<'PhotoSelection'
   const { catId, initialPhotoId } = route.params
   const { cat, photos, dayOneDate } = useCatTimeline(catId)
   const selection = usePhotoSelection(photos, initialPhotoId)
-  const { formatTitle, all, none } = strings.viewer.selection
+  const { formatTitle, all, none } = strings.selection
 
   return (
     <Screen isBottomInsetHandled>
@@ -35,7 +35,7 @@ export function PhotoSelectionScreen({ route }: RootScreenProps<'PhotoSelection'
         onPress={selection.togglePhoto}
       />
       <SelectionActions
-        catId={catId}
+        cat={cat}
         subject={{ catName: cat.name, dayOneDate }}
         photos={selection.selectedPhotos}
       />

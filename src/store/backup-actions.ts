@@ -14,10 +14,16 @@ export async function planBackup(context: AppContext, options: TaskOptions): Pro
   const { files, logger } = context.services
   // The part size depends on the free space, so earlier archives go first.
   await deleteBackupArchives(files).catch(createErrorLogger(logger, 'deleteBackupArchives'))
-  const source = await runTransaction(context, async ({ library, settings }) => {
+  const source = await runTransaction(context, async ({ library, settings, unreadableKeys }) => {
     const photosById = indexById(listRecordsOfType(library, 'photos'))
     const unrecordedPhotoIds = scanOrphanPhotos(context).filter(id => !photosById.has(id))
-    return { library, settings, unrecordedPhotoIds, createdAt: getCurrentTimestamp(context) }
+    return {
+      library,
+      settings,
+      unrecordedPhotoIds,
+      unreadableRecordCount: unreadableKeys.length,
+      createdAt: getCurrentTimestamp(context),
+    }
   })
   return planBackupArchives(files, source, options)
 }

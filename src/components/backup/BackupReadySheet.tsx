@@ -1,6 +1,7 @@
 import type { JSX } from 'react'
 
 import type { BackupManifest } from '@/domain/backup-manifest'
+import type { BackupPlan } from '@/export/backup-plan'
 import { useServices } from '@/hooks/use-app-context'
 import type { CloseSheet } from '@/hooks/use-overlays'
 import { joinDetails } from '@/i18n/captions'
@@ -15,14 +16,13 @@ import { SheetContent } from '../ui/SheetContent'
 
 export type SaveMethod = 'directory' | 'share'
 
-export interface PackedArchive {
+export interface ArchivePart extends Pick<BackupPlan, 'skippedNames' | 'unreadableRecordCount'> {
   uri: string
   manifest: BackupManifest
-  skippedNames: readonly string[]
 }
 
 interface BackupReadySheetProps {
-  archive: PackedArchive
+  archive: ArchivePart
   /** The method whose last attempt failed. */
   failedMethod: SaveMethod | null
   close: CloseSheet<SaveMethod>
@@ -33,20 +33,23 @@ export function BackupReadySheet(props: BackupReadySheetProps): JSX.Element {
   const { directoryPicker, files } = useServices()
   const { partNumber, partCount } = archive.manifest
   const text = strings.backup.create
+  const { skippedNames, unreadableRecordCount } = archive
+  const isComplete = skippedNames.length + unreadableRecordCount === 0
+  const wholeTitle = isComplete ? text.ready : text.readyIncomplete
   const summary = joinDetails(
     strings.common.formatPhotoCount(archive.manifest.files.length),
     strings.backup.formatSize(files.getInfo(archive.uri)?.byteCount ?? 0)
   )
 
-  // A stray tap on the backdrop would discard minutes of packing.
+  // A stray tap on the backdrop would discard an archive that took minutes to write.
   useDismissHandler(source => {
     if (source === 'back') close()
   })
 
   return (
     <SheetContent
-      icon="archive-check-outline"
-      title={partCount > 1 ? text.formatPartReady(partNumber, partCount) : text.ready}
+      icon={isComplete ? 'archive-check-outline' : 'archive-alert-outline'}
+      title={partCount > 1 ? text.formatPartReady(partNumber, partCount) : wholeTitle}
       message={summary}
     >
       {failedMethod !== null && (
@@ -55,7 +58,10 @@ export function BackupReadySheet(props: BackupReadySheetProps): JSX.Element {
           {...(failedMethod === 'directory' ? text.copyFailed : text.shareFailed)}
         />
       )}
-      <PhotoNamesBanner names={archive.skippedNames} formatTitle={text.formatSkipped} />
+      <PhotoNamesBanner names={skippedNames} formatTitle={text.formatSkipped} />
+      {unreadableRecordCount > 0 && (
+        <Banner icon="alert-outline" title={text.formatUnreadable(unreadableRecordCount)} />
+      )}
       <AppText color="onSurfaceVariant">{partCount > 1 ? text.partAdvice : text.advice}</AppText>
       {directoryPicker && (
         <Button

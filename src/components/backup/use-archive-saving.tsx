@@ -3,7 +3,7 @@ import { useOverlays } from '@/hooks/use-overlays'
 import { strings } from '@/i18n/strings'
 import { discardFile } from '@/storage/file-writes'
 
-import { BackupReadySheet, type PackedArchive, type SaveMethod } from './BackupReadySheet'
+import { BackupReadySheet, type ArchivePart, type SaveMethod } from './BackupReadySheet'
 import { useConfirmation } from '../ui/use-confirmation'
 import { useProgressTask } from '../ui/use-progress-task'
 
@@ -11,7 +11,7 @@ import { useProgressTask } from '../ui/use-progress-task'
  * Returns a function that offers an archive until it is saved or the user cancels. It resolves
  * with true after a verified copy or the user's confirmation, and then the archive is deleted.
  */
-export function useArchiveSaving(): (archive: PackedArchive) => Promise<boolean> {
+export function useArchiveSaving(): (archive: ArchivePart) => Promise<boolean> {
   const services = useServices()
   const { directoryPicker, sharing } = services
   const { showSheet } = useOverlays()
@@ -46,7 +46,8 @@ export function useArchiveSaving(): (archive: PackedArchive) => Promise<boolean>
       try {
         isSaved = await (method === 'share' ? shareAndConfirm : copyToDirectory)(archive.uri)
         failedMethod = null
-      } catch {
+      } catch (error) {
+        services.logger.logError('saveArchive', error)
         failedMethod = method
       }
     }

@@ -1,9 +1,10 @@
 import type { BackupManifest } from '@/domain/backup-manifest'
-import { getCats } from '@/domain/library'
+import { ZipLimitError } from '@/domain/errors'
+import { countRecords } from '@/domain/library'
 import { createBackupArchive } from '@/export/backup-writer'
 import { useAppContext } from '@/hooks/use-app-context'
 import { useAsyncAction, type AsyncAction } from '@/hooks/use-async-action'
-import { useOverlays } from '@/hooks/use-overlays'
+import { useOverlays, type ToastMessage } from '@/hooks/use-overlays'
 import { strings } from '@/i18n/strings'
 import { planBackup } from '@/store/backup-actions'
 import { updateSettings } from '@/store/settings-actions'
@@ -13,7 +14,7 @@ import { useProgressTask } from '../ui/use-progress-task'
 
 const TASK_APPEARANCE = { icon: 'archive-arrow-up-outline', unit: 'photo' } as const
 
-/** Packs and saves each part in turn, and records the backup once all of them are saved. */
+/** Writes and saves each part in turn, and records the backup once all of them are saved. */
 export function useBackup(): AsyncAction<[]> {
   const context = useAppContext()
   const { showToast } = useOverlays()
@@ -21,7 +22,7 @@ export function useBackup(): AsyncAction<[]> {
   const saveArchive = useArchiveSaving()
   const text = strings.backup.create
 
-  function packArchive(manifest: BackupManifest): Promise<string> {
+  function createArchivePart(manifest: BackupManifest): Promise<string> {
     const { partNumber, partCount } = manifest
     const title = partCount > 1 ? text.formatPackingPart(partNumber, partCount) : text.packing
     return runProgressTask({ ...TASK_APPEARANCE, title }, options =>
@@ -29,20 +30,34 @@ export function useBackup(): AsyncAction<[]> {
     )
   }
 
-  return useAsyncAction(async () => {
+  async function backUpLibrary(): Promise<ToastMessage> {
     const { library, orphanPhotoIds } = context.store.getState()
-    if (getCats(library).length === 0 && orphanPhotoIds.length === 0) return showToast(text.empty)
+    if (countRecords(library) + orphanPhotoIds.length === 0) return { ...text.empty, tone: 'info' }
 
-    const { parts, skippedNames, createdAt } = await runProgressTask(
+    const { parts, createdAt, ...omissions } = await runProgressTask(
       { ...TASK_APPEARANCE, title: text.checking },
       options => planBackup(context, options)
     )
     for (const manifest of parts) {
-      const uri = await packArchive(manifest)
-      if (!(await saveArchive({ uri, manifest, skippedNames }))) return showToast(text.unfinished)
+      const uri = await createArchivePart(manifest)
+      const isSaved = await saveArchive({ uri, manifest, ...omissions })
+      if (!isSaved) return { ...text.unfinished, tone: 'info' }
     }
     await updateSettings(context, { lastBackupAt: createdAt })
+    const { skippedNames, unreadableRecordCount } = omissions
+    if (skippedNames.length + unreadableRecordCount > 0) {
+      return { ...text.formatIncomplete(skippedNames.length, unreadableRecordCount), tone: 'error' }
+    }
     context.services.haptics.play('success')
-    showToast({ message: text.saved, tone: 'success' })
+    return { message: text.saved }
+  }
+
+  return useAsyncAction(async () => {
+    try {
+      showToast(await backUpLibrary())
+    } catch (error) {
+      if (!(error instanceof ZipLimitError)) throw error
+      showToast({ ...text.tooLarge, tone: 'error' })
+    }
   })
 }

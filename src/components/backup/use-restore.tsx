@@ -17,6 +17,7 @@ import { requireRestoreSpace, restoreBackup } from '@/store/restore-actions'
 
 import { RestorePreviewSheet } from './RestorePreviewSheet'
 import { RestoreSummarySheet } from './RestoreSummarySheet'
+import { useCatJoinPrompt } from './use-cat-join-prompt'
 import { Button } from '../ui/Button'
 import { SheetContent } from '../ui/SheetContent'
 import { useProgressTask } from '../ui/use-progress-task'
@@ -50,6 +51,7 @@ export function useRestore(): AsyncAction<[]> {
   const { services } = context
   const { showSheet, showToast } = useOverlays()
   const runProgressTask = useProgressTask()
+  const promptForJoins = useCatJoinPrompt()
   const text = strings.backup.restore
 
   function showFailure(failure: FailureText): Promise<void> {
@@ -66,11 +68,16 @@ export function useRestore(): AsyncAction<[]> {
     const isConfirmed = await showSheet<boolean>(close => (
       <RestorePreviewSheet manifest={manifest} close={close} />
     ))
-    if (!isConfirmed) return
+    const joinedCats = isConfirmed ? await promptForJoins(manifest.cats) : null
+    if (!joinedCats) return
     const summary = await runProgressTask({ ...TASK_APPEARANCE, title: text.restoring }, options =>
-      restoreBackup(context, archive, [], options)
-    )
-    services.haptics.play('success')
+      restoreBackup(context, archive, joinedCats, options)
+    ).catch((error: unknown) => {
+      if (error instanceof CancellationError) return null
+      throw error
+    })
+    if (!summary) return showToast({ ...text.stopped, tone: 'info' })
+    if (summary.damagedNames.length === 0) services.haptics.play('success')
     await showSheet(close => (
       <RestoreSummarySheet manifest={manifest} summary={summary} close={close} />
     ))
@@ -79,8 +86,8 @@ export function useRestore(): AsyncAction<[]> {
   async function restoreFile(uri: string): Promise<void> {
     let archive: BackupArchive | undefined
     try {
-      archive = await runProgressTask({ ...TASK_APPEARANCE, title: text.opening }, () =>
-        openBackupArchive(services, uri)
+      archive = await runProgressTask({ ...TASK_APPEARANCE, title: text.opening }, ({ signal }) =>
+        openBackupArchive(services, uri, signal)
       )
       await confirmAndRestore(archive)
     } finally {
@@ -95,7 +102,7 @@ export function useRestore(): AsyncAction<[]> {
     try {
       await restoreFile(uri)
     } catch (error) {
-      if (error instanceof CancellationError) return showToast(text.stopped)
+      if (error instanceof CancellationError) return showToast({ ...text.notStarted, tone: 'info' })
       const failure = getFailureText(error)
       if (!failure) throw error
       await showFailure(failure)

@@ -2,7 +2,7 @@ import { memo, type JSX } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import type { Photo } from '@/domain/schemas'
-import { formatPhotoDay, formatPrintLabel } from '@/i18n/captions'
+import { formatPhotoDay, formatPrintLabel, joinDetails } from '@/i18n/captions'
 import { paperColors } from '@/theme/colors'
 import { useTheme } from '@/theme/ThemeProvider'
 import { radii, spacing } from '@/theme/tokens'
@@ -10,6 +10,7 @@ import { radii, spacing } from '@/theme/tokens'
 import { FavoriteBadge } from './FavoriteBadge'
 import { getPhotoPressProps, type PhotoPressHandlers } from './photo-press-props'
 import { SmallPrint } from './SmallPrint'
+import { AppText } from '../ui/AppText'
 import { Icon } from '../ui/Icon'
 import { ScalingPressable } from '../ui/ScalingPressable'
 
@@ -22,17 +23,19 @@ interface PhotoTileProps extends PhotoPressHandlers {
   dayOneDate: string
   /** Makes the tile a checkbox. */
   isChecked?: boolean
+  /** A line under the print. */
+  detail?: string
 }
 
 /** One cell of a grid that spans the window. */
 export const PhotoTile = memo(function PhotoTile(props: PhotoTileProps): JSX.Element {
-  const { photo, dayOneDate, isChecked } = props
+  const { photo, dayOneDate, isChecked, detail } = props
   const { primary } = useTheme()
   const cellWidth = (useWindowDimensions().width - 2 * GRID_PADDING) / GRID_COLUMN_COUNT
   return (
     <ScalingPressable
       role={isChecked === undefined ? 'button' : 'checkbox'}
-      aria-label={formatPrintLabel(dayOneDate, photo)}
+      aria-label={joinDetails(formatPrintLabel(dayOneDate, photo), detail ?? null)}
       aria-checked={isChecked}
       {...getPhotoPressProps(photo, props)}
       style={styles.tile}
@@ -48,6 +51,11 @@ export const PhotoTile = memo(function PhotoTile(props: PhotoTileProps): JSX.Ele
           style={isChecked === undefined ? styles.badge : styles.badgeBesideTick}
         />
       )}
+      {detail !== undefined && (
+        <AppText variant="caption" color="onSurfaceVariant" isCentered style={styles.detail}>
+          {detail}
+        </AppText>
+      )}
       {isChecked !== undefined && (
         <View style={[styles.tick, isChecked && [styles.checked, { backgroundColor: primary }]]}>
           {isChecked && <Icon name="check-bold" size={15} color="onPrimary" />}
@@ -61,6 +69,7 @@ const styles = StyleSheet.create({
   tile: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md - 2 },
   badge: { top: 4, right: 2 },
   badgeBesideTick: { top: 4, left: 2 },
+  detail: { marginTop: spacing.xs + 2, marginHorizontal: -spacing.xs },
   tick: {
     position: 'absolute',
     top: 3,

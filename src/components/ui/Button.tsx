@@ -12,6 +12,7 @@ const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'surfaceVariant', foreground: 'onSurface' },
   destructive: { background: 'error', foreground: 'onError' },
+  destructiveSecondary: { background: 'surfaceVariant', foreground: 'error' },
   text: { background: null, foreground: 'link' },
   destructiveText: { background: null, foreground: 'error' },
 } satisfies Record<string, { background: ThemeColor | null; foreground: ThemeColor }>

@@ -142,6 +142,36 @@ describe('an unusable file is refused before any write', () => {
         })),
     ],
     [
+      'a zip that holds the backup',
+      'nestedZip',
+      () => rewriteArchive(archive, () => ({ 'backup.zip': archive })),
+    ],
+    [
+      'a room with 100,000 shapes',
+      'oversized',
+      () =>
+        rewriteManifest(archive, manifest => ({
+          ...manifest,
+          rooms: [
+            { ...manifest.rooms[0], shapes: Array.from({ length: 100_000 }, (_, x) => ({ x })) },
+          ],
+        })),
+    ],
+    [
+      'a million invalid logs',
+      'oversized',
+      () => rewriteManifest(archive, manifest => ({ ...manifest, logs: Array(1e6).fill({}) })),
+    ],
+    [
+      'a 30,000 px square photo',
+      'oversized',
+      () =>
+        rewriteManifest(archive, manifest => ({
+          ...manifest,
+          photos: [{ ...manifest.photos[0], width: 30_000, height: 30_000 }],
+        })),
+    ],
+    [
       'two backups in one zip',
       'multipleBackups',
       () => rewriteArchive(archive, entries => ({ first: entries, second: entries })),

@@ -22,10 +22,11 @@ function formatParts(partNumbers: readonly number[]): string {
 }
 
 export const backup = {
-  heading: 'Backup',
+  heading: 'Keep your photos safe',
   start: 'Back up all photos',
   neverBackedUp: 'No backup yet',
   formatLastBackup: (relativeDay: string): string => `Last backup ${relativeDay}`,
+  formatNewPhotos: (count: number): string => `${formatCount(count, 'new photo')} since`,
   formatPart: (partNumber: number, partCount: number): string =>
     `Part ${partNumber} of ${partCount}`,
   formatSize: (byteCount: number): string => {
@@ -63,12 +64,15 @@ export const backup = {
       `Packing part ${partNumber} of ${partCount}`,
     copying: 'Saving your backup',
     ready: 'Your backup is ready',
+    readyIncomplete: 'This backup is incomplete',
     formatPartReady: (partNumber: number, partCount: number): string =>
       `Part ${partNumber} of ${partCount} is ready`,
     advice: 'Keep it somewhere other than this phone, such as a cloud drive or a computer.',
     partAdvice:
       'This backup is too big for one file. Save every part somewhere other than this phone.',
     formatSkipped: (count: number): string => `${formatPhotos(count)} left out: missing or damaged`,
+    formatUnreadable: (count: number): string =>
+      `${formatCount(count, 'saved item')} left out: can’t be read`,
     saveToDirectory: 'Save to a folder',
     share: 'Share',
     saveOrShare: 'Save or share',
@@ -84,6 +88,24 @@ export const backup = {
       cancelLabel: 'Not yet',
     },
     saved: 'Backup saved',
+    formatIncomplete: (
+      photoCount: number,
+      itemCount: number
+    ): { message: string; detail: string } => {
+      const omissions = [
+        ...(photoCount > 0 ? [formatPhotos(photoCount)] : []),
+        ...(itemCount > 0 ? [formatCount(itemCount, 'saved item')] : []),
+      ]
+      return {
+        message: 'Your backup is incomplete',
+        detail: `It lacks ${formatList(omissions)}. Keep your older backups too.`,
+      }
+    },
+    tooLarge: {
+      message: 'Your journal is too large to back up',
+      detail:
+        'Its notes, rooms and sightings pass the limit of 50 MB. Deleting an old room makes space.',
+    },
     unfinished: { message: 'Backup not finished', detail: 'You can start again at any time.' },
   },
   restore: {
@@ -112,6 +134,14 @@ export const backup = {
     },
     formatOrphans: (count: number): string => formatCount(count, 'unsorted photo'),
     formatMoreCats: (count: number): string => formatCount(count, 'more cat'),
+    join: {
+      formatQuestion: (catName: string): { title: string; message: string } => ({
+        title: `Is this the same ${catName}?`,
+        message: `This phone and the backup each have a cat named ${catName}. If they’re one cat, everything of both goes into one journal.`,
+      }),
+      same: 'Yes, the same cat',
+      different: 'No, keep both',
+    },
     confirm: 'Restore',
     restoring: 'Restoring your backup',
     restored: 'Backup restored',
@@ -124,6 +154,7 @@ export const backup = {
     existing: 'Already on this phone',
     formatDamaged: (count: number): string =>
       `${formatPhotos(count)} not restored: damaged in this backup`,
+    notStarted: { message: 'Restore stopped', detail: NOTHING_CHANGED },
     stopped: {
       message: 'Restore stopped',
       detail: 'What was restored so far stays. Restore the same file again to finish.',
@@ -155,6 +186,10 @@ export const backup = {
         title: 'That isn’t a Purrlapse backup',
         message: 'This zip has no Purrlapse journal in it. Look for one named “Purrlapse backup”.',
       },
+      nestedZip: {
+        title: 'Unzip this first',
+        message: 'This zip holds another zip. Unzip it, then choose the backup that was inside.',
+      },
       multipleBackups: {
         title: 'This zip holds several backups',
         message: 'Zip each one by itself, then restore them one at a time.',
@@ -177,7 +212,7 @@ export const backup = {
       },
       oversized: {
         title: 'Something in this zip is too big',
-        message: `A photo or the journal in it is over 50 MB. Try the original backup file. ${NOTHING_CHANGED}`,
+        message: `A photo, a room or the journal in it is far larger than Purrlapse ever saves. Try the original backup file. ${NOTHING_CHANGED}`,
       },
     },
   },

@@ -56,16 +56,4 @@ export const viewer = {
   formatLimit: (maxCount: number): string => `Select up to ${formatCount(maxCount, 'photo')}.`,
   formatSkipped: (count: number): string =>
     `Left out ${formatCount(count, 'missing or damaged photo')}`,
-  selection: {
-    formatTitle: (count: number): string =>
-      count === 0 ? 'Select photos' : `${formatNumber(count)} selected`,
-    all: 'All',
-    none: 'None',
-    play: 'Play',
-    book: 'Book',
-    export: 'Export',
-    formatExportTitle: (count: number): string => `Export ${formatCount(count, 'photo')}`,
-    sharePrints: { title: 'Share prints', detail: 'One zip file, with frames and captions' },
-    saveOriginals: { title: 'Save to gallery', detail: 'The original photos, with their dates' },
-  },
 }

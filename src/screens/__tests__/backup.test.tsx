@@ -7,7 +7,12 @@ import { writeRecords } from '@/storage/records'
 
 import { createFakeServices } from '../../../dev/services.fake'
 import { flushAsyncWork, pressControl, renderApp, restartApp, typeText } from '../../../testing/app'
-import { createArchive, seedFullLibrary, startFullLibrary } from '../../../testing/backup'
+import {
+  createArchive,
+  ONE_PHOTO_FREE_BYTE_COUNT,
+  seedFullLibrary,
+  startFullLibrary,
+} from '../../../testing/backup'
 import { createId, readStoredRecords } from '../../../testing/library'
 
 let services
@@ -73,7 +78,7 @@ describe('backing up', () => {
   })
 
   test('saving only the first part does not record the backup', async () => {
-    services.disk.freeByteCount = 12_000
+    services.disk.freeByteCount = ONE_PHOTO_FREE_BYTE_COUNT
     services.directoryPicker.queuedResults.push('writable')
     await startBackup()
     await pressControl('Save to a folder')
@@ -91,7 +96,7 @@ describe('backing up', () => {
     expect(await screen.findByText('• Miso/2025-03-02 Day 2.jpg')).toBeOnTheScreen()
   })
 
-  test('reported case 13: a failed last write shows an error and leaves no file', async () => {
+  test('a failed last write shows an error and leaves no file', async () => {
     await renderApp(services)
     await pressControl('Settings')
     await flushAsyncWork(500)

@@ -1,5 +1,7 @@
 import fc from 'fast-check'
 
+import { listRecordKeys } from '@/domain/record-types'
+
 import { createSolidFrame } from '../../../dev/camera.fake'
 import {
   createArchive,
@@ -16,12 +18,17 @@ import {
 } from '../../../testing/library'
 import { deleteBook, saveBook } from '../book-actions'
 import { addCat, deleteCat, updateCat } from '../cat-actions'
-import { deleteRecord } from '../deletions'
+import { deletePhotos, purgeDeletedPhotos, undeletePhotos } from '../deleted-photo-actions'
 import { addRoamLog, deleteRoamLog } from '../log-actions'
 import { addCapturedPhoto, updatePhoto } from '../photo-actions'
+import { movePhotos } from '../photo-move-actions'
 import { addRoom, deleteRoom } from '../room-actions'
+import { refreshSnapshot } from '../snapshot-actions'
 
 const DAY_MS = 86_400_000
+
+/** Makes each capture a picture of its own, which no merge treats as a duplicate. */
+let frameCount = 0
 
 /** The model is plain lists. Removing a record from it removes whatever refers to that record. */
 function removeFromModel(model, id) {
@@ -61,9 +68,12 @@ const ACTIONS = {
   },
   capturePhoto: {
     collectionName: 'cats',
-    async apply({ context, model }, cat, value) {
+    async apply({ context, model }, cat) {
       const { files, clock } = context.services
-      const { bytes, ...size } = createSolidFrame(value)
+      const { bytes, ...size } = createSolidFrame(++frameCount, {
+        width: 8 + (frameCount % 50),
+        height: 8 + (frameCount % 50),
+      })
       const frame = { ...size, uri: files.writeCacheFile('capture', 'jpg', bytes) }
       const { id } = await addCapturedPhoto(context, cat.id, frame)
       model.photos.push({ id, catId: cat.id, takenAt: clock.getCurrentTime().toISOString() })
@@ -101,8 +111,29 @@ const ACTIONS = {
       model.logs.push({ id, roomId: room.id, x: value })
     },
   },
+  deleteAndPutBack: {
+    collectionName: 'photos',
+    async apply(system, { id }) {
+      await deletePhotos(system.context, [id])
+      system.context = await restartStore(system.context.services)
+      await undeletePhotos(system.context, [id])
+    },
+  },
+  movePhoto: {
+    collectionName: 'photos',
+    async apply({ context, model }, photo, value) {
+      photo.catId = model.cats[value % model.cats.length].id
+      await movePhotos(context, [photo.id], photo.catId)
+      for (const book of model.books.filter(({ catId }) => catId !== photo.catId)) {
+        book.photoIds = book.photoIds.filter(id => id !== photo.id)
+      }
+    },
+  },
   deleteCat: createDeletion('cats', deleteCat),
-  deletePhoto: createDeletion('photos', (context, id) => deleteRecord(context, 'photos', id)),
+  deletePhoto: createDeletion('photos', async (context, id) => {
+    await deletePhotos(context, [id])
+    await purgeDeletedPhotos(context, [id])
+  }),
   deleteBook: createDeletion('books', deleteBook),
   deleteRoom: createDeletion('rooms', deleteRoom),
   deleteLog: createDeletion('logs', deleteRoamLog),
@@ -113,6 +144,41 @@ const ACTIONS = {
   restart: {
     async apply(system) {
       system.context = await restartStore(system.context.services)
+    },
+  },
+  resetStorage: {
+    async apply(system) {
+      const { services } = system.context
+      await refreshSnapshot(system.context)
+      services.records.values.clear()
+      await seedEntitlement(services)
+      system.context = await restartStore(services)
+    },
+  },
+  resetStorageWhileRunning: {
+    async apply(system, _, value) {
+      system.context.services.records.values.clear()
+      await ACTIONS.addCat.apply(system, null, value)
+      system.context = await restartStore(system.context.services)
+    },
+  },
+  damageRecord: {
+    collectionName: 'cats',
+    async apply(system, _, value) {
+      const { services } = system.context
+      await refreshSnapshot(system.context)
+      const keys = listRecordKeys(getStateRecords(system.context))
+      services.records.values.set(keys[value % keys.length], '{')
+      system.context = await restartStore(services)
+    },
+  },
+  renameOnOtherPhone: {
+    collectionName: 'cats',
+    async apply({ context, model }, cat, value) {
+      const otherPhone = await startUnlockedLibrary()
+      await restoreArchive(otherPhone, await createArchive(context))
+      await ACTIONS.renameCat.apply({ context: otherPhone, model }, cat, value)
+      await restoreArchive(context, await createArchive(otherPhone))
     },
   },
   moveToNewPhone: {

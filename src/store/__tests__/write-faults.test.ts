@@ -1,26 +1,29 @@
+import { RECORD_TYPES } from '@/domain/record-types'
 import { getPhotoUri } from '@/storage/photo-files'
 
 import { createSolidFrame } from '../../../dev/camera.fake'
-import { createFakeServices } from '../../../dev/services.fake'
 import {
   createArchive,
   createTaskOptions,
   restoreArchive,
   startFullLibrary,
 } from '../../../testing/backup'
-import {
-  createBook,
-  getStateRecords,
-  restartStore,
-  waitForTransactions,
-} from '../../../testing/library'
+import { createBook, createId, seedPhoto, restartStore } from '../../../testing/library'
+import { FAULTS, runWithEachFault } from '../../../testing/write-faults'
 import { deleteBook, saveBook } from '../book-actions'
 import { addCat, deleteCat, updateCat } from '../cat-actions'
-import { deletePhotos } from '../deleted-photo-actions'
+import {
+  deletePhotos,
+  purgeDeletedPhotos,
+  purgeOverduePhotos,
+  undeletePhotos,
+} from '../deleted-photo-actions'
 import { importPhotos } from '../import-actions'
 import { addRoamLog, deleteRoamLog, updateRoamLog } from '../log-actions'
+import { assignOrphanPhotos, loadOrphanPhotos } from '../orphan-actions'
 import { addCapturedPhoto, rotatePhoto, updatePhoto } from '../photo-actions'
-import { purchaseUnlock } from '../purchase-actions'
+import { movePhotos } from '../photo-move-actions'
+import { purchaseUnlock, restorePurchases } from '../purchase-actions'
 import { addRoom, deleteRoom, updateRoom } from '../room-actions'
 import { updateSettings } from '../settings-actions'
 import { refreshSnapshot } from '../snapshot-actions'
@@ -56,6 +59,14 @@ const ATOMIC_OPERATIONS = {
   'align a photo': ({ context, photos }) =>
     updatePhoto(context, photos[0], () => ({ alignment: ALIGNMENT })),
   'delete a cover photo': ({ context, photos }) => deletePhotos(context, [photos[0].id]),
+  'put a photo back': ({ context, deletedPhoto }) => undeletePhotos(context, [deletedPhoto.id]),
+  'purge a photo': ({ context, deletedPhoto }) => purgeDeletedPhotos(context, [deletedPhoto.id]),
+  'find a photo overdue': ({ context }) => purgeOverduePhotos(context),
+  'move a photo': ({ context, cat, otherPhoto }) => movePhotos(context, [otherPhoto.id], cat.id),
+  'sort a photo without a record': async ({ context, cat }) => {
+    const { photos } = await loadOrphanPhotos(context, createTaskOptions())
+    await assignOrphanPhotos(context, photos, cat.id)
+  },
   'add a book': ({ context, newBook }) => saveBook(context, newBook, {}),
   'edit a book': ({ context, book }) => saveBook(context, book, { title: 'Spring' }),
   'delete a book': ({ context, book }) => deleteBook(context, book.id),
@@ -69,6 +80,10 @@ const ATOMIC_OPERATIONS = {
   'edit a log': ({ context, logs }) => updateRoamLog(context, logs[0], LOG_INPUT),
   'delete a log': ({ context, logs }) => deleteRoamLog(context, logs[0].id),
   'change a setting': ({ context }) => updateSettings(context, { playbackSeconds: 2 }),
+  'restore purchases': ({ context }) => {
+    context.services.billing.addOwnedPurchase()
+    return restorePurchases(context)
+  },
   purchase: ({ context }) => purchaseUnlock(context),
 }
 
@@ -86,85 +101,35 @@ const INCREMENTAL_OPERATIONS = {
   restore: ({ context }) => restoreArchive(context, otherArchive),
 }
 
-const FAULTS = {
-  fails: (disk, writeNumber) => disk.failWrite(writeNumber),
-  'stops the app': (disk, writeNumber) => disk.stopAtWrite(writeNumber),
-}
-
 let fixture
 let otherArchive
 
 beforeAll(async () => {
   fixture = await startFullLibrary()
   fixture.newBook = createBook(fixture.photos)
-  await refreshSnapshot(fixture.context)
+  const { services, cat } = fixture
+  fixture.deletedPhoto = await seedPhoto(services, {
+    catId: cat.id,
+    deletedAt: '2025-01-05T08:00:00.000Z',
+  })
+  services.files.setBytes(getPhotoUri(services.files, createId()), createSolidFrame(3).bytes)
+  await refreshSnapshot(await restartStore(services))
   otherArchive = await createArchive((await startFullLibrary()).context)
 })
 
-/** Returns a device with the fixture's records and files, which generates the same ids each time. */
-async function copyFixture() {
-  const services = createFakeServices()
-  const source = fixture.services
-  for (const [key, value] of source.records.values) services.records.values.set(key, value)
-  for (const path of source.files.listFiles(source.files.documentDirectoryUri)) {
-    const uri = source.files.documentDirectoryUri + path
-    services.files.setBytes(uri, source.files.getBytes(uri))
-  }
-  let idCount = 0
-  services.device.createUuid = () =>
-    `ffffffff-0000-4000-8000-${String(++idCount).padStart(12, '0')}`
-  return { ...fixture, services, context: await restartStore(services) }
-}
-
-/** Restarts the app, checks that each photo record has its intact file, and returns the state. */
-async function readStateAfterRestart(services) {
-  const context = await restartStore(services)
-  const { settings, entitlement, unreadableKeys } = context.store.getState()
-  const records = getStateRecords(context)
-  for (const photo of records.photos) {
-    expect(await services.files.getHash(getPhotoUri(services.files, photo.id))).toBe(
-      photo.contentHash
-    )
-  }
-  expect(unreadableKeys).toEqual([])
-  return { ...records, settings, entitlement }
-}
-
-async function runOperation(operation, scheduleFault = () => undefined) {
-  const device = await copyFixture()
-  const { disk } = device.services
-  const initialWriteCount = disk.writeCount
-  scheduleFault(disk)
-  const isResolved = await operation(device).then(
-    () => true,
-    () => false
-  )
-  await waitForTransactions(device.context)
-  const writeCount = disk.writeCount - initialWriteCount
-  return { isResolved, writeCount, state: await readStateAfterRestart(device.services) }
-}
-
-/** Runs `operation` once for each of its writes, with the fault at that write. */
-async function runWithEachFault(operation, scheduleFault) {
-  const { state: oldState } = await runOperation(async () => undefined)
-  const { state: newState, writeCount } = await runOperation(operation)
-  expect(newState).not.toEqual(oldState)
-  const results = []
-  for (let writeNumber = 1; writeNumber <= writeCount; writeNumber++) {
-    results.push(await runOperation(operation, disk => scheduleFault(disk, writeNumber)))
-  }
-  return { oldState, newState, results }
-}
-
-function listAllRecords({ cats, photos, rooms, logs, books }) {
-  return [...cats, ...photos, ...rooms, ...logs, ...books]
+function listAllRecords(state) {
+  return RECORD_TYPES.flatMap(type => state[type])
 }
 
 describe.each(Object.entries(FAULTS))('when each write in turn %s', (_, scheduleFault) => {
   test.each(Object.entries(ATOMIC_OPERATIONS))(
     '%s leaves the new state if it resolved, and the old state otherwise',
     async (_, operation) => {
-      const { oldState, newState, results } = await runWithEachFault(operation, scheduleFault)
+      const { oldState, newState, results } = await runWithEachFault(
+        fixture,
+        operation,
+        scheduleFault
+      )
 
       for (const { isResolved, state } of results) {
         expect(state).toEqual(isResolved ? newState : oldState)
@@ -175,7 +140,11 @@ describe.each(Object.entries(FAULTS))('when each write in turn %s', (_, schedule
   test.each(Object.entries(INCREMENTAL_OPERATIONS))(
     '%s keeps every old record, and adds only whole new ones',
     async (_, operation) => {
-      const { oldState, newState, results } = await runWithEachFault(operation, scheduleFault)
+      const { oldState, newState, results } = await runWithEachFault(
+        fixture,
+        operation,
+        scheduleFault
+      )
 
       for (const { state } of results) {
         expect(listAllRecords(state)).toEqual(expect.arrayContaining(listAllRecords(oldState)))

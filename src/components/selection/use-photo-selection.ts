@@ -14,7 +14,7 @@ interface PhotoSelection {
 
 export function usePhotoSelection(
   photos: readonly Photo[],
-  initialPhotoId: string | undefined
+  initialPhotoId?: string
 ): PhotoSelection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(
     () => new Set(initialPhotoId === undefined ? [] : [initialPhotoId])
