@@ -69,7 +69,8 @@ test('reviews, dates and imports gallery photos', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Import 1 photo' }).click()
   await page.getByRole('button', { name: 'Not now' }).click()
 
-  await pickPhotos(app, page, 'Import', [...filePaths, damagedPath])
+  await page.getByRole('button', { name: 'Add to the journal' }).click()
+  await pickPhotos(app, page, 'Import photos', [...filePaths, damagedPath])
   await expect(page.getByRole('button', { name: 'Import 3 photos' })).toBeVisible()
   await expect(page.getByText('Already in the timeline')).toBeVisible()
   await app.saveScreen('import-review')
@@ -88,7 +89,8 @@ test('reviews, dates and imports gallery photos', async ({ app, page }) => {
     .poll(async () => (await app.listFiles('cache')).filter(file => !file.startsWith('renditions')))
     .toEqual([])
 
-  await pickPhotos(app, page, 'Import', filePaths.slice(0, 2))
+  await page.getByRole('button', { name: 'Add to the journal' }).click()
+  await pickPhotos(app, page, 'Import photos', filePaths.slice(0, 2))
   await expect(page.getByRole('button', { name: 'Done' })).toBeVisible()
   await app.saveScreen('import-nothing-new')
 })

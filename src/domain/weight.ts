@@ -19,6 +19,14 @@ export function listWeightEntries(entries: readonly JournalEntry[]): WeightEntry
   return entries.filter(entry => entry.kind === 'weight')
 }
 
+/** Maps the id of each weight among `entries` to the weight before it. */
+export function indexPreviousWeights(
+  entries: readonly JournalEntry[]
+): Map<string, WeightEntry | undefined> {
+  const weights = listWeightEntries(entries)
+  return new Map(weights.map((weight, index) => [weight.id, weights[index - 1]]))
+}
+
 export function getWeightSystem(unit: WeightUnit): WeightSystem {
   return unit === 'kg' || unit === 'g' ? 'metric' : 'imperial'
 }

@@ -1,4 +1,5 @@
-import type { JournalEntry, WeightSystem } from '@/domain/schemas'
+import type { JournalEntry, MilestoneEntry, WeightEntry, WeightSystem } from '@/domain/schemas'
+import { getCalendarDate } from '@/domain/timestamps'
 import {
   convertWeight,
   getTypedQuantities,
@@ -8,27 +9,61 @@ import {
   type Weight,
 } from '@/domain/weight'
 
-import { journal } from './en/journal'
+import { formatDuration } from './ages'
+import { strings } from './strings'
 
 const weightFormat = new Intl.NumberFormat(undefined, {
   maximumFractionDigits: MAX_WEIGHT_DECIMAL_COUNT,
   useGrouping: false,
 })
 
-function formatQuantities(quantities: readonly Quantity[]): string {
-  return quantities.map(({ value, unit }) => `${weightFormat.format(value)} ${unit}`).join(' ')
+export function formatWeightNumber(value: number): string {
+  return weightFormat.format(value)
 }
 
-/** Formats a computed weight, such as a difference: "350 g", "4.1 kg" or "9 lb 0.6 oz". */
-export function formatGrams(grams: number, system: WeightSystem): string {
-  return formatQuantities(convertWeight(grams, system))
+function formatQuantities(quantities: readonly Quantity[]): string {
+  return quantities.map(({ value, unit }) => `${formatWeightNumber(value)} ${unit}`).join(' ')
 }
 
 /** Formats the numbers that the owner typed, unless they are in the other system. */
 export function formatWeight(weight: Weight, system: WeightSystem): string {
   return getWeightSystem(weight.inputUnit) === system
     ? formatQuantities(getTypedQuantities(weight))
-    : formatGrams(weight.weightGrams, system)
+    : formatQuantities(convertWeight(weight.weightGrams, system))
+}
+
+/** Formats "up 350 g", "down 2 oz" or "no change". */
+export function formatWeightChange(
+  previous: Weight,
+  current: Weight,
+  system: WeightSystem
+): string {
+  const { formatGain, formatLoss, unchanged } = strings.journal.weight
+  const changeGrams = current.weightGrams - previous.weightGrams
+  const quantities = convertWeight(Math.abs(changeGrams), system)
+  if (quantities.every(({ value }) => value === 0)) return unchanged
+  return (changeGrams > 0 ? formatGain : formatLoss)(formatQuantities(quantities))
+}
+
+/** Formats "up 350 g in 21 days", without the duration for two weights of one day. */
+export function formatWeightTrend(
+  previous: WeightEntry,
+  current: WeightEntry,
+  system: WeightSystem
+): string {
+  const change = formatWeightChange(previous, current, system)
+  if (getCalendarDate(previous.occurredAt) === getCalendarDate(current.occurredAt)) return change
+  const duration = formatDuration(previous.occurredAt, current.occurredAt)
+  return strings.journal.weight.formatChangeIn(change, duration)
+}
+
+export function getMilestoneName({ title, milestoneType }: MilestoneEntry): string {
+  return title ?? strings.journal.milestoneNames[milestoneType]
+}
+
+/** Returns the note, and the name of a first. */
+export function getEntrySearchText(entry: JournalEntry): string | null {
+  return entry.kind === 'milestone' ? `${getMilestoneName(entry)} ${entry.note ?? ''}` : entry.note
 }
 
 /** Formats "First purr" or "900 g". The title of a note is its whole text. */
@@ -39,6 +74,6 @@ export function formatEntryTitle(entry: JournalEntry, system: WeightSystem): str
     case 'weight':
       return formatWeight(entry, system)
     case 'milestone':
-      return entry.title ?? journal.milestoneNames[entry.milestoneType]
+      return getMilestoneName(entry)
   }
 }

@@ -18,7 +18,15 @@ export const formatLongDate = createFormatter({ day: 'numeric', month: 'long', y
 export const formatShortDate = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' })
 export const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' })
 export const formatMonth = createFormatter({ month: 'long', year: 'numeric' })
+export const formatShortMonthName = createFormatter({ month: 'short' })
+export const formatYear = createFormatter({ year: 'numeric' })
 export const formatTime = createFormatter({ hour: 'numeric', minute: '2-digit' })
+
+/** Omits the year when it is that of `today`. */
+export function formatRecentDate(dateOrTimestamp: string, today: string): string {
+  const isCurrentYear = formatYear(dateOrTimestamp) === formatYear(today)
+  return isCurrentYear ? formatDayAndMonth(dateOrTimestamp) : formatShortDate(dateOrTimestamp)
+}
 
 const numberFormat = new Intl.NumberFormat()
 

@@ -1,7 +1,7 @@
 import type { Shape } from '@/domain/schemas'
 import { getEpochDay } from '@/domain/timestamps'
 
-import { formatDayAndMonth, formatShortDate, formatTime } from './formats'
+import { formatRecentDate, formatTime } from './formats'
 import { strings } from './strings'
 
 /** Returns a shape's label or its type, and the name of the bare floor for no shape. */
@@ -22,8 +22,7 @@ export function formatRelativeDay(dateOrTimestamp: string, today: string): strin
   const dayCount = getEpochDay(today) - getEpochDay(dateOrTimestamp)
   if (dayCount === 0) return strings.time.today
   if (dayCount === 1) return strings.time.yesterday
-  const isCurrentYear = dateOrTimestamp.startsWith(today.slice(0, 'YYYY'.length))
-  return isCurrentYear ? formatDayAndMonth(dateOrTimestamp) : formatShortDate(dateOrTimestamp)
+  return formatRecentDate(dateOrTimestamp, today)
 }
 
 export function formatLogTime(loggedAt: string, today: string): string {

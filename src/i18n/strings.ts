@@ -5,6 +5,7 @@ import { camera } from './en/camera'
 import { cats } from './en/cats'
 import { common, errors, progress, time } from './en/common'
 import { comparison } from './en/comparison'
+import { journal } from './en/journal'
 import { licenses } from './en/licenses'
 import { photoChanges } from './en/photo-changes'
 import { photoImport } from './en/photo-import'
@@ -27,6 +28,7 @@ export const strings = {
   comparison,
   errors,
   photoChanges,
+  journal,
   licenses,
   photoImport,
   playback,

@@ -12,6 +12,7 @@ import { CameraScreen } from '@/screens/CameraScreen'
 import { CatFormScreen } from '@/screens/CatFormScreen'
 import { CatListScreen } from '@/screens/CatListScreen'
 import { ComparisonScreen } from '@/screens/ComparisonScreen'
+import { GrowthScreen } from '@/screens/GrowthScreen'
 import { LicensesScreen } from '@/screens/LicensesScreen'
 import { PhotoCropScreen } from '@/screens/PhotoCropScreen'
 import { PhotoImportScreen } from '@/screens/PhotoImportScreen'
@@ -54,6 +55,7 @@ export function RootNavigator(): JSX.Element {
       >
         <Stack.Screen name="CatList" component={CatListScreen} />
         <Stack.Screen name="CatDetail" component={CatTabs} />
+        <Stack.Screen name="Growth" component={GrowthScreen} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
         <Stack.Screen name="BookBuilder" component={BookBuilderScreen} />
         <Stack.Screen name="Room" component={RoomScreen} />

@@ -20,6 +20,7 @@ export type RootStackParamList = {
   /** Without `photoIds` it plays every photo. */
   Playback: { catId: string; photoIds?: string[] }
   /** `earlierPhotoId` is paired with the latest photo. The default is the first photo. */
+  Growth: { catId: string }
   Comparison: { catId: string; earlierPhotoId?: string }
   PhotoImport: { catId: string; pickedPhotos: PickedPhoto[] }
   /** Aligns those of the photos that have not been tried yet, then shows the result for all. */

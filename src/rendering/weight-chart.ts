@@ -8,8 +8,8 @@ import {
   type WeightChart,
   type WeightChartOptions,
 } from '@/domain/weight-chart'
-import { journal } from '@/i18n/en/journal'
 import { formatDayAndMonth, formatNumber, formatShortDate } from '@/i18n/formats'
+import { strings } from '@/i18n/strings'
 import type { FontSet } from '@/services/fonts'
 
 import { drawSvgPath, drawWithPaint } from './primitives'
@@ -34,7 +34,7 @@ function formatWeightTicks({ unit, ticks }: WeightChart['weightAxis']): ChartTic
 
 function formatTimeTicks(axis: WeightChart['timeAxis']): ChartTick<string>[] {
   if (axis.type === 'age') {
-    const unitName = journal.ageUnits[axis.unit]
+    const unitName = strings.journal.ageUnits[axis.unit]
     return axis.ticks.map(({ position, value }, index) => ({
       position,
       value: index === 0 ? `${formatNumber(value)} ${unitName}` : formatNumber(value),

@@ -1,52 +1,66 @@
-import { useCallback, type JSX } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useCallback, useMemo, type JSX } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { AlignmentPrompt } from '@/components/alignment/AlignmentPrompt'
 import { MascotPrints } from '@/components/cats/MascotPrints'
-import { usePhotoPicker } from '@/components/import/use-photo-picker'
-import { TimelineList } from '@/components/photos/TimelineList'
+import { useEntrySheets } from '@/components/journal/use-entry-sheets'
+import { FilterBar } from '@/components/timeline/FilterBar'
+import { getNoMatchMessage } from '@/components/timeline/FinderSheet'
+import { TimelineList } from '@/components/timeline/TimelineList'
+import { TimelineToolbar } from '@/components/timeline/TimelineToolbar'
+import { useJournalMenu } from '@/components/timeline/use-journal-menu'
+import { useTimelineMonths } from '@/components/timeline/use-timeline-months'
+import { useTimelineView } from '@/components/timeline/use-timeline-view'
 import { Button } from '@/components/ui/Button'
-import { Chip } from '@/components/ui/Chip'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { FloatingButton } from '@/components/ui/FloatingButton'
-import { IconButton } from '@/components/ui/IconButton'
+import { IconBadge } from '@/components/ui/Icon'
+import { getCatEntries } from '@/domain/library'
 import type { Photo } from '@/domain/schemas'
-import { useAppContext, useAppState } from '@/hooks/use-app-context'
+import { isFilterActive } from '@/domain/timeline-filter'
+import { useAppState, useServices } from '@/hooks/use-app-context'
+import { useAsyncAction } from '@/hooks/use-async-action'
 import { useCatTimeline } from '@/hooks/use-records'
 import { strings } from '@/i18n/strings'
 import type { CatTabScreenProps } from '@/navigation/types'
-import { setViewPreferences } from '@/store/settings-actions'
-import { spacing } from '@/theme/tokens'
-
-/** The window width, at a font scale of 1, below which the chips fit only without icons. */
-const MIN_WIDTH_FOR_CHIP_ICONS = 340
 
 export function TimelineScreen({ navigation, route }: CatTabScreenProps<'Timeline'>): JSX.Element {
   const { catId } = route.params
-  const context = useAppContext()
-  const { cat, photos, dayOneDate } = useCatTimeline(catId)
-  const layout = useAppState(state => state.settings.timelineLayout)
-  const { width, fontScale } = useWindowDimensions()
-  const hasChipIcons = width / fontScale >= MIN_WIDTH_FOR_CHIP_ICONS
-  const toggleLayout = (): void =>
-    setViewPreferences(context, { timelineLayout: layout === 'list' ? 'grid' : 'list' })
-  const photoPicker = usePhotoPicker(pickedPhotos =>
-    navigation.navigate('PhotoImport', { catId, pickedPhotos })
+  const { haptics } = useServices()
+  const timeline = useCatTimeline(catId)
+  const { cat, photos, today } = timeline
+  const entries = useAppState(state => getCatEntries(state.library, catId))
+  const view = useTimelineView({ photos, entries })
+  const matches = useTimelineMonths({ photos, entries }, view.filter)
+  const isFiltered = isFilterActive(view.filter)
+  const filteredPhotoIds = useMemo(
+    () => (isFiltered ? matches.photos.map(photo => photo.id) : undefined),
+    [isFiltered, matches.photos]
   )
-  const openCamera = (): void => navigation.navigate('Camera', { catId })
+  const editEntry = useAsyncAction(useEntrySheets(cat).showEditSheet)
+  const { openMenu, photoPicker } = useJournalMenu(cat, {
+    onEntryAdded: view.revealEntry,
+    onImportStart: view.clearFilter,
+  })
+
+  const openCamera = (): void => {
+    view.clearFilter()
+    navigation.navigate('Camera', { catId })
+  }
   const openViewer = useCallback(
-    (photo: Photo) => navigation.navigate('PhotoViewer', { catId, photoId: photo.id }),
-    [catId, navigation]
+    (photo: Photo) =>
+      navigation.navigate('PhotoViewer', { catId, photoId: photo.id, photoIds: filteredPhotoIds }),
+    [catId, filteredPhotoIds, navigation]
   )
   const startSelection = useCallback(
     (photo: Photo) => {
-      context.services.haptics.play('selection')
+      haptics.play('selection')
       navigation.navigate('PhotoSelection', { catId, initialPhotoId: photo.id })
     },
-    [catId, context, navigation]
+    [catId, haptics, navigation]
   )
 
-  if (photos.length === 0) {
+  if (photos.length === 0 && entries.length === 0) {
     const { title, formatMessage, action } = strings.timeline.empty
     return (
       <EmptyState
@@ -61,62 +75,62 @@ export function TimelineScreen({ navigation, route }: CatTabScreenProps<'Timelin
           isBusy={photoPicker.isRunning}
           onPress={photoPicker.run}
         />
+        <Button variant="text" label={strings.journal.add} onPress={openMenu} />
       </EmptyState>
     )
   }
 
   return (
     <View style={styles.screen}>
-      <View style={styles.toolbar}>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.chips}
-        >
-          <Chip
-            icon={hasChipIcons ? 'play' : undefined}
-            label={strings.timeline.play}
-            onPress={() => navigation.navigate('Playback', { catId })}
-          />
-          <Chip
-            icon={hasChipIcons ? 'check-circle-outline' : undefined}
-            label={strings.timeline.select}
-            onPress={() => navigation.navigate('PhotoSelection', { catId })}
-          />
-          <Chip
-            icon={hasChipIcons ? 'image-plus-outline' : undefined}
-            label={strings.photoImport.chip}
-            isDisabled={photoPicker.isRunning}
-            onPress={photoPicker.run}
-          />
-        </ScrollView>
-        <IconButton
-          icon={layout === 'list' ? 'view-grid-outline' : 'view-agenda-outline'}
-          label={layout === 'list' ? strings.timeline.showGrid : strings.timeline.showList}
-          onPress={toggleLayout}
+      <TimelineToolbar
+        catId={catId}
+        hasPhotos={photos.length > 0}
+        filteredPhotoIds={filteredPhotoIds}
+        layout={view.layout}
+        onToggleLayout={view.toggleLayout}
+      />
+      {isFiltered && (
+        <FilterBar
+          filter={view.filter}
+          matchCount={matches.photos.length + matches.entries.length}
+          onEdit={() => view.openFinder(today)}
+          onClear={view.clearFilter}
         />
-      </View>
-      <TimelineList
-        cat={cat}
-        photos={photos}
-        dayOneDate={dayOneDate}
-        layout={layout}
-        header={<AlignmentPrompt catId={catId} photos={photos} />}
-        onPress={openViewer}
-        onLongPress={startSelection}
-      />
-      <FloatingButton
-        icon="camera"
-        label={strings.timeline.camera}
-        isLabelVisible
-        onPress={openCamera}
-      />
+      )}
+      {matches.months.length === 0 ? (
+        <EmptyState
+          illustration={<IconBadge name="magnify" size={72} />}
+          title={strings.timeline.finder.noMatches.title}
+          message={getNoMatchMessage(view.filter)}
+          action={{ label: strings.timeline.finder.showAll, onPress: view.clearFilter }}
+        />
+      ) : (
+        <>
+          <TimelineList
+            timeline={timeline}
+            entries={entries}
+            months={matches.months}
+            layout={view.layout}
+            scrollRequest={view.scrollRequest}
+            header={isFiltered ? null : <AlignmentPrompt catId={catId} photos={photos} />}
+            onPress={openViewer}
+            onLongPress={startSelection}
+            onPressMonth={month => view.openFinder(month.startDate)}
+            onPressEntry={editEntry.run}
+          />
+          <FloatingButton
+            icon="camera"
+            label={strings.timeline.camera}
+            isLabelVisible
+            onPress={openCamera}
+            secondaryAction={{ icon: 'plus', label: strings.journal.add, onPress: openMenu }}
+          />
+        </>
+      )}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  toolbar: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
-  chips: { gap: spacing.sm, paddingLeft: spacing.lg },
 })

@@ -8,7 +8,14 @@ export const ENTRY_KIND_ICONS = {
   milestone: 'star-four-points-outline',
 } as const
 
-const MILESTONE_ICONS = {
+/** The colors of a slip, which are the same in every theme. */
+export const ENTRY_COLORS = {
+  note: { paper: '#FFEDE7', stamp: '#5F6673' },
+  weight: { paper: '#E1F0FA', stamp: '#2B6F94' },
+  milestone: { paper: '#FFF3C4', stamp: '#C23A24' },
+} as const
+
+export const MILESTONE_ICONS = {
   cameHome: 'home-heart',
   purr: 'waveform',
   solidFood: 'bowl-mix-outline',

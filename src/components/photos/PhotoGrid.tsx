@@ -21,11 +21,10 @@ interface PhotoGridProps extends PhotoPressHandlers {
   /** The photo to scroll to at first. */
   initialPhotoId?: string
   header?: ReactElement | null
-  bottomPadding?: number
 }
 
 export function PhotoGrid(props: PhotoGridProps): JSX.Element {
-  const { photos, selectedIds, initialPhotoId, header, bottomPadding, ...tileProps } = props
+  const { photos, selectedIds, initialPhotoId, header, ...tileProps } = props
   const listRef = useScrollToNewest<Photo>(photos)
   const newestFirst = useMemo(() => photos.slice().reverse(), [photos])
   const initialIndex = useMemo(
@@ -46,14 +45,12 @@ export function PhotoGrid(props: PhotoGridProps): JSX.Element {
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      contentContainerStyle={{
-        paddingHorizontal: GRID_PADDING,
-        paddingBottom: bottomPadding ?? spacing.lg,
-      }}
+      contentContainerStyle={styles.content}
     />
   )
 }
 
 const styles = StyleSheet.create({
+  content: { paddingHorizontal: GRID_PADDING, paddingBottom: spacing.lg },
   header: { marginHorizontal: -GRID_PADDING },
 })

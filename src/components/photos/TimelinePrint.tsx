@@ -44,5 +44,5 @@ export const TimelinePrint = memo(function TimelinePrint(props: TimelinePrintPro
 })
 
 const styles = StyleSheet.create({
-  print: { alignSelf: 'center', marginTop: spacing.xl - 2, marginBottom: spacing.md },
+  print: { alignSelf: 'center', marginTop: spacing.lg, marginBottom: spacing.md },
 })

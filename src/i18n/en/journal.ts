@@ -1,4 +1,47 @@
 export const journal = {
+  add: 'Add to the journal',
+  formatAddTitle: (name: string): string => `Add to ${name}’s journal`,
+  kindLabel: 'Kind of entry',
+  kindNames: { note: 'Note', weight: 'Weight', milestone: 'A first' },
+  editTitles: { note: 'Edit note', weight: 'Edit weight', milestone: 'Edit this first' },
+  savedMessages: { note: 'Note saved', weight: 'Weight saved', milestone: 'First saved' },
+  deletedMessages: { note: 'Note deleted', weight: 'Weight deleted', milestone: 'First deleted' },
+  date: 'Date',
+  note: {
+    label: 'Note',
+    placeholder: 'What happened?',
+    optionalPlaceholder: 'Add a note (optional)',
+    required: 'Write a few words first.',
+  },
+  weight: {
+    unitLabel: 'Unit',
+    fieldLabels: { kg: 'Kilograms', g: 'Grams', lb: 'Pounds', oz: 'Ounces' },
+    formatPrevious: (weight: string, date: string): string => `Last time: ${weight} on ${date}`,
+    errors: {
+      empty: 'Enter a weight.',
+      notNumber: 'Enter only a number, such as 4.1.',
+      invalidOunces: 'With ounces, use whole pounds and fewer than 16 ounces.',
+    },
+    outOfRange: {
+      metric: 'Enter a weight between 30 g and 20 kg.',
+      imperial: 'Enter a weight between 1.1 oz and 44 lb.',
+    },
+    formatGramsQuestion: (weight: string): string =>
+      `That’s too heavy in kilograms. Did you mean ${weight}?`,
+    formatSaveAs: (weight: string): string => `Save as ${weight}`,
+    formatGain: (amount: string): string => `up ${amount}`,
+    formatLoss: (amount: string): string => `down ${amount}`,
+    unchanged: 'no change',
+    formatChangeIn: (change: string, duration: string): string => `${change} in ${duration}`,
+    formatChangeSince: (change: string, date: string): string => `${change} since ${date}`,
+  },
+  milestone: {
+    required: 'Choose a first, or Other to name your own.',
+    change: 'Change',
+    titleLabel: 'Name of this first',
+    titlePlaceholder: 'First snow',
+    titleRequired: 'Give this first a name.',
+  },
   milestoneNames: {
     cameHome: 'Came home',
     purr: 'First purr',
@@ -15,4 +58,21 @@ export const journal = {
     custom: 'Other',
   },
   ageUnits: { day: 'd', week: 'wk', month: 'mo', year: 'yr' },
+  growth: {
+    title: 'Growth',
+    noWeights: {
+      title: 'No weights yet',
+      formatMessage: (name: string): string => `Weigh ${name} now and then to draw the curve.`,
+    },
+    addWeight: 'Add a weight',
+    formatWeighedOn: (date: string): string => `on ${date}`,
+    oneWeightHint: 'Add another weight to see the curve.',
+    formatChartLabel: (firstWeight: string, latestWeight: string): string =>
+      `Weight chart, from ${firstWeight} to ${latestWeight}. Every weight is listed below.`,
+    milestones: 'Firsts',
+    noMilestones: 'Keep the day of each first. Pick one to start.',
+    weights: 'Weights',
+    systemLabel: 'Show weights in',
+    systemNames: { metric: 'kg', imperial: 'lb' },
+  },
 }

@@ -1,3 +1,5 @@
+import { formatCount } from '../formats'
+
 export const timeline = {
   camera: 'Camera',
   play: 'Play',
@@ -6,6 +8,25 @@ export const timeline = {
   showList: 'Show as list',
   photoMissing: 'Photo missing',
   choosePhoto: 'Choose a photo',
+  finder: {
+    hint: 'Opens the months, filters and search',
+    search: 'Search captions and notes',
+    clearSearch: 'Clear the search',
+    clearFilter: 'Clear the filter',
+    showAll: 'Show everything',
+    year: 'Year',
+    categoryNames: { all: 'All', favorites: 'Favorites', milestones: 'Firsts' },
+    formatGoTo: (month: string): string => `Go to ${month}`,
+    formatQuery: (query: string): string => `“${query}”`,
+    formatMatchCount: (count: number): string => formatCount(count, 'result'),
+    formatShowMatches: (count: number): string => `Show ${formatCount(count, 'result')}`,
+    noMatches: {
+      title: 'Nothing found',
+      search: 'No caption or note has those words. Try fewer, or others.',
+      favorites: 'Open a photo and tap its heart to make it a favorite.',
+      milestones: 'Tap + in the timeline to add a first, such as the first purr.',
+    },
+  },
   empty: {
     title: 'Take the first photo',
     formatMessage: (name: string): string =>

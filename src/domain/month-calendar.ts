@@ -1,0 +1,64 @@
+import { getCalendarDate, getEpochDay, getEpochDayDate } from './timestamps'
+
+/** The months of the device's calendar, which need not be the Gregorian ones. */
+export interface MonthCalendar {
+  /** Returns the `YYYY-MM-DD` day on which the month of a calendar date or a timestamp starts. */
+  getMonthStart(dateOrTimestamp: string): string
+  /** Returns the first day of each month in the year of `date`, in order. */
+  listMonthStarts(date: string): string[]
+}
+
+interface CalendarFormatters {
+  formatMonth: (date: string) => string
+  formatYear: (date: string) => string
+}
+
+const MAX_MONTH_DAY_COUNT = 31
+
+function addDays(date: string, dayCount: number): string {
+  return getEpochDayDate(getEpochDay(date) + dayCount)
+}
+
+/**
+ * Finds a month's start as the first day that has its label, because Hermes has no calendar
+ * arithmetic, and some calendars do not write their days in digits.
+ */
+function findMonthStart(date: string, formatMonth: (date: string) => string): string {
+  const label = formatMonth(date)
+  let low = getEpochDay(date) - (MAX_MONTH_DAY_COUNT - 1)
+  let high = getEpochDay(date)
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2)
+    if (formatMonth(getEpochDayDate(middle)) === label) high = middle
+    else low = middle + 1
+  }
+  return getEpochDayDate(low)
+}
+
+export function createMonthCalendar(formatters: CalendarFormatters): MonthCalendar {
+  const { formatMonth, formatYear } = formatters
+  const monthStartsByDate = new Map<string, string>()
+
+  function getMonthStart(dateOrTimestamp: string): string {
+    const date = getCalendarDate(dateOrTimestamp)
+    const monthStart = monthStartsByDate.get(date) ?? findMonthStart(date, formatMonth)
+    monthStartsByDate.set(date, monthStart)
+    return monthStart
+  }
+
+  function listMonthStarts(date: string): string[] {
+    const year = formatYear(date)
+    let monthStart = getMonthStart(date)
+    while (formatYear(addDays(monthStart, -1)) === year) {
+      monthStart = getMonthStart(addDays(monthStart, -1))
+    }
+    const monthStarts = []
+    do {
+      monthStarts.push(monthStart)
+      monthStart = getMonthStart(addDays(monthStart, MAX_MONTH_DAY_COUNT))
+    } while (formatYear(monthStart) === year)
+    return monthStarts
+  }
+
+  return { getMonthStart, listMonthStarts }
+}

@@ -1,0 +1,5 @@
+import { createMonthCalendar } from '@/domain/month-calendar'
+
+import { formatMonth, formatYear } from './formats'
+
+export const deviceCalendar = createMonthCalendar({ formatMonth, formatYear })
