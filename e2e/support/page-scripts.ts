@@ -16,6 +16,7 @@ export async function waitUntilSettled(): Promise<void> {
     frameCount = 0
   }
   const isBusy = () =>
+    document.querySelector('[data-testid="sheet-touch-blocker"]') !== null ||
     document.fonts.status === 'loading' ||
     window.purrlapse?.standIns.images.activeConversionCount > 0 ||
     [...document.images].some(

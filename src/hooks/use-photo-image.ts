@@ -14,18 +14,21 @@ interface PhotoImageState {
 
 /** Loads a stored photo for Skia. The caller disposes each image that it receives. */
 export function usePhotoImage(photoId: string): PhotoImageState {
-  const { files } = useServices()
+  const { files, logger } = useServices()
   const [result, setResult] = useState<{ photoId: string; image: SkImage | null } | null>(null)
 
   useEffect(() => {
     let isCurrent = true
     void loadImage(files, getPhotoUri(files, photoId))
-      .catch(() => null)
+      .catch((error: unknown) => {
+        logger.logError('loadPhotoImage', error)
+        return null
+      })
       .then(image => (isCurrent ? setResult({ photoId, image }) : image?.dispose()))
     return () => {
       isCurrent = false
     }
-  }, [files, photoId])
+  }, [files, logger, photoId])
 
   if (result?.photoId !== photoId) return { image: null, isUnreadable: false }
   return { image: result.image, isUnreadable: result.image === null }

@@ -21,15 +21,11 @@ export function createSerialQueue(): SerialQueue {
   return {
     run(task) {
       const result = lastTask.then(task)
-      lastTask = result.catch(ignoreError)
+      // The caller receives the rejection through `result`.
+      lastTask = result.catch(() => undefined)
       return result
     },
   }
-}
-
-/** The rejection handler for best-effort work, such as cleanup after another failure. */
-export function ignoreError(): void {
-  return undefined
 }
 
 export function waitMilliseconds(durationMs: number): Promise<void> {

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState, type JSX, type ReactNode } from 'r
 import { PixelRatio, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 
 import type { Size } from '@/domain/geometry'
+import { useServices } from '@/hooks/use-app-context'
 import { createImageUriCache } from '@/rendering/image-uri-cache'
 
 interface OffscreenImageProps extends Size {
@@ -25,6 +26,7 @@ const cache = createImageUriCache(MAX_CACHED_CHARACTER_COUNT)
  */
 export function OffscreenImage(props: OffscreenImageProps): JSX.Element {
   const { width, height, cacheKey, render, fallback, style } = props
+  const { logger } = useServices()
   const pixelSize = {
     width: PixelRatio.getPixelSizeForLayoutSize(width),
     height: PixelRatio.getPixelSizeForLayoutSize(height),
@@ -41,12 +43,15 @@ export function OffscreenImage(props: OffscreenImageProps): JSX.Element {
   useEffect(() => {
     const controller = new AbortController()
     void loadUri(sizedKey, controller.signal)
-      .catch(() => null)
+      .catch((error: unknown) => {
+        if (!controller.signal.aborted) logger.logError('renderOffscreenImage', error)
+        return null
+      })
       .then(uri => {
         if (!controller.signal.aborted) setLoadedUri(uri)
       })
     return () => controller.abort()
-  }, [sizedKey])
+  }, [logger, sizedKey])
 
   const uri = cache.getCachedUri(sizedKey) ?? loadedUri
   return (
