@@ -76,7 +76,7 @@ export function AlignmentStep(props: AlignmentStepProps): JSX.Element {
     <>
       {stepIndex > 0 && (
         <IconButton
-          icon="arrow-u-left-top"
+          icon="skip-previous"
           label={strings.alignment.previous}
           isDisabled={isLocked || save.isRunning}
           onPress={goToPrevious.run}
