@@ -130,6 +130,23 @@ test('resumes only the queued photos at launch', async () => {
   await waitFor(async () => expect(await readStatuses()).toEqual(['none', 'automatic']))
 })
 
+test('finishes after the app stops at any write of a run', async () => {
+  await seedKittens([{}])
+  const initialWriteCount = services.disk.writeCount
+  await alignAll()
+  const writeCount = services.disk.writeCount - initialWriteCount
+
+  for (let writeNumber = 1; writeNumber <= writeCount; writeNumber++) {
+    await seedKittens([{}])
+    services.disk.stopAtWrite(writeNumber)
+    await Promise.allSettled([alignAll()])
+    context = await restartStore(services)
+    await alignAll()
+
+    expect(await readStatuses()).toEqual(['automatic'])
+  }
+})
+
 test('detects each photo once when a task joins the resumed one', async () => {
   await seedKittens([{ alignmentStatus: 'queued' }, { alignmentStatus: 'queued' }])
 

@@ -10,6 +10,8 @@ import {
 } from '../../../testing/backup'
 import { createBook, createId, seedPhoto, restartStore } from '../../../testing/library'
 import { FAULTS, runWithEachFault } from '../../../testing/write-faults'
+import { dismissAlignmentPrompt, saveAlignment } from '../alignment-actions'
+import { setAutoAlignmentEnabled } from '../auto-alignment-actions'
 import { deleteBook, saveBook } from '../book-actions'
 import { addCat, deleteCat, updateCat } from '../cat-actions'
 import {
@@ -57,7 +59,10 @@ const ATOMIC_OPERATIONS = {
     updatePhoto(context, photos[0], () => ({ takenAt: TIMESTAMP })),
   'rotate a photo': ({ context, photos }) => rotatePhoto(context, photos[0]),
   'align a photo': ({ context, photos }) =>
-    updatePhoto(context, photos[0], () => ({ alignment: ALIGNMENT })),
+    saveAlignment(context, photos[0], { alignment: ALIGNMENT, rotationDegrees: 90 }),
+  'turn automatic alignment off': ({ context }) => setAutoAlignmentEnabled(context, false),
+  'dismiss the alignment prompt': ({ context, cat, photos }) =>
+    dismissAlignmentPrompt(context, cat.id, photos),
   'delete a cover photo': ({ context, photos }) => deletePhotos(context, [photos[0].id]),
   'put a photo back': ({ context, deletedPhoto }) => undeletePhotos(context, [deletedPhoto.id]),
   'purge a photo': ({ context, deletedPhoto }) => purgeDeletedPhotos(context, [deletedPhoto.id]),
