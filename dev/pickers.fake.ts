@@ -33,6 +33,8 @@ export class FakePhotoPicker implements PhotoPicker {
       fileName: photo.fileName ?? null,
       exifDateTime: photo.exifDateTime ?? null,
       exifOffset: photo.exifOffset ?? null,
+      exifDigitizedDateTime: photo.exifDigitizedDateTime ?? null,
+      exifModifiedDateTime: photo.exifModifiedDateTime ?? null,
     }))
   }
 }

@@ -1,4 +1,4 @@
-import { load as loadExifTags } from 'exifreader'
+import { load as loadExifTags, type ExifTags } from 'exifreader'
 
 import type { DocumentPicker, PhotoPicker, PickedPhoto } from '@/services/pickers'
 
@@ -18,16 +18,12 @@ function chooseFiles(options: { accept: string; multiple: boolean }): Promise<Fi
   }).finally(() => input.remove())
 }
 
-async function readExifDate(file: Blob): Promise<Pick<PickedPhoto, 'exifDateTime' | 'exifOffset'>> {
+async function readExifTags(file: Blob): Promise<ExifTags | undefined> {
   try {
-    const { exif } = loadExifTags(await file.arrayBuffer(), { expanded: true })
-    return {
-      exifDateTime: exif?.DateTimeOriginal?.description ?? null,
-      exifOffset: exif?.OffsetTimeOriginal?.description ?? null,
-    }
+    return loadExifTags(await file.arrayBuffer(), { expanded: true }).exif
   } catch {
     // A file that is not an image has no date; the image processor reports it.
-    return { exifDateTime: null, exifOffset: null }
+    return undefined
   }
 }
 
@@ -44,7 +40,15 @@ export function createPhotoPicker(files: BrowserFileStorage): PhotoPicker {
       const photos: PickedPhoto[] = []
       for (const file of chosenFiles.slice(0, maxCount)) {
         const uri = await copyToCache(files, file)
-        photos.push({ uri, fileName: file.name, ...(await readExifDate(file)) })
+        const tags = await readExifTags(file)
+        photos.push({
+          uri,
+          fileName: file.name,
+          exifDateTime: tags?.DateTimeOriginal?.description ?? null,
+          exifOffset: tags?.OffsetTimeOriginal?.description ?? null,
+          exifDigitizedDateTime: tags?.DateTimeDigitized?.description ?? null,
+          exifModifiedDateTime: tags?.DateTime?.description ?? null,
+        })
       }
       return photos
     },

@@ -5,67 +5,106 @@ import type { FileStorage } from '@/services/files'
 import type { ImageFile } from '@/services/images'
 import { createTemporaryUri } from '@/storage/cache-files'
 import { writeFile } from '@/storage/file-writes'
+import { readPngOrientation, validatePickedImage, type ImageHeader } from '@/storage/picked-images'
 import { paperColors } from '@/theme/colors'
 
 import { loadImage, renderJpeg } from './offscreen'
 
-/** The first four bytes of PNG, WebP and GIF files, which can have transparent pixels. */
-const ALPHA_FORMAT_SIGNATURES = ['\x89PNG', 'RIFF', 'GIF8']
+const ALPHA_FORMATS = ['png', 'webp', 'gif']
 /** Skia reads the whole file and decodes it at full size, so these limits bound its memory. */
 const MAX_FLATTENED_BYTE_COUNT = 50 * 2 ** 20
 const MAX_FLATTENED_PIXEL_COUNT = 25_000_000
 
-async function isAlphaFormat(files: FileStorage, uri: string): Promise<boolean> {
-  const reader = await files.openReader(uri)
-  try {
-    const signature = String.fromCharCode(...(await reader.readRange(0, 4)))
-    return ALPHA_FORMAT_SIGNATURES.includes(signature)
-  } finally {
-    reader.close()
-  }
+/** The image is rotated clockwise, and then mirrored left to right. */
+interface OrientationTransform {
+  rotationDegrees: number
+  isMirrored: boolean
+}
+
+const NO_TRANSFORM: OrientationTransform = { rotationDegrees: 0, isMirrored: false }
+const TRANSFORMS_BY_ORIENTATION: Record<number, OrientationTransform> = {
+  2: { rotationDegrees: 0, isMirrored: true },
+  3: { rotationDegrees: 180, isMirrored: false },
+  4: { rotationDegrees: 180, isMirrored: true },
+  5: { rotationDegrees: 90, isMirrored: true },
+  6: { rotationDegrees: 90, isMirrored: false },
+  7: { rotationDegrees: 270, isMirrored: true },
+  8: { rotationDegrees: 270, isMirrored: false },
 }
 
 /** Returns null unless the file has an alpha channel and is within the limits. */
-async function loadTransparentImage(files: FileStorage, uri: string): Promise<SkImage | null> {
+async function loadTransparentImage(
+  files: FileStorage,
+  uri: string,
+  { type, width, height }: ImageHeader
+): Promise<SkImage | null> {
   const byteCount = files.getInfo(uri)?.byteCount ?? 0
-  if (byteCount > MAX_FLATTENED_BYTE_COUNT || !(await isAlphaFormat(files, uri))) return null
+  if (byteCount > MAX_FLATTENED_BYTE_COUNT || width * height > MAX_FLATTENED_PIXEL_COUNT)
+    return null
+  if (!ALPHA_FORMATS.includes(type)) return null
   // Only the header is parsed until the image is drawn.
   const image = await loadImage(files, uri)
-  const { alphaType, width, height } = image.getImageInfo()
-  if (alphaType !== AlphaType.Opaque && width * height <= MAX_FLATTENED_PIXEL_COUNT) return image
+  if (image.getImageInfo().alphaType !== AlphaType.Opaque) return image
   image.dispose()
   return null
+}
+
+/** Skia applies the EXIF orientation of every format but PNG. Damaged EXIF data counts as none. */
+async function readOrientationTransform(
+  { files, logger }: Services,
+  uri: string,
+  { type }: ImageHeader
+): Promise<OrientationTransform> {
+  if (type !== 'png') return NO_TRANSFORM
+  try {
+    return TRANSFORMS_BY_ORIENTATION[await readPngOrientation(files, uri)] ?? NO_TRANSFORM
+  } catch (error) {
+    logger.logError('readPngOrientation', error)
+    return NO_TRANSFORM
+  }
 }
 
 async function flattenImage(
   services: Services,
   image: SkImage,
+  { rotationDegrees, isMirrored }: OrientationTransform,
   maxSize: number
 ): Promise<ImageFile> {
   const scale = Math.min(1, maxSize / Math.max(image.width(), image.height()))
-  const width = Math.max(1, Math.round(image.width() * scale))
-  const height = Math.max(1, Math.round(image.height() * scale))
-  const bytes = renderJpeg({ width, height }, canvas => {
+  const scaledWidth = Math.max(1, Math.round(image.width() * scale))
+  const scaledHeight = Math.max(1, Math.round(image.height() * scale))
+  const size =
+    rotationDegrees % 180 === 0
+      ? { width: scaledWidth, height: scaledHeight }
+      : { width: scaledHeight, height: scaledWidth }
+  const bytes = renderJpeg(size, canvas => {
     canvas.drawColor(Skia.Color(paperColors.white))
-    canvas.scale(width / image.width(), height / image.height())
+    canvas.translate(size.width / 2, size.height / 2)
+    canvas.scale(isMirrored ? -1 : 1, 1)
+    canvas.rotate(rotationDegrees, 0, 0)
+    canvas.translate(-scaledWidth / 2, -scaledHeight / 2)
+    canvas.scale(scaledWidth / image.width(), scaledHeight / image.height())
     canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear)
   })
   const uri = createTemporaryUri(services, 'jpg')
   await writeFile(services, uri, bytes)
-  return { uri, width, height }
+  return { uri, ...size }
 }
 
 /**
- * Converts a picked file as `ImageProcessor.resizeToFit` does. Android's JPEG encoder turns
- * transparent pixels black, so an image with an alpha channel is drawn on white instead.
+ * Validates a picked file, and converts it as `ImageProcessor.resizeToFit` does. Android's JPEG
+ * encoder turns transparent pixels black, so an image with an alpha channel is drawn on white.
  */
 export async function convertPickedImage(
   services: Services,
   uri: string,
   maxSize: number
 ): Promise<ImageFile> {
+  const header = await validatePickedImage(services.files, uri)
   // The platform's decoder has the last word on a file that Skia cannot read.
-  const image = await loadTransparentImage(services.files, uri).catch(() => null)
-  if (image === null) return services.images.resizeToFit(uri, maxSize)
-  return flattenImage(services, image, maxSize).finally(() => image.dispose())
+  const image =
+    header && (await loadTransparentImage(services.files, uri, header).catch(() => null))
+  if (!header || !image) return services.images.resizeToFit(uri, maxSize)
+  const transform = await readOrientationTransform(services, uri, header)
+  return flattenImage(services, image, transform, maxSize).finally(() => image.dispose())
 }

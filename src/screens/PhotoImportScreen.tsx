@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen'
 import { ScreenHeader } from '@/components/ui/ScreenHeader'
 import { useDiscardGuard } from '@/components/ui/use-discard-guard'
 import { listImportSources } from '@/domain/import-review'
+import { useAppState } from '@/hooks/use-app-context'
 import { strings } from '@/i18n/strings'
 import type { RootScreenProps } from '@/navigation/types'
 import { spacing } from '@/theme/tokens'
@@ -17,28 +18,30 @@ export function PhotoImportScreen(props: RootScreenProps<'PhotoImport'>): JSX.El
   const { navigation, route } = props
   const { catId, pickedPhotos } = route.params
   const review = useImportReview(catId, pickedPhotos)
-  const liftDiscardGuard = useDiscardGuard(review.hasEditedDates)
+  const isAlignmentAutomatic = useAppState(state => state.settings.isAutoAlignmentEnabled)
+  const disableDiscardGuard = useDiscardGuard(review.hasEditedDates)
 
   function leaveScreen(): void {
     if (navigation.isFocused()) navigation.goBack()
   }
 
   const importTask = useImportTask(catId, review, photoIds => {
-    liftDiscardGuard()
-    if (photoIds.length > 0) navigation.replace('Alignment', { catId, photoIds })
+    disableDiscardGuard()
+    const routeName = isAlignmentAutomatic ? 'AutoAlignment' : 'Alignment'
+    if (photoIds.length > 0) navigation.replace(routeName, { catId, photoIds })
     else leaveScreen()
   })
 
   function getButtonProps(): ButtonProps {
-    const text = strings.photoImport
+    const importStrings = strings.photoImport
     if (review.inspectedCount < pickedPhotos.length) {
-      const label = text.formatChecking(review.inspectedCount, pickedPhotos.length)
+      const label = importStrings.formatChecking(review.inspectedCount, pickedPhotos.length)
       return { label, variant: 'secondary', isBusy: true, onPress: importTask.run }
     }
     if (!review.hasNewItems) return { label: strings.common.done, onPress: leaveScreen }
     const sourceCount = listImportSources(review.items).length
     return {
-      label: sourceCount === 0 ? text.title : text.formatAction(sourceCount),
+      label: sourceCount === 0 ? importStrings.title : importStrings.formatAction(sourceCount),
       isDisabled: sourceCount === 0,
       isBusy: importTask.isRunning,
       onPress: importTask.run,

@@ -1,13 +1,10 @@
 import type { ComponentType } from 'react'
 
-export interface PickedPhoto {
+import type { DateMetadata } from '@/domain/import-dates'
+
+export interface PickedPhoto extends DateMetadata {
   /** An unmodified copy in the cache directory, which the caller deletes. */
   uri: string
-  fileName: string | null
-  /** EXIF `DateTimeOriginal` as stored: `YYYY:MM:DD HH:MM:SS`. */
-  exifDateTime: string | null
-  /** EXIF `OffsetTimeOriginal` as stored: `+HH:MM`. */
-  exifOffset: string | null
 }
 
 export interface PhotoPicker {

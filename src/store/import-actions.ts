@@ -1,17 +1,20 @@
 import { StorageFullError, UnreadableImageError } from '@/domain/errors'
+import { getDistinctTakenAt } from '@/domain/import-dates'
 import {
-  getSourceHashes,
+  getImportedHashes,
   MAX_IMPORT_COUNT,
   type ImportSource,
   type Inspection,
 } from '@/domain/import-review'
-import { getCatPhotos } from '@/domain/library'
+import { getCatPhotos, listRecordsOfType } from '@/domain/library'
 import type { Photo } from '@/domain/schemas'
 import { convertPickedImage } from '@/rendering/import-conversion'
 import { createErrorLogger } from '@/services/logger'
 import type { PickedPhoto } from '@/services/pickers'
 import { moveToTemporaryDirectory } from '@/storage/cache-files'
 import { discardFile } from '@/storage/file-writes'
+import { findCopiedPhoto } from '@/storage/photo-copies'
+import { OversizedImageError } from '@/storage/picked-images'
 import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
 
 import type { AppContext } from './app-context'
@@ -48,13 +51,22 @@ async function createThumbnail(context: AppContext, uri: string): Promise<string
   }
 }
 
-/** Hashes a picked file and decodes a thumbnail of it. It never rejects. */
+/** An exported copy of a stored photo differs from it in metadata only, so it gets its hash. */
+async function getSourceHash({ services, store }: AppContext, uri: string): Promise<string> {
+  const photos = listRecordsOfType(store.getState().library, 'photos')
+  const copiedPhoto = await findCopiedPhoto(services.files, uri, photos)
+  return copiedPhoto?.contentHash ?? services.files.getHash(uri)
+}
+
+/** Decodes a thumbnail of a picked file, and hashes the file. It never rejects. */
 export async function inspectPickedFile(context: AppContext, uri: string): Promise<Inspection> {
   try {
-    const sourceHash = await context.services.files.getHash(uri)
-    return { isReadable: true, sourceHash, thumbnailUri: await createThumbnail(context, uri) }
-  } catch {
-    return { isReadable: false }
+    const thumbnailUri = await createThumbnail(context, uri)
+    return { isReadable: true, sourceHash: await getSourceHash(context, uri), thumbnailUri }
+  } catch (error) {
+    context.services.logger.logError('inspectPickedFile', error)
+    const reason = error instanceof OversizedImageError ? 'oversized' : 'unreadable'
+    return { isReadable: false, reason }
   }
 }
 
@@ -68,7 +80,7 @@ export async function discardImportFiles(
 }
 
 /**
- * Saves `sources` one at a time, skipping files that the cat already has. It never rejects: the
+ * Saves `sources` in order, skipping files that the cat already has. It never rejects: the
  * photos that were saved before a cancellation or a failure stay, and are in the result.
  */
 export async function importPhotos(
@@ -77,7 +89,8 @@ export async function importPhotos(
   sources: readonly ImportSource[],
   { signal, onProgress }: TaskOptions
 ): Promise<ImportResult> {
-  const importedHashes = getSourceHashes(getCatPhotos(context.store.getState().library, catId))
+  const getPhotos = (): readonly Photo[] => getCatPhotos(context.store.getState().library, catId)
+  const importedHashes = getImportedHashes(getPhotos())
   const result: ImportResult = { photos: [], unreadableNames: [], stopReason: null }
   for (const [index, { uri, name, takenAt, sourceHash }] of sources.entries()) {
     if (importedHashes.has(sourceHash)) continue
@@ -86,7 +99,8 @@ export async function importPhotos(
     try {
       throwIfCancelled(signal)
       const image = await convertPickedImage(context.services, uri, MAX_IMPORT_SIZE)
-      result.photos.push(await addPhoto(context, image, { catId, takenAt, sourceHash }))
+      const details = { catId, takenAt: getDistinctTakenAt(takenAt, getPhotos()), sourceHash }
+      result.photos.push(await addPhoto(context, image, details))
       importedHashes.add(sourceHash)
     } catch (error) {
       if (!(error instanceof UnreadableImageError)) return { ...result, stopReason: error }

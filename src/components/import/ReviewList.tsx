@@ -17,18 +17,19 @@ import { useDatePrompt } from '../ui/use-date-prompt'
 
 export function ReviewList({ review }: { review: ImportReview }): JSX.Element {
   const { items, undatedItems, hasNewItems, dayOneDate, setCalendarDate } = review
+  const earlyItems = undatedItems.filter(item => item.status === 'dateTooEarly')
   const { surface, outline } = useTheme()
   const requestDate = useDatePrompt()
-  const text = strings.photoImport
+  const importStrings = strings.photoImport
 
   const editDate = useAsyncAction(async (item: ReviewItem) => {
-    const takenAt = item.status === 'ready' ? item.takenAt : null
-    const initialDate = takenAt === null ? null : getCalendarDate(takenAt)
-    const date = await requestDate({ title: text.datePromptTitle, initialDate })
+    const initialDate =
+      item.status === 'ready' && item.date ? getCalendarDate(item.date.takenAt) : null
+    const date = await requestDate({ title: importStrings.datePromptTitle, initialDate })
     if (date !== undefined) setCalendarDate([item], date)
   })
   const editUndatedItems = useAsyncAction(async () => {
-    const { promptTitle, promptMessage } = text.dateAll
+    const { promptTitle, promptMessage } = importStrings.dateAll
     const date = await requestDate({
       title: promptTitle,
       message: promptMessage,
@@ -40,13 +41,24 @@ export function ReviewList({ review }: { review: ImportReview }): JSX.Element {
   const header = (
     <View style={styles.header}>
       <AppText variant="detail" color="onSurfaceVariant">
-        {hasNewItems ? text.hint : text.nothingNew}
+        {hasNewItems ? importStrings.hint : importStrings.nothingNew}
       </AppText>
       {undatedItems.length > 1 && (
         <Banner
           icon="calendar-edit-outline"
-          title={text.dateAll.formatTitle(undatedItems.length)}
-          action={{ label: text.dateAll.action, onPress: editUndatedItems.run }}
+          title={importStrings.dateAll.formatTitle(undatedItems.length)}
+          action={{ label: importStrings.dateAll.action, onPress: editUndatedItems.run }}
+        />
+      )}
+      {earlyItems.length > 0 && (
+        <Banner
+          icon="clock-alert-outline"
+          title={importStrings.earlyDates.formatTitle(earlyItems.length)}
+          message={importStrings.earlyDates.message}
+          action={{
+            label: importStrings.earlyDates.formatAction(earlyItems.length),
+            onPress: () => review.confirmDates(earlyItems),
+          }}
         />
       )}
     </View>
@@ -65,7 +77,12 @@ export function ReviewList({ review }: { review: ImportReview }): JSX.Element {
             index === items.length - 1 && styles.lastCell,
           ]}
         >
-          <ReviewRow item={item} dayOneDate={dayOneDate} onEditDate={editDate.run} />
+          <ReviewRow
+            item={item}
+            dayOneDate={dayOneDate}
+            onEditDate={editDate.run}
+            onToggle={review.toggleExclusion}
+          />
         </View>
       )}
       ListHeaderComponent={header}

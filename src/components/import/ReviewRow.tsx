@@ -8,7 +8,7 @@ import { formatPhotoDay } from '@/i18n/captions'
 import { formatLongDate } from '@/i18n/formats'
 import { strings } from '@/i18n/strings'
 import { useTheme } from '@/theme/ThemeProvider'
-import { spacing } from '@/theme/tokens'
+import { sizes, spacing } from '@/theme/tokens'
 
 import { AppText, type ThemeColor } from '../ui/AppText'
 import { Icon } from '../ui/Icon'
@@ -20,95 +20,137 @@ interface ReviewRowProps {
   item: ReviewItem
   dayOneDate: string
   onEditDate: (item: ReviewItem) => void
+  onToggle: (item: ReviewItem) => void
 }
 
 interface RowText {
   title: string
   detail: string
   titleColor: ThemeColor
+  /** Names the source of a date that is only a suggestion. */
+  suggestion?: string
 }
 
-function getRowText({ status, name, takenAt }: ReviewItem, dayOneDate: string): RowText {
-  const { row } = strings.photoImport
-  const dateOrName = takenAt === null ? name : formatLongDate(takenAt)
+function getRowText(item: ReviewItem, dayOneDate: string): RowText {
+  const { status, name, date, isExcluded } = item
+  const { row, suggestions } = strings.photoImport
+  const dateOrName = date === null ? name : formatLongDate(date.takenAt)
+  if (isExcluded && !isSkipped(item)) {
+    return { title: dateOrName, detail: row.excluded, titleColor: 'onSurfaceVariant' }
+  }
   switch (status) {
-    case 'undated': {
-      const title = takenAt === null ? row.noDate : row.futureDate
-      return { title, detail: row.chooseDate, titleColor: 'link' }
-    }
+    case 'dateMissing':
+    case 'dateInFuture':
+      return { title: row[status], detail: row.chooseDate, titleColor: 'link' }
+    case 'dateTooEarly':
+      return { title: row.formatEarlyDate(dateOrName), detail: row.chooseDate, titleColor: 'link' }
     case 'ready': {
-      const detail = formatPhotoDay(dayOneDate, takenAt ?? dayOneDate)
-      return { title: dateOrName, detail, titleColor: 'onSurface' }
+      const detail = formatPhotoDay(dayOneDate, date?.takenAt ?? dayOneDate)
+      const source = date?.source
+      const isSuggested = source === 'fileName' || source === 'modification'
+      const suggestion = isSuggested ? suggestions[source] : undefined
+      return { title: dateOrName, detail, titleColor: 'onSurface', suggestion }
     }
     case 'alreadyImported':
     case 'repeated':
       return { title: dateOrName, detail: row[status], titleColor: 'onSurfaceVariant' }
+    case 'oversized':
     case 'unreadable':
-      return { title: name, detail: row.unreadable, titleColor: 'onSurfaceVariant' }
+      return { title: name, detail: row[status], titleColor: 'onSurfaceVariant' }
   }
 }
 
-export function ReviewRow({ item, dayOneDate, onEditDate }: ReviewRowProps): JSX.Element {
+function Thumbnail({ item }: { item: ReviewItem }): JSX.Element {
   const { files } = useServices()
   const { surfaceVariant } = useTheme()
-  const { title, detail, titleColor } = getRowText(item, dayOneDate)
-  const thumbnailUri = item.inspection?.isReadable ? item.inspection.thumbnailUri : null
+  const { inspection } = item
+  const thumbnailUri = inspection?.isReadable ? inspection.thumbnailUri : null
+  return (
+    <View style={[styles.thumbnail, { backgroundColor: surfaceVariant }]}>
+      {thumbnailUri === null ? (
+        <Icon
+          name={inspection?.isReadable === false ? 'image-broken-variant' : 'image-outline'}
+          color="onSurfaceVariant"
+        />
+      ) : (
+        <Image
+          source={{ uri: files.getImageUri(thumbnailUri) }}
+          recyclingKey={item.uri}
+          cachePolicy="memory"
+          accessibilityLabel=""
+          style={[StyleSheet.absoluteFill, (isSkipped(item) || item.isExcluded) && styles.dimmed]}
+        />
+      )}
+    </View>
+  )
+}
 
+export function ReviewRow({ item, dayOneDate, onEditDate, onToggle }: ReviewRowProps): JSX.Element {
+  const { title, detail, titleColor, suggestion } = getRowText(item, dayOneDate)
   const content = (
     <>
-      <View style={[styles.thumbnail, { backgroundColor: surfaceVariant }]}>
-        {thumbnailUri === null ? (
-          <Icon
-            name={item.status === 'unreadable' ? 'image-broken-variant' : 'image-outline'}
-            color="onSurfaceVariant"
-          />
-        ) : (
-          <Image
-            source={{ uri: files.getImageUri(thumbnailUri) }}
-            recyclingKey={item.uri}
-            cachePolicy="memory"
-            accessibilityLabel=""
-            style={[StyleSheet.absoluteFill, isSkipped(item) && styles.skippedImage]}
-          />
-        )}
-      </View>
+      <Thumbnail item={item} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={titleColor} numberOfLines={2}>
+        <AppText variant="bodyStrong" color={titleColor} numberOfLines={3}>
           {title}
         </AppText>
         <AppText variant="detail" color="onSurfaceVariant">
           {detail}
         </AppText>
+        {suggestion !== undefined && (
+          <AppText variant="caption" color="link">
+            {suggestion}
+          </AppText>
+        )}
       </View>
     </>
   )
   if (isSkipped(item)) {
     return (
-      <View accessible style={styles.row}>
+      <View accessible style={[styles.content, styles.skippedContent]}>
         {content}
       </View>
     )
   }
   return (
-    <ScalingPressable
-      aria-label={`${title}, ${detail}, ${item.name}`}
-      onPress={() => onEditDate(item)}
-      style={styles.row}
-    >
-      {content}
-      <Icon name="calendar-edit-outline" size={22} color="onSurfaceVariant" />
-    </ScalingPressable>
+    <View style={styles.row}>
+      <ScalingPressable
+        aria-label={[title, detail, suggestion, item.name].filter(Boolean).join(', ')}
+        onPress={() => (item.isExcluded ? onToggle(item) : onEditDate(item))}
+        style={styles.content}
+      >
+        {content}
+      </ScalingPressable>
+      <ScalingPressable
+        role="checkbox"
+        aria-label={strings.photoImport.row.formatInclusion(item.name)}
+        aria-checked={!item.isExcluded}
+        onPress={() => onToggle(item)}
+        style={styles.checkbox}
+      >
+        <Icon
+          name={item.isExcluded ? 'checkbox-blank-circle-outline' : 'check-circle'}
+          size={26}
+          color={item.isExcluded ? 'onSurfaceVariant' : 'link'}
+        />
+      </ScalingPressable>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  row: {
+  row: { flexDirection: 'row' },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md + 2,
-    paddingHorizontal: spacing.lg,
+    paddingLeft: spacing.lg,
     paddingVertical: spacing.md,
   },
+  skippedContent: { paddingRight: spacing.lg },
+  checkbox: { width: sizes.floatingButton, alignItems: 'center', justifyContent: 'center' },
   thumbnail: {
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,
@@ -117,6 +159,6 @@ const styles = StyleSheet.create({
     borderRadius: spacing.sm,
     overflow: 'hidden',
   },
-  skippedImage: { opacity: 0.45 },
+  dimmed: { opacity: 0.45 },
   text: { flex: 1 },
 })

@@ -1,16 +1,19 @@
 import { useState } from 'react'
 
-import { parseExifDate } from '@/domain/exif-date'
+import { findPhotoDate } from '@/domain/import-dates'
 import {
   createReviewItems,
   getDayOneDateAfterImport,
-  getSourceHashes,
+  getImportedHashes,
   isSkipped,
+  isUndated,
+  type ImportCandidate,
+  type ImportTarget,
   type ReviewItem,
 } from '@/domain/import-review'
 import { getCatPhotos } from '@/domain/library'
 import { getEditedTakenAt } from '@/domain/photo-date'
-import type { Photo } from '@/domain/schemas'
+import { toggleId } from '@/domain/record-lists'
 import { useAppContext } from '@/hooks/use-app-context'
 import { useCat } from '@/hooks/use-records'
 import { useToday } from '@/hooks/use-today'
@@ -19,13 +22,9 @@ import type { PickedPhoto } from '@/services/pickers'
 
 import { useInspections } from './use-inspections'
 
-interface ImportedPhotos {
-  photos: readonly Photo[]
-  sourceHashes: ReadonlySet<string | null>
-}
-
 export interface ImportReview {
   items: readonly ReviewItem[]
+  /** The items that need a date and are not left out. */
   undatedItems: readonly ReviewItem[]
   /** False when every item is skipped. */
   hasNewItems: boolean
@@ -33,6 +32,9 @@ export interface ImportReview {
   dayOneDate: string
   hasEditedDates: boolean
   setCalendarDate: (items: readonly ReviewItem[], calendarDate: string) => void
+  /** Accepts the dates that `items` have as the user's own. */
+  confirmDates: (items: readonly ReviewItem[]) => void
+  toggleExclusion: (item: ReviewItem) => void
   /** Marks the photos that have been imported since the review opened. */
   refreshImportedPhotos: () => void
 }
@@ -42,41 +44,53 @@ export function useImportReview(catId: string, pickedPhotos: readonly PickedPhot
   const cat = useCat(catId)
   const today = useToday()
   const inspections = useInspections(pickedPhotos)
-  const [takenAtByUri, setTakenAtByUri] = useState<Record<string, string>>({})
+  const [foundDates] = useState(() => pickedPhotos.map(findPhotoDate))
+  const [takenAtByUri, setTakenAtByUri] = useState<Record<string, string | undefined>>({})
+  const [excludedUris, setExcludedUris] = useState<ReadonlySet<string>>(new Set())
 
-  function readImportedPhotos(): ImportedPhotos {
+  function readTarget(): ImportTarget {
     const photos = getCatPhotos(store.getState().library, catId)
-    return { photos, sourceHashes: getSourceHashes(photos) }
+    return { cat, photos, importedHashes: getImportedHashes(photos) }
   }
-  // A snapshot, so that the rows stay in place while their photos are being imported.
-  const [imported, setImported] = useState(readImportedPhotos)
+  // A snapshot, so that the rows do not move while their photos are being imported.
+  const [target, setTarget] = useState(readTarget)
 
-  const candidates = pickedPhotos.map((photo, index) => ({
-    uri: photo.uri,
-    name: photo.fileName ?? strings.photoImport.formatUnnamedPhoto(index + 1),
-    takenAt: takenAtByUri[photo.uri] ?? parseExifDate(photo.exifDateTime, photo.exifOffset),
-    inspection: inspections[index] ?? null,
-  }))
-  const items = createReviewItems(
-    candidates,
-    imported.sourceHashes,
-    services.clock.getCurrentTime()
-  )
+  const candidates = pickedPhotos.map(({ uri, fileName }, index): ImportCandidate => {
+    const takenAt = takenAtByUri[uri]
+    return {
+      uri,
+      name: fileName ?? strings.photoImport.formatUnnamedPhoto(index + 1),
+      date: takenAt ? { takenAt, source: 'user' } : (foundDates[index] ?? null),
+      inspection: inspections[index] ?? null,
+      isExcluded: excludedUris.has(uri),
+    }
+  })
+  const items = createReviewItems(candidates, target, services.clock.getCurrentTime())
+
+  function setUserDates(
+    editedItems: readonly ReviewItem[],
+    getTakenAt: (item: ReviewItem) => string | undefined
+  ): void {
+    const entries = editedItems.map(item => [item.uri, getTakenAt(item)] as const)
+    setTakenAtByUri(previous => ({ ...previous, ...Object.fromEntries(entries) }))
+  }
 
   return {
     items,
-    undatedItems: items.filter(item => item.status === 'undated'),
+    undatedItems: items.filter(item => isUndated(item) && !item.isExcluded),
     hasNewItems: items.some(item => !isSkipped(item)),
     inspectedCount: inspections.length,
-    dayOneDate: getDayOneDateAfterImport(cat, imported.photos, items) ?? today,
-    hasEditedDates: items.some(item => item.status === 'ready' && item.uri in takenAtByUri),
+    dayOneDate: getDayOneDateAfterImport(target, items) ?? today,
+    hasEditedDates: items.some(item => item.status === 'ready' && item.date?.source === 'user'),
     setCalendarDate(editedItems, calendarDate) {
       const now = services.clock.getCurrentTime()
-      const entries = editedItems.map(
-        ({ uri, takenAt }) => [uri, getEditedTakenAt(takenAt, calendarDate, now)] as const
+      // The time of a wrong clock is dropped, so that photos dated together keep their order.
+      setUserDates(editedItems, ({ status, date }) =>
+        getEditedTakenAt(status === 'ready' && date ? date.takenAt : null, calendarDate, now)
       )
-      setTakenAtByUri(previous => ({ ...previous, ...Object.fromEntries(entries) }))
     },
-    refreshImportedPhotos: () => setImported(readImportedPhotos()),
+    confirmDates: confirmedItems => setUserDates(confirmedItems, item => item.date?.takenAt),
+    toggleExclusion: item => setExcludedUris(previous => toggleId(previous, item.uri)),
+    refreshImportedPhotos: () => setTarget(readTarget()),
   }
 }

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
+import { useRef } from 'react'
 
 import { CancellationError } from '@/domain/errors'
 import { listImportSources } from '@/domain/import-review'
-import { useAppContext } from '@/hooks/use-app-context'
-import { useAsyncAction, useErrorReporter, type AsyncAction } from '@/hooks/use-async-action'
-import { useOverlays } from '@/hooks/use-overlays'
+import { useAppContext, useAppState } from '@/hooks/use-app-context'
+import { useAsyncAction, type AsyncAction } from '@/hooks/use-async-action'
+import { useOverlays, type ToastMessage } from '@/hooks/use-overlays'
+import { getErrorMessage } from '@/i18n/error-messages'
 import { strings } from '@/i18n/strings'
 import { importPhotos, type ImportResult } from '@/store/import-actions'
 
@@ -13,9 +15,23 @@ import type { ImportReview } from './use-import-review'
 import { useConfirmation } from '../ui/use-confirmation'
 import { useProgressTask } from '../ui/use-progress-task'
 
+const importStrings = strings.photoImport
+
+function getInterruptionToast(
+  { photos, stopReason }: ImportResult,
+  totalCount: number
+): ToastMessage {
+  const countText = importStrings.formatPartlyImported(photos.length, totalCount)
+  if (stopReason instanceof CancellationError) {
+    return { message: importStrings.stopped, detail: countText, tone: 'info' }
+  }
+  const { message, detail } = getErrorMessage(stopReason)
+  return { message, detail: [countText, detail].join(' '), tone: 'error' }
+}
+
 /**
- * Imports the ready photos of `review`, and offers to align them. `onFinished` receives the ids to
- * align, which are none when the user declines. An interrupted import stays on the review.
+ * Imports the ready photos of `review`. `onFinished` receives the ids to align, which are none when
+ * the user declines. An interrupted import stays on the review, from which it can be resumed.
  */
 export function useImportTask(
   catId: string,
@@ -27,13 +43,14 @@ export function useImportTask(
   const { showSheet, showToast } = useOverlays()
   const requestConfirmation = useConfirmation()
   const runTask = useProgressTask()
-  const reportError = useErrorReporter()
-  const text = strings.photoImport
+  const isAlignmentAutomatic = useAppState(state => state.settings.isAutoAlignmentEnabled)
+  // Includes the photos of interrupted attempts.
+  const importedIdsRef = useRef<string[]>([])
 
   async function confirmUndatedItems(): Promise<boolean> {
     const count = review.undatedItems.length
     if (count === 0) return true
-    const { formatTitle, ...confirmation } = text.undated
+    const { formatTitle, ...confirmation } = importStrings.undated
     return requestConfirmation({
       ...confirmation,
       title: formatTitle(count),
@@ -41,34 +58,36 @@ export function useImportTask(
     })
   }
 
-  function reportInterruption({ photos, stopReason }: ImportResult): void {
-    review.refreshImportedPhotos()
-    if (!(stopReason instanceof CancellationError)) reportError(stopReason)
-    else if (photos.length > 0) showToast({ message: text.formatImported(photos.length) })
-  }
-
-  async function offerAlignment({ photos, unreadableNames }: ImportResult): Promise<void> {
-    const skippedNames = review.items
-      .filter(item => item.status === 'unreadable')
-      .map(item => item.name)
-    context.services.haptics.play('success')
+  /** Asks nothing when alignment is automatic and every file was read. */
+  async function confirmAlignment(result: ImportResult): Promise<boolean> {
+    const refusedItems = review.items.filter(item => item.inspection?.isReadable === false)
+    const unreadableNames = [...refusedItems.map(item => item.name), ...result.unreadableNames]
+    if (isAlignmentAutomatic && unreadableNames.length === 0) return true
     const isAccepted = await showSheet<boolean>(close => (
       <ImportResultSheet
-        importedCount={photos.length}
-        unreadableNames={[...skippedNames, ...unreadableNames]}
+        importedCount={importedIdsRef.current.length}
+        unreadableNames={unreadableNames}
+        isAlignmentAutomatic={isAlignmentAutomatic}
         close={close}
       />
     ))
-    onFinished(isAccepted ? photos.map(photo => photo.id) : [])
+    return isAccepted === true
   }
 
   return useAsyncAction(async () => {
     if (!navigation.isFocused() || !(await confirmUndatedItems())) return
+    const sources = listImportSources(review.items)
     const result = await runTask(
-      { title: text.progressTitle, icon: 'image-plus-outline', unit: 'photo' },
-      options => importPhotos(context, catId, listImportSources(review.items), options)
+      { title: importStrings.progressTitle, icon: 'image-plus-outline', unit: 'photo' },
+      options => importPhotos(context, catId, sources, options)
     )
-    if (result.stopReason !== null) reportInterruption(result)
-    else if (navigation.isFocused()) await offerAlignment(result)
+    importedIdsRef.current.push(...result.photos.map(photo => photo.id))
+    if (result.stopReason !== null) {
+      review.refreshImportedPhotos()
+      showToast(getInterruptionToast(result, sources.length))
+    } else if (navigation.isFocused()) {
+      context.services.haptics.play('success')
+      onFinished((await confirmAlignment(result)) ? importedIdsRef.current : [])
+    }
   })
 }

@@ -36,10 +36,16 @@ test.each([
   '    :  :     :  :  ',
   '1970:01:01 00:00:00',
   '2025:02:30 10:00:00',
-  '2025:01:15 25:00:00',
 ])('returns null for %j', dateTime => {
   expect(parseExifDate(dateTime, '+01:00')).toBeNull()
 })
+
+test.each(['2025:01:15', '2025:01:15   :  :  ', '2025:01:15 25:00:00'])(
+  'uses noon for %j, which has no valid time',
+  dateTime => {
+    expect(parseExifDate(dateTime, '+09:00')).toBe('2025-01-15T12:00:00.000+09:00')
+  }
+)
 
 test('returns null or a timestamp that the photo schema accepts', () => {
   const dateTime = fc.stringMatching(/^[12]\d{3}:[01]\d:[0-3]\d [0-2]\d:[0-6]\d:[0-6]\d$/)

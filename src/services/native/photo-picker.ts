@@ -14,6 +14,7 @@ export const photoPicker: PhotoPicker = {
       mediaTypes: ['images'],
       allowsMultipleSelection: true,
       selectionLimit: maxCount,
+      orderedSelection: true,
       // A lower quality decodes each photo at full size and re-encodes it.
       quality: 1,
       exif: true,
@@ -24,6 +25,8 @@ export const photoPicker: PhotoPicker = {
       fileName: asset.fileName ?? null,
       exifDateTime: getExifText(asset, 'DateTimeOriginal'),
       exifOffset: getExifText(asset, 'OffsetTimeOriginal'),
+      exifDigitizedDateTime: getExifText(asset, 'DateTimeDigitized'),
+      exifModifiedDateTime: getExifText(asset, 'DateTime'),
     }))
   },
 }

@@ -1,13 +1,13 @@
-import { ImageFormat, Skia } from '@shopify/react-native-skia'
 import piexif from 'piexifjs'
 
 import { CancellationError, StorageFullError } from '@/domain/errors'
-import { renderJpeg, renderOffscreen } from '@/rendering/offscreen'
+import { renderJpeg } from '@/rendering/offscreen'
 import { drawRoundedRect } from '@/rendering/primitives'
 import { getPhotoUri } from '@/storage/photo-files'
 
 import { createSolidFrame } from '../../../dev/camera.fake'
 import { createFakeServices } from '../../../dev/services.fake'
+import { insertPngChunk, renderPng } from '../../../testing/image-files'
 import { getStateRecords, restartStore, seedCat } from '../../../testing/library'
 import { decodePixels, matchColor } from '../../../testing/pixels'
 import { importPhotos, inspectPickedFile, pickPhotos } from '../import-actions'
@@ -61,23 +61,37 @@ async function importPixels(bytes) {
   return decodePixels(services.files.getBytes(getPhotoUri(services.files, photos[0].id)))
 }
 
-function createOrientedJpeg(orientation, cornersByColor) {
+const createOrientationExif = orientation =>
+  piexif.dump({ '0th': { [piexif.ImageIFD.Orientation]: orientation } })
+
+function getStoredSize(orientation) {
   const { width, height } = UPRIGHT_SIZE
-  const size = orientation >= 5 ? { width: height, height: width } : UPRIGHT_SIZE
-  const bytes = renderJpeg(size, canvas => {
-    canvas.drawColor(Skia.Color('white'))
-    for (const [color, [column, row]] of Object.entries(cornersByColor)) {
-      const quadrant = { width: size.width / 2, height: size.height / 2 }
-      const origin = { x: column * quadrant.width, y: row * quadrant.height }
-      drawRoundedRect(canvas, { ...origin, ...quadrant }, 0, { color })
-    }
-  })
-  const exif = piexif.dump({ '0th': { [piexif.ImageIFD.Orientation]: orientation } })
-  const jpeg = piexif.insert(exif, String.fromCharCode(...bytes))
-  return Uint8Array.from(jpeg, character => character.charCodeAt(0))
+  return orientation >= 5 ? { width: height, height: width } : UPRIGHT_SIZE
 }
 
-test('reported case 16: after termination at 40 of 100 photos, a retry adds no duplicates', async () => {
+function drawQuadrants(canvas, size, cornersByColor) {
+  for (const [color, [column, row]] of Object.entries(cornersByColor)) {
+    const quadrant = { width: size.width / 2, height: size.height / 2 }
+    const origin = { x: column * quadrant.width, y: row * quadrant.height }
+    drawRoundedRect(canvas, { ...origin, ...quadrant }, 0, { color })
+  }
+}
+
+function createOrientedJpeg(orientation, cornersByColor) {
+  const size = getStoredSize(orientation)
+  const bytes = renderJpeg(size, canvas => drawQuadrants(canvas, size, cornersByColor))
+  const jpeg = piexif.insert(createOrientationExif(orientation), String.fromCharCode(...bytes))
+  return Buffer.from(jpeg, 'latin1')
+}
+
+function createOrientedPng(orientation, cornersByColor) {
+  const size = getStoredSize(orientation)
+  const png = renderPng(size, canvas => drawQuadrants(canvas, size, cornersByColor))
+  const tiffData = createOrientationExif(orientation).slice('Exif\0\0'.length)
+  return insertPngChunk(png, 'eXIf', Buffer.from(tiffData, 'latin1'))
+}
+
+test('after termination at 40 of 100 photos, a retry adds no duplicates', async () => {
   const jpegs = createJpegs(100)
   await runImport(await pickSources(jpegs), {
     onProgress: ({ completedCount }) => completedCount === 40 && services.disk.stopAtWrite(1),
@@ -92,16 +106,31 @@ test('reported case 16: after termination at 40 of 100 photos, a retry adds no d
   expect(new Set(sourceHashes).size).toBe(100)
 })
 
-test.each(STORED_CORNERS)(
-  'reported case 17: stores EXIF orientation %d upright',
-  async (orientation, red, blue) => {
-    const pixels = await importPixels(createOrientedJpeg(orientation, { red, blue }))
+describe.each([
+  ['JPEG', createOrientedJpeg],
+  ['PNG with transparency', createOrientedPng],
+])('a %s', (_, createFile) => {
+  test.each(STORED_CORNERS)(
+    'with EXIF orientation %d is stored upright',
+    async (orientation, red, blue) => {
+      const pixels = await importPixels(createFile(orientation, { red, blue }))
 
-    expect(pixels).toMatchObject(UPRIGHT_SIZE)
-    expect(pixels.getColor(10, 10)).toEqual(matchColor(255, 0, 0))
-    expect(pixels.getColor(86, 10)).toEqual(matchColor(0, 0, 255))
-  }
-)
+      expect(pixels).toMatchObject(UPRIGHT_SIZE)
+      expect(pixels.getColor(10, 10)).toEqual(matchColor(255, 0, 0))
+      expect(pixels.getColor(86, 10)).toEqual(matchColor(0, 0, 255))
+    }
+  )
+})
+
+test('imports a PNG whose EXIF data is damaged', async () => {
+  const png = insertPngChunk(
+    renderPng(UPRIGHT_SIZE, () => undefined),
+    'eXIf',
+    Buffer.from('MM')
+  )
+
+  expect(await importPixels(png)).toMatchObject(UPRIGHT_SIZE)
+})
 
 test('keeps the whole frame, at most 2732 px wide', async () => {
   const pixels = await importPixels(createSolidFrame(0, { width: 5464, height: 200 }).bytes)
@@ -110,10 +139,8 @@ test('keeps the whole frame, at most 2732 px wide', async () => {
 })
 
 test('puts a transparent PNG on white', async () => {
-  const png = renderOffscreen(
-    UPRIGHT_SIZE,
-    canvas => drawRoundedRect(canvas, { x: 0, y: 0, width: 48, height: 64 }, 0, { color: 'black' }),
-    image => image.encodeToBytes(ImageFormat.PNG)
+  const png = renderPng(UPRIGHT_SIZE, canvas =>
+    drawRoundedRect(canvas, { x: 0, y: 0, width: 48, height: 64 }, 0, { color: 'black' })
   )
 
   const pixels = await importPixels(png)

@@ -20,18 +20,37 @@ it('requests at most maxCount unmodified photos with their EXIF', async () => {
   )
 })
 
-it('returns the EXIF date and offset as stored', async () => {
-  const exif = { DateTimeOriginal: '2026:03:10 08:00:00', OffsetTimeOriginal: '+13:00' }
+it('returns the EXIF dates and offset as stored', async () => {
+  const exif = {
+    DateTimeOriginal: '2026:03:10 08:00:00',
+    OffsetTimeOriginal: '+13:00',
+    DateTimeDigitized: '2026:03:11 08:00:00',
+    DateTime: '2026:03:12 08:00:00',
+  }
   launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: URI, fileName: 'a.heic', exif }] })
   await expect(photoPicker.pickPhotos(1)).resolves.toEqual([
-    { uri: URI, fileName: 'a.heic', exifDateTime: '2026:03:10 08:00:00', exifOffset: '+13:00' },
+    {
+      uri: URI,
+      fileName: 'a.heic',
+      exifDateTime: '2026:03:10 08:00:00',
+      exifOffset: '+13:00',
+      exifDigitizedDateTime: '2026:03:11 08:00:00',
+      exifModifiedDateTime: '2026:03:12 08:00:00',
+    },
   ])
 })
 
 it.each([undefined, null, {}, { DateTimeOriginal: 0 }])('returns null for EXIF %j', async exif => {
   launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: URI, exif }] })
   await expect(photoPicker.pickPhotos(1)).resolves.toEqual([
-    { uri: URI, fileName: null, exifDateTime: null, exifOffset: null },
+    {
+      uri: URI,
+      fileName: null,
+      exifDateTime: null,
+      exifOffset: null,
+      exifDigitizedDateTime: null,
+      exifModifiedDateTime: null,
+    },
   ])
 })
 
