@@ -1,6 +1,6 @@
 import { load as loadExifTags } from 'exifreader'
 import { createHash } from 'node:crypto'
-import { readFileSync, writeFileSync } from 'node:fs'
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 
 import { createSampleJpegs, readCsvRows, writeGalleryFile } from './support/import-files'
@@ -9,6 +9,7 @@ import { expect, test } from './support/test'
 const NOW = '2027-01-10T09:41'
 const ASSIGNED_DATE = '2026-05-26'
 const SAMPLE_DIRECTORY = process.env.IMPORT_SAMPLE_DIRECTORY
+const DATE_SAMPLE_DIRECTORY = process.env.DATE_SAMPLE_DIRECTORY
 const MAX_IMPORT_SIZE = 2732
 
 async function readPhotoRecords(app) {
@@ -61,16 +62,18 @@ test('reviews, dates and imports gallery photos', async ({ app, page }) => {
   const filePaths = dates.map((date, index) =>
     writeGalleryFile(`IMG_${index}.jpg`, jpegs[index], date && `${date} 10:30:00`)
   )
-  const damagedPath = test.info().outputPath('PXL_20260409_101112345.PORTRAIT.ORIGINAL.jpg')
-  writeFileSync(damagedPath, 'not an image')
+  const damagedPaths = Array.from({ length: 40 }, (_, index) =>
+    test.info().outputPath(`PXL_20260409_101112345.PORTRAIT.ORIGINAL~${index}.jpg`)
+  )
+  for (const damagedPath of damagedPaths) writeFileSync(damagedPath, 'not an image')
   await openEmptyTimeline(app, page, '2026-03-01')
   await app.saveScreen('import-timeline-empty')
   await pickPhotos(app, page, 'Import photos', filePaths.slice(0, 1))
   await page.getByRole('button', { name: 'Import 1 photo' }).click()
-  await page.getByRole('button', { name: 'Not now' }).click()
+  await page.getByRole('button', { name: 'Done' }).click()
 
   await page.getByRole('button', { name: 'Add to the journal' }).click()
-  await pickPhotos(app, page, 'Import photos', [...filePaths, damagedPath])
+  await pickPhotos(app, page, 'Import photos', [...filePaths, ...damagedPaths])
   await expect(page.getByRole('button', { name: 'Import 3 photos' })).toBeVisible()
   await expect(page.getByText('Already in the timeline')).toBeVisible()
   await app.saveScreen('import-review')
@@ -79,11 +82,12 @@ test('reviews, dates and imports gallery photos', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Go back' }).click()
   await dateAllPhotos(page)
   await page.getByRole('button', { name: 'Import 5 photos' }).click()
-  await expect(page.getByText(`Couldn’t read ${path.basename(damagedPath)}.`)).toBeVisible()
+  await expect(page.getByText('Couldn’t read 40 files')).toBeVisible()
+  await expect(page.getByRole('button', { name: 'Not now' })).toBeInViewport({ ratio: 1 })
   await app.saveScreen('import-result')
   await page.getByRole('button', { name: 'Not now' }).click()
 
-  await expect(page.getByRole('button', { name: 'Line up 6 imported photos' })).toBeVisible()
+  await expect(page.getByRole('button', { name: /^Line up \d imported photos/ })).toBeVisible()
   await app.saveScreen('import-timeline-prompt')
   await expect
     .poll(async () => (await app.listFiles('cache')).filter(file => !file.startsWith('renditions')))
@@ -106,7 +110,7 @@ test('stores and exports no GPS tag', async ({ app, page }) => {
   await openEmptyTimeline(app, page, null)
   await pickPhotos(app, page, 'Import photos', filePaths)
   await page.getByRole('button', { name: /^Import \d+ photo/ }).click()
-  await page.getByRole('button', { name: 'Not now' }).click()
+  await page.getByRole('button', { name: 'Done' }).click()
 
   const photos = await readPhotoRecords(app)
   expect(photos).toHaveLength(filePaths.length)
@@ -131,7 +135,7 @@ if (SAMPLE_DIRECTORY) {
     await expect(page.getByRole('button', { name: /^Import \d+ photos/ })).toBeVisible()
     await dateAllPhotos(page)
     await page.getByRole('button', { name: `Import ${readableRows.length} photos` }).click()
-    await expect(page.getByText('Couldn’t read iphone11-offset.heic.')).toBeVisible({
+    await expect(page.getByText('Couldn’t read 1 file')).toBeVisible({
       timeout: 120_000,
     })
 
@@ -147,5 +151,36 @@ if (SAMPLE_DIRECTORY) {
       expect(storedTags.exif, row.file).toBeUndefined()
       expect(storedTags.xmp, row.file).toBeUndefined()
     }
+  })
+}
+
+if (DATE_SAMPLE_DIRECTORY) {
+  test('finds the dates of the date samples', async ({ app, page }) => {
+    const filePaths = readdirSync(DATE_SAMPLE_DIRECTORY).map(name =>
+      path.join(DATE_SAMPLE_DIRECTORY, name)
+    )
+    await openEmptyTimeline(app, page, '2026-03-01')
+    await pickPhotos(app, page, 'Import photos', filePaths)
+    await expect(page.getByRole('button', { name: 'Import 7 photos' })).toBeVisible()
+    await expect(page.getByText('Really January 1, 2000?')).toBeVisible()
+    await expect(page.getByText(/^Suggested from/)).toHaveCount(3)
+    await app.saveScreen('import-suggested-dates')
+    await page.getByRole('checkbox', { name: 'Include unset-clock.jpg' }).click()
+    await app.saveScreen('import-left-out')
+    await page.getByRole('button', { name: 'Import 7 photos' }).click()
+    await page.getByRole('button', { name: 'Done' }).click()
+
+    const takenAts = (await readPhotoRecords(app)).map(photo => photo.takenAt).sort()
+    expect(takenAts).toEqual(
+      [
+        '2026-04-12',
+        '2026-05-20T21:25',
+        '2026-06-01',
+        '2026-06-10',
+        '2026-06-20',
+        '2026-07-01',
+        '2026-07-05T00:10',
+      ].map(prefix => expect.stringContaining(prefix))
+    )
   })
 }
