@@ -1,5 +1,4 @@
 import { clampValue } from './geometry'
-import { mergeSorted } from './record-lists'
 import type { Photo } from './schemas'
 import { getEpochDay } from './timestamps'
 
@@ -39,6 +38,10 @@ export function isPurgeDue(photo: Photo): boolean {
   return photo.overdueDates.length >= PURGE_OVERDUE_DAY_COUNT
 }
 
+/** Photos that were deleted together keep their order. */
 export function sortByLatestDeletion(photos: readonly Photo[]): Photo[] {
-  return [...mergeSorted([], photos, photo => photo.deletedAt ?? photo.takenAt)].reverse()
+  return photos
+    .map(photo => ({ photo, time: Date.parse(photo.deletedAt ?? photo.takenAt) }))
+    .sort((first, second) => second.time - first.time)
+    .map(({ photo }) => photo)
 }

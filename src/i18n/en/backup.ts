@@ -26,7 +26,7 @@ export const backup = {
   start: 'Back up all photos',
   neverBackedUp: 'No backup yet',
   formatLastBackup: (relativeDay: string): string => `Last backup ${relativeDay}`,
-  formatNewPhotos: (count: number): string => `${formatCount(count, 'new photo')} since`,
+  formatNewPhotos: (count: number): string => formatCount(count, 'new photo'),
   formatPart: (partNumber: number, partCount: number): string =>
     `Part ${partNumber} of ${partCount}`,
   formatSize: (byteCount: number): string => {
