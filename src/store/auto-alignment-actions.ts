@@ -57,7 +57,7 @@ async function detectFace(
   signal: AbortSignal
 ): Promise<DetectedFace | null> {
   try {
-    const image = await loadDetectionImage(services, getPhotoUri(services.files, photo.id))
+    const image = await loadDetectionImage(services, getPhotoUri(services.files, photo.id), signal)
     return createDetectedFace(await runInSlices(detectEyes(image), signal), image)
   } catch (error) {
     if (!(error instanceof UnreadableImageError)) throw error

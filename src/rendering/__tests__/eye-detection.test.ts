@@ -13,18 +13,17 @@ import { drawWithPaint } from '../primitives'
 
 const photoDirectory = process.env.PHOTO_DIRECTORY
 const testWithPhotos = photoDirectory ? test : test.skip
+const { signal } = new AbortController()
 
-function reduceJpeg(bytes, services = createFakeServices()) {
-  return loadDetectionImage(services, services.files.writeCacheFile('photo', 'jpg', bytes))
+function reduceJpeg(bytes) {
+  const services = createFakeServices()
+  return loadDetectionImage(services, services.files.writeCacheFile('photo', 'jpg', bytes), signal)
 }
 
 /** Returns the eyes as fractions of the image's width. */
 async function detectInJpeg(bytes) {
   const image = await reduceJpeg(bytes)
-  const { leftEye, rightEye, isConfident } = await runInSlices(
-    detectEyes(image),
-    new AbortController().signal
-  )
+  const { leftEye, rightEye, isConfident } = await runInSlices(detectEyes(image), signal)
   const eyes = [leftEye, rightEye].map(({ x, y }) => ({ x: x / image.width, y: y / image.width }))
   return { eyes, isConfident }
 }
