@@ -8,7 +8,6 @@ export interface QueuedPhoto extends Partial<Omit<PickedPhoto, 'uri'>> {
 
 export interface QueuedDocument {
   bytes: Uint8Array
-  fileName: string
 }
 
 function copyToCache(files: FakeFileStorage, bytes: Uint8Array, extension: string): string {
@@ -49,6 +48,8 @@ export class FakeDocumentPicker implements DocumentPicker {
     const result = this.queuedResults.shift()
     if (!result) return null
     if (result instanceof Error) throw result
-    return { uri: copyToCache(this.files, result.bytes, 'zip'), fileName: result.fileName }
+    return {
+      saveCopy: async uri => this.files.move(copyToCache(this.files, result.bytes, 'zip'), uri),
+    }
   }
 }

@@ -59,7 +59,8 @@ export function createDocumentPicker(files: BrowserFileStorage): DocumentPicker 
   return {
     async pickDocument() {
       const [file] = await chooseFiles({ accept: '', multiple: false })
-      return file ? { uri: await copyToCache(files, file), fileName: file.name } : null
+      if (!file) return null
+      return { saveCopy: async uri => files.move(await copyToCache(files, file), uri) }
     },
   }
 }

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react'
 
 import type { DateMetadata } from '@/domain/import-dates'
+import type { TaskOptions } from '@/utils/async'
 
 export interface PickedPhoto extends DateMetadata {
   /** An unmodified copy in the cache directory, which the caller deletes. */
@@ -13,13 +14,12 @@ export interface PhotoPicker {
 }
 
 export interface PickedDocument {
-  /** A copy in the cache directory, which the caller deletes. */
-  uri: string
-  fileName: string
+  /** Call it once. It reports progress in bytes, and leaves no file after a rejection. */
+  saveCopy(destinationUri: string, options: TaskOptions): Promise<void>
 }
 
 export interface DocumentPicker {
-  /** Resolves with null on cancellation, and rejects when the copy fails. */
+  /** Resolves with null on cancellation. */
   pickDocument(): Promise<PickedDocument | null>
 }
 

@@ -10,14 +10,13 @@ import { useAppContext } from '@/hooks/use-app-context'
 import { useAsyncAction, type AsyncAction } from '@/hooks/use-async-action'
 import { useOverlays } from '@/hooks/use-overlays'
 import { strings } from '@/i18n/strings'
-import type { Services } from '@/services'
-import { moveToTemporaryDirectory } from '@/storage/cache-files'
 import { discardFile } from '@/storage/file-writes'
 import { requireRestoreSpace, restoreBackup } from '@/store/restore-actions'
 
 import { RestorePreviewSheet } from './RestorePreviewSheet'
 import { RestoreSummarySheet } from './RestoreSummarySheet'
 import { useCatJoinPrompt } from './use-cat-join-prompt'
+import { useArchivePicker } from './use-archive-picker'
 import { Button } from '../ui/Button'
 import { SheetContent } from '../ui/SheetContent'
 import { useProgressTask } from '../ui/use-progress-task'
@@ -40,11 +39,6 @@ function getFailureText(error: unknown): FailureText | null {
   return error instanceof StorageFullError ? text.storageFull : null
 }
 
-async function pickArchiveFile(services: Services): Promise<string | null> {
-  const picked = await services.documentPicker.pickDocument()
-  return picked && moveToTemporaryDirectory(services, picked.uri)
-}
-
 /** Picks an archive, shows its contents, restores it on confirmation, and shows the outcome. */
 export function useRestore(): AsyncAction<[]> {
   const context = useAppContext()
@@ -52,6 +46,7 @@ export function useRestore(): AsyncAction<[]> {
   const { showSheet, showToast } = useOverlays()
   const runProgressTask = useProgressTask()
   const promptForJoins = useCatJoinPrompt()
+  const pickArchive = useArchivePicker()
   const text = strings.backup.restore
 
   function showFailure(failure: FailureText): Promise<void> {
@@ -60,6 +55,12 @@ export function useRestore(): AsyncAction<[]> {
         <Button variant="secondary" label={strings.common.close} onPress={() => close()} />
       </SheetContent>
     ))
+  }
+
+  async function reportPickFailure(error: unknown): Promise<void> {
+    if (error instanceof CancellationError) return
+    services.logger.logError('pickArchive', error)
+    await showFailure(getFailureText(error) ?? text.pickFailed)
   }
 
   async function confirmAndRestore(archive: BackupArchive): Promise<void> {
@@ -97,7 +98,7 @@ export function useRestore(): AsyncAction<[]> {
   }
 
   return useAsyncAction(async () => {
-    const uri = await pickArchiveFile(services).catch(() => showFailure(text.pickFailed))
+    const uri = await pickArchive().catch(reportPickFailure)
     if (!uri) return
     try {
       await restoreFile(uri)
@@ -105,6 +106,7 @@ export function useRestore(): AsyncAction<[]> {
       if (error instanceof CancellationError) return showToast({ ...text.notStarted, tone: 'info' })
       const failure = getFailureText(error)
       if (!failure) throw error
+      services.logger.logError('restoreBackup', error)
       await showFailure(failure)
     }
   })

@@ -39,7 +39,7 @@ export const progress = {
     seconds < 90
       ? `about ${formatCount(Math.ceil(seconds / 5) * 5, 'second')} left`
       : `about ${formatCount(Math.round(seconds / 60), 'minute')} left`,
-  units: { photo: 'photo', page: 'page', frame: 'frame', print: 'print' },
+  units: { photo: 'photo', page: 'page', frame: 'frame', print: 'print', megabyte: 'megabyte' },
 }
 
 export const time = {

@@ -126,7 +126,7 @@ describe('backing up', () => {
 
 describe('restoring from the empty cat list', () => {
   async function pickFile(bytes) {
-    services.documentPicker.queuedResults.push({ bytes, fileName: 'backup.zip' })
+    services.documentPicker.queuedResults.push({ bytes })
     await renderApp(services)
     await pressControl('Restore from a backup')
   }

@@ -23,7 +23,7 @@ beforeEach(async () => {
 })
 
 function queueBackup(bytes) {
-  services.documentPicker.queuedResults.push({ bytes, fileName: 'backup.zip' })
+  services.documentPicker.queuedResults.push({ bytes })
 }
 
 async function pickInSettings(bytes) {

@@ -7,7 +7,7 @@ import { clock } from './clock'
 import { createDatePicker } from './date-picker'
 import { createDevice } from './device'
 import { directoryPicker } from './directory-picker'
-import { documentPicker } from './document-picker'
+import { createDocumentPicker } from './document-picker'
 import { createFileStorage } from './files'
 import { fontLoader } from './fonts'
 import { gallery } from './gallery'
@@ -28,7 +28,7 @@ export function createDeviceServices(): Omit<Services, 'billing'> {
     datePicker: createDatePicker(logger),
     device: createDevice(logger),
     directoryPicker: Platform.OS === 'android' ? directoryPicker : null,
-    documentPicker,
+    documentPicker: createDocumentPicker(logger),
     files,
     fonts: fontLoader,
     gallery,

@@ -1,3 +1,5 @@
+import { createHash, randomUUID } from 'node:crypto'
+
 /** An in-memory expo-file-system that throws where the native module does. */
 export const disk = { files: new Map(), directories: new Set(), freeByteCount: Infinity }
 
@@ -72,7 +74,15 @@ export class File {
   }
 
   get md5() {
-    return this.exists ? `md5 of ${this.name}` : null
+    if (!this.exists) return null
+    return createHash('md5')
+      .update(Uint8Array.from(disk.files.get(this.uri)))
+      .digest('hex')
+  }
+
+  async bytes() {
+    if (!this.exists) throw new Error('path does not exist')
+    return Uint8Array.from(disk.files.get(this.uri))
   }
 
   create({ intermediates, overwrite }) {
@@ -93,14 +103,15 @@ export class File {
       },
       writeBytes(bytes) {
         if (bytes.length > disk.freeByteCount) throw new Error('No space left on device')
-        content.push(...bytes)
+        bytes.forEach(byte => content.push(byte))
       },
     }
   }
 
   /** Resolves after a short write on a full disk. */
-  async copy(directory) {
-    const uri = directory.uri + encodeURIComponent(this.name)
+  async copy(destination) {
+    const name = destination instanceof Directory ? encodeURIComponent(this.name) : ''
+    const uri = destination.uri + name
     assertCanCreate(uri)
     disk.files.set(uri, disk.files.get(this.uri).slice(0, disk.freeByteCount))
   }
@@ -117,9 +128,24 @@ export class File {
   }
 }
 
+export function writeFile(uri, bytes) {
+  new File(uri).create({ intermediates: true })
+  disk.files.set(uri, [...bytes])
+}
+
+/** Writes a file as a native module does, and returns its URI. */
+export function writeCacheFile(directoryName, extension, bytes) {
+  const uri = `file:///cache/${directoryName}/${randomUUID()}.${extension}`
+  writeFile(uri, bytes)
+  return uri
+}
+
 export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' }
 
 export const Paths = {
   document: new Directory('file:///documents/'),
   cache: new Directory('file:///cache/'),
+  get availableDiskSpace() {
+    return disk.freeByteCount
+  },
 }
