@@ -18,7 +18,8 @@ export class FakeFontLoader implements FontLoader {
     if (this.mode === 'fail') throw new Error('font loading failed: mode=fail')
     cachedFontSet ??= createFontSet(
       readFontData('@expo-google-fonts/caveat/600SemiBold/Caveat_600SemiBold.ttf'),
-      readFontData('@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf')
+      readFontData('@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf'),
+      readFontData('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf')
     )
     return cachedFontSet
   }

@@ -5,6 +5,8 @@ export const ANDROID_MAX_HTML_LENGTH = 15 * 2 ** 20
 
 const A4_WIDTH = 595
 const A4_HEIGHT = 842
+/** As in the CSS of a book's pages. */
+const IMAGE_WIDTH_FRACTION = 0.99
 const JPEG_IMAGE_PATTERN = /<img\b[^>]*?\bsrc=["']data:image\/jpeg;base64,([^"']*)/g
 
 /**
@@ -17,7 +19,7 @@ export async function convertHtmlToPdf(html: string, maxHtmlLength: number): Pro
     const page = pdf.addPage([A4_WIDTH, A4_HEIGHT])
     if (html.length > maxHtmlLength) continue
     const image = await pdf.embedJpg(base64)
-    const size = image.scaleToFit(A4_WIDTH, A4_HEIGHT)
+    const size = image.scaleToFit(A4_WIDTH * IMAGE_WIDTH_FRACTION, A4_HEIGHT)
     page.drawImage(image, { ...size, x: (A4_WIDTH - size.width) / 2, y: A4_HEIGHT - size.height })
   }
   // By default, serialization waits on timers, which never fire under Jest's fake timers.

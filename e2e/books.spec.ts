@@ -18,6 +18,8 @@ const NINE_DATES = [
 ]
 const LONGEST_NAME = 'Sir Wolfgang Wellington Whiskerworth III'
 const LONGEST_TITLE = 'みかん 🐈 Μίσο and the <b>wonderful</b> year of Мурка’s naps!!!!'
+const MIXED_SCRIPT_DEDICATION =
+  'لأمي مع الحب, לאמא באהבה, ให้แม่ด้วยรัก, 엄마에게, அம்மாவுக்கு, माँ के लिए!'
 
 function pressButton(page: Page, name: string | RegExp) {
   return getButton(page, name).click()
@@ -36,11 +38,11 @@ async function showBooksTab(page: Page, catName = 'Miso') {
   await page.getByRole('tab', { name: 'Books' }).click()
 }
 
-async function editTitle(page: Page, title: string) {
-  await pressButton(page, /^Title,/)
-  await page.getByRole('textbox', { name: 'Title' }).fill(title)
+async function editText(page: Page, label: string, text: string) {
+  await pressButton(page, new RegExp(`^${label},`))
+  await page.getByRole('textbox', { name: label }).fill(text)
   await pressButton(page, 'Save')
-  await expect(page.getByRole('button', { name: `Title, ${title}` })).toBeVisible()
+  await expect(page.getByRole('button', { name: `${label}, ${text}` })).toBeVisible()
 }
 
 async function exportBook(app: AppDriver, page: Page, outputName?: string) {
@@ -52,7 +54,7 @@ test('acceptance 6: the free version previews 4 pages and exports 2', async ({ a
   await openBooksTab(app, page)
   await app.saveScreen('books-empty')
   await pressButton(page, 'Start a book')
-  await editTitle(page, 'Miso’s first year')
+  await editText(page, 'Title', 'Miso’s first year')
   await expect(page.getByText('Cover · 1 of 4')).toBeVisible()
   await app.saveScreen('book-builder-free')
 
@@ -69,7 +71,7 @@ test('acceptance 7: the full version exports 4 pages without a watermark', async
 }) => {
   await openBooksTab(app, page)
   await pressButton(page, 'Start a book')
-  await editTitle(page, 'Miso’s first year')
+  await editText(page, 'Title', 'Miso’s first year')
   await pressButton(page, 'Unlock')
   await pressButton(page, 'Unlock for $4.99')
   await pressButton(page, 'Done')
@@ -85,7 +87,7 @@ test('acceptance 7: the full version exports 4 pages without a watermark', async
   expect(pdf.minImageDpi).toBeGreaterThanOrEqual(240)
 })
 
-test('reported case 10: 200 photos make 51 A4 pages, none blank', async ({ app, page }) => {
+test('200 photos make 51 A4 pages, none blank', async ({ app, page }) => {
   test.slow()
   await openBooksTab(app, page, { photos: [], generatedPhotoCount: 260 }, true)
   await pressButton(page, 'Start a book')
@@ -101,17 +103,22 @@ test('reported case 10: 200 photos make 51 A4 pages, none blank', async ({ app, 
   expect(pdf.bytes.length).toBeLessThanOrEqual(35e6)
 })
 
-test('pages through the full-screen preview', async ({ app, page }) => {
-  await openBooksTab(app, page, { photos: NINE_DATES.slice(0, 7) })
+test('exports a themed book with the longest texts and a closing page', async ({ app, page }) => {
+  await openBooksTab(app, page, { name: LONGEST_NAME, photos: NINE_DATES.slice(0, 2) })
   await pressButton(page, 'Start a book')
-  await pressButton(page, 'Page 1')
-  await expect(page.getByRole('img', { name: 'Page 1' })).toBeInViewport({ ratio: 0.95 })
+  await editText(page, 'Title', LONGEST_TITLE)
+  await editText(page, 'Dedication', MIXED_SCRIPT_DEDICATION)
+  await page.getByRole('radio', { name: 'Mint' }).click()
+  await app.saveScreen('book-builder-long-text')
+  await page.getByRole('switch', { name: 'Add a closing page' }).click()
+  await pressButton(page, 'Closing page')
   await app.saveScreen('book-preview')
+  await pressButton(page, 'Close')
 
-  await pressButton(page, 'Next page')
+  const pdf = await exportBook(app, page, 'book-long-text.pdf')
 
-  await expect(page.getByRole('img', { name: 'Page 2' })).toBeInViewport({ ratio: 0.95 })
-  await app.saveScreen('book-preview-last-page')
+  expect(pdf.title).toBe(LONGEST_TITLE)
+  expect(pdf.pages).toEqual(Array(3).fill({ isA4: true, isBlank: false, hasWatermark: true }))
 })
 
 test('offers an even spread of more than 200 chosen photos', async ({ app, page }) => {
@@ -127,17 +134,6 @@ test('offers an even spread of more than 200 chosen photos', async ({ app, page 
   await pressButton(page, 'Spread 200 evenly')
 
   await expect(page.getByText('200 photos · 51 pages')).toBeVisible()
-})
-
-test('fits the longest title and name, in any script', async ({ app, page }) => {
-  await openBooksTab(app, page, { name: LONGEST_NAME, photos: NINE_DATES.slice(0, 2) })
-  await pressButton(page, 'Start a book')
-  await editTitle(page, LONGEST_TITLE)
-  await app.saveScreen('book-builder-long-text')
-
-  const pdf = await exportBook(app, page, 'book-long-text.pdf')
-
-  expect(pdf.title).toBe(LONGEST_TITLE)
 })
 
 test('lists drafts as covers, and flags one without photos', async ({ app, page }) => {

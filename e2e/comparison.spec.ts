@@ -19,13 +19,14 @@ async function openComparison(page: Page) {
 test('replaces a photo and shares the comparison', async ({ app, page }) => {
   await seedCat(app, PHOTO_DATES)
   await openComparison(page)
-  await expect(page.getByText('276 days apart')).toBeVisible()
+  await expect(page.getByText('9 months apart')).toBeVisible()
   await app.saveScreen('comparison')
 
   await page.getByRole('button', { name: /^Then, Day 38/ }).click()
   await app.saveScreen('comparison-chooser')
   await page.getByRole('checkbox', { name: /^Day 122/ }).click()
-  await expect(page.getByText('192 days apart')).toBeVisible()
+  await page.getByRole('radio', { name: 'Square' }).click()
+  await app.saveScreen('comparison-square')
   const share = () => page.getByRole('button', { name: 'Share' }).click()
   const image = await app.captureDownload(share, 'then-and-now.jpg')
 

@@ -3,3 +3,9 @@ declare module '*.png' {
   const assetId: number
   export default assetId
 }
+
+declare module '*.ttf' {
+  /** The bundler's id of the asset. */
+  const assetId: number
+  export default assetId
+}

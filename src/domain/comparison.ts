@@ -1,9 +1,11 @@
 import { filterByIds } from './record-lists'
 import type { Photo } from './schemas'
-import { getEpochDay } from './timestamps'
 
 export const COMPARISON_SLOTS = ['earlier', 'later'] as const
+/** `story` is 9:16. */
+export const COMPARISON_SHAPES = ['story', 'square'] as const
 
+export type ComparisonShape = (typeof COMPARISON_SHAPES)[number]
 export type ComparisonSlot = (typeof COMPARISON_SLOTS)[number]
 export type PhotoPair = Record<ComparisonSlot, Photo>
 
@@ -22,9 +24,4 @@ export function getPhotoPair(
   const earlier = candidates.at(0)
   const later = candidates.at(-1)
   return earlier && later && earlier !== later ? { earlier, later } : null
-}
-
-/** Counts calendar days, so it equals the difference of the two day captions. */
-export function getPairIntervalDays({ earlier, later }: PhotoPair): number {
-  return Math.abs(getEpochDay(later.takenAt) - getEpochDay(earlier.takenAt))
 }

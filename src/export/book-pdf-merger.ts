@@ -16,6 +16,8 @@ export interface PdfMerger {
 const MIN_PAGE_IMAGE_WIDTH = 256
 /** The library copies streams byte by byte, so it yields after about one page's objects. */
 const OBJECTS_PER_TICK = 4
+/** The page image is printed at 99% of the paper's width. This scales it just past the edges. */
+const FULL_BLEED_SCALE = 1.013
 
 /** Evaluates the library on first use, which keeps its several hundred modules out of start-up. */
 function loadPdfLib(): typeof PdfLib {
@@ -54,6 +56,13 @@ async function copyImagePages(
   }
 }
 
+/** Scales around the top center, where the image starts, so that a colored cover has no white rim. */
+function scaleToFullBleed(page: PdfLib.PDFPage): void {
+  const { width, height } = page.getSize()
+  page.scaleContent(FULL_BLEED_SCALE, FULL_BLEED_SCALE)
+  page.translateContent(((1 - FULL_BLEED_SCALE) * width) / 2, (1 - FULL_BLEED_SCALE) * height)
+}
+
 export async function createPdfMerger(title: string): Promise<PdfMerger> {
   const merged = await loadPdfLib().PDFDocument.create()
   merged.setTitle(title, { showInWindowTitleBar: true })
@@ -66,7 +75,7 @@ export async function createPdfMerger(title: string): Promise<PdfMerger> {
           `PDF verification failed: pageCount=${pages.length} expectedPageCount=${expectedPageCount}`
         )
       }
-      pages.forEach(page => merged.addPage(page))
+      for (const page of pages) scaleToFullBleed(merged.addPage(page))
     },
     serialize: () => merged.save({ useObjectStreams: false, objectsPerTick: OBJECTS_PER_TICK }),
   }

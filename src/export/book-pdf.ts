@@ -1,8 +1,9 @@
-import { FREE_EXPORT_PAGE_COUNT, getPageCount, isExportTruncated } from '@/domain/book'
+import { FREE_EXPORT_PAGE_COUNT, isExportTruncated } from '@/domain/book'
 import { UnreadableBookPhotoError } from '@/domain/errors'
 import { createSafeFileName } from '@/domain/file-names'
 import { strings } from '@/i18n/strings'
 import {
+  countBookPages,
   getBookPage,
   listPagePhotos,
   type BookContent,
@@ -35,10 +36,9 @@ const MAX_BATCH_BASE64_LENGTH = 6e6 * BASE64_LENGTH_PER_BYTE
 const WRITE_CHUNK_BYTE_COUNT = 2 ** 20
 
 function listExportedPages(content: BookContent): BookPage[] {
-  const photoCount = content.photos.length
-  const pageCount = isExportTruncated(photoCount, content.isUnlocked)
+  const pageCount = isExportTruncated(content.photos.length, content.isUnlocked)
     ? FREE_EXPORT_PAGE_COUNT
-    : getPageCount(photoCount)
+    : countBookPages(content)
   return Array.from({ length: pageCount }, (_, index) => getBookPage(content, index))
 }
 
@@ -80,7 +80,11 @@ export async function exportBookPdf(
   onProgress({ completedCount: 0, totalCount: pages.length })
 
   const merger = await createPdfMerger(content.title)
-  const pageResources = { files: services.files, fonts, renditions }
+  const pageResources = {
+    files: services.files,
+    fonts,
+    renditions,
+  }
   const maxPageLength = MAX_BOOK_BASE64_LENGTH / pages.length
   let batch: string[] = []
   const printBatch = async (): Promise<void> => {

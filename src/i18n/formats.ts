@@ -18,6 +18,7 @@ export const formatLongDate = createFormatter({ day: 'numeric', month: 'long', y
 export const formatShortDate = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' })
 export const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' })
 export const formatMonth = createFormatter({ month: 'long', year: 'numeric' })
+export const formatMonthName = createFormatter({ month: 'long' })
 export const formatShortMonthName = createFormatter({ month: 'short' })
 export const formatYear = createFormatter({ year: 'numeric' })
 export const formatTime = createFormatter({ hour: 'numeric', minute: '2-digit' })

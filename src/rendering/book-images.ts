@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia'
 
 import { UnreadableImageError } from '@/domain/errors'
 
-import { getPrintPlacements, PAGE_SIZE } from './book-layout'
+import { getMaxPrintWidth, PAGE_SIZE } from './book-layout'
 import { listPagePhotos, type BookPage } from './book-pages'
 import { loadPhotoImage, type ImageSources } from './photo-image'
 import { getPrintLayout } from './print-layout'
@@ -17,7 +17,7 @@ export async function loadPageImages(
   pageWidth: number,
   signal: AbortSignal
 ): Promise<PageImages> {
-  const printWidth = Math.max(...getPrintPlacements(page).map(({ width }) => width))
+  const printWidth = getMaxPrintWidth(page)
   const pixelCount = (getPrintLayout(printWidth).photo.width * pageWidth) / PAGE_SIZE.width
   const images = new Map<string, SkImage>()
   for (const photo of listPagePhotos(page)) {

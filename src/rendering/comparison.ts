@@ -1,73 +1,109 @@
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia'
+import { Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia'
 
-import { COMPARISON_SLOTS, type ComparisonSlot, type PhotoPair } from '@/domain/comparison'
-import type { Rect, Size } from '@/domain/geometry'
+import {
+  COMPARISON_SLOTS,
+  type ComparisonShape,
+  type ComparisonSlot,
+  type PhotoPair,
+} from '@/domain/comparison'
+import type { Size } from '@/domain/geometry'
+import type { Photo } from '@/domain/schemas'
+import { getCalendarDate } from '@/domain/timestamps'
+import { formatInterval } from '@/i18n/ages'
 import { getPrintCaption } from '@/i18n/captions'
-import { strings } from '@/i18n/strings'
 import type { FontSet } from '@/services/fonts'
 import { paperColors } from '@/theme/colors'
 
-import { drawRoundedRect } from './primitives'
-import { drawPrint, drawPrintFrame } from './print'
-import { getPrintLayout, PRINT_ASPECT_RATIO } from './print-layout'
+import { drawPlacedPrint, type PrintPicture, type PrintPlacement } from './placed-print'
 import { drawText } from './text'
-import { drawPrintWatermark } from './watermark'
+import { drawWatermark } from './watermark'
 
-export const COMPARISON_SIZE: Size = { width: 400, height: 620 }
-
-const PRINT_SIZE: Size = { width: 232, height: 232 * PRINT_ASPECT_RATIO }
-
-/** Each print's frame within `COMPARISON_SIZE`, and its tilt around the frame's center. */
-export const COMPARISON_FRAMES: Record<ComparisonSlot, Rect & { tiltDegrees: number }> = {
-  earlier: { x: 26, y: 24, ...PRINT_SIZE, tiltDegrees: -4 },
-  later: { x: 144, y: 320, ...PRINT_SIZE, tiltDegrees: 3 },
+interface ComparisonLayout {
+  size: Size
+  /** The margin above the cat's name. */
+  titleTop: number
+  placements: Record<ComparisonSlot, PrintPlacement>
 }
+
+export const COMPARISON_LAYOUTS: Record<ComparisonShape, ComparisonLayout> = {
+  story: {
+    size: { width: 405, height: 720 },
+    titleTop: 52,
+    placements: {
+      earlier: { center: { x: 134, y: 281 }, width: 208, tiltDegrees: -4 },
+      later: { center: { x: 268, y: 538 }, width: 216, tiltDegrees: 3 },
+    },
+  },
+  square: {
+    size: { width: 450, height: 450 },
+    titleTop: 34,
+    placements: {
+      earlier: { center: { x: 121, y: 262 }, width: 196, tiltDegrees: -3 },
+      later: { center: { x: 329, y: 266 }, width: 196, tiltDegrees: 2.5 },
+    },
+  },
+}
+
+const TEXT_INSET = 24
+const NAME_HEIGHT = 54
+const INTERVAL_HEIGHT = 20
+const WATERMARK_HEIGHT = 22
+const WATERMARK_INSET = 16
 
 /** A decoded stored photo, or the reason for its absence. */
 export type ComparisonImage = SkImage | 'loading' | 'unreadable'
 
 export interface ComparisonOptions {
+  shape: ComparisonShape
+  catName: string
   pair: PhotoPair
   images: Record<ComparisonSlot, ComparisonImage>
   dayOneDate: string
   hasWatermark: boolean
 }
 
-function drawSlotPrint(
-  canvas: SkCanvas,
-  fonts: FontSet,
-  slot: ComparisonSlot,
-  { pair, images, dayOneDate }: ComparisonOptions
-): void {
-  const caption = getPrintCaption(dayOneDate, pair[slot])
-  const frameOptions = { width: PRINT_SIZE.width, caption, hasTape: true }
-  const image = images[slot]
-  if (typeof image !== 'string') {
-    drawPrint(canvas, fonts, { ...frameOptions, image, geometry: pair[slot] })
-    return
-  }
-  const photoBounds = getPrintLayout(PRINT_SIZE.width).photo
-  drawPrintFrame(canvas, fonts, frameOptions)
-  drawRoundedRect(canvas, photoBounds, 0, { color: paperColors.photoPlaceholder })
-  if (image === 'unreadable') {
-    drawText(canvas, fonts, strings.timeline.photoMissing, photoBounds, {
-      font: 'label',
-      fontSize: 15,
-      color: paperColors.ink,
-      align: 'center',
-    })
-  }
+export function formatPairInterval({ earlier, later }: PhotoPair): string {
+  return formatInterval(getCalendarDate(earlier.takenAt), later.takenAt)
 }
 
-/** Draws two taped prints within `COMPARISON_SIZE`, on the caller's background. */
+function getPicture(image: ComparisonImage, geometry: Photo): PrintPicture {
+  if (image === 'loading') return { placeholder: 'blank' }
+  return image === 'unreadable' ? { placeholder: image } : { image, geometry }
+}
+
+function drawHeading(canvas: SkCanvas, fonts: FontSet, options: ComparisonOptions): void {
+  const { size, titleTop } = COMPARISON_LAYOUTS[options.shape]
+  const row = { x: TEXT_INSET, width: size.width - 2 * TEXT_INSET }
+  const nameBounds = { ...row, y: titleTop, height: NAME_HEIGHT }
+  const intervalBounds = { ...row, y: titleTop + NAME_HEIGHT, height: INTERVAL_HEIGHT }
+  drawText(canvas, fonts, options.catName, nameBounds, {
+    font: 'handwriting',
+    fontSize: 42,
+    color: paperColors.ink,
+    align: 'center',
+  })
+  drawText(canvas, fonts, formatPairInterval(options.pair).toUpperCase(), intervalBounds, {
+    font: 'label',
+    fontSize: 12,
+    color: paperColors.inkVariant,
+    align: 'center',
+    letterSpacing: 0.14,
+  })
+}
+
+/** Fills the size of the shape's layout. The screen and the shared image both draw with it. */
 export function drawComparison(canvas: SkCanvas, fonts: FontSet, options: ComparisonOptions): void {
+  const { pair, images, dayOneDate } = options
+  const { size, placements } = COMPARISON_LAYOUTS[options.shape]
+  canvas.drawColor(Skia.Color(paperColors.sharedPrintBackground))
+  drawHeading(canvas, fonts, options)
   for (const slot of COMPARISON_SLOTS) {
-    const { x, y, width, height, tiltDegrees } = COMPARISON_FRAMES[slot]
-    canvas.save()
-    canvas.translate(x, y)
-    canvas.rotate(tiltDegrees, width / 2, height / 2)
-    drawSlotPrint(canvas, fonts, slot, options)
-    if (options.hasWatermark && slot === 'later') drawPrintWatermark(canvas, fonts, width)
-    canvas.restore()
+    const caption = getPrintCaption(dayOneDate, pair[slot])
+    const print = { ...getPicture(images[slot], pair[slot]), caption, hasTape: true }
+    drawPlacedPrint(canvas, fonts, print, placements[slot])
+  }
+  if (options.hasWatermark) {
+    const bottomRight = { x: size.width - WATERMARK_INSET, y: size.height - WATERMARK_INSET }
+    drawWatermark(canvas, fonts, { bottomRight, height: WATERMARK_HEIGHT, background: 'paper' })
   }
 }

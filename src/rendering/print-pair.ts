@@ -1,12 +1,11 @@
 import type { SkCanvas } from '@shopify/react-native-skia'
 
-import type { Point, Rect, Size } from '@/domain/geometry'
+import type { Rect, Size } from '@/domain/geometry'
 import type { FontSet } from '@/services/fonts'
 
-import { drawPrint, type PrintOptions } from './print'
-import { PRINT_ASPECT_RATIO } from './print-layout'
+import { drawPlacedPrint, type PrintContent, type PrintPlacement } from './placed-print'
 
-export type PairedPrint = Omit<PrintOptions, 'width'>
+export type PairedPrint = PrintContent
 
 export interface PrintPairOptions {
   bounds: Rect
@@ -14,15 +13,9 @@ export interface PrintPairOptions {
   later: PairedPrint
 }
 
-interface Placement {
-  center: Point
-  width: number
-  tiltDegrees: number
-}
-
 interface Arrangement extends Size {
-  earlier: Placement
-  later: Placement
+  earlier: PrintPlacement
+  later: PrintPlacement
 }
 
 const DIAGONAL_ARRANGEMENT: Arrangement = {
@@ -37,20 +30,6 @@ const ROW_ARRANGEMENT: Arrangement = {
   height: 620,
   earlier: { center: { x: 250, y: 300 }, width: 460, tiltDegrees: -4 },
   later: { center: { x: 742, y: 318 }, width: 484, tiltDegrees: 3 },
-}
-
-function drawPlacedPrint(
-  canvas: SkCanvas,
-  fonts: FontSet,
-  print: PairedPrint,
-  { center, width, tiltDegrees }: Placement
-): void {
-  canvas.save()
-  canvas.translate(center.x, center.y)
-  canvas.rotate(tiltDegrees, 0, 0)
-  canvas.translate(-width / 2, (-width * PRINT_ASPECT_RATIO) / 2)
-  drawPrint(canvas, fonts, { ...print, width })
-  canvas.restore()
 }
 
 /** Draws two tilted prints centered in `bounds`: side by side if it is wide, else overlapping. */

@@ -1,10 +1,17 @@
-import { Skia, TextAlign, type SkCanvas, type SkParagraph } from '@shopify/react-native-skia'
+import {
+  Skia,
+  TextAlign,
+  TextDirection,
+  type SkCanvas,
+  type SkParagraph,
+  type SkTextStyle,
+} from '@shopify/react-native-skia'
 
 import type { Rect } from '@/domain/geometry'
 import type { FontSet } from '@/services/fonts'
 
 export interface TextOptions {
-  font: 'handwriting' | 'label'
+  font: 'handwriting' | 'label' | 'icon'
   /** The largest size: the text shrinks until it fits. */
   fontSize: number
   color: string
@@ -16,30 +23,55 @@ export interface TextOptions {
   lineHeight?: number
 }
 
+/** A part of a paragraph with its own font or color. */
+export interface TextSpan extends Partial<Pick<TextOptions, 'font' | 'color'>> {
+  text: string
+}
+
 const SHRINK_FACTOR = 0.88
 const MAX_SHRINK_STEP_COUNT = 14
 /** A word that is still wider than the bounds after this many steps is split across lines. */
 const WHOLE_WORD_STEP_COUNT = 6
 const TEXT_ALIGNS = { left: TextAlign.Left, center: TextAlign.Center, right: TextAlign.Right }
 
-/** A paragraph, unlike Skia's `Text`, falls back to system fonts for other scripts and emoji. */
-function createParagraph(
-  fonts: FontSet,
-  text: string,
-  width: number,
-  options: TextOptions
-): SkParagraph {
-  const paragraphStyle = { textAlign: TEXT_ALIGNS[options.align ?? 'left'] }
-  const builder = Skia.ParagraphBuilder.Make(paragraphStyle, fonts.provider)
-  builder.pushStyle({
+/** The blocks from Hebrew to Arabic Extended-A, and their presentation forms. */
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/
+
+/** The first letter decides, which puts the final punctuation of a Hebrew title at its left. */
+function getTextDirection(text: string): TextDirection {
+  const firstLetter = /\p{L}/u.exec(text)?.[0] ?? ''
+  return RIGHT_TO_LEFT_LETTER.test(firstLetter) ? TextDirection.RTL : TextDirection.LTR
+}
+
+function createTextStyle(fonts: FontSet, options: TextOptions): SkTextStyle {
+  return {
     color: Skia.Color(options.color),
-    fontFamilies: options.font === 'handwriting' ? fonts.handwritingFamilies : fonts.labelFamilies,
+    fontFamilies: fonts[`${options.font}Families`],
     fontSize: options.fontSize,
     letterSpacing: (options.letterSpacing ?? 0) * options.fontSize,
     // The native parser rejects a property that is present but undefined.
     ...(options.lineHeight && { heightMultiplier: options.lineHeight, halfLeading: true }),
-  })
-  builder.addText(text)
+  }
+}
+
+/** A paragraph, unlike Skia's `Text`, falls back to system fonts for other scripts and emoji. */
+function createParagraph(
+  fonts: FontSet,
+  text: string | readonly TextSpan[],
+  width: number,
+  options: TextOptions
+): SkParagraph {
+  const spans = typeof text === 'string' ? [{ text }] : text
+  const paragraphStyle = {
+    textAlign: TEXT_ALIGNS[options.align ?? 'left'],
+    textDirection: getTextDirection(spans.map(span => span.text).join('')),
+  }
+  const builder = Skia.ParagraphBuilder.Make(paragraphStyle, fonts.provider)
+  for (const span of spans) {
+    builder.pushStyle(createTextStyle(fonts, { ...options, ...span }))
+    builder.addText(span.text)
+    builder.pop()
+  }
   const paragraph = builder.build()
   paragraph.layout(width)
   return paragraph
@@ -49,7 +81,7 @@ function createParagraph(
 export function drawText(
   canvas: SkCanvas,
   fonts: FontSet,
-  text: string,
+  text: string | readonly TextSpan[],
   bounds: Rect,
   options: TextOptions
 ): void {

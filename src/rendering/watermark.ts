@@ -16,7 +16,7 @@ const PAW_PAD_PATH =
   'S9.8 21.2 8.4 21.2C5.6 21.2 4.2 18 6.4 15.6 8.6 13.4 9.4 10.6 12 10.6Z'
 
 /** Draws a paw print in the square `bounds`. */
-function drawPaw(canvas: SkCanvas, bounds: Rect, color: string): void {
+export function drawPaw(canvas: SkCanvas, bounds: Rect, color: string): void {
   canvas.save()
   canvas.translate(bounds.x, bounds.y)
   canvas.scale(bounds.width / PAW_VIEW_BOX_SIZE, bounds.height / PAW_VIEW_BOX_SIZE)

@@ -2,13 +2,13 @@ import { useCallback, useState, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { formatBookSize } from '@/components/books/book-size'
-import { QuickChoices } from '@/components/books/QuickChoices'
+import { SelectionPresets } from '@/components/books/SelectionPresets'
 import { PhotoGrid } from '@/components/photos/PhotoGrid'
 import { Banner } from '@/components/ui/Banner'
 import { Screen } from '@/components/ui/Screen'
 import { HeaderTextButton, ScreenHeader } from '@/components/ui/ScreenHeader'
 import { useDiscardGuard } from '@/components/ui/use-discard-guard'
-import { createPhotoFields, MAX_BOOK_PHOTO_COUNT } from '@/domain/book'
+import { MAX_BOOK_PHOTO_COUNT } from '@/domain/book'
 import { filterByIds, sampleEvenly, toggleId } from '@/domain/record-lists'
 import type { Photo } from '@/domain/schemas'
 import { useAppContext } from '@/hooks/use-app-context'
@@ -23,10 +23,10 @@ function createIdSet(photos: readonly Photo[]): ReadonlySet<string> {
   return new Set(photos.map(photo => photo.id))
 }
 
-function formatSelectionSize(photoCount: number): string {
+function formatSelectionSize(photoCount: number, hasClosingPage: boolean): string {
   if (photoCount === 0) return strings.books.photoChoice.required
   if (photoCount > MAX_BOOK_PHOTO_COUNT) return strings.common.formatPhotoCount(photoCount)
-  return formatBookSize(photoCount)
+  return formatBookSize(photoCount, hasClosingPage)
 }
 
 export function BookPhotosScreen({
@@ -42,7 +42,7 @@ export function BookPhotosScreen({
     selectedIds.size !== initialIds.size || [...initialIds].some(id => !selectedIds.has(id))
   const isOverLimit = selectedIds.size > MAX_BOOK_PHOTO_COUNT
   const liftDiscardGuard = useDiscardGuard(isChanged)
-  const text = strings.books.photoChoice
+  const choiceStrings = strings.books.photoChoice
 
   const togglePhoto = useCallback(({ id }: Photo) => {
     setSelectedIds(ids => toggleId(ids, id))
@@ -51,10 +51,8 @@ export function BookPhotosScreen({
   const sampleSelection = (): void =>
     selectPhotos(sampleEvenly(filterByIds(photos, selectedIds), MAX_BOOK_PHOTO_COUNT))
   const submission = useAsyncAction(async () => {
-    if (isChanged) {
-      const selectedPhotos = filterByIds(photos, selectedIds)
-      await saveBook(context, book, createPhotoFields(selectedPhotos, book.coverPhotoId))
-    }
+    const photoIds = filterByIds(photos, selectedIds).map(photo => photo.id)
+    await saveBook(context, book, isChanged ? { photoIds } : {})
     liftDiscardGuard()
     if (navigation.isFocused()) navigation.goBack()
   })
@@ -64,7 +62,7 @@ export function BookPhotosScreen({
       <ScreenHeader
         leading="cancel"
         title={strings.books.builder.photos}
-        subtitle={formatSelectionSize(selectedIds.size)}
+        subtitle={formatSelectionSize(selectedIds.size, book.hasClosingPage)}
         trailing={
           <HeaderTextButton
             label={strings.common.done}
@@ -73,7 +71,7 @@ export function BookPhotosScreen({
           />
         }
       />
-      <QuickChoices photos={photos} dayOneDate={dayOneDate} onChoose={selectPhotos} />
+      <SelectionPresets photos={photos} dayOneDate={dayOneDate} onChoose={selectPhotos} />
       <PhotoGrid
         photos={photos}
         dayOneDate={dayOneDate}
@@ -84,8 +82,11 @@ export function BookPhotosScreen({
         <View style={styles.notice}>
           <Banner
             icon="information-outline"
-            message={text.formatLimit(MAX_BOOK_PHOTO_COUNT)}
-            action={{ label: text.formatSpread(MAX_BOOK_PHOTO_COUNT), onPress: sampleSelection }}
+            message={choiceStrings.formatLimit(MAX_BOOK_PHOTO_COUNT)}
+            action={{
+              label: choiceStrings.formatSpread(MAX_BOOK_PHOTO_COUNT),
+              onPress: sampleSelection,
+            }}
           />
         </View>
       )}

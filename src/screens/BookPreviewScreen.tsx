@@ -1,35 +1,58 @@
-import type { JSX } from 'react'
+import { useState, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { BookPager } from '@/components/books/BookPager'
+import { BookPager, PagePosition } from '@/components/books/BookPager'
 import { useBookContent } from '@/components/books/use-book-content'
+import { IconButton } from '@/components/ui/IconButton'
+import { MeasuredView } from '@/components/ui/MeasuredView'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenHeader } from '@/components/ui/ScreenHeader'
-import { useLayoutSize } from '@/hooks/use-layout-size'
+import type { Size } from '@/domain/geometry'
+import { strings } from '@/i18n/strings'
 import type { RootScreenProps } from '@/navigation/types'
 import { PAGE_SIZE } from '@/rendering/book-layout'
+import { countBookPages } from '@/rendering/book-pages'
 import { spacing } from '@/theme/tokens'
 
-const HEADER_AND_INSETS_HEIGHT = 140
-const PAGER_CONTROLS_HEIGHT = 84
+function fitPageWidth({ width, height }: Size): number {
+  const widthAtFullHeight = ((height - 2 * spacing.md) * PAGE_SIZE.width) / PAGE_SIZE.height
+  return Math.floor(Math.min(width - 2 * spacing.sm, widthAtFullHeight))
+}
 
 export function BookPreviewScreen({ route }: RootScreenProps<'BookPreview'>): JSX.Element {
-  const { book, pageIndex } = route.params
+  const { book } = route.params
   const content = useBookContent(book)
-  const { size, onLayout } = useLayoutSize(HEADER_AND_INSETS_HEIGHT)
-  const maxPageHeight = size.height - PAGER_CONTROLS_HEIGHT
-  const pageWidth = Math.floor(
-    Math.min(size.width - 2 * spacing.sm, (maxPageHeight * PAGE_SIZE.width) / PAGE_SIZE.height)
-  )
+  const [pageIndex, setPageIndex] = useState(route.params.pageIndex)
+  const previewStrings = strings.books.preview
   return (
     <Screen>
       <ScreenHeader leading="close" title={book.title} />
-      <View onLayout={onLayout} style={styles.content}>
-        <BookPager
-          content={content}
-          pageWidth={pageWidth}
-          pageGap={size.width - pageWidth}
-          initialPageIndex={pageIndex}
+      <MeasuredView style={styles.pages}>
+        {size => (
+          <BookPager
+            content={content}
+            pageIndex={pageIndex}
+            pageWidth={fitPageWidth(size)}
+            pageGap={size.width - fitPageWidth(size)}
+            onIndexChange={setPageIndex}
+          />
+        )}
+      </MeasuredView>
+      <View style={styles.controls}>
+        <IconButton
+          icon="chevron-left"
+          variant="tonal"
+          label={previewStrings.previousPage}
+          isDisabled={pageIndex === 0}
+          onPress={() => setPageIndex(pageIndex - 1)}
+        />
+        <PagePosition content={content} pageIndex={pageIndex} variant="detail" />
+        <IconButton
+          icon="chevron-right"
+          variant="tonal"
+          label={previewStrings.nextPage}
+          isDisabled={pageIndex === countBookPages(content) - 1}
+          onPress={() => setPageIndex(pageIndex + 1)}
         />
       </View>
     </Screen>
@@ -37,5 +60,13 @@ export function BookPreviewScreen({ route }: RootScreenProps<'BookPreview'>): JS
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, justifyContent: 'center' },
+  pages: { justifyContent: 'center' },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
 })

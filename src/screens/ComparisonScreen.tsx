@@ -5,10 +5,11 @@ import { ComparisonEditor } from '@/components/comparison/ComparisonEditor'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenHeader } from '@/components/ui/ScreenHeader'
-import { getPairIntervalDays, getPhotoPair } from '@/domain/comparison'
+import { getPhotoPair } from '@/domain/comparison'
 import { useCatTimeline } from '@/hooks/use-records'
 import { strings } from '@/i18n/strings'
 import type { RootScreenProps } from '@/navigation/types'
+import { formatPairInterval } from '@/rendering/comparison'
 
 export function ComparisonScreen(props: RootScreenProps<'Comparison'>): JSX.Element {
   const { catId, earlierPhotoId } = props.route.params
@@ -18,16 +19,12 @@ export function ComparisonScreen(props: RootScreenProps<'Comparison'>): JSX.Elem
     [earlierPhotoId, photos.at(-1)?.id].filter(id => id !== undefined)
   )
   const pair = useMemo(() => getPhotoPair(photos, chosenIds), [photos, chosenIds])
-  const { title, formatInterval, empty } = strings.comparison
+  const { title, empty } = strings.comparison
   const openCamera = (): void => props.navigation.navigate('Camera', { catId })
 
   return (
     <Screen>
-      <ScreenHeader
-        leading="close"
-        title={title}
-        subtitle={pair && formatInterval(getPairIntervalDays(pair))}
-      />
+      <ScreenHeader leading="close" title={title} subtitle={pair && formatPairInterval(pair)} />
       {pair ? (
         <ComparisonEditor timeline={timeline} pair={pair} onChange={setChosenIds} />
       ) : (

@@ -5,6 +5,7 @@ export interface FontSet {
   provider: SkTypefaceFontProvider
   handwritingFamilies: string[]
   labelFamilies: string[]
+  iconFamilies: string[]
 }
 
 export interface FontLoader {

@@ -24,7 +24,7 @@ export const BookCard = memo(function BookCard(props: BookCardProps): JSX.Elemen
   const content = useBookContent(book)
   const photoCount = content.photos.length
   const isEmpty = photoCount === 0
-  const detail = isEmpty ? strings.books.noPhotos : formatBookSize(photoCount)
+  const detail = isEmpty ? strings.books.noPhotos : formatBookSize(photoCount, book.hasClosingPage)
   return (
     <ScalingPressable
       aria-label={`${book.title}, ${detail}`}

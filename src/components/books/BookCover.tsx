@@ -2,7 +2,7 @@ import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import type { BookPage } from '@/rendering/book-pages'
-import { paperColors } from '@/theme/colors'
+import { BOOK_COLORS } from '@/theme/book-themes'
 import { shadows } from '@/theme/tokens'
 
 import { BookPageImage } from './BookPageImage'
@@ -13,7 +13,7 @@ const SPINE_WIDTH = 7
 export function BookCover({ page, width }: { page: BookPage; width: number }): JSX.Element {
   return (
     <View style={styles.book}>
-      <View style={styles.spine} />
+      <View style={[styles.spine, { backgroundColor: BOOK_COLORS[page.theme].spine }]} />
       <BookPageImage page={page} width={width - SPINE_WIDTH} />
     </View>
   )
@@ -25,7 +25,6 @@ const styles = StyleSheet.create({
     width: SPINE_WIDTH,
     borderTopLeftRadius: 4,
     borderBottomLeftRadius: 4,
-    backgroundColor: paperColors.coral,
     boxShadow: shadows.print,
   },
 })

@@ -1,54 +1,51 @@
 import { useNavigation } from '@react-navigation/native'
 import type { JSX } from 'react'
 
-import {
-  FREE_EXPORT_PAGE_COUNT,
-  getPageCount,
-  isExportTruncated,
-  MAX_BOOK_PHOTO_COUNT,
-} from '@/domain/book'
+import { FREE_EXPORT_PAGE_COUNT, isExportTruncated, MAX_BOOK_PHOTO_COUNT } from '@/domain/book'
 import { useAsyncAction } from '@/hooks/use-async-action'
 import { useCatTimeline } from '@/hooks/use-records'
 import { strings } from '@/i18n/strings'
-import type { BookContent } from '@/rendering/book-pages'
+import { countBookPages, type BookContent } from '@/rendering/book-pages'
 
 import { useUnlockSheet } from '../billing/use-unlock-sheet'
 import { Banner } from '../ui/Banner'
 
 interface PhotoNoticeProps {
-  catId: string
-  photoCount: number
+  content: BookContent
   /** See `useBookDraft`. */
   sampledPhotoCount: number | null
   onChoosePhotos: () => void
 }
 
-/** Says that a book has no photos, or that it started from more photos than it can hold. */
+/** Says that a book has no photos, or that it was chosen from more photos than it can hold. */
 export function PhotoNotice(props: PhotoNoticeProps): JSX.Element | null {
-  const { catId, photoCount, sampledPhotoCount, onChoosePhotos } = props
+  const { content, sampledPhotoCount, onChoosePhotos } = props
+  const { photos, namedPhotoCount } = content
+  const catId = content.cat.id
   const navigation = useNavigation()
   const hasCatPhotos = useCatTimeline(catId).photos.length > 0
-  const text = strings.books.builder
+  const builderStrings = strings.books.builder
 
-  if (photoCount === 0) {
+  if (photos.length === 0) {
     const action = hasCatPhotos
-      ? { label: text.choosePhotos, onPress: onChoosePhotos }
+      ? { label: builderStrings.choosePhotos, onPress: onChoosePhotos }
       : { label: strings.books.takePhoto, onPress: () => navigation.navigate('Camera', { catId }) }
     return (
       <Banner
         icon="image-off-outline"
         title={strings.books.noPhotos}
-        message={text.noPhotosMessage}
+        message={builderStrings.noPhotosMessage}
         action={action}
       />
     )
   }
-  if (sampledPhotoCount === null) return null
+  const sourcePhotoCount = sampledPhotoCount ?? namedPhotoCount
+  if (sourcePhotoCount <= MAX_BOOK_PHOTO_COUNT) return null
   return (
     <Banner
       icon="information-outline"
-      message={text.formatSpreadNotice(MAX_BOOK_PHOTO_COUNT, sampledPhotoCount)}
-      action={{ label: text.change, onPress: onChoosePhotos }}
+      message={builderStrings.formatSpreadNotice(MAX_BOOK_PHOTO_COUNT, sourcePhotoCount)}
+      action={{ label: builderStrings.change, onPress: onChoosePhotos }}
     />
   )
 }
@@ -57,10 +54,7 @@ export function PhotoNotice(props: PhotoNoticeProps): JSX.Element | null {
 export function FreeExportNotice({ content }: { content: BookContent }): JSX.Element | null {
   const unlock = useAsyncAction(useUnlockSheet())
   if (!isExportTruncated(content.photos.length, content.isUnlocked)) return null
-  const reason = strings.unlock.reasons.formatBook(
-    getPageCount(content.photos.length),
-    FREE_EXPORT_PAGE_COUNT
-  )
+  const reason = strings.unlock.reasons.formatBook(countBookPages(content), FREE_EXPORT_PAGE_COUNT)
   return (
     <Banner
       icon="lock-outline"

@@ -3,13 +3,12 @@ import { StyleSheet } from 'react-native'
 
 import type { Size } from '@/domain/geometry'
 import { useAppContext } from '@/hooks/use-app-context'
-import { drawBookPage } from '@/rendering/book'
+import { drawBookPage, getPaperColor } from '@/rendering/book'
 import { disposePageImages, loadPageImages } from '@/rendering/book-images'
 import { getPageHeight } from '@/rendering/book-layout'
 import { listPagePhotos, type BookPage } from '@/rendering/book-pages'
 import { renderDataUri } from '@/rendering/image-uri-cache'
 import { getPhotoUri } from '@/storage/photo-files'
-import { paperColors } from '@/theme/colors'
 import { shadows } from '@/theme/tokens'
 
 import { IconBadge } from '../ui/Icon'
@@ -44,11 +43,11 @@ export function BookPageImage({ page, width }: BookPageImageProps): JSX.Element 
       cacheKey={JSON.stringify([page, fileInfos])}
       render={renderPage}
       fallback={<IconBadge name="image-broken-variant" />}
-      style={styles.paper}
+      style={[styles.paper, { backgroundColor: getPaperColor(page) }]}
     />
   )
 }
 
 const styles = StyleSheet.create({
-  paper: { backgroundColor: paperColors.white, boxShadow: shadows.print },
+  paper: { boxShadow: shadows.print },
 })

@@ -14,7 +14,9 @@ export function SampleBook({ catName }: { catName: string }): JSX.Element {
   const page: CoverPage = {
     kind: 'cover',
     title: strings.books.empty.sampleTitle,
+    theme: 'blush',
     dateRange: null,
+    dedication: null,
     prints: [{ photo: null, caption: { title: catName, date: null } }],
     hasWatermark: false,
   }

@@ -11,18 +11,18 @@ export function useBookDeletion(): (book: Book) => Promise<boolean> {
   const context = useAppContext()
   const { showToast } = useOverlays()
   const requestConfirmation = useConfirmation()
-  const text = strings.books.deletion
+  const deletionStrings = strings.books.deletion
   return async ({ id, title }) => {
     const isConfirmed = await requestConfirmation({
       icon: 'trash-can-outline',
-      title: text.formatTitle(title),
-      message: text.message,
+      title: deletionStrings.formatTitle(title),
+      message: deletionStrings.message,
       confirmLabel: strings.common.delete,
       isDestructive: true,
     })
     if (!isConfirmed) return false
     await deleteBook(context, id)
-    showToast({ message: text.done })
+    showToast({ message: deletionStrings.done })
     return true
   }
 }

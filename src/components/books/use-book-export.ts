@@ -21,11 +21,11 @@ export function useBookExport(book: Book, content: BookContent): AsyncAction<[Ex
   const { showToast } = useOverlays()
   const runProgressTask = useProgressTask()
   const { printer, sharing } = context.services
-  const text = strings.books.export
+  const exportStrings = strings.books.export
 
   async function exportBook(target: ExportTarget): Promise<void> {
     const uri = await runProgressTask(
-      { title: text.progressTitle, icon: 'book-open-page-variant-outline', unit: 'page' },
+      { title: exportStrings.progressTitle, icon: 'book-open-page-variant-outline', unit: 'page' },
       async options => {
         if (!getBook(context.store.getState().library, book.id)) await saveBook(context, book, {})
         return exportBookPdf(context, content, options)
@@ -33,16 +33,17 @@ export function useBookExport(book: Book, content: BookContent): AsyncAction<[Ex
     )
     await (target === 'print' ? printer.printPdf(uri) : sharing.shareFile(uri, 'application/pdf'))
     // On a small screen, the banner that says so can be scrolled out of view.
-    if (isExportTruncated(content.photos.length, content.isUnlocked)) showToast(text.truncated)
+    if (isExportTruncated(content.photos.length, content.isUnlocked))
+      showToast(exportStrings.truncated)
   }
 
   function reportBookError(error: unknown): void {
     if (error instanceof UnreadableBookPhotoError) {
       const photoLabel = formatPhotoLabel(content.dayOneDate, error.photo.takenAt)
-      const message = text.formatUnreadablePhoto(photoLabel)
-      showToast({ message, detail: text.unreadablePhotoDetail, tone: 'error' })
+      const message = exportStrings.formatUnreadablePhoto(photoLabel)
+      showToast({ message, detail: exportStrings.unreadablePhotoDetail, tone: 'error' })
     } else if (error instanceof PdfRenderingError) {
-      showToast({ ...text.failure, tone: 'error' })
+      showToast({ ...exportStrings.failure, tone: 'error' })
     } else {
       throw error
     }

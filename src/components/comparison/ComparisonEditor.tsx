@@ -1,7 +1,13 @@
-import { useEffect, useMemo, type JSX } from 'react'
+import { useEffect, useMemo, useState, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { OPPOSITE_SLOTS, type ComparisonSlot, type PhotoPair } from '@/domain/comparison'
+import {
+  COMPARISON_SHAPES,
+  OPPOSITE_SLOTS,
+  type ComparisonShape,
+  type ComparisonSlot,
+  type PhotoPair,
+} from '@/domain/comparison'
 import { renderComparisonImage } from '@/export/comparison-image'
 import { getExportBaseName } from '@/export/export-files'
 import { useAppContext, useAppState } from '@/hooks/use-app-context'
@@ -18,6 +24,13 @@ import { ComparisonStage } from './ComparisonStage'
 import { usePhotoChooser } from '../photos/use-photo-chooser'
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
+import { MeasuredView } from '../ui/MeasuredView'
+import { SegmentedControl } from '../ui/SegmentedControl'
+
+const SHAPE_OPTIONS = COMPARISON_SHAPES.map(value => ({
+  value,
+  label: strings.comparison.shapes[value],
+}))
 
 interface ComparisonEditorProps {
   timeline: CatTimeline
@@ -39,11 +52,19 @@ export function ComparisonEditor({ timeline, pair, onChange }: ComparisonEditorP
   const choosePhoto = usePhotoChooser()
   const shareJpeg = useJpegSharing()
   const hasWatermark = !useAppState(isUnlocked)
+  const [shape, setShape] = useState<ComparisonShape>('story')
   const earlier = useComparisonImage(pair.earlier.id)
   const later = useComparisonImage(pair.later.id)
   const comparison = useMemo(
-    () => ({ pair, images: { earlier, later }, dayOneDate, hasWatermark }),
-    [dayOneDate, earlier, hasWatermark, later, pair]
+    () => ({
+      shape,
+      catName: cat.name,
+      pair,
+      images: { earlier, later },
+      dayOneDate,
+      hasWatermark,
+    }),
+    [cat.name, dayOneDate, earlier, hasWatermark, later, pair, shape]
   )
   const hasAlternatives = photos.length > 2
   const hasUnreadablePhoto = earlier === 'unreadable' || later === 'unreadable'
@@ -58,20 +79,24 @@ export function ComparisonEditor({ timeline, pair, onChange }: ComparisonEditorP
     })
     if (chosenPhoto) onChange([keptPhoto.id, chosenPhoto.id])
   })
-  const share = useAsyncAction(() => {
-    const options = { catName: cat.name, dayOneDate, pair, hasWatermark }
-    return shareJpeg(getExportBaseName(cat.name, strings.comparison.title), () =>
-      renderComparisonImage(services.files, fonts, options)
+  const share = useAsyncAction(() =>
+    shareJpeg(getExportBaseName(cat.name, strings.comparison.title), () =>
+      renderComparisonImage(services.files, fonts, comparison)
     )
-  })
+  )
 
   return (
     <>
-      <ComparisonStage
-        comparison={comparison}
-        isDisabled={!hasAlternatives}
-        onPress={replacePhoto.run}
-      />
+      <MeasuredView style={styles.stage}>
+        {size => (
+          <ComparisonStage
+            comparison={comparison}
+            maxSize={size}
+            isDisabled={!hasAlternatives}
+            onPress={replacePhoto.run}
+          />
+        )}
+      </MeasuredView>
       <View style={styles.footer}>
         {hasUnreadablePhoto && (
           <AppText variant="detail" color="error" isCentered>
@@ -83,6 +108,12 @@ export function ComparisonEditor({ timeline, pair, onChange }: ComparisonEditorP
             {strings.comparison.hint}
           </AppText>
         )}
+        <SegmentedControl
+          label={strings.comparison.shape}
+          options={SHAPE_OPTIONS}
+          value={shape}
+          onChange={setShape}
+        />
         <Button
           icon="export-variant"
           label={strings.common.share}
@@ -96,5 +127,11 @@ export function ComparisonEditor({ timeline, pair, onChange }: ComparisonEditorP
 }
 
 const styles = StyleSheet.create({
+  stage: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: spacing.lg,
+    marginVertical: spacing.sm,
+  },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 })

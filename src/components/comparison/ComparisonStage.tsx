@@ -3,48 +3,44 @@ import { useCallback, type JSX } from 'react'
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native'
 
 import { COMPARISON_SLOTS, type ComparisonSlot } from '@/domain/comparison'
+import type { Size } from '@/domain/geometry'
 import { useAppContext } from '@/hooks/use-app-context'
-import { useLayoutSize } from '@/hooks/use-layout-size'
 import { formatPhotoLabel } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
-import {
-  COMPARISON_FRAMES,
-  COMPARISON_SIZE,
-  drawComparison,
-  type ComparisonOptions,
-} from '@/rendering/comparison'
+import { COMPARISON_LAYOUTS, drawComparison, type ComparisonOptions } from '@/rendering/comparison'
+import type { PrintPlacement } from '@/rendering/placed-print'
+import { getPrintLayout } from '@/rendering/print-layout'
 import { paperColors } from '@/theme/colors'
+import { radii } from '@/theme/tokens'
 
 import { SkiaPicture } from '../ui/SkiaPicture'
-
-/** The header, the footer and the safe area, for the first frame's size estimate. */
-const SURROUNDING_HEIGHT = 230
 
 interface ComparisonStageProps {
   /** Drawn again whenever its identity changes, so wrap it in `useMemo`. */
   comparison: ComparisonOptions
+  maxSize: Size
   isDisabled: boolean
   onPress: (slot: ComparisonSlot) => void
 }
 
-function getButtonFrame(slot: ComparisonSlot, scale: number): ViewStyle {
-  const { x, y, width, height, tiltDegrees } = COMPARISON_FRAMES[slot]
+function getButtonFrame({ center, width, tiltDegrees }: PrintPlacement, scale: number): ViewStyle {
+  const { frame } = getPrintLayout(width * scale)
   return {
     position: 'absolute',
-    left: x * scale,
-    top: y * scale,
-    width: width * scale,
-    height: height * scale,
+    left: center.x * scale - frame.width / 2,
+    top: center.y * scale - frame.height / 2,
+    width: frame.width,
+    height: frame.height,
     transform: [{ rotate: `${tiltDegrees}deg` }],
   }
 }
 
-/** Scales the comparison to fit, with a button over each print. */
+/** Shows the picture as it will be shared, with a button over each print. */
 export function ComparisonStage(props: ComparisonStageProps): JSX.Element {
-  const { comparison, isDisabled, onPress } = props
+  const { comparison, maxSize, isDisabled, onPress } = props
   const { fonts } = useAppContext()
-  const { size, onLayout } = useLayoutSize(SURROUNDING_HEIGHT)
-  const scale = Math.min(size.width / COMPARISON_SIZE.width, size.height / COMPARISON_SIZE.height)
+  const { size, placements } = COMPARISON_LAYOUTS[comparison.shape]
+  const scale = Math.min(maxSize.width / size.width, maxSize.height / size.height)
   const draw = useCallback(
     (canvas: SkCanvas) => {
       canvas.scale(scale, scale)
@@ -59,29 +55,30 @@ export function ComparisonStage(props: ComparisonStageProps): JSX.Element {
   }
 
   return (
-    <View onLayout={onLayout} style={styles.stage}>
-      <View>
-        <SkiaPicture
-          width={Math.floor(COMPARISON_SIZE.width * scale)}
-          height={Math.floor(COMPARISON_SIZE.height * scale)}
-          draw={draw}
+    <View style={styles.picture}>
+      <SkiaPicture
+        width={Math.floor(size.width * scale)}
+        height={Math.floor(size.height * scale)}
+        draw={draw}
+      />
+      {COMPARISON_SLOTS.map(slot => (
+        <Pressable
+          key={slot}
+          role="button"
+          aria-label={getLabel(slot)}
+          disabled={isDisabled}
+          onPress={() => onPress(slot)}
+          style={({ pressed }) => [
+            getButtonFrame(placements[slot], scale),
+            pressed && styles.pressed,
+          ]}
         />
-        {COMPARISON_SLOTS.map(slot => (
-          <Pressable
-            key={slot}
-            role="button"
-            aria-label={getLabel(slot)}
-            disabled={isDisabled}
-            onPress={() => onPress(slot)}
-            style={({ pressed }) => [getButtonFrame(slot, scale), pressed && styles.pressed]}
-          />
-        ))}
-      </View>
+      ))}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  picture: { borderRadius: radii.card, overflow: 'hidden' },
   pressed: { backgroundColor: paperColors.paper, opacity: 0.3 },
 })

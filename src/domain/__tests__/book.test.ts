@@ -1,12 +1,15 @@
 import fc from 'fast-check'
 
-import { createBook, createId, createPhoto } from '../../../testing/library'
+import { createPhotosOn } from '../../../testing/books'
+import { createBook, createCat, createId, createPhoto } from '../../../testing/library'
 import {
-  createPhotoFields,
+  createBookDraft,
   getBookPhotos,
   getPageCount,
   isExportTruncated,
+  pickFirstYearPhotos,
   pickPhotosByInterval,
+  replaceBookPhotos,
 } from '../book'
 
 function createDailyPhotos(photoCount) {
@@ -24,7 +27,14 @@ test.each([
   [9, 4],
   [200, 51],
 ])('%i photos make %i pages', (photoCount, expectedPageCount) => {
-  expect(getPageCount(photoCount)).toBe(expectedPageCount)
+  expect(getPageCount(photoCount, false)).toBe(expectedPageCount)
+})
+
+test.each([
+  [0, 1],
+  [9, 5],
+])('%i photos and a closing page make %i pages', (photoCount, expectedPageCount) => {
+  expect(getPageCount(photoCount, true)).toBe(expectedPageCount)
 })
 
 test.each([
@@ -59,7 +69,7 @@ test('samples at most 200 distinct photos, with the first and the last', () => {
     fc.property(fc.integer({ min: 1, max: 700 }), photoCount => {
       const photos = allPhotos.slice(0, photoCount)
 
-      const { photoIds } = createPhotoFields(photos, null)
+      const { photoIds } = createBookDraft(createCat(), photos, {})
 
       expect(new Set(photoIds).size).toBe(Math.min(photoCount, 200))
       expect([photoIds[0], photoIds.at(-1)]).toEqual([photos[0].id, photos.at(-1).id])
@@ -67,16 +77,75 @@ test('samples at most 200 distinct photos, with the first and the last', () => {
   )
 })
 
-test('keeps a cover that is still among the photos', () => {
-  const photos = createDailyPhotos(3)
+describe('a book that names more than 200 present photos', () => {
+  const photos = createDailyPhotos(230)
 
-  expect(createPhotoFields(photos, photos[2].id).coverPhotoId).toBe(photos[2].id)
+  test('has 200', () => {
+    expect(getBookPhotos(createBook(photos), photos).photos).toHaveLength(200)
+  })
+
+  test('keeps any chosen cover', () => {
+    fc.assert(
+      fc.property(fc.constantFrom(...photos), coverPhoto => {
+        const book = createBook(photos, { coverPhotoId: coverPhoto.id })
+
+        expect(getBookPhotos(book, photos).coverPhoto).toBe(coverPhoto)
+      })
+    )
+  })
 })
 
-test('replaces a cover that left the book with the first photo', () => {
-  const [removedPhoto, ...photos] = createDailyPhotos(3)
+describe('replaceBookPhotos', () => {
+  const photos = createDailyPhotos(3)
+  const [firstId, secondId, thirdId] = photos.map(photo => photo.id)
 
-  expect(createPhotoFields(photos, removedPhoto.id).coverPhotoId).toBe(photos[0].id)
+  test('keeps a cover that is still among the photos', () => {
+    const book = createBook(photos, { coverPhotoId: thirdId })
+
+    expect(replaceBookPhotos(book, [secondId, thirdId], photos).coverPhotoId).toBe(thirdId)
+  })
+
+  test('replaces a cover that left the book with the first photo', () => {
+    const fields = replaceBookPhotos(createBook(photos), [secondId, thirdId], photos)
+
+    expect(fields.coverPhotoId).toBe(secondId)
+  })
+
+  test('keeps an absent photo, also as the cover', () => {
+    expect(replaceBookPhotos(createBook(photos), [thirdId], photos.slice(1))).toEqual({
+      photoIds: [thirdId, firstId],
+      coverPhotoId: firstId,
+    })
+  })
+})
+
+describe('pickFirstYearPhotos', () => {
+  function pickDates(photos, catFields) {
+    const cat = createCat(catFields)
+    return listDates(pickFirstYearPhotos(photos, { cat, dayOneDate: cat.startDate }))
+  }
+
+  test('ends with the first birthday', () => {
+    const photos = createPhotosOn(['2025-03-01', '2026-01-01', '2026-01-02'])
+
+    expect(pickDates(photos, { birthDate: '2025-01-01' })).toEqual(['2025-03-01', '2026-01-01'])
+  })
+
+  test('starts with the first photo of a cat that was older by then', () => {
+    const photos = createPhotosOn(['2025-03-05', '2026-03-05', '2026-03-06'])
+
+    expect(pickDates(photos, { birthDate: '2019-01-01' })).toEqual(['2025-03-05', '2026-03-05'])
+  })
+
+  test('keeps one a week of daily photos', () => {
+    expect(pickDates(createDailyPhotos(500), { startDateType: 'birth' })).toHaveLength(53)
+  })
+})
+
+test.each(['week', 'month'])('prefers the first favorite of a %s', interval => {
+  const photos = createDailyPhotos(6).map((photo, index) => ({ ...photo, isFavorite: index >= 3 }))
+
+  expect(pickPhotosByInterval(photos, interval, '2025-03-01')).toEqual([photos[3]])
 })
 
 test('counts weeks from Day 1', () => {

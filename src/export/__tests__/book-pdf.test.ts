@@ -7,9 +7,11 @@ import {
   TimeoutError,
   UnreadableBookPhotoError,
 } from '@/domain/errors'
+import { getBookPage } from '@/rendering/book-pages'
 import { getPhotoUri } from '@/storage/photo-files'
 
 import { createFakeServices } from '../../../dev/services.fake'
+import { createBookContent } from '../../../testing/books'
 import { restartStore, seedCat } from '../../../testing/library'
 import { renderPageImage } from '../book-page-image'
 import { exportBookPdf } from '../book-pdf'
@@ -31,15 +33,8 @@ async function seedPhotos(photoCount) {
   return (await seedCat(services, { photoDates: Array(photoCount).fill('2025-03-05') })).photos
 }
 
-async function exportPhotos(photos, title = 'Tiny days') {
-  const content = {
-    title,
-    catName: 'Miso',
-    photos,
-    coverPhoto: photos[0],
-    dayOneDate: '2025-03-01',
-    isUnlocked: true,
-  }
+async function exportPhotos(photos, fields = {}) {
+  const content = createBookContent(photos, { isUnlocked: true, ...fields })
   const options = { signal: controller.signal, onProgress }
   return exportBookPdf(await restartStore(services), content, options)
 }
@@ -68,8 +63,25 @@ test('reports progress by page', async () => {
   )
 })
 
+test.each([
+  { photoCount: 4, isUnlocked: false, expectedPageCount: 3 },
+  { photoCount: 5, isUnlocked: false, expectedPageCount: 2 },
+  { photoCount: 5, isUnlocked: true, expectedPageCount: 4 },
+])(
+  'exports $expectedPageCount pages of $photoCount photos with a closing page when isUnlocked=$isUnlocked',
+  async ({ photoCount, isUnlocked, expectedPageCount }) => {
+    const uri = await exportPhotos(await seedPhotos(photoCount), {
+      isUnlocked,
+      hasClosingPage: true,
+    })
+
+    const pdf = await PDFDocument.load(services.files.getBytes(uri))
+    expect(pdf.getPageCount()).toBe(expectedPageCount)
+  }
+)
+
 test('keeps the title in the PDF, and a safe form of it in the file name', async () => {
-  const uri = await exportPhotos(await seedPhotos(1), '../みかん: 100%')
+  const uri = await exportPhotos(await seedPhotos(1), { title: '../みかん: 100%' })
 
   const pdf = await PDFDocument.load(services.files.getBytes(uri))
   expect(pdf.getTitle()).toBe('../みかん: 100%')
@@ -83,9 +95,9 @@ test('deletes the intermediate PDFs', async () => {
 })
 
 test('lowers the JPEG quality until a page fits its share of the size limit', async () => {
-  const resources = { ...(await restartStore(services)), files: services.files }
-  const prints = [{ photo: null, caption: { title: 'Miso', date: null } }]
-  const page = { kind: 'cover', title: 'Tiny days', dateRange: null, prints, hasWatermark: false }
+  const { files, jpegEncoder } = services
+  const resources = { ...(await restartStore(services)), files, jpegEncoder }
+  const page = getBookPage(createBookContent([]), 0)
   const maxLength = (await renderPageImage(resources, page, Infinity, controller.signal)).length - 1
 
   const pageImage = await renderPageImage(resources, page, maxLength, controller.signal)

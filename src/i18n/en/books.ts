@@ -1,7 +1,16 @@
 import { formatCount, formatNumber } from '../formats'
 
+/** Formats "5 to 10 weeks old" or "10 weeks to 4 months old", saying shared words once. */
+function formatAgeRange(firstAge: string, lastAge: string): string {
+  const start = firstAge.replace(/ old$/, '')
+  const [, count, unit] = /^(\S+) (day|week|month|year)s?$/.exec(start) ?? []
+  const [, lastUnit] = /^\S+ (day|week|month|year)s?(?: old)?$/.exec(lastAge) ?? []
+  return `${unit !== undefined && unit === lastUnit ? count : start} to ${lastAge}`
+}
+
 export const books = {
   newBook: 'New book',
+  formatFirstYearTitle: (name: string): string => `${name}’s first year`,
   noPhotos: 'No photos',
   formatPageCount: (pageCount: number): string => formatCount(pageCount, 'page'),
   empty: {
@@ -18,6 +27,12 @@ export const books = {
     heading: 'Growth book',
     title: 'Title',
     catName: 'Name on cover',
+    dedication: 'Dedication',
+    noDedication: 'None',
+    dedicationPlaceholder: 'For Mom, with love and fur',
+    closingPage: 'Add a closing page',
+    theme: 'Paper color',
+    themeNames: { white: 'White', blush: 'Blush', honey: 'Honey', mint: 'Mint', sky: 'Sky' },
     coverPhoto: 'Cover photo',
     photos: 'Photos',
     formatPhotoCounts: (chosenCount: number, totalCount: number): string =>
@@ -34,6 +49,7 @@ export const books = {
   },
   photoChoice: {
     all: 'All',
+    favorites: 'Favorites',
     week: 'One a week',
     month: 'One a month',
     none: 'None',
@@ -43,6 +59,7 @@ export const books = {
   },
   preview: {
     cover: 'Cover',
+    closingPage: 'Closing page',
     formatPage: (pageNumber: number): string => `Page ${pageNumber}`,
     formatPosition: (position: number, pageCount: number): string => `${position} of ${pageCount}`,
     openHint: 'Opens the page full screen',
@@ -50,9 +67,15 @@ export const books = {
     nextPage: 'Next page',
   },
   page: {
-    formatClosingNote: (pageCount: number): string =>
+    formatUnlockNote: (pageCount: number): string =>
       `This is the free preview. Unlock the full version to export all ${pageCount} pages.`,
-    photoMissing: 'Photo missing',
+    earliestAge: 'The first days',
+    formatAgeUpTo: (age: string): string => `Up to ${age}`,
+    formatAgeRange,
+    formatMoreFirsts: (count: number): string => `and ${formatNumber(count)} more`,
+    singlePhotoClosingTitle: 'To be continued…',
+    formatWeightChange: (first: string, last: string, duration: string | null): string =>
+      `From ${first} to ${last} in ${duration ?? 'one day'}`,
   },
   deletion: {
     label: 'Delete book',

@@ -1,10 +1,8 @@
-import { formatCount } from '../formats'
-
 export const comparison = {
-  closingTitle: 'Look how you grew',
   title: 'Then and now',
-  formatInterval: (dayCount: number): string =>
-    dayCount === 0 ? 'On the same day' : `${formatCount(dayCount, 'day')} apart`,
+  closingTitle: 'Look how you grew',
+  shape: 'Shape',
+  shapes: { story: 'Story', square: 'Square' },
   hint: 'Tap a print to choose another photo',
   missingHint: 'A photo is missing or damaged. Choose another, or restore a backup.',
   slots: {

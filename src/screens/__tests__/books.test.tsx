@@ -16,7 +16,14 @@ import {
   waitUntilSheetCloses,
 } from '../../../testing/app'
 import {
-  createBook,
+  NINE_DATES,
+  openBooksTab,
+  openStoredBook,
+  readBooks,
+  seedBook,
+  startBook,
+} from '../../../testing/books'
+import {
   createId,
   createPhoto,
   readStoredRecords,
@@ -26,7 +33,6 @@ import {
   waitForTransactions,
 } from '../../../testing/library'
 
-const NINE_DATES = Array.from({ length: 9 }, (_, index) => `2025-03-0${index + 1}`)
 const FREE_NOTICE = 'The free version exports only the cover and page 1.'
 
 let services
@@ -34,31 +40,6 @@ let services
 beforeEach(() => {
   services = createFakeServices()
 })
-
-async function seedBook(photoDates, bookFields = {}) {
-  const { cat, photos } = await seedCat(services, { photoDates })
-  const book = createBook(photos, { catId: cat.id, ...bookFields })
-  await writeRecords(services.records, { books: [book] })
-  return { book, photos }
-}
-
-async function openBooksTab() {
-  await renderApp(services)
-  await openCat()
-  await pressControl('Books', 'tab')
-}
-
-async function openStoredBook() {
-  await openBooksTab()
-  await pressControl(/^Tiny days,/)
-}
-
-async function startBook(photoDates) {
-  const records = await seedCat(services, { photoDates })
-  await openBooksTab()
-  await pressControl('Start a book')
-  return records
-}
 
 async function submitText(label, text) {
   await pressControl(new RegExp(`^${label},`))
@@ -72,14 +53,10 @@ async function exportBook() {
   return PDFDocument.load(services.sharing.sharedFiles[0].bytes)
 }
 
-async function readBooks() {
-  return (await readStoredRecords(services)).books
-}
-
 test('acceptance 6: the free version previews 4 pages and exports 2', async () => {
-  await seedBook(NINE_DATES)
-  await openStoredBook()
-  expect(screen.getAllByRole('button', { name: /^(Cover|Page \d)$/ })).toHaveLength(4)
+  await seedBook(services, NINE_DATES)
+  await openStoredBook(services)
+  expect(screen.getByText('Cover · 1 of 4')).toBeOnTheScreen()
   expect(screen.getByText(FREE_NOTICE)).toBeOnTheScreen()
 
   expect((await exportBook()).getPageCount()).toBe(2)
@@ -87,8 +64,8 @@ test('acceptance 6: the free version previews 4 pages and exports 2', async () =
 
 test('acceptance 7: the full version exports 4 A4 pages', async () => {
   await seedEntitlement(services)
-  await seedBook(NINE_DATES)
-  await openStoredBook()
+  await seedBook(services, NINE_DATES)
+  await openStoredBook(services)
 
   const pdf = await exportBook()
 
@@ -98,7 +75,7 @@ test('acceptance 7: the full version exports 4 A4 pages', async () => {
 })
 
 test('says after a free export that it omitted pages', async () => {
-  await startBook(NINE_DATES)
+  await startBook(services, NINE_DATES)
 
   await exportBook()
 
@@ -106,13 +83,13 @@ test('says after a free export that it omitted pages', async () => {
 })
 
 test('shows no free notice for four photos', async () => {
-  await startBook(NINE_DATES.slice(0, 4))
+  await startBook(services, NINE_DATES.slice(0, 4))
 
   expect(screen.queryByText(FREE_NOTICE)).toBeNull()
 })
 
 test('opens the print dialog once on a double tap', async () => {
-  await startBook(['2025-03-01'])
+  await startBook(services, ['2025-03-01'])
   const button = screen.getByRole('button', { name: 'Print' })
 
   fireEvent.press(button)
@@ -136,24 +113,35 @@ test('starts a book from the photos of select mode, oldest first', async () => {
   expect(screen.getByRole('button', { name: 'Cover photo, Day 2' })).toBeOnTheScreen()
 })
 
+test('says in the Unlock sheet how many pages the book has', async () => {
+  await seedBook(services, NINE_DATES, { hasClosingPage: true })
+  await openStoredBook(services)
+
+  await pressControl('Unlock')
+
+  expect(
+    await screen.findByText('This book has 5 pages; the free version exports 2')
+  ).toBeOnTheScreen()
+})
+
 test('does not keep an untouched draft', async () => {
-  await startBook(['2025-03-01'])
+  await startBook(services, ['2025-03-01'])
 
   await pressControl('Back')
 
-  expect(await readBooks()).toEqual([])
+  expect(await readBooks(services)).toEqual([])
 })
 
 test('keeps a draft that was exported', async () => {
-  await startBook(['2025-03-01'])
+  await startBook(services, ['2025-03-01'])
 
   await exportBook()
 
-  expect(await readBooks()).toMatchObject([{ title: 'Miso' }])
+  expect(await readBooks(services)).toMatchObject([{ title: 'Miso' }])
 })
 
 test('lists an edited draft after a restart', async () => {
-  await startBook(NINE_DATES)
+  await startBook(services, NINE_DATES)
   await submitText('Title', 'Spring')
   await screen.findByRole('button', { name: 'Title, Spring' })
 
@@ -165,7 +153,7 @@ test('lists an edited draft after a restart', async () => {
 })
 
 test('keeps the typed title when saving fails', async () => {
-  await startBook(['2025-03-01'])
+  await startBook(services, ['2025-03-01'])
   services.disk.fault = 'rejectedRecordWrite'
 
   await submitText('Title', 'Spring')
@@ -176,28 +164,28 @@ test('keeps the typed title when saving fails', async () => {
 
 test('keeps the ids of unrestored photos when the name changes', async () => {
   const photoIds = [createId()]
-  await seedBook(['2025-03-01'], { photoIds, coverPhotoId: photoIds[0] })
-  await openStoredBook()
+  await seedBook(services, ['2025-03-01'], { photoIds, coverPhotoId: photoIds[0] })
+  await openStoredBook(services)
 
   await submitText('Name on cover', 'Mimi')
 
   await screen.findByRole('button', { name: 'Name on cover, Mimi' })
-  expect(await readBooks()).toMatchObject([{ photoIds, coverPhotoId: photoIds[0] }])
+  expect(await readBooks(services)).toMatchObject([{ photoIds, coverPhotoId: photoIds[0] }])
 })
 
-test('saves a quick choice', async () => {
-  const { photos } = await startBook(NINE_DATES)
+test('saves a preset choice', async () => {
+  const { photos } = await startBook(services, NINE_DATES)
 
   await pressControl(/^Photos,/)
   await pressControl('One a week')
   await pressControl('Done')
 
   await screen.findByRole('button', { name: 'Photos, 2 of 9' })
-  expect(await readBooks()).toMatchObject([{ photoIds: [photos[0].id, photos[7].id] }])
+  expect(await readBooks(services)).toMatchObject([{ photoIds: [photos[0].id, photos[7].id] }])
 })
 
 test('asks before discarding a photo choice', async () => {
-  await startBook(NINE_DATES)
+  await startBook(services, NINE_DATES)
   await pressControl(/^Photos,/)
   await pressControl('None')
 
@@ -210,7 +198,7 @@ test('starts with an even spread of more than 200 photos, and says so', async ()
   const { cat } = await seedCat(services)
   const photos = Array.from({ length: 201 }, () => createPhoto({ catId: cat.id }))
   await writeRecords(services.records, { photos })
-  await openBooksTab()
+  await openBooksTab(services)
 
   await pressControl('Start a book')
 
@@ -219,8 +207,8 @@ test('starts with an even spread of more than 200 photos, and says so', async ()
 })
 
 test('exports a book without photos only after it gets some', async () => {
-  await seedBook(['2025-03-01'], { photoIds: [], coverPhotoId: null })
-  await openBooksTab()
+  await seedBook(services, ['2025-03-01'], { photoIds: [], coverPhotoId: null })
+  await openBooksTab(services)
   await pressControl('Tiny days, No photos')
   expect(screen.getByRole('button', { name: 'Export PDF' })).toBeDisabled()
 
@@ -232,8 +220,8 @@ test('exports a book without photos only after it gets some', async () => {
 })
 
 test('deletes a book but not its photos', async () => {
-  await seedBook(['2025-03-01'])
-  await openStoredBook()
+  await seedBook(services, ['2025-03-01'])
+  await openStoredBook(services)
 
   await pressControl('Delete book')
   await pressControl('Delete')
@@ -244,32 +232,32 @@ test('deletes a book but not its photos', async () => {
 })
 
 test('names the photo whose file is missing', async () => {
-  const { photos } = await seedBook(['2025-03-01', '2025-03-02'])
+  const { photos } = await seedBook(services, ['2025-03-01', '2025-03-02'])
   await services.files.deleteFile(getPhotoUri(services.files, photos[1].id))
-  await openStoredBook()
+  await openStoredBook(services)
 
   await pressControl('Export PDF')
 
   expect(await screen.findByText(/missing or damaged: Day 2, March 2, 2025/)).toBeOnTheScreen()
 })
 
-test('reported case 8: a book follows a change of date', async () => {
-  const { photos } = await seedBook(['2025-03-01', '2025-03-02'], { coverPhotoId: null })
+test('a book follows a change of date', async () => {
+  const { photos } = await seedBook(services, ['2025-03-01', '2025-03-02'], { coverPhotoId: null })
   const takenAt = '2025-12-31T12:00:00.000Z'
   await updatePhoto(await restartStore(services), photos[0], () => ({ takenAt }))
 
-  await openStoredBook()
+  await openStoredBook(services)
 
   expect(screen.getByRole('button', { name: 'Cover photo, Day 2' })).toBeOnTheScreen()
 })
 
-test('reported case 9: a deleted cover photo leaves the book, and the cover falls back', async () => {
-  const { photos } = await seedBook(['2025-03-01', '2025-03-02', '2025-03-03'])
+test('a deleted cover photo leaves the book, and the cover falls back', async () => {
+  const { photos } = await seedBook(services, ['2025-03-01', '2025-03-02', '2025-03-03'])
   const context = await restartStore(services)
   await deletePhotos(context, [photos[0].id])
   await waitForTransactions(context)
 
-  await openStoredBook()
+  await openStoredBook(services)
 
   expect(screen.getByRole('button', { name: 'Photos, 2 of 2' })).toBeOnTheScreen()
   expect(screen.getByRole('button', { name: 'Cover photo, Day 2' })).toBeOnTheScreen()

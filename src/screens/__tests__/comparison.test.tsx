@@ -5,11 +5,12 @@ import { getPhotoUri } from '@/storage/photo-files'
 import { createFakeServices } from '../../../dev/services.fake'
 import { openCat, pressControl, renderApp } from '../../../testing/app'
 import { seedCat, seedEntitlement } from '../../../testing/library'
+import { decodePixels } from '../../../testing/pixels'
 import { countMarkedPixels, pressAndGetSharedFile } from '../../../testing/viewer'
 
 const PHOTO_DATES = ['2025-03-02', '2025-03-04', '2025-03-06', '2025-03-09']
-/** The lower right part of the later photo in the shared image. */
-const WATERMARK_REGION = { left: 0.66, top: 0.84, right: 0.885, bottom: 0.873 }
+/** The lower right corner of the shared image, under the later print. */
+const WATERMARK_REGION = { left: 0.7, top: 0.95, right: 1, bottom: 1 }
 
 let services
 
@@ -38,6 +39,13 @@ test.each([0, 1])('asks for another photo when the cat has %i', async photoCount
   await openComparison()
 
   expect(await screen.findByText('It takes two photos')).toBeOnTheScreen()
+})
+
+test('gives a long interval in years and months', async () => {
+  await seedCat(services, { startDate: null, photoDates: ['2018-06-01', '2025-03-09'] })
+  await openComparison()
+
+  expect(await screen.findByText('6 years 9 months apart')).toBeOnTheScreen()
 })
 
 describe('with four photos', () => {
@@ -86,6 +94,27 @@ describe('with four photos', () => {
     const image = await pressAndGetSharedFile(services, 'Share')
 
     expect(countMarkedPixels(image.bytes, WATERMARK_REGION)).toBe(0)
+  })
+
+  test.each([
+    ['Story', { width: 1620, height: 2880 }],
+    ['Square', { width: 1800, height: 1800 }],
+  ])('shares the %s shape', async (shapeName, expectedSize) => {
+    await openComparison()
+    await pressControl(shapeName, 'radio')
+
+    const image = await pressAndGetSharedFile(services, 'Share')
+
+    expect(decodePixels(image.bytes)).toMatchObject(expectedSize)
+  })
+
+  test.each(['Story', 'Square'])('leaves a margin above the title of a %s', async shapeName => {
+    await openComparison()
+    await pressControl(shapeName, 'radio')
+
+    const image = await pressAndGetSharedFile(services, 'Share')
+
+    expect(countMarkedPixels(image.bytes, { left: 0, top: 0, right: 1, bottom: 0.07 })).toBe(0)
   })
 
   test('disables Share while a photo is missing', async () => {

@@ -21,11 +21,11 @@ beforeEach(() => {
 })
 
 it('registers every listed family with Skia', async () => {
-  const { provider, handwritingFamilies, labelFamilies } = await fontLoader.loadFonts()
+  const { provider, ...familyLists } = await fontLoader.loadFonts()
   const registeredFamilies = Array.from({ length: provider.countFamilies() }, (_, index) =>
     provider.getFamilyName(index)
   )
-  expect(new Set(registeredFamilies)).toEqual(new Set([...handwritingFamilies, ...labelFamilies]))
+  expect(new Set(registeredFamilies)).toEqual(new Set(Object.values(familyLists).flat()))
 })
 
 it('registers the handwriting family for text views', async () => {

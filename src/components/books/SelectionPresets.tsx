@@ -1,4 +1,4 @@
-import type { JSX } from 'react'
+import { useMemo, type JSX } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
 import { pickPhotosByInterval } from '@/domain/book'
@@ -8,7 +8,7 @@ import { spacing } from '@/theme/tokens'
 
 import { Chip } from '../ui/Chip'
 
-interface QuickChoicesProps {
+interface SelectionPresetsProps {
   /** Oldest first. */
   photos: readonly Photo[]
   dayOneDate: string
@@ -16,8 +16,13 @@ interface QuickChoicesProps {
 }
 
 /** Chips that each replace the whole selection. */
-export function QuickChoices({ photos, dayOneDate, onChoose }: QuickChoicesProps): JSX.Element {
-  const text = strings.books.photoChoice
+export function SelectionPresets({
+  photos,
+  dayOneDate,
+  onChoose,
+}: SelectionPresetsProps): JSX.Element {
+  const choiceStrings = strings.books.photoChoice
+  const favorites = useMemo(() => photos.filter(photo => photo.isFavorite), [photos])
   return (
     <ScrollView
       horizontal
@@ -25,15 +30,20 @@ export function QuickChoices({ photos, dayOneDate, onChoose }: QuickChoicesProps
       style={styles.row}
       contentContainerStyle={styles.chips}
     >
-      <Chip label={text.all} onPress={() => onChoose(photos)} />
+      <Chip label={choiceStrings.all} onPress={() => onChoose(photos)} />
+      <Chip
+        label={choiceStrings.favorites}
+        isDisabled={favorites.length === 0}
+        onPress={() => onChoose(favorites)}
+      />
       {(['week', 'month'] as const).map(interval => (
         <Chip
           key={interval}
-          label={text[interval]}
+          label={choiceStrings[interval]}
           onPress={() => onChoose(pickPhotosByInterval(photos, interval, dayOneDate))}
         />
       ))}
-      <Chip label={text.none} onPress={() => onChoose([])} />
+      <Chip label={choiceStrings.none} onPress={() => onChoose([])} />
     </ScrollView>
   )
 }
