@@ -17,7 +17,7 @@ import { addPaidPurchase, resetStore, store } from './store-mock'
 import { createSolidFrame } from '../../../../dev/camera.fake'
 import { ANDROID_MAX_HTML_LENGTH, convertHtmlToPdf } from '../../../../dev/html-to-pdf'
 import { createFakeServices } from '../../../../dev/services.fake'
-import { openCat, pressControl, renderApp } from '../../../../testing/app'
+import { openCat, pressControl, renderApp, waitUntilSheetCloses } from '../../../../testing/app'
 import { createArchive, startFullLibrary } from '../../../../testing/backup'
 import { createBook, readStoredRecords, seedCat } from '../../../../testing/library'
 import { decodePixels } from '../../../../testing/pixels'
@@ -186,6 +186,22 @@ test('a backup from a document provider restores its photos', async () => {
   await pressControl('Restore')
 
   await waitFor(async () => expect((await readStoredRecords(services)).photos).toHaveLength(3))
+})
+
+test('copying a 2 GB backup shows its progress, and Cancel ends the wait', async () => {
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'content://drive/1', size: 2e9 }] })
+  jest.spyOn(File.prototype, 'copy').mockImplementationOnce(({ uri }) => {
+    disk.files.set(uri, { length: 5e8 })
+    return new Promise(() => undefined)
+  })
+  await renderApp(services)
+  await pressControl('Restore from a backup')
+  await screen.findByText('500 of 2,000 megabytes')
+
+  await pressControl('Cancel')
+  await waitUntilSheetCloses()
+
+  expect(screen.getByRole('button', { name: 'Restore from a backup' })).toBeEnabled()
 })
 
 test('a purchase is stored and acknowledged', async () => {
