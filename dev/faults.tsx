@@ -17,6 +17,7 @@ export interface Faults {
   isDiskFull: boolean
   isRecordReadFailing: boolean
   isPrinterFailing: boolean
+  isRecorderMissing: boolean
 }
 
 export const NO_FAULTS: Faults = {
@@ -28,6 +29,7 @@ export const NO_FAULTS: Faults = {
   isDiskFull: false,
   isRecordReadFailing: false,
   isPrinterFailing: false,
+  isRecorderMissing: false,
 }
 
 export type FaultSwitch = Exclude<keyof Faults, 'billingMode'>
@@ -98,6 +100,9 @@ export function injectFaults(services: Services, faults: StoreApi<Faults>): Serv
       readAll: addFault('isRecordReadFailing', records.readAll.bind(records)),
       write: addFault('isDiskFull', records.write.bind(records)),
     }),
+    get videoRecorder() {
+      return faults.getState().isRecorderMissing ? null : services.videoRecorder
+    },
   }
 }
 

@@ -28,6 +28,7 @@ export class FakeGallery implements Gallery {
   permission: 'granted' | 'denied' = 'granted'
   mode: 'ok' | 'fail' = 'ok'
   readonly savedImages: OutputFile[] = []
+  readonly savedVideos: OutputFile[] = []
 
   constructor(private readonly files: FileStorage) {}
 
@@ -36,11 +37,19 @@ export class FakeGallery implements Gallery {
   }
 
   async saveImage(uri: string): Promise<void> {
+    this.savedImages.push(await this.readAsset(uri))
+  }
+
+  async saveVideo(uri: string): Promise<void> {
+    this.savedVideos.push(await this.readAsset(uri))
+  }
+
+  private async readAsset(uri: string): Promise<OutputFile> {
     if (this.permission === 'denied' || this.mode === 'fail') {
       throw new Error(`gallery save failed: permission=${this.permission} mode=${this.mode}`)
     }
     if (!/\.\w+$/.test(uri)) throw new Error(`file name has no extension: uri=${uri}`)
-    this.savedImages.push(await readOutputFile(this.files, uri))
+    return readOutputFile(this.files, uri)
   }
 }
 

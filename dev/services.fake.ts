@@ -13,6 +13,7 @@ import { FakeDirectoryPicker, FakeGallery, FakeSharing } from './outputs.fake'
 import { FakeDocumentPicker, FakePhotoPicker } from './pickers.fake'
 import { FakePrinter } from './printer.fake'
 import { FakeRecordStorage } from './records.fake'
+import { FakeVideoRecorder } from './video-recorder.fake'
 
 export interface FakeServices extends Services {
   billing: FakeBilling
@@ -34,6 +35,8 @@ export interface FakeServices extends Services {
   printer: FakePrinter
   records: FakeRecordStorage
   sharing: FakeSharing
+  /** Set it to null to simulate Expo Go. */
+  videoRecorder: FakeVideoRecorder | null
 }
 
 /** Returns an empty in-memory device for tests in Node, with every permission granted. */
@@ -60,5 +63,6 @@ export function createFakeServices(): FakeServices {
     printer: new FakePrinter(files),
     records: new FakeRecordStorage(disk),
     sharing: new FakeSharing(files),
+    videoRecorder: new FakeVideoRecorder(files),
   }
 }

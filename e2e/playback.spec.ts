@@ -21,6 +21,12 @@ async function seedGrowth(app) {
   await app.seedLibrary({ cats: [{ name: 'Miso', startDate: '2026-03-01', photos }] }, photoPaths)
 }
 
+async function openGifSheet(page) {
+  await openPlayback(page)
+  await getButton(page, 'Share as a video').click()
+  await getButton(page, 'GIF').click()
+}
+
 async function movePointerAlongSlider(page, fraction) {
   const { x, y, width, height } = await page.getByTestId('playback-slider').boundingBox()
   await page.mouse.move(x + width * fraction, y + height / 2, { steps: 10 })
@@ -47,8 +53,7 @@ test('plays to the end, then shows the photo that a drag selects', async ({ app,
 
 test('shares the growth as an animated GIF', async ({ app, page }) => {
   await seedGrowth(app)
-  await openPlayback(page)
-  await getButton(page, 'Share as a GIF').click()
+  await openGifSheet(page)
   await app.saveScreen('playback-gif-sheet')
 
   const gif = await app.captureDownload(() => getButton(page, 'Make GIF').click(), 'growth.gif')
@@ -63,8 +68,7 @@ test('shares the growth as an animated GIF', async ({ app, page }) => {
 
 test('cancels a GIF of 120 frames without leaving a file', async ({ app, page }) => {
   await app.seedLibrary({ cats: [{ name: LONGEST_NAME, generatedPhotoCount: 1000 }] })
-  await openPlayback(page)
-  await getButton(page, 'Share as a GIF').click()
+  await openGifSheet(page)
   await expect(page.getByText(/120 of your 1,000 photos/)).toBeVisible()
   await app.saveScreen('playback-gif-limit')
 
@@ -72,7 +76,7 @@ test('cancels a GIF of 120 frames without leaving a file', async ({ app, page })
   await expect(page.getByText(/of 120 frames/)).toBeVisible()
   await getButton(page, 'Cancel').click()
 
-  await expect(getButton(page, 'Share as a GIF')).toBeEnabled()
+  await expect(getButton(page, 'GIF')).toBeEnabled()
   expect((await app.listFiles('cache')).filter(name => name.endsWith('.gif'))).toEqual([])
 })
 

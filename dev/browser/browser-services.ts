@@ -11,6 +11,7 @@ import { BrowserImageProcessor } from './images'
 import { createOutputs } from './outputs'
 import { createDocumentPicker, createPhotoPicker } from './pickers'
 import { createRecordStorage } from './records'
+import { createVideoRecorder } from './video-recorder'
 
 export interface BrowserServices extends Omit<Services, 'billing'> {
   camera: BrowserCamera
@@ -39,5 +40,6 @@ export async function createBrowserServices(): Promise<BrowserServices> {
     logger: createFileLogger(files, clock),
     photoPicker: createPhotoPicker(files),
     records: createRecordStorage(),
+    videoRecorder: createVideoRecorder(files),
   }
 }

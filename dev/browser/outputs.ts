@@ -32,7 +32,11 @@ export function createOutputs(
 
   return {
     directoryPicker: { pickDirectory: async () => ({ copyFile: downloadFile }) },
-    gallery: { requestPermission: async () => true, saveImage: downloadFile },
+    gallery: {
+      requestPermission: async () => true,
+      saveImage: downloadFile,
+      saveVideo: downloadFile,
+    },
     printer: {
       renderPdf: async html => files.writeCacheFile(await renderPdfBlob(html), 'pdf'),
       printPdf: downloadFile,

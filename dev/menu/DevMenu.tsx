@@ -21,6 +21,7 @@ const FAULT_ROWS: { name: FaultSwitch; label: string }[] = [
   { name: 'isDiskFull', label: 'Disk full' },
   { name: 'isRecordReadFailing', label: 'Records unreadable' },
   { name: 'isPrinterFailing', label: 'Printing fails' },
+  { name: 'isRecorderMissing', label: 'No video recorder' },
 ]
 
 export function DevMenu({ session }: { session: DevSession }): ReactElement {

@@ -101,12 +101,12 @@ function updateQueue(state: PlaybackState): PlaybackState {
   return { ...state, queuedLayers, nextLayerKey }
 }
 
-/** `frameCount` must be at least 1. */
-export function createPlaybackState(frameCount: number): PlaybackState {
+/** `frameCount` must be at least 1. A single frame does not loop. */
+export function createPlaybackState(frameCount: number, isLooping = false): PlaybackState {
   return updateQueue({
     frameCount,
     status: 'playing',
-    isLooping: false,
+    isLooping: isLooping && frameCount > 1,
     targetIndex: 0,
     scrubIndex: null,
     previousLayer: null,

@@ -14,6 +14,7 @@ import { rooms } from './en/rooms'
 import { selection } from './en/selection'
 import { settings, unlock } from './en/settings'
 import { timeline } from './en/timeline'
+import { video } from './en/video'
 import { viewer } from './en/viewer'
 
 /** Every string that the user reads. */
@@ -39,5 +40,6 @@ export const strings = {
   time,
   timeline,
   unlock,
+  video,
   viewer,
 }

@@ -24,6 +24,7 @@ import { RecentlyDeletedScreen } from '@/screens/RecentlyDeletedScreen'
 import { RoomEditorScreen } from '@/screens/RoomEditorScreen'
 import { RoomScreen } from '@/screens/RoomScreen'
 import { SettingsScreen } from '@/screens/SettingsScreen'
+import { VideoScreen } from '@/screens/VideoScreen'
 import { useTheme } from '@/theme/ThemeProvider'
 
 import { CatTabs } from './CatTabs'
@@ -84,6 +85,7 @@ export function RootNavigator(): JSX.Element {
           />
           <Stack.Screen name="Camera" component={CameraScreen} />
           <Stack.Screen name="Playback" component={PlaybackScreen} />
+          <Stack.Screen name="Video" component={VideoScreen} />
           <Stack.Screen name="Alignment" component={AlignmentScreen} />
           <Stack.Screen name="AutoAlignment" component={AutoAlignmentScreen} />
         </Stack.Group>

@@ -1,8 +1,9 @@
-import { useMemo, type JSX } from 'react'
+import { useMemo, useState, type JSX } from 'react'
 
 import { MascotPrints } from '@/components/cats/MascotPrints'
 import { Player } from '@/components/playback/Player'
 import { EmptyState } from '@/components/ui/EmptyState'
+import { IconButton } from '@/components/ui/IconButton'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenHeader } from '@/components/ui/ScreenHeader'
 import { filterByIds } from '@/domain/record-lists'
@@ -13,20 +14,30 @@ import type { RootScreenProps } from '@/navigation/types'
 export function PlaybackScreen({ navigation, route }: RootScreenProps<'Playback'>): JSX.Element {
   const { catId, photoIds } = route.params
   const { cat, photos: catPhotos, dayOneDate } = useCatTimeline(catId)
-  const photos = useMemo(
+  const [isFavoritesChosen, setIsFavoritesChosen] = useState(false)
+  const routePhotos = useMemo(
     () => (photoIds ? filterByIds(catPhotos, photoIds) : catPhotos),
     [catPhotos, photoIds]
   )
+  const favorites = useMemo(() => routePhotos.filter(photo => photo.isFavorite), [routePhotos])
+  const isFilterable = favorites.length > 0 && favorites.length < routePhotos.length
+  const isFiltered = isFilterable && isFavoritesChosen
+  const photos = isFiltered ? favorites : routePhotos
+  const title = strings.playback.formatTitle(cat.name)
+
+  function openVideo(): void {
+    const videoPhotoIds = isFiltered ? favorites.map(photo => photo.id) : photoIds
+    navigation.navigate('Video', { catId, photoIds: videoPhotoIds })
+  }
 
   if (photos.length === 0) {
-    const { title, message, action } = strings.playback.empty
+    const { action, ...emptyStrings } = strings.playback.empty
     return (
       <Screen>
-        <ScreenHeader leading="close" title={strings.playback.formatTitle(cat.name)} />
+        <ScreenHeader leading="close" title={title} />
         <EmptyState
           illustration={<MascotPrints />}
-          title={title}
-          message={message}
+          {...emptyStrings}
           action={{ label: action, onPress: () => navigation.popTo('CatDetail', { catId }) }}
         />
       </Screen>
@@ -35,7 +46,28 @@ export function PlaybackScreen({ navigation, route }: RootScreenProps<'Playback'
 
   return (
     <Screen>
-      <Player key={photos.length} catName={cat.name} photos={photos} dayOneDate={dayOneDate} />
+      <ScreenHeader
+        leading="close"
+        title={title}
+        subtitle={
+          isFiltered
+            ? strings.playback.formatFavoriteCount(photos.length)
+            : strings.common.formatPhotoCount(photos.length)
+        }
+        trailing={
+          <>
+            {isFilterable && (
+              <IconButton
+                icon={isFiltered ? 'heart' : 'heart-outline'}
+                label={isFiltered ? strings.playback.showAll : strings.playback.showFavorites}
+                onPress={() => setIsFavoritesChosen(!isFiltered)}
+              />
+            )}
+            <IconButton icon="export-variant" label={strings.playback.share} onPress={openVideo} />
+          </>
+        }
+      />
+      <Player key={photos.length} photos={photos} dayOneDate={dayOneDate} />
     </Screen>
   )
 }

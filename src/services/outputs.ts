@@ -3,10 +3,12 @@ export interface Gallery {
   requestPermission(): Promise<boolean>
   /** Copies the image at `uri`, whose name must have a file extension, to the device gallery. */
   saveImage(uri: string): Promise<void>
+  /** Copies the `.mp4` file at `uri` to the device gallery. */
+  saveVideo(uri: string): Promise<void>
 }
 
 export type SharedMimeType =
-  'image/jpeg' | 'image/gif' | 'application/pdf' | 'application/zip' | 'text/plain'
+  'image/jpeg' | 'image/gif' | 'video/mp4' | 'application/pdf' | 'application/zip' | 'text/plain'
 
 export interface Sharing {
   /**

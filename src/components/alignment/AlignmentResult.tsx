@@ -44,7 +44,7 @@ export function AlignmentResult({ catId, photos }: AlignmentResultProps): JSX.El
   function openVideo(): void {
     const excludedPhotos = new Set(photos.filter(isAwaitingAlignment))
     const photoIds = catPhotos.filter(photo => !excludedPhotos.has(photo)).map(({ id }) => id)
-    navigation.navigate('Playback', { catId, photoIds })
+    navigation.navigate('Video', { catId, photoIds })
   }
 
   function closeScreen(): void {

@@ -21,6 +21,11 @@ export function CatHeader({ catId }: { catId: string }): JSX.Element {
 
   const menuItems: MenuItem[] = [
     {
+      icon: 'movie-open-outline',
+      title: strings.video.title,
+      onSelect: () => navigation.navigate('Video', { catId }),
+    },
+    {
       icon: 'compare',
       title: strings.cats.comparison,
       onSelect: () => navigation.navigate('Comparison', { catId }),

@@ -1,8 +1,10 @@
 import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { PLAYBACK_SECONDS_OPTIONS, type Settings } from '@/domain/schemas'
+import { PLAYBACK_SECONDS_OPTIONS } from '@/domain/schemas'
+import { useAppContext, useAppState } from '@/hooks/use-app-context'
 import { strings } from '@/i18n/strings'
+import { setViewPreferences } from '@/store/settings-actions'
 import { spacing } from '@/theme/tokens'
 
 import type { Playback } from './use-playback'
@@ -17,16 +19,18 @@ const SPEED_OPTIONS = PLAYBACK_SECONDS_OPTIONS.map(value => ({
   label: strings.playback.formatSeconds(value),
 }))
 
-interface PlaybackControlsProps {
-  playback: Playback
-  frameSeconds: Settings['playbackSeconds']
-  onChangeFrameSeconds: (frameSeconds: Settings['playbackSeconds']) => void
-}
-
-export function PlaybackControls(props: PlaybackControlsProps): JSX.Element {
-  const { playback, frameSeconds, onChangeFrameSeconds } = props
+/** The speed and the loop are remembered. */
+export function PlaybackControls({ playback }: { playback: Playback }): JSX.Element {
+  const context = useAppContext()
+  const frameSeconds = useAppState(({ settings }) => settings.playbackSeconds)
   const { state, dispatch } = playback
   const command = COMMANDS_BY_STATUS[state.status]
+
+  function toggleLoop(): void {
+    dispatch({ type: 'toggleLoop' })
+    setViewPreferences(context, { isPlaybackLooping: !state.isLooping })
+  }
+
   return (
     <View style={styles.controls}>
       <IconButton
@@ -41,7 +45,7 @@ export function PlaybackControls(props: PlaybackControlsProps): JSX.Element {
           label={strings.playback.speed}
           options={SPEED_OPTIONS}
           value={frameSeconds}
-          onChange={onChangeFrameSeconds}
+          onChange={playbackSeconds => setViewPreferences(context, { playbackSeconds })}
         />
       </View>
       <IconButton
@@ -49,7 +53,7 @@ export function PlaybackControls(props: PlaybackControlsProps): JSX.Element {
         icon="repeat"
         label={state.isLooping ? strings.playback.disableLoop : strings.playback.enableLoop}
         isDisabled={state.frameCount === 1}
-        onPress={() => dispatch({ type: 'toggleLoop' })}
+        onPress={toggleLoop}
       />
     </View>
   )

@@ -14,8 +14,6 @@ import { CrossfadeLayer } from './CrossfadeLayer'
 import type { Playback } from './use-playback'
 import { PrintFrame } from '../photos/PrintFrame'
 
-/** The header, the controls and the safe areas, for the size estimate before layout. */
-const RESERVED_HEIGHT = 280
 /** The part of a frame's duration that its fade takes. */
 const FADE_FRACTION = 0.4
 
@@ -32,7 +30,7 @@ export function PlaybackStage(props: PlaybackStageProps): JSX.Element {
   const { playback, photos, dayOneDate, frameDurationMs, isStacked } = props
   const { state, dispatch } = playback
   const { previousLayer, currentLayer } = state
-  const { size, onLayout } = useLayoutSize(RESERVED_HEIGHT)
+  const { size, isMeasured, onLayout } = useLayoutSize()
   const width = Math.floor(
     Math.min(size.width - 2 * spacing.lg, (size.height - 2 * spacing.sm) / PRINT_ASPECT_RATIO)
   )
@@ -40,7 +38,7 @@ export function PlaybackStage(props: PlaybackStageProps): JSX.Element {
   const fadeMs = state.scrubIndex === null ? frameDurationMs * FADE_FRACTION : 0
 
   return (
-    <View onLayout={onLayout} style={styles.stage}>
+    <View onLayout={onLayout} style={[styles.stage, !isMeasured && styles.hidden]}>
       <View accessible role="img" aria-label={formatPhotoLabel(dayOneDate, currentPhoto.takenAt)}>
         <PrintFrame
           isStacked={isStacked}
@@ -73,5 +71,6 @@ export function PlaybackStage(props: PlaybackStageProps): JSX.Element {
 
 const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  hidden: { opacity: 0 },
   placeholder: { flex: 1, justifyContent: 'center', backgroundColor: paperColors.photoPlaceholder },
 })

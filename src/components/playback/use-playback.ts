@@ -34,10 +34,16 @@ function useFrameTimer({ state, dispatch }: Playback, frameDurationMs: number): 
   }, [dispatch, displayedLayerKey, frameDurationMs, isRunning])
 }
 
-/** Plays `frameCount` frames with the screen awake. `frameCount` is read only on mount. */
-export function usePlayback(frameCount: number, frameDurationMs: number): Playback {
+/** Plays with the screen awake. `frameCount` and `isLooping` are read only on mount. */
+export function usePlayback(
+  frameCount: number,
+  frameDurationMs: number,
+  isLooping = false
+): Playback {
   const { device } = useServices()
-  const [state, dispatch] = useReducer(reducePlayback, frameCount, createPlaybackState)
+  const [state, dispatch] = useReducer(reducePlayback, undefined, () =>
+    createPlaybackState(frameCount, isLooping)
+  )
   const isPlaying = state.status === 'playing'
 
   useFrameTimer({ state, dispatch }, frameDurationMs)

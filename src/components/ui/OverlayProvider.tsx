@@ -25,7 +25,9 @@ interface SheetRequest extends SheetOptions {
 /** Hosts the app's one sheet and one toast above every screen. */
 export function OverlayProvider({ children }: { children: ReactNode }): JSX.Element {
   const [sheet, setSheet] = useState<SheetRequest | null>(null)
-  const [toast, setToast] = useState<ToastMessage | null>(null)
+  const [requestedToast, setToast] = useState<ToastMessage | null>(null)
+  const [areToastsSuspended, setAreToastsSuspended] = useState(false)
+  const toast = areToastsSuspended ? null : requestedToast
   const [sheetQueue] = useState(createSerialQueue)
 
   useEffect(() => {
@@ -48,7 +50,15 @@ export function OverlayProvider({ children }: { children: ReactNode }): JSX.Elem
       }),
     [sheetQueue]
   )
-  const overlays = useMemo<Overlays>(() => ({ showSheet, showToast: setToast }), [showSheet])
+  const suspendToasts = useCallback(() => {
+    setToast(null)
+    setAreToastsSuspended(true)
+    return () => setAreToastsSuspended(false)
+  }, [])
+  const overlays = useMemo<Overlays>(
+    () => ({ showSheet, showToast: setToast, suspendToasts }),
+    [showSheet, suspendToasts]
+  )
 
   // A sheet is a modal, so a toast has to render inside it to be seen.
   const toastView = toast && (

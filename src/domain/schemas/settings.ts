@@ -5,11 +5,19 @@ import { WEIGHT_SYSTEMS } from './journal-entry'
 
 export const MAX_OVERLAY_OPACITY = 0.8
 export const PLAYBACK_SECONDS_OPTIONS = [0.5, 1, 2] as const
+export const VIDEO_SECONDS_OPTIONS = [8, 15, 30] as const
+export const VIDEO_SHAPES = ['story', 'square'] as const
+export const VIDEO_STYLES = ['prints', 'fullFrame'] as const
 
 /** The owner's choices, which a backup carries to another phone. */
 export const preferencesSchema = z.object({
   overlayOpacity: z.number().min(0).max(MAX_OVERLAY_OPACITY).default(0.4),
   playbackSeconds: z.literal(PLAYBACK_SECONDS_OPTIONS).default(1),
+  isPlaybackLooping: z.boolean().default(false),
+  videoStyle: z.enum(VIDEO_STYLES).default('prints'),
+  videoShape: z.enum(VIDEO_SHAPES).default('story'),
+  videoSeconds: z.literal(VIDEO_SECONDS_OPTIONS).default(15),
+  videoPhotoFilter: z.enum(['all', 'weekly', 'favorites']).default('all'),
   isScaleMatched: z.boolean().default(true),
   timelineLayout: z.enum(['list', 'grid']).default('list'),
   /** Null follows the device's region. */

@@ -13,6 +13,10 @@ export const playback = {
   formatPosition: (day: string, photoNumber: number, photoCount: number): string =>
     `${day}, ${formatNumber(photoNumber)} of ${formatNumber(photoCount)}`,
   loading: 'Loading',
+  share: 'Share as a video',
+  showFavorites: 'Play favorites only',
+  showAll: 'Play all photos',
+  formatFavoriteCount: (count: number): string => formatCount(count, 'favorite'),
   empty: {
     title: 'Nothing to play',
     message: 'These photos are no longer in the timeline. Choose others, or take a new one.',

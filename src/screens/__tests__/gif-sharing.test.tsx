@@ -21,7 +21,8 @@ async function openGifSheet() {
   await renderApp(services)
   await openCat()
   await pressControl('Play')
-  await pressControl('Share as a GIF')
+  await pressControl('Share as a video')
+  await pressControl('GIF')
 }
 
 async function shareGif() {

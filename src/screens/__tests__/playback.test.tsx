@@ -6,7 +6,7 @@ import { writeRecords } from '@/storage/records'
 
 import { createFakeServices } from '../../../dev/services.fake'
 import { openCat, pressControl, renderApp, restartApp } from '../../../testing/app'
-import { createId, createPhoto, seedCat } from '../../../testing/library'
+import { createId, createPhoto, seedCat, seedPhoto } from '../../../testing/library'
 import { CatListScreen } from '../CatListScreen'
 
 /** Days 9, 2 and 5, so that creation order differs from date order. */
@@ -157,7 +157,7 @@ describe('playback', () => {
     expect([getDisplayedDay(), hasEnded()]).toEqual(['Day 9', true])
   })
 
-  test('reported case 9: a selection leaves out a photo that is no longer stored', async () => {
+  test('a selection leaves out a photo that is no longer stored', async () => {
     await openTimeline()
     await startSelectionPlayback([photos[0].id, createId(), photos[2].id])
 
@@ -237,6 +237,35 @@ describe('playback', () => {
     await advanceTime(1500)
 
     expect(getDisplayedDay()).toBe('Day 2')
+  })
+
+  test('plays only the favorites on request', async () => {
+    await seedPhoto(services, {
+      catId: cat.id,
+      isFavorite: true,
+      takenAt: '2025-03-07T12:00:00.000Z',
+    })
+    await openTimeline()
+    await startPlayback()
+
+    pressNow('Play favorites only')
+    await loadImages()
+    await advanceTime(1000)
+
+    expect([getDisplayedDay(), hasEnded()]).toEqual(['Day 7', true])
+  })
+
+  test('remembers the loop after a restart', async () => {
+    await openTimeline()
+    await pressControl('Play')
+    await pressControl('Turn loop on')
+
+    await restartApp(services)
+    await openCat()
+    await startPlayback()
+    await advanceTime(4000)
+
+    expect(getDisplayedDay()).toBe('Day 5')
   })
 
   test('remembers the speed after a restart', async () => {

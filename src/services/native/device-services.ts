@@ -17,6 +17,7 @@ import { photoPicker } from './photo-picker'
 import { printer } from './printer'
 import { recordStorage } from './records'
 import { createSharing } from './sharing'
+import { createVideoRecorder } from './video-recorder'
 
 /** Every native service except billing. This module never imports expo-iap, which Expo Go lacks. */
 export function createDeviceServices(): Omit<Services, 'billing'> {
@@ -39,5 +40,6 @@ export function createDeviceServices(): Omit<Services, 'billing'> {
     printer,
     records: recordStorage,
     sharing: createSharing(),
+    videoRecorder: createVideoRecorder(),
   }
 }

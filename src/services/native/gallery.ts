@@ -13,6 +13,10 @@ function escapeUriMarks(uri: string): string {
   return uri.replace(/[!'~]/g, mark => `%${mark.charCodeAt(0).toString(16)}`)
 }
 
+async function createAsset(uri: string): Promise<void> {
+  await loadMediaLibrary().Asset.create(escapeUriMarks(uri))
+}
+
 export const gallery: Gallery = {
   async requestPermission() {
     const isWriteOnly = true
@@ -21,7 +25,6 @@ export const gallery: Gallery = {
     return response.granted
   },
 
-  async saveImage(uri) {
-    await loadMediaLibrary().Asset.create(escapeUriMarks(uri))
-  },
+  saveImage: createAsset,
+  saveVideo: createAsset,
 }

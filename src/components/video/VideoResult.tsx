@@ -1,0 +1,84 @@
+import type { JSX } from 'react'
+
+import { VIDEO_SIZES } from '@/domain/video-timeline'
+import type { VideoFile } from '@/export/video-file'
+import { useServices } from '@/hooks/use-app-context'
+import { useAsyncAction } from '@/hooks/use-async-action'
+import { useOverlays } from '@/hooks/use-overlays'
+import { strings } from '@/i18n/strings'
+import { formatVideoSummary } from '@/i18n/video-captions'
+
+import { VideoPanel } from './VideoPanel'
+import { VideoPreview } from './VideoPreview'
+import { Button } from '../ui/Button'
+import { ScreenHeader } from '../ui/ScreenHeader'
+import { GalleryDeniedSheet, type GalleryFallback } from '../viewer/GalleryDeniedSheet'
+
+interface VideoResultProps {
+  file: VideoFile
+  /** The number of photos that `file` omits because they are unreadable. */
+  missingCount: number
+  onUnreadablePhoto: (photoId: string) => void
+  onChange: () => void
+}
+
+function formatResultNote({ content, frameSize }: VideoFile, missingCount: number): string | null {
+  const { notes } = strings.video
+  const sentences: string[] = []
+  if (missingCount > 0) sentences.push(notes.formatMissing(missingCount))
+  if (frameSize.width < VIDEO_SIZES[content.shape].width) sentences.push(notes.reducedSize)
+  return sentences.length > 0 ? sentences.join(' ') : null
+}
+
+export function VideoResult(props: VideoResultProps): JSX.Element {
+  const { file, missingCount, onUnreadablePhoto, onChange } = props
+  const { device, gallery, sharing } = useServices()
+  const { showSheet, showToast } = useOverlays()
+  const readyStrings = strings.video.ready
+  const shareFile = (): Promise<void> => sharing.shareFile(file.uri, 'video/mp4')
+
+  const videoSharing = useAsyncAction(shareFile)
+  const gallerySaving = useAsyncAction(async () => {
+    if (await gallery.requestPermission()) {
+      await gallery.saveVideo(file.uri)
+      showToast({ message: readyStrings.saved })
+      return
+    }
+    const fallback = await showSheet<GalleryFallback>(close => <GalleryDeniedSheet close={close} />)
+    if (fallback === 'share') await shareFile()
+    if (fallback === 'settings') await device.openAppSettings()
+  })
+
+  return (
+    <>
+      <ScreenHeader
+        leading="close"
+        title={readyStrings.title}
+        subtitle={formatVideoSummary(file.content)}
+      />
+      <VideoPanel
+        stage={
+          <VideoPreview
+            content={file.content}
+            isSuspended={videoSharing.isRunning}
+            onUnreadablePhoto={onUnreadablePhoto}
+          />
+        }
+        note={formatResultNote(file, missingCount)}
+        actions={
+          <>
+            <Button icon="export-variant" label={strings.common.share} onPress={videoSharing.run} />
+            <Button
+              variant="secondary"
+              icon="download"
+              label={readyStrings.save}
+              isBusy={gallerySaving.isRunning}
+              onPress={gallerySaving.run}
+            />
+            <Button variant="text" label={readyStrings.change} onPress={onChange} />
+          </>
+        }
+      />
+    </>
+  )
+}

@@ -1,0 +1,73 @@
+import { useEffect, useEffectEvent, useRef, useState, type Ref } from 'react'
+
+import { RecordingInterruptedError } from '@/domain/video-errors'
+import { createVideoFile, type VideoFile, type VideoProgress } from '@/export/video-file'
+import { useServices } from '@/hooks/use-app-context'
+import { useOverlays } from '@/hooks/use-overlays'
+import type { VideoContent } from '@/rendering/video-frame'
+import type { RecorderHandle } from '@/services/video-recorder'
+
+import { useVideoSources } from './use-video-sources'
+
+export interface RecordingCallbacks {
+  onFinish: (file: VideoFile) => void
+  onError: (error: unknown) => void
+}
+
+interface VideoRecording {
+  /** Attach it to the recorder's view. */
+  recorderRef: Ref<RecorderHandle>
+  progress: VideoProgress
+}
+
+/** Records `content` from the mount on. Unmounting cancels it, and so does the background. */
+export function useVideoRecording(
+  content: VideoContent,
+  { onFinish, onError }: RecordingCallbacks
+): VideoRecording {
+  const services = useServices()
+  const sources = useVideoSources()
+  const { suspendToasts } = useOverlays()
+  const recorderRef = useRef<RecorderHandle>(null)
+  const [progress, setProgress] = useState<VideoProgress>({
+    phase: 'preparing',
+    completedCount: 0,
+    totalCount: content.photos.length,
+  })
+  const reportFile = useEffectEvent(onFinish)
+  const reportError = useEffectEvent((error: unknown) => {
+    services.logger.logError('recordVideo', error)
+    onError(error)
+  })
+
+  useEffect(() => services.device.keepScreenAwake(), [services])
+  // Android would record a toast that lies over the canvas.
+  useEffect(suspendToasts, [suspendToasts])
+
+  useEffect(() => {
+    const controller = new AbortController()
+    const { signal } = controller
+    const unsubscribe = services.device.subscribeToForeground(isForeground => {
+      if (isForeground) return
+      controller.abort()
+      reportError(new RecordingInterruptedError('recording interrupted: isForeground=false'))
+    })
+    // The handle is read at each use, because it is replaced when the view is measured.
+    const recorder: RecorderHandle = {
+      recordVideo: async request => recorderRef.current?.recordVideo(request),
+    }
+    createVideoFile({ services, sources, recorder }, content, { signal, onProgress: setProgress })
+      .then(file => {
+        if (!signal.aborted) reportFile(file)
+      })
+      .catch((error: unknown) => {
+        if (!signal.aborted) reportError(error)
+      })
+    return () => {
+      unsubscribe()
+      controller.abort()
+    }
+  }, [services, sources, content])
+
+  return { recorderRef, progress }
+}
