@@ -67,7 +67,9 @@ export function AlignmentResult({ catId, photos }: AlignmentResultProps): JSX.El
               dayOneDate={dayOneDate}
             />
           ) : (
-            <MascotPrints />
+            <View style={styles.illustration}>
+              <MascotPrints />
+            </View>
           )}
         </View>
         {unsurePhotos.length > 0 && (
@@ -110,6 +112,7 @@ export function AlignmentResult({ catId, photos }: AlignmentResultProps): JSX.El
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.sm },
   stage: { flex: 1, minHeight: MIN_STAGE_HEIGHT, justifyContent: 'center' },
+  illustration: { alignItems: 'center' },
   actions: {
     flexDirection: 'row',
     gap: spacing.md,

@@ -29,7 +29,7 @@ interface PrintStripProps {
   onPress: (photo: Photo) => void
 }
 
-/** A heading over a horizontal list of small prints. One that the detector is unsure of has a badge. */
+/** A heading over a horizontal list of small prints. One that is `unsure` has a badge. */
 export function PrintStrip(props: PrintStripProps): JSX.Element {
   const { heading, hint, photos, dayOneDate, onPress } = props
   const { width, fontScale } = useWindowDimensions()

@@ -11,7 +11,8 @@ export const alignment = {
   prompt: {
     formatOffer: (count: number): string => `Line up ${formatCount(count, 'imported photo')}`,
     formatQueued: (count: number): string => `${formatCount(count, 'photo')} left to line up`,
-    formatUnsure: (count: number): string => `${formatCount(count, 'photo')} ${formatNeed(count)}`,
+    formatUnsure: (count: number): string =>
+      `${formatCount(count, 'photo')} ${formatNeed(count)} to line up`,
     dismiss: 'Dismiss line-up reminder',
   },
   setting: { title: 'Line up automatically', detail: 'Finds the eyes on this phone' },

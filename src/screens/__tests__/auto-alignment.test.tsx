@@ -84,7 +84,7 @@ describe('with two faces and a blank photo', () => {
   test('leaves a prompt for the photo that needs help', async () => {
     await pressControl('Done')
 
-    expect(await screen.findByText('1 photo needs your help')).toBeOnTheScreen()
+    expect(await screen.findByText('1 photo needs your help to line up')).toBeOnTheScreen()
   })
 })
 
