@@ -3,6 +3,7 @@ import { AlphaType, FilterMode, MipmapMode, Skia, type SkImage } from '@shopify/
 import type { Services } from '@/services'
 import type { FileStorage } from '@/services/files'
 import type { ImageFile } from '@/services/images'
+import { createErrorLogger } from '@/services/logger'
 import { createTemporaryUri } from '@/storage/cache-files'
 import { writeFile } from '@/storage/file-writes'
 import { readPngOrientation, validatePickedImage, type ImageHeader } from '@/storage/picked-images'
@@ -103,7 +104,10 @@ export async function convertPickedImage(
   const header = await validatePickedImage(services.files, uri)
   // The platform's decoder has the last word on a file that Skia cannot read.
   const image =
-    header && (await loadTransparentImage(services.files, uri, header).catch(() => null))
+    header &&
+    (await loadTransparentImage(services.files, uri, header).catch(
+      createErrorLogger(services.logger, 'loadTransparentImage')
+    ))
   if (!header || !image) return services.images.resizeToFit(uri, maxSize)
   const transform = await readOrientationTransform(services, uri, header)
   return flattenImage(services, image, transform, maxSize).finally(() => image.dispose())

@@ -10,7 +10,10 @@ export function usePhotoPicker(onPicked: (pickedPhotos: PickedPhoto[]) => void):
   const context = useAppContext()
   const { showToast } = useOverlays()
   return useAsyncAction(async () => {
-    const pickedPhotos = await pickPhotos(context).catch(() => null)
+    const pickedPhotos = await pickPhotos(context).catch((error: unknown) => {
+      context.services.logger.logError('pickPhotos', error)
+      return null
+    })
     if (pickedPhotos === null) showToast({ ...strings.photoImport.pickerFailed, tone: 'error' })
     else if (pickedPhotos.length > 0) onPicked(pickedPhotos)
   })
