@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays'
 import { set } from 'date-fns/set'
 import { subDays } from 'date-fns/subDays'
 
@@ -13,7 +12,11 @@ export interface CatProfile {
   name: string
   coat: KittenPose['coat']
   ageDays: number
+  /** The cat's age on Day 1. At 0 that day is its birth, and otherwise the day it came home. */
+  startAgeDays: number
   photoDayNumbers: number[]
+  captionsByDayNumber: Record<number, string>
+  favoriteDayNumbers: number[]
   /** Growth rises linearly with the day number, from 0 in the first photo to this in the last. */
   finalGrowth: number
   /** Each later photo adds 1. Seeds are unique across cats, because they also set the photo ids. */
@@ -25,9 +28,12 @@ export interface PhotoPlan {
   id: string
   catId: string
   takenAt: string
+  caption: string | null
+  isFavorite: boolean
   pose: KittenPose
 }
 
+const PHOTO_HOUR = 10
 const KITTEN_BOOK_PHOTO_COUNT = 5
 
 export const MISO: CatProfile = {
@@ -35,7 +41,17 @@ export const MISO: CatProfile = {
   name: 'Miso',
   coat: 'ginger',
   ageDays: 315,
+  startAgeDays: 0,
   photoDayNumbers: [38, 45, 59, 73, 94, 122, 150, 185, 220, 255, 297, 314],
+  captionsByDayNumber: {
+    38: 'First night home',
+    45: 'Fits in one hand',
+    73: 'Found the sunny window',
+    122: 'Discovered the top of the fridge',
+    220: 'Waiting by the door for dinner, two hours early as usual',
+    314: 'Not so tiny anymore',
+  },
+  favoriteDayNumbers: [38, 59, 122, 314],
   finalGrowth: 1,
   firstSeed: 9,
 }
@@ -45,25 +61,41 @@ export const BISCUIT: CatProfile = {
   name: 'Biscuit',
   coat: 'gray',
   ageDays: 63,
+  startAgeDays: 30,
   photoDayNumbers: [28, 35, 42, 49, 56, 62],
+  captionsByDayNumber: { 42: 'All ears' },
+  favoriteDayNumbers: [42],
   finalGrowth: 0.35,
   firstSeed: 32,
 }
 
 export function createSampleCat(profile: CatProfile, now: Date): Cat {
   const startTime = subDays(now, profile.ageDays)
+  const isBirth = profile.startAgeDays === 0
   return catSchema.parse({
     id: profile.id,
     name: profile.name,
     startDate: createCalendarDate(startTime),
+    startDateType: isBirth ? 'birth' : 'adoption',
+    birthDate: isBirth ? null : createCalendarDate(subDays(startTime, profile.startAgeDays)),
     createdAt: createTimestamp(startTime),
     updatedAt: createTimestamp(startTime),
   })
 }
 
+/** Returns half past `hour` on the cat's day `dayNumber`. */
+export function getSampleTimestamp(
+  profile: CatProfile,
+  now: Date,
+  dayNumber: number,
+  hour: number
+): string {
+  const date = subDays(now, profile.ageDays - (dayNumber - 1))
+  return createTimestamp(set(date, { hours: hour, minutes: 30 }))
+}
+
 /** Returns the cat's photos, oldest first. */
 export function listPhotoPlans(profile: CatProfile, now: Date): PhotoPlan[] {
-  const startTime = set(subDays(now, profile.ageDays), { hours: 10, minutes: 30 })
   const firstDayNumber = Math.min(...profile.photoDayNumbers)
   const growthPerDay = profile.finalGrowth / (Math.max(...profile.photoDayNumbers) - firstDayNumber)
   return profile.photoDayNumbers.map((dayNumber, index) => {
@@ -72,7 +104,9 @@ export function listPhotoPlans(profile: CatProfile, now: Date): PhotoPlan[] {
     return {
       id: createSampleId('photo', seed),
       catId: profile.id,
-      takenAt: createTimestamp(addDays(startTime, dayNumber - 1)),
+      takenAt: getSampleTimestamp(profile, now, dayNumber, PHOTO_HOUR),
+      caption: profile.captionsByDayNumber[dayNumber] ?? null,
+      isFavorite: profile.favoriteDayNumbers.includes(dayNumber),
       pose: { ...createKittenPose(seed, growth), coat: profile.coat },
     }
   })

@@ -1,4 +1,4 @@
-const ID_PREFIXES = { cat: 1, photo: 2, room: 3, shape: 4, log: 5, book: 6 } as const
+const ID_PREFIXES = { cat: 1, photo: 2, room: 3, shape: 4, log: 5, book: 6, entry: 7 } as const
 
 /** Returns the same UUID for the same `recordType` and `index`. */
 export function createSampleId(recordType: keyof typeof ID_PREFIXES, index: number): string {

@@ -15,6 +15,7 @@ import {
   MISO,
   type PhotoPlan,
 } from './sample-cats'
+import { createSampleEntries } from './sample-entries'
 import { createSampleLogs, createSampleRoom } from './sample-room'
 import { drawKitten } from '../kitten/draw-kitten'
 
@@ -32,7 +33,8 @@ function excludeStored<T extends { id: string }>(
 /** Draws the photo, stores its file, and returns its record. */
 async function storeSamplePhoto(services: Services, plan: PhotoPlan): Promise<Photo> {
   const { files } = services
-  const { id, catId, takenAt, pose } = plan
+  const { pose, ...fields } = plan
+  const { id, takenAt } = fields
   const temporaryUri = createTemporaryUri(services, 'jpg')
   const bytes = renderJpeg(PHOTO_SIZE, canvas => drawKitten(canvas, PHOTO_SIZE, pose))
   await writeFile(services, temporaryUri, bytes)
@@ -40,9 +42,7 @@ async function storeSamplePhoto(services: Services, plan: PhotoPlan): Promise<Ph
   await discardFile(services, getPhotoUri(files, id))
   const storedFile = await storePhotoFile(services, temporaryUri, id)
   return photoSchema.parse({
-    id,
-    catId,
-    takenAt,
+    ...fields,
     ...PHOTO_SIZE,
     ...storedFile,
     createdAt: takenAt,
@@ -67,6 +67,7 @@ export async function loadSampleLibrary(services: Services): Promise<void> {
   await writeRecords(services.records, {
     cats: excludeStored(cats, stored.cats),
     photos,
+    entries: excludeStored(createSampleEntries(now), stored.entries),
     rooms: excludeStored([createSampleRoom(MISO.id, now)], stored.rooms),
     logs: excludeStored(createSampleLogs(now), stored.logs),
     books: excludeStored(createSampleBooks(now), stored.books),

@@ -4,7 +4,7 @@ import { getCalendarDate, getEpochDay, getEpochDayDate } from './timestamps'
 export interface MonthCalendar {
   /** Returns the `YYYY-MM-DD` day on which the month of a calendar date or a timestamp starts. */
   getMonthStart(dateOrTimestamp: string): string
-  /** Returns the first day of each month in the year of `date`, in order. */
+  /** Returns the first day of each month in the year of a month's first day, in order. */
   listMonthStarts(date: string): string[]
 }
 
@@ -14,6 +14,8 @@ interface CalendarFormatters {
 }
 
 const MAX_MONTH_DAY_COUNT = 31
+/** A lunisolar leap year. */
+const MAX_YEAR_DAY_COUNT = 385
 
 function addDays(date: string, dayCount: number): string {
   return getEpochDayDate(getEpochDay(date) + dayCount)
@@ -48,15 +50,12 @@ export function createMonthCalendar(formatters: CalendarFormatters): MonthCalend
 
   function listMonthStarts(date: string): string[] {
     const year = formatYear(date)
-    let monthStart = getMonthStart(date)
-    while (formatYear(addDays(monthStart, -1)) === year) {
+    const monthStarts: string[] = []
+    let monthStart = getMonthStart(addDays(date, MAX_YEAR_DAY_COUNT))
+    while (monthStart > date || formatYear(monthStart) === year) {
+      if (formatYear(monthStart) === year) monthStarts.unshift(monthStart)
       monthStart = getMonthStart(addDays(monthStart, -1))
     }
-    const monthStarts = []
-    do {
-      monthStarts.push(monthStart)
-      monthStart = getMonthStart(addDays(monthStart, MAX_MONTH_DAY_COUNT))
-    } while (formatYear(monthStart) === year)
     return monthStarts
   }
 

@@ -45,6 +45,16 @@ describe('the loaded sample library', () => {
     expect(hashes).toEqual(photos.map(photo => photo.contentHash))
   })
 
+  test('has an entry of each kind', () => {
+    const kinds = new Set(library.records.entries.map(entry => entry.kind))
+
+    expect(kinds).toEqual(new Set(['note', 'weight', 'milestone']))
+  })
+
+  test('has one cat that starts at its birth, and one that starts at its adoption', () => {
+    expect(library.records.cats.map(cat => cat.startDateType)).toEqual(['birth', 'adoption'])
+  })
+
   test('has no log in the future', () => {
     const logTimes = library.records.logs.map(log => Date.parse(log.loggedAt))
 
