@@ -1,10 +1,10 @@
-import { getCalendarDate, getEpochDay, getEpochDayDate } from './timestamps'
+import { getEpochDay, getEpochDayDate } from './timestamps'
 
 /** The months of the device's calendar, which need not be the Gregorian ones. */
 export interface MonthCalendar {
   /** Returns the `YYYY-MM-DD` day on which the month of a calendar date or a timestamp starts. */
   getMonthStart(dateOrTimestamp: string): string
-  /** Returns the first day of each month in the year of a month's first day, in order. */
+  /** Returns the first day of each month in the year of `date`, in order. */
   listMonthStarts(date: string): string[]
 }
 
@@ -39,12 +39,12 @@ function findMonthStart(date: string, formatMonth: (date: string) => string): st
 
 export function createMonthCalendar(formatters: CalendarFormatters): MonthCalendar {
   const { formatMonth, formatYear } = formatters
-  const monthStartsByDate = new Map<string, string>()
+  const monthStartsByLabel = new Map<string, string>()
 
   function getMonthStart(dateOrTimestamp: string): string {
-    const date = getCalendarDate(dateOrTimestamp)
-    const monthStart = monthStartsByDate.get(date) ?? findMonthStart(date, formatMonth)
-    monthStartsByDate.set(date, monthStart)
+    const label = formatMonth(dateOrTimestamp)
+    const monthStart = monthStartsByLabel.get(label) ?? findMonthStart(dateOrTimestamp, formatMonth)
+    monthStartsByLabel.set(label, monthStart)
     return monthStart
   }
 

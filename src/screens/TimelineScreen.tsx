@@ -5,7 +5,6 @@ import { AlignmentPrompt } from '@/components/alignment/AlignmentPrompt'
 import { MascotPrints } from '@/components/cats/MascotPrints'
 import { useEntrySheets } from '@/components/journal/use-entry-sheets'
 import { FilterBar } from '@/components/timeline/FilterBar'
-import { getNoMatchMessage } from '@/components/timeline/FinderSheet'
 import { TimelineList } from '@/components/timeline/TimelineList'
 import { TimelineToolbar } from '@/components/timeline/TimelineToolbar'
 import { useJournalMenu } from '@/components/timeline/use-journal-menu'
@@ -16,11 +15,12 @@ import { EmptyState } from '@/components/ui/EmptyState'
 import { FloatingButton } from '@/components/ui/FloatingButton'
 import { IconBadge } from '@/components/ui/Icon'
 import { getCatEntries } from '@/domain/library'
-import type { Photo } from '@/domain/schemas'
+import type { JournalEntry, Photo } from '@/domain/schemas'
 import { isFilterActive } from '@/domain/timeline-filter'
 import { useAppState, useServices } from '@/hooks/use-app-context'
 import { useAsyncAction } from '@/hooks/use-async-action'
 import { useCatTimeline } from '@/hooks/use-records'
+import { getNoMatchMessage } from '@/i18n/filter-captions'
 import { strings } from '@/i18n/strings'
 import type { CatTabScreenProps } from '@/navigation/types'
 
@@ -37,7 +37,11 @@ export function TimelineScreen({ navigation, route }: CatTabScreenProps<'Timelin
     () => (isFiltered ? matches.photos.map(photo => photo.id) : undefined),
     [isFiltered, matches.photos]
   )
-  const editEntry = useAsyncAction(useEntrySheets(cat).showEditSheet)
+  const { showEditSheet } = useEntrySheets(cat)
+  const editEntry = useAsyncAction(async (entry: JournalEntry) => {
+    const editedEntry = await showEditSheet(entry)
+    if (editedEntry && editedEntry.occurredAt !== entry.occurredAt) view.revealEntry(entry.id)
+  })
   const { openMenu, photoPicker } = useJournalMenu(cat, {
     onEntryAdded: view.revealEntry,
     onImportStart: view.clearFilter,

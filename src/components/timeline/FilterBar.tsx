@@ -2,7 +2,7 @@ import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import type { TimelineFilter } from '@/domain/timeline-filter'
-import { joinDetails } from '@/i18n/captions'
+import { formatFilter } from '@/i18n/filter-captions'
 import { strings } from '@/i18n/strings'
 import { useTheme } from '@/theme/ThemeProvider'
 import { MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '@/theme/tokens'
@@ -29,11 +29,7 @@ interface FilterBarProps {
 export function FilterBar({ filter, matchCount, onEdit, onClear }: FilterBarProps): JSX.Element {
   const { primaryContainer } = useTheme()
   const finderStrings = strings.timeline.finder
-  const query = filter.query.trim()
-  const description = joinDetails(
-    filter.category === 'all' ? null : finderStrings.categoryNames[filter.category],
-    query === '' ? null : finderStrings.formatQuery(query)
-  )
+  const description = formatFilter(filter)
   const countText = finderStrings.formatMatchCount(matchCount)
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE }
   return (

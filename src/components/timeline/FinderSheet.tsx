@@ -7,8 +7,9 @@ import {
   type TimelineFilter,
   type TimelineRecords,
 } from '@/domain/timeline-filter'
+import { getNoMatchMessage } from '@/i18n/filter-captions'
 import { strings } from '@/i18n/strings'
-import { spacing } from '@/theme/tokens'
+import { sizes, spacing } from '@/theme/tokens'
 
 import { CATEGORY_ICONS } from './FilterBar'
 import { MonthPicker } from './MonthPicker'
@@ -63,7 +64,7 @@ export function FinderSheet(props: FinderSheetProps): JSX.Element {
         ))}
       </View>
       {matchCount === 0 && (
-        <AppText role="alert" color="onSurfaceVariant" isCentered style={styles.noMatches}>
+        <AppText role="alert" variant="detail" color="onSurfaceVariant" isCentered style={styles.noMatches}>
           {getNoMatchMessage(appliedFilter)}
         </AppText>
       )}
@@ -75,11 +76,6 @@ export function FinderSheet(props: FinderSheetProps): JSX.Element {
   )
 }
 
-export function getNoMatchMessage({ category, query }: TimelineFilter): string {
-  const { noMatches } = strings.timeline.finder
-  return category === 'all' || query.trim() !== '' ? noMatches.search : noMatches[category]
-}
-
 const styles = StyleSheet.create({
   chips: {
     flexDirection: 'row',
@@ -87,5 +83,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     marginVertical: -spacing.xs,
   },
-  noMatches: { paddingVertical: spacing.xxxl },
+  // As tall as the button that it replaces, so that the search field does not move while typing.
+  noMatches: { minHeight: sizes.control, paddingVertical: 6 },
 })

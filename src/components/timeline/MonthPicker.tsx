@@ -113,7 +113,7 @@ interface MonthPickerProps {
   onSelect: (startDate: string) => void
 }
 
-export function MonthPicker(props: MonthPickerProps): JSX.Element | null {
+export function MonthPicker(props: MonthPickerProps): JSX.Element {
   const { months, initialDate, onSelect } = props
   const [chosenYear, setChosenYear] = useState(() => formatYear(initialDate))
   const monthsByYear = useMemo(
@@ -122,18 +122,18 @@ export function MonthPicker(props: MonthPickerProps): JSX.Element | null {
   )
   // A filter can leave the chosen year empty.
   const yearMonths = monthsByYear.get(chosenYear) ?? months
-  const latestMonth = yearMonths[0]
-  if (!latestMonth) return null
+  const shownDate = yearMonths[0]?.startDate ?? initialDate
+  const shownYear = formatYear(shownDate)
 
   return (
     <View>
       <YearPicker
-        years={[...monthsByYear.keys()]}
-        selectedYear={formatYear(latestMonth.startDate)}
+        years={months.length > 0 ? [...monthsByYear.keys()] : [shownYear]}
+        selectedYear={shownYear}
         onSelect={setChosenYear}
       />
       <View style={styles.months}>
-        {deviceCalendar.listMonthStarts(latestMonth.startDate).map(startDate => (
+        {deviceCalendar.listMonthStarts(shownDate).map(startDate => (
           <MonthCell
             key={startDate}
             startDate={startDate}

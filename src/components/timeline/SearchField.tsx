@@ -2,7 +2,7 @@ import { useState, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { strings } from '@/i18n/strings'
-import { spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { FieldFrame } from '../ui/FieldFrame'
 import { FieldInput } from '../ui/FieldInput'
@@ -31,6 +31,7 @@ export function SearchField({ query, onChange, onSubmit }: SearchFieldProps): JS
         onChangeText={onChange}
         maxLength={MAX_QUERY_LENGTH}
         placeholder={search}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

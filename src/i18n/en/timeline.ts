@@ -23,6 +23,8 @@ export const timeline = {
     noMatches: {
       title: 'Nothing found',
       search: 'No caption or note has those words. Try fewer, or others.',
+      formatSearchIn: (categoryName: string): string =>
+        `Nothing in ${categoryName} has those words. Choose All to search everything.`,
       favorites: 'Open a photo and tap its heart to make it a favorite.',
       milestones: 'Tap + in the timeline to add a first, such as the first purr.',
     },
