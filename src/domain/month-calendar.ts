@@ -43,7 +43,10 @@ export function createMonthCalendar(formatters: CalendarFormatters): MonthCalend
 
   function getMonthStart(dateOrTimestamp: string): string {
     const label = formatMonth(dateOrTimestamp)
-    const monthStart = monthStartsByLabel.get(label) ?? findMonthStart(dateOrTimestamp, formatMonth)
+    const cachedStart = monthStartsByLabel.get(label)
+    // Labels repeat across eras, and a start after the date would keep a caller from advancing.
+    if (cachedStart !== undefined && cachedStart <= dateOrTimestamp) return cachedStart
+    const monthStart = findMonthStart(dateOrTimestamp, formatMonth)
     monthStartsByLabel.set(label, monthStart)
     return monthStart
   }

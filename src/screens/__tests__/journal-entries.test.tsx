@@ -2,7 +2,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { createFakeServices } from '../../../dev/services.fake'
 import { pickDate, pressControl, typeText, waitUntilSheetCloses } from '../../../testing/app'
-import { listButtonNames, openJournal, readStoredEntries, saveSheet } from '../../../testing/journal'
+import {
+  listButtonNames,
+  openJournal,
+  readStoredEntries,
+  saveSheet,
+} from '../../../testing/journal'
 
 const NOTE = { date: '2025-03-05', note: 'Slept in the sink' }
 
@@ -76,7 +81,7 @@ describe('a note', () => {
   test('stays in the form when the disk is full', async () => {
     await openAddSheet('Note')
     await typeText('Note', 'Ate a moth')
-    services.disk.fault = DISK_FULL
+    services.disk.fault = 'full'
     await pressControl('Save')
 
     expect(await screen.findByText('Not enough storage')).toBeOnTheScreen()
