@@ -15,5 +15,7 @@ export function formatFilter({ category, query }: TimelineFilter): string {
 export function getNoMatchMessage({ category, query }: TimelineFilter): string {
   const { noMatches, categoryNames } = strings.timeline.finder
   if (category === 'all') return noMatches.search
-  return query.trim() === '' ? noMatches[category] : noMatches.formatSearchIn(categoryNames[category])
+  return query.trim() === ''
+    ? noMatches[category]
+    : noMatches.formatSearchIn(categoryNames[category])
 }

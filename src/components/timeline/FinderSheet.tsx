@@ -64,7 +64,13 @@ export function FinderSheet(props: FinderSheetProps): JSX.Element {
         ))}
       </View>
       {matchCount === 0 && (
-        <AppText role="alert" variant="detail" color="onSurfaceVariant" isCentered style={styles.noMatches}>
+        <AppText
+          role="alert"
+          variant="detail"
+          color="onSurfaceVariant"
+          isCentered
+          style={styles.noMatches}
+        >
           {getNoMatchMessage(appliedFilter)}
         </AppText>
       )}
