@@ -46,7 +46,9 @@ function PreviewPlayer({ isSuspended, ...props }: VideoPreviewProps & Size): JSX
       onPress={() => setIsPaused(!isPaused)}
       style={[styles.player, size]}
     >
-      <SkiaPictureView testID="video-preview" picture={picture} style={[styles.canvas, size]} />
+      <View style={styles.canvas}>
+        <SkiaPictureView testID="video-preview" picture={picture} style={size} />
+      </View>
       {!picture && <ActivityIndicator aria-hidden color={paperColors.ink} />}
       {isPaused && (
         <View style={[styles.playBadge, { backgroundColor: primary }]}>
