@@ -1,8 +1,10 @@
 import { subDays } from 'date-fns/subDays'
 import { subMinutes } from 'date-fns/subMinutes'
 
+import { createLogAnchor } from '@/domain/log-anchors'
 import { migrateRecords } from '@/domain/record-migration'
 import type { RecordSet } from '@/domain/record-types'
+import { createShapeIndex, findShapeAt } from '@/domain/room-shape-index'
 import {
   catSchema,
   getPhotoFilePath,
@@ -72,18 +74,20 @@ function listPhotoPlans(catId: string, seed: CatSeed, now: Date): PhotoPlan[] {
   })
 }
 
-function generateLogs(roomId: string, logCount: number, now: Date): RoamLog[] {
-  return Array.from({ length: logCount }, (_, index) =>
-    roamLogSchema.parse({
+function generateLogs(room: Room, logCount: number, now: Date): RoamLog[] {
+  const shapeIndex = createShapeIndex(room.shapes)
+  return Array.from({ length: logCount }, (_, index) => {
+    const point = { x: 100 + ((index * 337) % 797), y: 100 + ((index * 541) % 787) }
+    return roamLogSchema.parse({
       updatedAt: createTimestamp(now),
       id: crypto.randomUUID(),
-      roomId,
-      x: 100 + ((index * 337) % 797),
-      y: 100 + ((index * 541) % 787),
+      roomId: room.id,
+      ...point,
+      anchor: createLogAnchor(findShapeAt(shapeIndex, point), point),
       loggedAt: createTimestamp(subMinutes(now, index * LOG_INTERVAL_MINUTES)),
       note: null,
     })
-  )
+  })
 }
 
 async function storeImage(
@@ -148,7 +152,7 @@ export async function seedLibrary(
     if (generatedLogCount === undefined) continue
     const room = { ...createSampleRoom(id, now), id: crypto.randomUUID() }
     rooms.push(room)
-    logsByRoom.push(generateLogs(room.id, generatedLogCount, now))
+    logsByRoom.push(generateLogs(room, generatedLogCount, now))
   }
 
   const photos = await storePhotos(services, photoPlansByCat.flat(), imagesBase64)

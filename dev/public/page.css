@@ -102,3 +102,13 @@ div[aria-hidden='true'][style*='display: none'] {
 canvas {
   filter: opacity(1);
 }
+
+/* A multiline field grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
+
+/* A gesture turns off the browser's scrolling, but on a phone a swipe on the map scrolls its list. */
+[data-testid='room-map'] {
+  touch-action: pan-y !important;
+}

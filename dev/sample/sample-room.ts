@@ -27,7 +27,7 @@ const STAMPS = {
   sofa: { stampType: 'sofa', x: 150, y: 290, w: 340, h: 140 },
   table: { stampType: 'table', x: 230, y: 480, w: 180, h: 140 },
   catTree: { stampType: 'catTree', x: 90, y: 730, w: 140, h: 170 },
-  cardboardBox: { stampType: 'cardboardBox', x: 630, y: 440, w: 120, h: 100 },
+  cardboardBox: { stampType: 'cardboardBox', x: 800, y: 600, w: 120, h: 100 },
   foodBowl: { stampType: 'foodBowl', x: 630, y: 600, w: 80, h: 80 },
   door: { stampType: 'door', x: 420, y: 810, w: 120, h: 120 },
   bed: { stampType: 'bed', x: 680, y: 100, w: 220, h: 290, label: 'our bed' },

@@ -20,6 +20,12 @@ export type LogRow =
 /** An infinite end follows the span as logs are added and days pass. */
 export const UNBOUNDED_RANGE: DayRange = { startDay: -Infinity, endDay: Infinity }
 
+export const RANGE_PRESETS = ['today', 'week', 'month', 'all'] as const
+
+type RangePreset = (typeof RANGE_PRESETS)[number]
+type TimedItem = Pick<RoamLog, 'loggedAt'>
+
+const PRESET_DAY_COUNTS = { today: 1, week: 7, month: 30, all: Infinity }
 const MAX_BIN_COUNT = 45
 
 /** Returns the `YYYY-MM-DD` date of an epoch day. */
@@ -27,20 +33,15 @@ export function getEpochDayDate(epochDay: number): string {
   return getCalendarDate(new Date(Date.UTC(1970, 0, 1 + epochDay)).toISOString())
 }
 
-/**
- * Sorts `logs`, given by instant, by their written day. The orders differ only after a change of
- * time zone. The other functions of this module need this order.
- */
-export function sortLogsByDay(logs: readonly RoamLog[]): readonly RoamLog[] {
-  let previousDate = ''
-  const isSorted = logs.every(({ loggedAt }) => {
-    const isInOrder = loggedAt > previousDate
-    previousDate = getCalendarDate(loggedAt)
-    return isInOrder
-  })
-  if (isSorted) return logs
-  const logsByDate = groupByKey(logs, log => getCalendarDate(log.loggedAt))
-  return [...logsByDate.keys()].sort().flatMap(date => logsByDate.get(date) ?? [])
+export function getPresetRange(preset: RangePreset, today: string): DayRange {
+  return { startDay: getEpochDay(today) - PRESET_DAY_COUNTS[preset] + 1, endDay: Infinity }
+}
+
+/** Takes two `YYYY-MM-DD` dates in either order. A range that ends today goes on following it. */
+export function createExactRange(firstDate: string, secondDate: string, today: string): DayRange {
+  const days = [getEpochDay(firstDate), getEpochDay(secondDate)]
+  const endDay = Math.max(...days)
+  return { startDay: Math.min(...days), endDay: endDay >= getEpochDay(today) ? Infinity : endDay }
 }
 
 /** Returns the range that covers every log and `today`. */
@@ -57,6 +58,14 @@ export function clampRange(range: DayRange, span: DayRange): DayRange {
   }
 }
 
+/** Replaces the infinite ends of `range` with those of `span`. */
+export function resolveRange({ startDay, endDay }: DayRange, span: DayRange): DayRange {
+  return {
+    startDay: startDay === -Infinity ? Math.min(span.startDay, endDay) : startDay,
+    endDay: endDay === Infinity ? Math.max(span.endDay, startDay) : endDay,
+  }
+}
+
 /** Makes each end of `range` that touches the same end of `span` infinite. */
 export function openRangeEnds(range: DayRange, span: DayRange): DayRange {
   return {
@@ -70,11 +79,15 @@ export function extendRange(range: DayRange, timestamp: string): DayRange {
   return { startDay: Math.min(range.startDay, day), endDay: Math.max(range.endDay, day) }
 }
 
-function countLogsBefore(logs: readonly RoamLog[], epochDay: number): number {
+function countLogsBefore(logs: readonly TimedItem[], epochDay: number): number {
   return findPartitionIndex(logs, log => getEpochDay(log.loggedAt) < epochDay)
 }
 
-export function filterLogsByDateRange(logs: readonly RoamLog[], range: DayRange): RoamLog[] {
+/** `logs` is sorted by written day, as the library keeps it. */
+export function filterLogsByDateRange<T extends TimedItem>(
+  logs: readonly T[],
+  range: DayRange
+): T[] {
   return logs.slice(countLogsBefore(logs, range.startDay), countLogsBefore(logs, range.endDay + 1))
 }
 

@@ -1,10 +1,9 @@
 import type { Point } from './geometry'
-import { mergeSorted } from './record-lists'
 import { getDistance } from './room-bounds'
 import { ROOM_CANVAS_SIZE, type RoamLog } from './schemas'
 
 /** One or more logs, shown at the position of the newest. */
-export interface LogDot extends Point {
+interface LogDot extends Point {
   logCount: number
   logGroups: RoamLog[][]
 }
@@ -53,17 +52,14 @@ export function createLogDots(logs: readonly RoamLog[], diameter: number): LogDo
   return dots
 }
 
-/** Returns the dot's logs, newest first. */
-export function listDotLogs(dot: LogDot): RoamLog[] {
-  return [...mergeSorted([], dot.logGroups.flat(), log => log.loggedAt)].reverse()
-}
-
-export function findNearestDot(
-  dots: readonly LogDot[],
+/** Returns the logs of each dot within `maxDistance` of `point`, newest first. */
+export function listLogsNear(
+  logs: readonly RoamLog[],
   point: Point,
+  diameter: number,
   maxDistance: number
-): LogDot | undefined {
-  return dots
-    .filter(dot => getDistance(dot, point) <= maxDistance)
-    .sort((first, second) => getDistance(first, point) - getDistance(second, point))[0]
+): RoamLog[] {
+  const dots = createLogDots(logs, diameter).filter(dot => getDistance(dot, point) <= maxDistance)
+  const nearbyLogs = new Set(dots.flatMap(dot => dot.logGroups.flat()))
+  return logs.filter(log => nearbyLogs.has(log)).reverse()
 }

@@ -27,6 +27,12 @@ export function containsPoint({ x, y, w, h }: Bounds, point: Point): boolean {
   return point.x >= x && point.x <= x + w && point.y >= y && point.y <= y + h
 }
 
+/** Returns the distance from `point` to the nearest edge of `bounds`, negative inside them. */
+export function getEdgeDistance({ x, y, w, h }: Bounds, point: Point): number {
+  'worklet'
+  return Math.max(x - point.x, point.x - x - w, y - point.y, point.y - y - h)
+}
+
 export function hasOverlap(first: Bounds, second: Bounds): boolean {
   'worklet'
   return (

@@ -1,4 +1,4 @@
-import { MAX_SHAPE_COUNT } from './room-shapes'
+import { MAX_SHAPE_COUNT, rotateShape } from './room-shapes'
 import type { Shape } from './schemas'
 
 /** The shapes in the editor, with their undo history. */
@@ -7,6 +7,8 @@ export interface RoomDraft {
   undoStack: readonly (readonly Shape[])[]
   redoStack: readonly (readonly Shape[])[]
   selectedShapeId: string | null
+  /** For each result of a turn, the shape before that run of turns. */
+  rotationOrigins: ReadonlyMap<Shape, Shape>
   /** Increases whenever `shapes` changes, also by undo and redo. */
   revision: number
 }
@@ -15,12 +17,20 @@ export type DraftAction =
   | { type: 'select'; shapeId: string | null }
   | { type: 'add'; shape: Shape }
   | { type: 'update'; shapeId: string; changes: Partial<Shape> }
+  | { type: 'rotate'; shapeId: string }
   | { type: 'delete'; shapeId: string }
   | { type: 'undo' }
   | { type: 'redo' }
 
 export function createRoomDraft(shapes: readonly Shape[]): RoomDraft {
-  return { shapes, undoStack: [], redoStack: [], selectedShapeId: null, revision: 0 }
+  return {
+    shapes,
+    undoStack: [],
+    redoStack: [],
+    selectedShapeId: null,
+    rotationOrigins: new Map(),
+    revision: 0,
+  }
 }
 
 export function getSelectedShape(draft: RoomDraft): Shape | undefined {
@@ -44,6 +54,16 @@ function updateShape(draft: RoomDraft, shapeId: string, changes: Partial<Shape>)
     draft,
     draft.shapes.map(other => (other === shape ? { ...shape, ...changes } : other))
   )
+}
+
+function rotateDraftShape(draft: RoomDraft, shapeId: string): RoomDraft {
+  const shape = draft.shapes.find(({ id }) => id === shapeId)
+  if (!shape) return draft
+  const origin = draft.rotationOrigins.get(shape) ?? shape
+  const rotatedShape = rotateShape(shape, origin)
+  const shapes = draft.shapes.map(other => (other === shape ? rotatedShape : other))
+  const rotationOrigins = new Map(draft.rotationOrigins).set(rotatedShape, origin)
+  return { ...commitShapes(draft, shapes), rotationOrigins }
 }
 
 function deleteShape(draft: RoomDraft, shapeId: string): RoomDraft {
@@ -79,6 +99,8 @@ export function reduceRoomDraft(draft: RoomDraft, action: DraftAction): RoomDraf
       }
     case 'update':
       return updateShape(draft, action.shapeId, action.changes)
+    case 'rotate':
+      return rotateDraftShape(draft, action.shapeId)
     case 'delete':
       return deleteShape(draft, action.shapeId)
     case 'undo':

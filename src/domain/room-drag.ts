@@ -5,11 +5,13 @@ import {
   expandBounds,
   getCenter,
   getDistance,
+  getEdgeDistance,
   GRID_SIZE,
   moveBounds,
   snapToGrid,
   type Bounds,
 } from './room-bounds'
+import { isFurniture } from './room-shapes'
 import { ROOM_CANVAS_SIZE, type Shape } from './schemas'
 
 interface Corner {
@@ -29,6 +31,12 @@ const MIN_DRAWN_LENGTH = 50
 const MIN_AREA_SIZE = 40
 /** The gap between a shape and its selection frame, as a fraction of the touch target. */
 const FRAME_PADDING_RATIO = 0.15
+/** The radius of a visible handle, as a fraction of the touch target. */
+const HANDLE_RADIUS_RATIO = 0.2
+/** How far a wall's touch target reaches onto the floor, as a fraction of the touch target. */
+const WALL_REACH_RATIO = 0.25
+/** A single wall becomes an area only when a resize moves sideways by this much. */
+const MAX_WALL_DRIFT = 100
 
 export const CORNERS: readonly Corner[] = [
   { isLeft: true, isTop: true },
@@ -56,7 +64,7 @@ export function getSelectionFrame(bounds: Bounds, touchSize: number): Bounds {
 }
 
 /** The smallest touch target that contains `point` wins, then the nearest, then the newest. */
-export function findTouchedShape(
+function findSmallestTarget(
   shapes: readonly Shape[],
   point: Point,
   touchSize: number
@@ -78,6 +86,33 @@ export function findTouchedShape(
   return matches[0]?.shape
 }
 
+/** Furniture can be dragged anywhere on it, and an area only by its walls. */
+function findDraggedShape(
+  shapes: readonly Shape[],
+  point: Point,
+  touchSize: number
+): Shape | undefined {
+  'worklet'
+  const furniture = shapes.filter(shape => isFurniture(shape))
+  const touchedAreas = shapes.filter(shape => {
+    const distance = getEdgeDistance(shape, point)
+    const isOnWall = distance >= -touchSize * WALL_REACH_RATIO && distance <= touchSize / 2
+    return !isFurniture(shape) && isOnWall
+  })
+  touchedAreas.sort((first, second) => first.w * first.h - second.w * second.h)
+  return findSmallestTarget(furniture, point, touchSize) ?? touchedAreas[0]
+}
+
+/** A touch on bare floor selects the area around it, although it drags nothing. */
+export function findTouchedShape(
+  shapes: readonly Shape[],
+  point: Point,
+  touchSize: number
+): Shape | undefined {
+  'worklet'
+  return findDraggedShape(shapes, point, touchSize) ?? findSmallestTarget(shapes, point, touchSize)
+}
+
 /** The touch target at a shape's center always moves it, however close its handles are. */
 function findTouchedCorner(shape: Shape, point: Point, touchSize: number): Corner | undefined {
   'worklet'
@@ -86,6 +121,21 @@ function findTouchedCorner(shape: Shape, point: Point, touchSize: number): Corne
   if (getDistance(center, point) <= touchSize / 2) return undefined
   const corner = { isLeft: point.x < center.x, isTop: point.y < center.y }
   return getDistance(getCornerPoint(frame, corner), point) <= touchSize / 2 ? corner : undefined
+}
+
+/** Returns the furniture that takes a touch from `handle`, which keeps only its visible dot. */
+function findShapeUnderHandle(
+  otherShapes: readonly Shape[],
+  handle: Point,
+  point: Point,
+  touchSize: number
+): Shape | undefined {
+  'worklet'
+  const furniture = otherShapes.filter(shape => isFurniture(shape))
+  const shape = findSmallestTarget(furniture, point, touchSize / 2)
+  if (!shape) return undefined
+  const radius = Math.min(touchSize * HANDLE_RADIUS_RATIO, getDistance(getCenter(shape), point))
+  return getDistance(handle, point) < radius ? undefined : shape
 }
 
 /** Returns the resize or move that a touch at `start` begins. `touchSize` is in canvas units. */
@@ -97,9 +147,16 @@ export function beginShapeDrag(
 ): Exclude<Drag, { type: 'draw' }> | null {
   'worklet'
   const corner = selectedShape && findTouchedCorner(selectedShape, start, touchSize)
-  if (corner) return { type: 'resize', start, shape: selectedShape, corner }
-  const shape = findTouchedShape(shapes, start, touchSize)
-  return shape ? { type: 'move', start, shape } : null
+  if (!corner) {
+    const shape = findDraggedShape(shapes, start, touchSize)
+    return shape ? { type: 'move', start, shape } : null
+  }
+  const handle = getCornerPoint(getSelectionFrame(selectedShape, touchSize), corner)
+  const otherShapes = shapes.filter(shape => shape.id !== selectedShape.id)
+  const otherShape = findShapeUnderHandle(otherShapes, handle, start, touchSize)
+  return otherShape
+    ? { type: 'move', start, shape: otherShape }
+    : { type: 'resize', start, shape: selectedShape, corner }
 }
 
 /** Moves one end of the interval from `start` to `end`. Returns its new start and length. */
@@ -120,8 +177,17 @@ function resizeInterval(
   return [fixedStart, movedEnd - fixedStart]
 }
 
-export function resizeShape(shape: Shape, corner: Corner, offset: Point): Bounds {
+/** Drops the sideways drift from the `offset` of a drag that lengthens a single wall. */
+function removeWallDrift({ w, h }: Bounds, offset: Point): Point {
   'worklet'
+  if (h <= GRID_SIZE && w > h && Math.abs(offset.y) < MAX_WALL_DRIFT) return { x: offset.x, y: 0 }
+  if (w <= GRID_SIZE && h > w && Math.abs(offset.x) < MAX_WALL_DRIFT) return { x: 0, y: offset.y }
+  return offset
+}
+
+export function resizeShape(shape: Shape, corner: Corner, dragOffset: Point): Bounds {
+  'worklet'
+  const offset = removeWallDrift(shape, dragOffset)
   const minSize = shape.kind === 'stamp' ? MIN_STAMP_SIZE : GRID_SIZE
   const [x, w] = resizeInterval([shape.x, shape.x + shape.w], corner.isLeft, offset.x, minSize)
   const [y, h] = resizeInterval([shape.y, shape.y + shape.h], corner.isTop, offset.y, minSize)

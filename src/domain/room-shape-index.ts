@@ -28,9 +28,8 @@ function getCellRange(start: number, length: number): [number, number] {
   ]
 }
 
-/** Truncates with `| 0`, because each slider step calls it for every log. */
 function getCellIndex({ x, y }: Point): number {
-  return ((y / GRID_SIZE) | 0) * COLUMN_COUNT + ((x / GRID_SIZE) | 0)
+  return Math.floor(y / GRID_SIZE) * COLUMN_COUNT + Math.floor(x / GRID_SIZE)
 }
 
 export function createShapeIndex(allShapes: readonly Shape[]): ShapeIndex {
@@ -68,25 +67,4 @@ export function getShapePoint(index: ShapeIndex, shape: Shape): Point {
     x: clampValue(point.x, 0, ROOM_CANVAS_SIZE),
     y: clampValue(point.y, 0, ROOM_CANVAS_SIZE),
   }
-}
-
-/** `points` is oldest first. Of shapes with equal counts, the one that got there first wins. */
-export function getMostVisitedShape(
-  index: ShapeIndex,
-  points: readonly Point[]
-): Shape | undefined {
-  const visitCounts = new Int32Array(index.shapes.length)
-  let maxCount = 0
-  let mostVisitedIndex = NO_SHAPE
-  for (let pointIndex = 0; pointIndex < points.length; pointIndex++) {
-    const shapeIndex = index.cells[getCellIndex(points[pointIndex] as Point)] ?? NO_SHAPE
-    if (shapeIndex === NO_SHAPE) continue
-    const visitCount = (visitCounts[shapeIndex] ?? 0) + 1
-    visitCounts[shapeIndex] = visitCount
-    if (visitCount > maxCount) {
-      maxCount = visitCount
-      mostVisitedIndex = shapeIndex
-    }
-  }
-  return index.shapes[mostVisitedIndex]
 }

@@ -4,6 +4,7 @@ import {
   centerBounds,
   getCenter,
   getDistance,
+  getEdgeDistance,
   hasOverlap,
   type Bounds,
 } from './room-bounds'
@@ -27,6 +28,9 @@ export const STAMP_SIZES: Record<StampType, Pick<Bounds, 'w' | 'h'>> = {
 
 /** A drawn rectangle of up to this area is an object, such as a rug, and a larger one is a floor. */
 const MAX_FURNITURE_AREA = 250 * 250
+
+/** A spot on the floor is named after a stamp within this many canvas units. */
+const MAX_NEARBY_DISTANCE = 100
 
 const CANVAS_CENTER = getCenter(CANVAS_BOUNDS)
 const PLACEMENT_COORDINATES = [500, 350, 650, 200, 800]
@@ -61,14 +65,24 @@ export function createStampShape(
   return { id, kind: 'stamp', stampType, ...bounds, rotationDegrees: 0, label: null }
 }
 
-/** Turns a shape clockwise around its center, shifting it to stay inside the canvas. */
-export function rotateShape(shape: Shape): Shape {
+/**
+ * Turns a shape clockwise around the center of `origin`, which is the shape before a run of turns.
+ * A shift that keeps one turn inside the canvas therefore does not carry over to the next.
+ */
+export function rotateShape(shape: Shape, origin: Shape): Shape {
   const rotationDegrees = addQuarterTurn(shape.rotationDegrees)
+  if ((rotationDegrees - origin.rotationDegrees) % 180 === 0) return { ...origin, rotationDegrees }
   // A center between grid lines rounds up and down in turn, so that repeated turns do not drift.
   const roundingBias = rotationDegrees % 180 === 0 ? -1 : 1
-  const { x, y } = getCenter(shape)
+  const { x, y } = getCenter(origin)
   const center = { x: x + roundingBias, y: y + roundingBias }
   return { ...shape, ...centerBounds({ w: shape.h, h: shape.w }, center), rotationDegrees }
+}
+
+export function findNearbyStamp(shapes: readonly Shape[], point: Point): Shape | undefined {
+  return shapes
+    .filter(shape => shape.kind === 'stamp' && getEdgeDistance(shape, point) <= MAX_NEARBY_DISTANCE)
+    .sort((first, second) => getEdgeDistance(first, point) - getEdgeDistance(second, point))[0]
 }
 
 /** Sorts the largest shape first, which is the drawing order: no shape hides a smaller one. */

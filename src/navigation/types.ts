@@ -33,9 +33,10 @@ export type RootStackParamList = {
   /** `book` is passed whole, because a new draft is not stored yet. */
   BookPhotos: { book: Book }
   BookPreview: { book: Book; pageIndex: number }
-  /** Without `roomId` the editor starts a new room. */
-  RoomEditor: { catId: string; roomId?: string }
-  Room: { catId: string; roomId: string }
+  /** Without `roomId` the editor starts a new room, from a copy of `sourceRoomId` if given. */
+  RoomEditor: { catId: string; roomId?: string; sourceRoomId?: string }
+  /** `savedAt` changes whenever the editor's Save leads here. */
+  Room: { catId: string; roomId: string; savedAt?: number }
   Settings: undefined
   RecentlyDeleted: undefined
   Licenses: undefined

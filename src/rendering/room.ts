@@ -9,7 +9,8 @@ import {
 import type { OpSet, ResolvedOptions } from 'roughjs/bin/core'
 
 import type { Point, Size } from '@/domain/geometry'
-import { getLabelBounds, getLabelSize, LABEL_FONT_SIZE } from '@/domain/room-labels'
+import type { Bounds } from '@/domain/room-bounds'
+import { LABEL_FONT_SIZE, layOutLabels } from '@/domain/room-labels'
 import { sortShapesByArea, STAMP_SIZES } from '@/domain/room-shapes'
 import { ROOM_CANVAS_SIZE, type Shape, type StampType } from '@/domain/schemas'
 import { getTextSeed } from '@/domain/seed'
@@ -95,20 +96,21 @@ function drawPictureAt(canvas: SkCanvas, picture: SkPicture, { x, y }: Point): v
   canvas.restore()
 }
 
-/** Draws the label of `shape`, if it has one, clear of `shapes` where there is space. */
+/** Draws the label of `shape`, if `labelLayout`, the result of `layOutLabels`, has it. */
 export function drawLabel(
   canvas: SkCanvas,
   fonts: FontSet,
   shape: Shape,
-  shapes: readonly Shape[]
+  labelLayout: ReadonlyMap<string, Bounds>
 ): void {
   const { label } = shape
-  if (label === null) return
+  const bounds = labelLayout.get(shape.id)
+  if (label === null || !bounds) return
   const picture = getCachedPicture(labelPictures, shape, labelCanvas => {
-    const { w, h } = getLabelSize(label)
+    const { w, h } = bounds
     drawText(labelCanvas, fonts, label, { x: 0, y: 0, width: w, height: h }, LABEL_STYLE)
   })
-  drawPictureAt(canvas, picture, getLabelBounds(shape, label, shapes))
+  drawPictureAt(canvas, picture, bounds)
 }
 
 /** Draws a room's layout, without a background, in a square of `side` at the origin. */
@@ -120,11 +122,12 @@ export function drawRoom(
   omittedShape?: Shape
 ): void {
   const visibleShapes = sortShapesByArea(shapes).filter(shape => shape !== omittedShape)
+  const labelLayout = layOutLabels(shapes)
   canvas.save()
   canvas.scale(side / ROOM_CANVAS_SIZE, side / ROOM_CANVAS_SIZE)
   drawSvgPath(canvas, GRID_PATH, { color: roomColors.grid, strokeWidth: 4 })
   for (const shape of visibleShapes) drawPictureAt(canvas, getShapePicture(shape), shape)
-  for (const shape of visibleShapes) drawLabel(canvas, fonts, shape, shapes)
+  for (const shape of visibleShapes) drawLabel(canvas, fonts, shape, labelLayout)
   canvas.restore()
 }
 
@@ -133,7 +136,7 @@ export function createRoomImage(
   fonts: FontSet,
   shapes: readonly Shape[],
   pixelSide: number,
-  omittedShape: Shape | undefined
+  omittedShape?: Shape
 ): SkImage {
   const surface = Skia.Surface.Make(pixelSide, pixelSide)
   if (!surface) throw new Error(`surface allocation failed: pixelSide=${pixelSide}`)

@@ -1,29 +1,33 @@
-import { useState, type JSX } from 'react'
+import isEqual from 'fast-deep-equal'
+import { useEffect, useMemo, useState, type JSX } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 
 import { EditorCanvas } from '@/components/rooms/EditorCanvas'
 import { EditorToolbar } from '@/components/rooms/EditorToolbar'
 import { RoomNameButton } from '@/components/rooms/RoomNameButton'
 import { StampPalette } from '@/components/rooms/StampPalette'
+import { useRoomCreation } from '@/components/rooms/use-room-creation'
 import { useRoomDeletion } from '@/components/rooms/use-room-deletion'
 import { useRoomEditor } from '@/components/rooms/use-room-editor'
-import { useRoomLimit } from '@/components/rooms/use-room-limit'
+import { useDraftStorage, useStoredDraft } from '@/components/rooms/use-stored-drafts'
 import { Button } from '@/components/ui/Button'
 import { Screen } from '@/components/ui/Screen'
 import { HeaderTextButton, ScreenHeader } from '@/components/ui/ScreenHeader'
 import { SegmentedControl } from '@/components/ui/SegmentedControl'
 import { useDiscardGuard } from '@/components/ui/use-discard-guard'
-import { getCatRooms } from '@/domain/library'
-import type { Shape } from '@/domain/schemas'
+import { getCatRooms, type Library } from '@/domain/library'
+import type { RoomContent } from '@/domain/schemas'
 import { useAppContext } from '@/hooks/use-app-context'
 import { useAsyncAction } from '@/hooks/use-async-action'
 import { useLayoutSize } from '@/hooks/use-layout-size'
+import { useOverlays } from '@/hooks/use-overlays'
+import { getUnusedRoomName } from '@/i18n/room-names'
 import { strings } from '@/i18n/strings'
 import type { RootScreenProps } from '@/navigation/types'
-import { addRoom, requireRoom, updateRoom } from '@/store/room-actions'
+import { requireRoom, updateRoom } from '@/store/room-actions'
+import { deleteRoomDraft } from '@/store/room-draft-actions'
 import { spacing } from '@/theme/tokens'
 
-const NO_SHAPES: readonly Shape[] = []
 /** The canvas stays outside the scroll view, so on a short phone it leaves space for the tools. */
 const MAX_CANVAS_HEIGHT_RATIO = 0.46
 const MODE_OPTIONS = (['move', 'draw'] as const).map(value => ({
@@ -31,47 +35,77 @@ const MODE_OPTIONS = (['move', 'draw'] as const).map(value => ({
   label: strings.rooms.editor.modes[value],
 }))
 
-export function RoomEditorScreen(props: RootScreenProps<'RoomEditor'>): JSX.Element {
-  const { navigation, route } = props
+type RoomEditorProps = RootScreenProps<'RoomEditor'>
+
+export function RoomEditorScreen(props: RoomEditorProps): JSX.Element {
+  const { catId, roomId } = props.route.params
+  const storedDraft = useStoredDraft(roomId ?? catId)
+  return (
+    <Screen>
+      {storedDraft === undefined ? (
+        <ScreenHeader leading="close" />
+      ) : (
+        <RoomEditorForm {...props} storedDraft={storedDraft} />
+      )}
+    </Screen>
+  )
+}
+
+/** Returns the content that the editor starts from when it has no stored draft. */
+function getBaseContent(library: Library, params: RoomEditorProps['route']['params']): RoomContent {
+  const { catId, roomId, sourceRoomId } = params
+  if (roomId !== undefined) return requireRoom(library, roomId)
+  const sourceRoom = sourceRoomId === undefined ? undefined : requireRoom(library, sourceRoomId)
+  const name = getUnusedRoomName(getCatRooms(library, catId), sourceRoom?.name)
+  return { name, shapes: sourceRoom?.shapes ?? [] }
+}
+
+function RoomEditorForm(props: RoomEditorProps & { storedDraft: RoomContent | null }): JSX.Element {
+  const { navigation, route, storedDraft } = props
   const { catId, roomId } = route.params
+  const draftOwnerId = roomId ?? catId
   const context = useAppContext()
-  const [library] = useState(context.store.getState().library)
-  const room = roomId === undefined ? undefined : requireRoom(library, roomId)
-  const roomCount = getCatRooms(library, catId).length
-  const initialName = room?.name ?? strings.rooms.editor.formatDefaultName(roomCount + 1)
-  const initialShapes = room?.shapes ?? NO_SHAPES
-  const [name, setName] = useState(initialName)
-  const editor = useRoomEditor(initialShapes)
+  const { showToast } = useOverlays()
+  const [base] = useState(() => getBaseContent(context.store.getState().library, route.params))
+  const [name, setName] = useState((storedDraft ?? base).name)
+  const editor = useRoomEditor((storedDraft ?? base).shapes, base.shapes)
   const { shapes } = editor.draft
-  const hasEdits = name !== initialName || shapes !== initialShapes
-  const liftGuard = useDiscardGuard(hasEdits)
-  const checkRoomLimit = useRoomLimit()
+  const edits = useMemo(
+    () => (name === base.name && isEqual(shapes, base.shapes) ? null : { name, shapes }),
+    [base, name, shapes]
+  )
+  useDraftStorage(draftOwnerId, edits, storedDraft !== null)
+  const deleteDraft = (): void => void deleteRoomDraft(context, draftOwnerId)
+  const disableDiscardGuard = useDiscardGuard(edits !== null, deleteDraft)
+  const createRoom = useRoomCreation(catId)
   const confirmAndDeleteRoom = useRoomDeletion()
   const { size, onLayout } = useLayoutSize()
   const maxCanvasSide = useWindowDimensions().height * MAX_CANVAS_HEIGHT_RATIO
   const canvasSide = Math.floor(Math.min(size.width - 2 * spacing.lg, maxCanvasSide))
 
+  useEffect(() => {
+    if (storedDraft) showToast({ message: strings.rooms.draft.restored, tone: 'info' })
+  }, [showToast, storedDraft])
+
   const save = useAsyncAction(async () => {
     if (!navigation.isFocused()) return
-    if (room) {
-      if (hasEdits) await updateRoom(context, room.id, { name, shapes })
-      liftGuard()
-      navigation.goBack()
-    } else if (await checkRoomLimit()) {
-      const { id } = await addRoom(context, catId, { name, shapes })
-      liftGuard()
-      navigation.replace('Room', { catId, roomId: id })
-    }
+    if (roomId !== undefined && edits) await updateRoom(context, roomId, edits)
+    const savedRoomId = roomId ?? (await createRoom({ name, shapes }))?.id
+    if (savedRoomId === undefined) return
+    deleteDraft()
+    disableDiscardGuard()
+    // Where the stack has no room view yet, `popTo` replaces the editor with one.
+    navigation.popTo('Room', { catId, roomId: savedRoomId, savedAt: Date.now() })
   })
 
-  const deletion = useAsyncAction(async () => {
-    if (!room || !(await confirmAndDeleteRoom(room))) return
-    liftGuard()
+  const deletion = useAsyncAction(async (id: string) => {
+    if (!(await confirmAndDeleteRoom(id))) return
+    disableDiscardGuard()
     navigation.popTo('CatDetail', { catId })
   })
 
   return (
-    <Screen>
+    <>
       <ScreenHeader
         leading="close"
         title={<RoomNameButton name={name} onChange={setName} />}
@@ -91,15 +125,15 @@ export function RoomEditorScreen(props: RootScreenProps<'RoomEditor'>): JSX.Elem
           onChange={editor.setMode}
         />
         <StampPalette onSelect={editor.addStamp} />
-        {room && (
+        {roomId !== undefined && (
           <Button
             variant="destructiveText"
             label={strings.rooms.editor.deleteRoom}
-            onPress={deletion.run}
+            onPress={() => deletion.run(roomId)}
           />
         )}
       </ScrollView>
-    </Screen>
+    </>
   )
 }
 

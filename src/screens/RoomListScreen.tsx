@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native'
 
 import { RoomCard } from '@/components/rooms/RoomCard'
 import { RoomIllustration } from '@/components/rooms/RoomIllustration'
-import { useRoomLimit } from '@/components/rooms/use-room-limit'
+import { useNewRoom } from '@/components/rooms/use-new-room'
+import { useDraftSummaries } from '@/components/rooms/use-stored-drafts'
+import { Banner } from '@/components/ui/Banner'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui/FloatingButton'
 import { getCatRooms } from '@/domain/library'
 import { useAppState } from '@/hooks/use-app-context'
-import { useAsyncAction } from '@/hooks/use-async-action'
 import { useCat } from '@/hooks/use-records'
 import { strings } from '@/i18n/strings'
 import type { CatTabScreenProps } from '@/navigation/types'
@@ -19,24 +20,39 @@ export function RoomListScreen({ navigation, route }: CatTabScreenProps<'Map'>):
   const { catId } = route.params
   const cat = useCat(catId)
   const rooms = useAppState(state => getCatRooms(state.library, catId))
-  const checkRoomLimit = useRoomLimit()
-  const openEditor = useAsyncAction(async () => {
-    if (await checkRoomLimit()) navigation.navigate('RoomEditor', { catId })
-  })
+  const drafts = useDraftSummaries(catId, rooms)
+  const startRoom = useNewRoom(catId)
   const openRoom = useCallback(
     (roomId: string) => navigation.navigate('Room', { catId, roomId }),
     [catId, navigation]
   )
 
+  const draftBanners = drafts.map(({ roomId, name }) => (
+    <View key={roomId ?? catId} style={styles.card}>
+      <Banner
+        icon="pencil-outline"
+        title={strings.rooms.draft.title}
+        message={name}
+        action={{
+          label: strings.rooms.draft.resume,
+          onPress: () => navigation.navigate('RoomEditor', { catId, roomId }),
+        }}
+      />
+    </View>
+  ))
+
   if (rooms.length === 0) {
     const { title, formatMessage, action } = strings.rooms.empty
     return (
-      <EmptyState
-        illustration={<RoomIllustration />}
-        title={title}
-        message={formatMessage(cat.name)}
-        action={{ label: action, icon: 'plus', onPress: openEditor.run }}
-      />
+      <View style={styles.screen}>
+        {draftBanners}
+        <EmptyState
+          illustration={<RoomIllustration />}
+          title={title}
+          message={formatMessage(cat.name)}
+          action={{ label: action, icon: 'plus', onPress: startRoom }}
+        />
+      </View>
     )
   }
 
@@ -50,10 +66,11 @@ export function RoomListScreen({ navigation, route }: CatTabScreenProps<'Map'>):
             <RoomCard room={item} onPress={openRoom} />
           </View>
         )}
+        ListHeaderComponent={<View>{draftBanners}</View>}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
-      <FloatingButton icon="plus" label={strings.rooms.add} onPress={openEditor.run} />
+      <FloatingButton icon="plus" label={strings.rooms.add} onPress={startRoom} />
     </View>
   )
 }

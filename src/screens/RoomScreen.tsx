@@ -1,63 +1,91 @@
-import { useMemo, type JSX } from 'react'
+import { useMemo, useState, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { DateRangeBar } from '@/components/rooms/DateRangeBar'
 import { EmptyLogList } from '@/components/rooms/EmptyLogList'
-import { LogList } from '@/components/rooms/LogList'
+import { PAW_DOT_SIZE } from '@/components/rooms/PawDot'
 import { RoomMap } from '@/components/rooms/RoomMap'
+import { RoomRows } from '@/components/rooms/RoomRows'
+import { useFavoriteSpots } from '@/components/rooms/use-favorite-spots'
 import { useLogFilter } from '@/components/rooms/use-log-filter'
 import { useLogSheets } from '@/components/rooms/use-log-sheets'
-import { Chip } from '@/components/ui/Chip'
+import { usePressDelay } from '@/components/rooms/use-press-delay'
+import { useQuickLog } from '@/components/rooms/use-quick-log'
 import { IconButton } from '@/components/ui/IconButton'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenHeader } from '@/components/ui/ScreenHeader'
+import { SegmentedControl } from '@/components/ui/SegmentedControl'
 import { getRoom } from '@/domain/library'
-import { createShapeIndex, getMostVisitedShape } from '@/domain/room-shape-index'
+import { UNBOUNDED_RANGE } from '@/domain/roam-days'
+import { listLogsNear } from '@/domain/roam-dots'
+import { ROOM_CANVAS_SIZE } from '@/domain/schemas'
 import { useLayoutSize } from '@/hooks/use-layout-size'
 import { useCat, useRetainedRecord } from '@/hooks/use-records'
 import { useToday } from '@/hooks/use-today'
-import { getShapeName } from '@/i18n/room-captions'
+import { createShapeNames } from '@/i18n/room-names'
 import { strings } from '@/i18n/strings'
 import type { RootScreenProps } from '@/navigation/types'
-import { spacing } from '@/theme/tokens'
+import { sizes, spacing } from '@/theme/tokens'
+
+/** On a short phone the map leaves the rest of the list's height to its first row. */
+const MAX_MAP_HEIGHT_RATIO = 0.6
+const VIEW_OPTIONS = (['logs', 'spots'] as const).map(value => ({
+  value,
+  label: strings.rooms.view.modes[value],
+}))
 
 export function RoomScreen({ navigation, route }: RootScreenProps<'Room'>): JSX.Element {
-  const { catId, roomId } = route.params
-  const labels = strings.rooms.view
+  const { catId, roomId, savedAt } = route.params
+  const viewStrings = strings.rooms.view
   const cat = useCat(catId)
   const room = useRetainedRecord(library => getRoom(library, roomId), `roomId=${roomId}`)
   const today = useToday()
-  const { logs, filteredLogs, span, range, setRange, includeDay } = useLogFilter(roomId, today)
-  const hasLogs = logs.length > 0
-  const shapeIndex = useMemo(() => createShapeIndex(room.shapes), [room.shapes])
-  const mostVisitedShape = useMemo(
-    () => getMostVisitedShape(shapeIndex, filteredLogs),
-    [shapeIndex, filteredLogs]
-  )
-  const favoriteText = mostVisitedShape
-    ? labels.formatFavorite(getShapeName(mostVisitedShape))
-    : labels.noFavorite
-  const sheets = useLogSheets({ roomId, catName: cat.name, shapeIndex, onSaved: includeDay })
+  const [view, setView] = useState<'logs' | 'spots'>('logs')
+  const filter = useLogFilter(room, today)
+  const { filteredLogs } = filter
+  const hasLogs = filter.logs.length > 0
+  const spots = useFavoriteSpots(room, filter, view === 'spots')
+  const shapeNames = useMemo(() => createShapeNames(room), [room])
   const { size, onLayout } = useLayoutSize()
+  const side = Math.floor(Math.min(size.width - 2 * spacing.lg, size.height * MAX_MAP_HEIGHT_RATIO))
+  const scale = side / ROOM_CANVAS_SIZE
+  const logAtSpot = useQuickLog(filter)
+  const sheets = useLogSheets({
+    room,
+    catName: cat.name,
+    shapeNames,
+    listEarlierLogs: point =>
+      listLogsNear(filteredLogs, point, PAW_DOT_SIZE / scale, sizes.touchTarget / 2 / scale),
+    onSaved: filter.includeDay,
+  })
+  // The edit button is where the editor's Save button was.
+  const openEditor = usePressDelay(savedAt, () =>
+    navigation.navigate('RoomEditor', { catId, roomId })
+  )
 
   const header = (
     <View style={styles.header}>
       <RoomMap
         room={room}
         logs={filteredLogs}
-        side={Math.floor(size.width - 2 * spacing.lg)}
+        spots={spots}
+        side={side}
         activePoint={sheets.activePoint}
-        onPointPress={sheets.addLog}
-        onDotPress={sheets.openDot}
+        onPress={sheets.addLog}
       />
-      <View style={styles.summary}>
-        <View style={styles.favorite}>
-          <Chip icon="star-outline" label={favoriteText} />
+      <View style={styles.controls}>
+        <View style={styles.fill}>
+          <SegmentedControl
+            label={viewStrings.mode}
+            options={VIEW_OPTIONS}
+            value={view}
+            onChange={setView}
+          />
         </View>
         <IconButton
           variant="tonal"
           icon="playlist-plus"
-          label={labels.chooseShape}
+          label={viewStrings.chooseShape}
           onPress={sheets.chooseShape}
         />
       </View>
@@ -68,48 +96,37 @@ export function RoomScreen({ navigation, route }: RootScreenProps<'Room'>): JSX.
     <Screen isBottomInsetHandled={hasLogs}>
       <ScreenHeader
         title={room.name}
-        subtitle={labels.formatSubtitle(cat.name)}
+        subtitle={viewStrings.formatSubtitle(cat.name)}
         trailing={
-          <IconButton
-            icon="pencil-outline"
-            label={labels.edit}
-            onPress={() => navigation.navigate('RoomEditor', { catId, roomId })}
-          />
+          <IconButton icon="pencil-outline" label={viewStrings.edit} onPress={openEditor} />
         }
       />
-      <View onLayout={onLayout} style={styles.body}>
-        <LogList
+      <View onLayout={onLayout} style={styles.fill}>
+        <RoomRows
           logs={filteredLogs}
-          shapeIndex={shapeIndex}
+          spots={spots}
+          shapeNames={shapeNames}
           today={today}
           header={header}
           emptyState={
             <EmptyLogList
               catName={cat.name}
               isFiltered={hasLogs}
-              onResetRange={() => setRange(span)}
+              onResetRange={() => filter.setRange(UNBOUNDED_RANGE)}
             />
           }
-          onPress={sheets.editLog}
+          onLogPress={sheets.editLog}
+          onSpotPress={spot => sheets.addLog(spot.lastLog)}
+          onSpotAdd={logAtSpot}
         />
       </View>
-      {hasLogs && (
-        <DateRangeBar
-          logs={logs}
-          filteredCount={filteredLogs.length}
-          span={span}
-          range={range}
-          today={today}
-          onChange={setRange}
-        />
-      )}
+      {hasLogs && <DateRangeBar filter={filter} today={today} />}
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
-  header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  favorite: { flex: 1 },
+  fill: { flex: 1 },
+  header: { gap: spacing.sm + 2, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 })

@@ -1,9 +1,7 @@
-import { roomSchema, type Room } from '@/domain/schemas'
+import { roomSchema, type RoomContent } from '@/domain/schemas'
 import type { RecordStorage } from '@/services/records'
 
 import { removeKeys } from './records'
-
-export type RoomContent = Pick<Room, 'name' | 'shapes'>
 
 const roomContentSchema = roomSchema.pick({ name: true, shapes: true })
 

@@ -5,7 +5,7 @@ import { createLogAnchor } from '@/domain/log-anchors'
 import { createShapeIndex, findShapeAt } from '@/domain/room-shape-index'
 import type { RoamLog } from '@/domain/schemas'
 
-import { applyEdits, createRecordFields, type AppContext } from './app-context'
+import { applyEdits, createRecordFields, getCurrentTimestamp, type AppContext } from './app-context'
 import { deleteRecord } from './deletions'
 import { requireRoom } from './room-actions'
 import { commitChanges, runTransaction } from './transactions'
@@ -38,6 +38,17 @@ export function addRoamLog(
       ...getLogFields(input),
     }
     return commitChanges(context, { logs: [log] })
+  })
+}
+
+/** Adds a log for the current time with the position and the anchor of `log`. */
+export function repeatRoamLog(context: AppContext, log: RoamLog): Promise<RoamLog> {
+  return runTransaction(context, async ({ library }) => {
+    requireRoom(library, log.roomId)
+    const loggedAt = getCurrentTimestamp(context)
+    const newLog = { ...log, ...createRecordFields(context), loggedAt, note: null }
+    await commitChanges(context, { logs: [newLog] })
+    return newLog
   })
 }
 

@@ -1,7 +1,7 @@
 import { RecordNotFoundError, RoomLimitError } from '@/domain/errors'
 import { getCatRooms, getCats, getRoom, getRoomLogs, type Library } from '@/domain/library'
 import { listRemovedShapes } from '@/domain/log-anchors'
-import type { Room, Shape } from '@/domain/schemas'
+import type { Room, RoomContent } from '@/domain/schemas'
 
 import {
   applyEdits,
@@ -17,11 +17,6 @@ import { commitChanges, runTransaction } from './transactions'
 /** Counted across all cats. */
 const FREE_ROOM_COUNT = 1
 
-interface RoomInput {
-  name: string
-  shapes: readonly Shape[]
-}
-
 /** A room whose cat is missing does not count, because no screen can delete it. */
 export function canAddRoom(state: AppState): boolean {
   const { library } = state
@@ -35,7 +30,7 @@ export function requireRoom(library: Library, roomId: string): Room {
   return room
 }
 
-export function addRoom(context: AppContext, catId: string, input: RoomInput): Promise<Room> {
+export function addRoom(context: AppContext, catId: string, input: RoomContent): Promise<Room> {
   return runTransaction(context, async state => {
     requireCat(state.library, catId)
     if (!canAddRoom(state)) {
@@ -55,7 +50,7 @@ export function addRoom(context: AppContext, catId: string, input: RoomInput): P
   })
 }
 
-export function updateRoom(context: AppContext, roomId: string, input: RoomInput): Promise<void> {
+export function updateRoom(context: AppContext, roomId: string, input: RoomContent): Promise<void> {
   return runTransaction(context, ({ library }) => {
     const storedRoom = requireRoom(library, roomId)
     const room = applyEdits(context, storedRoom, {

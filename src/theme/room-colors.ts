@@ -9,5 +9,6 @@ export const roomColors = {
   lightWood: '#F6E3BD',
   kibble: '#B5793F',
   green: '#A5D9A7',
+  heatGlow: '#FFBE6B',
   granule: '#9C8F7A',
 } as const

@@ -1,31 +1,34 @@
+import isEqual from 'fast-deep-equal'
 import { useMemo, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import {
+  clampRange,
   createHistogram,
   getEpochDayDate,
+  openRangeEnds,
+  resolveRange,
   type DayRange,
   type HistogramBin,
 } from '@/domain/roam-days'
-import type { RoamLog } from '@/domain/schemas'
+import { useAsyncAction } from '@/hooks/use-async-action'
+import { useOverlays } from '@/hooks/use-overlays'
 import { formatRelativeDay } from '@/i18n/room-captions'
 import { strings } from '@/i18n/strings'
 import { useTheme } from '@/theme/ThemeProvider'
-import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '@/theme/tokens'
 
+import { DateRangeSheet } from './DateRangeSheet'
+import type { LogFilter } from './use-log-filter'
 import { AppText } from '../ui/AppText'
 import { BottomBar } from '../ui/BottomBar'
+import { Icon } from '../ui/Icon'
+import { ScalingPressable } from '../ui/ScalingPressable'
 import { Slider, SLIDER_THUMB_SIZE } from '../ui/Slider'
 
 interface DateRangeBarProps {
-  /** Every log of the room, sorted by `sortLogsByDay`. */
-  logs: readonly RoamLog[]
-  filteredCount: number
-  span: DayRange
-  /** Inside `span`. */
-  range: DayRange
+  filter: LogFilter
   today: string
-  onChange: (range: DayRange) => void
 }
 
 const HISTOGRAM_HEIGHT = 24
@@ -61,59 +64,107 @@ function Histogram({ bins, range }: { bins: HistogramBin[]; range: DayRange }): 
   )
 }
 
-export function DateRangeBar(props: DateRangeBarProps): JSX.Element {
-  const { logs, filteredCount, span, range, today, onChange } = props
-  const { view, formatLogCount } = strings.rooms
+export function DateRangeBar({ filter, today }: DateRangeBarProps): JSX.Element {
+  const { logs, filteredLogs, span, setRange } = filter
+  const { range: rangeStrings, formatLogCount } = strings.rooms
+  const { showSheet } = useOverlays()
   const bins = useMemo(() => createHistogram(logs, span), [logs, span])
   const maxValue = span.endDay - span.startDay
+  const range = resolveRange(filter.range, span)
+  const sliderRange = clampRange(range, span)
   const startText = formatRelativeDay(getEpochDayDate(range.startDay), today)
   const endText = formatRelativeDay(getEpochDayDate(range.endDay), today)
+  const rangeText =
+    range.startDay === range.endDay ? endText : rangeStrings.formatRange(startText, endText)
+
+  const chooseRange = useAsyncAction(async () => {
+    const chosenRange = await showSheet<DayRange>(close => (
+      <DateRangeSheet range={filter.range} span={span} onSelect={close} />
+    ))
+    if (chosenRange) setRange(chosenRange)
+  })
+
+  function moveThumbs(lowerValue: number, upperValue: number): void {
+    const newRange = { startDay: span.startDay + lowerValue, endDay: span.startDay + upperValue }
+    // The slider reports every finger movement, most of them within one day.
+    if (!isEqual(newRange, sliderRange)) setRange(openRangeEnds(newRange, span))
+  }
+
   return (
-    <BottomBar>
+    <BottomBar style={styles.bottomBar}>
       <View style={styles.summary}>
-        <AppText variant="detailStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {range.startDay === range.endDay ? endText : view.formatRange(startText, endText)}
-        </AppText>
+        <ScalingPressable
+          aria-label={rangeStrings.formatButton(rangeText)}
+          onPress={() => chooseRange.run()}
+          style={styles.rangeButton}
+        >
+          <AppText
+            variant="detailStrong"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.shrinkable}
+          >
+            {rangeText}
+          </AppText>
+          <Icon name="chevron-down" size={20} />
+        </ScalingPressable>
         <AppText
           variant="detail"
           color="onSurfaceVariant"
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={[styles.shrinkable, styles.count]}
         >
-          {filteredCount === logs.length
+          {filteredLogs.length === logs.length
             ? formatLogCount(logs.length)
-            : view.formatFilteredCount(filteredCount, logs.length)}
+            : rangeStrings.formatFilteredCount(filteredLogs.length, logs.length)}
         </AppText>
       </View>
       <Histogram bins={bins} range={range} />
       <Slider
         testID="date-slider"
         thumbs={[
-          { value: range.startDay - span.startDay, label: view.rangeStart, valueText: startText },
-          { value: range.endDay - span.startDay, label: view.rangeEnd, valueText: endText },
+          {
+            value: sliderRange.startDay - span.startDay,
+            label: rangeStrings.start,
+            valueText: startText,
+          },
+          {
+            value: sliderRange.endDay - span.startDay,
+            label: rangeStrings.end,
+            valueText: endText,
+          },
         ]}
         maxValue={maxValue}
         accessibilityStep={Math.ceil((maxValue + 1) / bins.length)}
-        onChange={(lower, upper) =>
-          onChange({ startDay: span.startDay + lower, endDay: span.startDay + upper })
-        }
+        onChange={moveThumbs}
       />
     </BottomBar>
   )
 }
 
 const styles = StyleSheet.create({
+  bottomBar: { paddingTop: 0 },
   summary: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
     paddingHorizontal: spacing.xs,
   },
+  rangeButton: {
+    minHeight: sizes.touchTarget,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  shrinkable: { flexShrink: 1 },
+  count: { textAlign: 'right' },
   histogram: {
     height: HISTOGRAM_HEIGHT,
     flexDirection: 'row',
     alignItems: 'flex-end',
-    marginTop: spacing.sm,
+    marginTop: -spacing.xs,
+    pointerEvents: 'none',
     // The bars stand on the track, inside the slider's touch target.
     marginBottom: -spacing.lg,
   },

@@ -11,6 +11,7 @@ import { useDerivedValue, type SharedValue } from 'react-native-reanimated'
 
 import type { Bounds } from '@/domain/room-bounds'
 import { CORNERS, getCornerPoint, getSelectionFrame } from '@/domain/room-drag'
+import { layOutLabels } from '@/domain/room-labels'
 import { ROOM_CANVAS_SIZE, type Shape } from '@/domain/schemas'
 import { drawLabel, getShapePicture } from '@/rendering/room'
 import type { FontSet } from '@/services/fonts'
@@ -42,11 +43,11 @@ function useDraggedBounds(
   shape: Shape | null
 ): Readonly<SharedValue<Bounds>> {
   const shapeId = shape?.id ?? null
-  const restingBounds = shape ?? OFFSCREEN_BOUNDS
+  const committedBounds = shape ?? OFFSCREEN_BOUNDS
   return useDerivedValue(() => {
     const current = preview.get()
     const isDragged = current?.revision === revision && current.shapeId === shapeId
-    return isDragged ? current.bounds : restingBounds
+    return isDragged ? current.bounds : committedBounds
   })
 }
 
@@ -89,7 +90,8 @@ function Selection({ shape, ...props }: DragLayerProps & { shape: Shape }): JSX.
   const touchSize = sizes.touchTarget / scale
   const bounds = useDraggedBounds(props, shape)
   const labelPicture = useMemo(
-    () => createPicture(canvas => drawLabel(canvas, fonts, shape, shapes), CANVAS_SIZE),
+    () =>
+      createPicture(canvas => drawLabel(canvas, fonts, shape, layOutLabels(shapes)), CANVAS_SIZE),
     [fonts, shape, shapes]
   )
   const labelTransform = useDerivedValue(() => [

@@ -1,7 +1,6 @@
 import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { rotateShape } from '@/domain/room-shapes'
 import type { Shape } from '@/domain/schemas'
 import { MAX_SHAPE_LABEL_LENGTH } from '@/domain/text'
 import { useAsyncAction } from '@/hooks/use-async-action'
@@ -15,15 +14,15 @@ import { useTextPrompt } from '../ui/use-text-prompt'
 
 export function EditorToolbar({ editor }: { editor: RoomEditor }): JSX.Element {
   const { draft, selectedShape: shape, dispatch } = editor
-  const labels = strings.rooms.editor
+  const editorStrings = strings.rooms.editor
   const promptForText = useTextPrompt()
 
   const editLabel = useAsyncAction(async ({ id, label }: Shape) => {
     const text = await promptForText({
-      label: labels.label,
+      label: editorStrings.label,
       initialText: label ?? '',
       maxLength: MAX_SHAPE_LABEL_LENGTH,
-      placeholder: labels.labelPlaceholder,
+      placeholder: editorStrings.labelPlaceholder,
       isOptional: true,
     })
     if (text === undefined) return
@@ -36,14 +35,14 @@ export function EditorToolbar({ editor }: { editor: RoomEditor }): JSX.Element {
         <IconButton
           variant="tonal"
           icon="undo"
-          label={labels.undo}
+          label={editorStrings.undo}
           isDisabled={draft.undoStack.length === 0}
           onPress={() => dispatch({ type: 'undo' })}
         />
         <IconButton
           variant="tonal"
           icon="redo"
-          label={labels.redo}
+          label={editorStrings.redo}
           isDisabled={draft.redoStack.length === 0}
           onPress={() => dispatch({ type: 'redo' })}
         />
@@ -52,22 +51,20 @@ export function EditorToolbar({ editor }: { editor: RoomEditor }): JSX.Element {
         <IconButton
           variant="tonal"
           icon="rotate-right"
-          label={labels.rotate}
+          label={editorStrings.rotate}
           isDisabled={!shape}
-          onPress={() =>
-            shape && dispatch({ type: 'update', shapeId: shape.id, changes: rotateShape(shape) })
-          }
+          onPress={() => shape && dispatch({ type: 'rotate', shapeId: shape.id })}
         />
         <Chip
           icon="label-outline"
-          label={labels.label}
+          label={editorStrings.label}
           isDisabled={!shape}
           onPress={() => shape && editLabel.run(shape)}
         />
         <IconButton
           variant="tonal"
           icon="trash-can-outline"
-          label={labels.deleteShape}
+          label={editorStrings.deleteShape}
           isDisabled={!shape}
           onPress={() => shape && dispatch({ type: 'delete', shapeId: shape.id })}
         />

@@ -1,5 +1,6 @@
 import { useState, type JSX, type ReactNode } from 'react'
 
+import type { RoamLog } from '@/domain/schemas'
 import { getTextError, MAX_NOTE_LENGTH } from '@/domain/text'
 import { createTimestamp, getWallClockDate } from '@/domain/timestamps'
 import { useServices } from '@/hooks/use-app-context'
@@ -16,27 +17,31 @@ import { SheetContent } from '../ui/SheetContent'
 import { TextField } from '../ui/TextField'
 
 interface LogFormProps {
-  catName: string
-  shapeName: string
-  initialInput: LogInput
+  title: string
+  shapeTitle: string
+  saveLabel: string
+  /** Without it the form adds a log, at the time of saving unless the user picks one. */
+  log?: RoamLog
   /** The sheet closes after this resolves. A rejection leaves it open with its input. */
   onSave: (input: LogInput) => Promise<void>
   close: () => void
-  /** Further buttons. Cancel replaces them after an edit, which they would discard. */
+  /** Further controls. Cancel replaces them after an edit, which they would discard. */
   children?: ReactNode
 }
 
 /** The content of the sheet that adds or edits a log. */
 export function LogForm(props: LogFormProps): JSX.Element {
-  const { catName, shapeName, initialInput, onSave, close, children } = props
+  const { title, shapeTitle, saveLabel, log, onSave, close, children } = props
   const { clock } = useServices()
   const today = useToday()
-  const [note, setNote] = useState(initialInput.note)
-  const [loggedAt, setLoggedAt] = useState(initialInput.loggedAt)
+  const initialNote = log?.note ?? ''
+  const [note, setNote] = useState(initialNote)
+  const [loggedAt, setLoggedAt] = useState(log?.loggedAt)
+  const [openedAt] = useState(() => clock.getCurrentTime())
   const [hint, setHint] = useState<string>()
   const [isSaved, setIsSaved] = useState(false)
-  const isTimeChanged = loggedAt !== initialInput.loggedAt
-  const isEdited = isTimeChanged || note !== initialInput.note
+  const isTimeChanged = loggedAt !== undefined && loggedAt !== log?.loggedAt
+  const isEdited = isTimeChanged || note !== initialNote
   // An unchanged time stays valid after the device's clock is set back.
   const isFuture = isTimeChanged && Date.parse(loggedAt) > clock.getCurrentTime().getTime()
 
@@ -45,16 +50,17 @@ export function LogForm(props: LogFormProps): JSX.Element {
   const save = useAsyncAction(async () => {
     // The button still takes presses while the sheet slides away.
     if (isSaved || isFuture || getTextError(note, MAX_NOTE_LENGTH) === 'tooLong') return
-    await onSave({ note, loggedAt })
+    await onSave({ note, loggedAt: loggedAt ?? createTimestamp(clock.getCurrentTime()) })
     setIsSaved(true)
     close()
   })
 
   return (
-    <SheetContent title={strings.rooms.log.formatTitle(catName)} message={shapeName}>
+    <SheetContent title={title} message={shapeTitle}>
       <TextField
         label={strings.rooms.log.note}
         isLabelHidden
+        isMultiline
         value={note}
         onChangeText={setNote}
         maxLength={MAX_NOTE_LENGTH}
@@ -66,12 +72,12 @@ export function LogForm(props: LogFormProps): JSX.Element {
         label={strings.rooms.log.time}
         isLabelHidden
         icon="clock-outline"
-        value={getWallClockDate(loggedAt)}
-        valueText={formatLogTime(loggedAt, today)}
+        value={loggedAt === undefined ? openedAt : getWallClockDate(loggedAt)}
+        valueText={loggedAt === undefined ? strings.rooms.log.now : formatLogTime(loggedAt, today)}
         error={isFuture ? strings.rooms.log.futureTime : null}
         onChange={date => setLoggedAt(createTimestamp(date))}
       />
-      <Button label={strings.common.save} isBusy={save.isRunning} onPress={() => save.run()} />
+      <Button label={saveLabel} isBusy={save.isRunning} onPress={() => save.run()} />
       {isEdited ? (
         <Button variant="text" label={strings.common.cancel} onPress={() => close()} />
       ) : (

@@ -2,12 +2,13 @@ import { memo, useMemo, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { getRoomLogs } from '@/domain/library'
-import { createShapeIndex, findShapeAt } from '@/domain/room-shape-index'
+import { indexRoomShapes, resolveLogPosition } from '@/domain/log-anchors'
 import type { Room } from '@/domain/schemas'
 import { useAppState } from '@/hooks/use-app-context'
 import { useToday } from '@/hooks/use-today'
 import { joinDetails } from '@/i18n/captions'
-import { formatLogTime, getShapeName } from '@/i18n/room-captions'
+import { formatLogTime } from '@/i18n/room-captions'
+import { createShapeNames, getLogName } from '@/i18n/room-names'
 import { strings } from '@/i18n/strings'
 import { paperColors } from '@/theme/colors'
 import { spacing } from '@/theme/tokens'
@@ -24,11 +25,12 @@ interface RoomCardProps {
 
 export const RoomCard = memo(function RoomCard({ room, onPress }: RoomCardProps): JSX.Element {
   const lastLog = useAppState(state => getRoomLogs(state.library, room.id).at(-1))
-  const shapeIndex = useMemo(() => createShapeIndex(room.shapes), [room.shapes])
+  const shapeNames = useMemo(() => createShapeNames(room), [room])
+  const pawPoint = lastLog && resolveLogPosition(indexRoomShapes(room), lastLog)
   const today = useToday()
   const detail = lastLog
     ? joinDetails(
-        strings.rooms.formatLastLog(getShapeName(findShapeAt(shapeIndex, lastLog))),
+        strings.rooms.formatLastLog(getLogName(shapeNames, lastLog)),
         formatLogTime(lastLog.loggedAt, today)
       )
     : strings.rooms.noLogs
@@ -36,7 +38,7 @@ export const RoomCard = memo(function RoomCard({ room, onPress }: RoomCardProps)
     <Card
       picture={
         <View style={styles.picture}>
-          <RoomImage room={room} side={PICTURE_SIDE} pawPoint={lastLog} />
+          <RoomImage room={room} side={PICTURE_SIDE} pawPoint={pawPoint} />
         </View>
       }
       title={room.name}

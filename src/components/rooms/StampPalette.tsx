@@ -21,7 +21,7 @@ export function StampPalette({ onSelect }: { onSelect: (type: StampType) => void
           key={stampType}
           aria-label={strings.rooms.editor.formatAddStamp(strings.rooms.stampNames[stampType])}
           onPress={() => onSelect(stampType)}
-          style={styles.tile}
+          style={[styles.column, styles.tile]}
         >
           <OffscreenImage
             {...ICON_SIZE}
@@ -35,16 +35,17 @@ export function StampPalette({ onSelect }: { onSelect: (type: StampType) => void
           </Text>
         </ScalingPressable>
       ))}
+      {/* It completes the last row, whose tiles would otherwise be wider. */}
+      <View style={styles.column} />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   palette: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // Four tiles fit a row, and grow to fill it.
+  column: { flexBasis: '21%', flexGrow: 1 },
   tile: {
-    // Four tiles fit a row, and grow to fill it.
-    flexBasis: '21%',
-    flexGrow: 1,
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.sm,

@@ -3,7 +3,7 @@ import type { AccessibilityProps } from 'react-native'
 import { moveBounds, type Bounds } from '@/domain/room-bounds'
 import { resizeShape } from '@/domain/room-drag'
 import type { Shape } from '@/domain/schemas'
-import { getShapeName } from '@/i18n/room-captions'
+import { getShapeName } from '@/i18n/room-names'
 import { strings } from '@/i18n/strings'
 
 import type { RoomEditor } from './use-room-editor'

@@ -4,7 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets'
 
 import type { Bounds } from '@/domain/room-bounds'
 import { canAddShape } from '@/domain/room-draft'
-import { beginShapeDrag, getDragBounds, type Drag } from '@/domain/room-drag'
+import { beginShapeDrag, findTouchedShape, getDragBounds, type Drag } from '@/domain/room-drag'
 import { sizes } from '@/theme/tokens'
 
 import type { RoomEditor } from './use-room-editor'
@@ -54,7 +54,8 @@ export function useEditorGesture(editor: RoomEditor, scale: number): EditorGestu
       }
       const drag = beginShapeDrag(shapes, selectedShape, start, touchSize)
       activeDrag.set(drag)
-      scheduleOnRN(selectShape, drag ? drag.shape.id : null)
+      const shape = drag?.shape ?? findTouchedShape(shapes, start, touchSize)
+      scheduleOnRN(selectShape, shape?.id ?? null)
     })
     .onUpdate(({ x, y }) => {
       'worklet'

@@ -1,19 +1,20 @@
 import { getRoomLogs } from '@/domain/library'
-import type { Room } from '@/domain/schemas'
 import { useAppContext } from '@/hooks/use-app-context'
 import { useOverlays } from '@/hooks/use-overlays'
 import { strings } from '@/i18n/strings'
-import { deleteRoom } from '@/store/room-actions'
+import { deleteRoom, requireRoom } from '@/store/room-actions'
 
 import { useConfirmation } from '../ui/use-confirmation'
 
 /** Returns a function that confirms, deletes the room, and resolves with true when it did. */
-export function useRoomDeletion(): (room: Room) => Promise<boolean> {
+export function useRoomDeletion(): (roomId: string) => Promise<boolean> {
   const context = useAppContext()
   const { showToast } = useOverlays()
   const requestConfirmation = useConfirmation()
-  return async ({ id, name }) => {
-    const logCount = getRoomLogs(context.store.getState().library, id).length
+  return async roomId => {
+    const { library } = context.store.getState()
+    const { name } = requireRoom(library, roomId)
+    const logCount = getRoomLogs(library, roomId).length
     const isConfirmed = await requestConfirmation({
       icon: 'trash-can-outline',
       title: strings.rooms.editor.formatDeleteTitle(name),
@@ -25,7 +26,7 @@ export function useRoomDeletion(): (room: Room) => Promise<boolean> {
       isDestructive: true,
     })
     if (!isConfirmed) return false
-    await deleteRoom(context, id)
+    await deleteRoom(context, roomId)
     showToast({ message: strings.rooms.editor.formatDeleted(name) })
     return true
   }

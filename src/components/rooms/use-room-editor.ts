@@ -27,10 +27,17 @@ export interface RoomEditor {
   addStamp: (stampType: StampType) => void
 }
 
-export function useRoomEditor(initialShapes: readonly Shape[]): RoomEditor {
+/** `savedShapes` is the first undo step when `initialShapes` come from a stored draft. */
+export function useRoomEditor(
+  initialShapes: readonly Shape[],
+  savedShapes: readonly Shape[]
+): RoomEditor {
   const { device, haptics } = useServices()
   const { showToast } = useOverlays()
-  const [draft, dispatch] = useReducer(reduceRoomDraft, initialShapes, createRoomDraft)
+  const [draft, dispatch] = useReducer(reduceRoomDraft, {
+    ...createRoomDraft(initialShapes),
+    undoStack: initialShapes === savedShapes ? [] : [savedShapes],
+  })
   const [mode, setMode] = useState<EditorMode>(initialShapes.length === 0 ? 'draw' : 'move')
 
   function addShape(shape: Shape): void {

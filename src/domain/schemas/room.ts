@@ -64,3 +64,9 @@ export type StampType = (typeof STAMP_TYPES)[number]
 export type Room = z.infer<typeof roomSchema>
 export type LogAnchor = z.infer<typeof logAnchorSchema>
 export type RoamLog = z.infer<typeof roamLogSchema>
+
+/** What the editor changes. */
+export interface RoomContent {
+  name: string
+  shapes: readonly Shape[]
+}

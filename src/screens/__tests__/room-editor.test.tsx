@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
+import { DOUBLE_TAP_DELAY_MS } from '@/components/rooms/use-press-delay'
+
 import { createFakeServices } from '../../../dev/services.fake'
-import { pressControl, typeText, waitUntilSheetCloses } from '../../../testing/app'
-import { readStoredRecords, seedCat } from '../../../testing/library'
-import { dragOnCanvas, openMapTab, openRoom, seedRoom } from '../../../testing/rooms'
+import { flushAsyncWork, pressControl, typeText, waitUntilSheetCloses } from '../../../testing/app'
+import { readStoredRecords, seedCat, seedEntitlement } from '../../../testing/library'
+import { dragOnCanvas, listDotPoints, openMapTab, openRoom, seedRoom } from '../../../testing/rooms'
 import { createShape } from '../../../testing/shapes'
 
 const SOFA_CENTER = { x: 250, y: 170 }
@@ -53,7 +55,7 @@ test('draws nothing for a stray tap', async () => {
   await openNewRoom()
   await dragOnCanvas({ x: 100, y: 100 }, { x: 120, y: 115 })
 
-  expect((await saveRoom()).shapes).toEqual([])
+  expect(screen.getByLabelText(/^Floor plan with 0 items/)).toBeOnTheScreen()
 })
 
 test('places a stamp with a haptic and without a drag', async () => {
@@ -64,12 +66,61 @@ test('places a stamp with a haptic and without a drag', async () => {
   expect((await saveRoom()).shapes).toMatchObject([{ stampType: 'litter' }])
 })
 
-test('keeps a room’s logs when a shape moves', async () => {
-  const { logs } = await openExistingRoom({ logs: [{}] })
+test('rewrites no log when its furniture moves', async () => {
+  const { logs } = await openExistingRoom({ logs: [SOFA_CENTER] })
   await dragOnCanvas(SOFA_CENTER, { x: 450, y: 570 })
 
   expect((await saveRoom()).shapes).toMatchObject([{ x: 300, y: 500 }])
   expect((await readStoredRecords(services)).logs).toEqual(logs)
+})
+
+test('keeps a sighting on its sofa when another item takes the sofa’s position', async () => {
+  const litter = createShape({ stampType: 'litter', x: 700, y: 700, w: 120, h: 120 })
+  await openExistingRoom({ shapes: [createShape(), litter], logs: [SOFA_CENTER] })
+  await dragOnCanvas(SOFA_CENTER, { x: 450, y: 570 })
+  await dragOnCanvas({ x: 760, y: 760 }, SOFA_CENTER)
+  await saveRoom()
+
+  expect(screen.getByRole('button', { name: /^Sofa, 12:00/ })).toBeOnTheScreen()
+  expect(await listDotPoints()).toEqual([{ x: 450, y: 570 }])
+})
+
+test('keeps the name and the last position of a sighting whose furniture is deleted', async () => {
+  await openExistingRoom({ logs: [SOFA_CENTER] })
+  await dragOnCanvas(SOFA_CENTER, { x: 450, y: 570 })
+  await saveRoom()
+  await flushAsyncWork(DOUBLE_TAP_DELAY_MS)
+  await pressControl('Edit room')
+  await dragOnCanvas({ x: 450, y: 570 })
+  await pressControl('Delete selected item')
+  await saveRoom()
+
+  expect(screen.getByRole('button', { name: /^Sofa, 12:00/ })).toBeOnTheScreen()
+  expect(await listDotPoints()).toEqual([{ x: 450, y: 570 }])
+})
+
+test('asks before an empty room uses the free slot', async () => {
+  await openNewRoom()
+  await pressControl('Save')
+  await pressControl('Keep drawing')
+  await waitUntilSheetCloses()
+
+  expect((await readStoredRecords(services)).rooms).toEqual([])
+})
+
+test('saves an empty room after a confirmation', async () => {
+  await openNewRoom()
+  await pressControl('Save')
+  await pressControl('Save empty room')
+
+  expect(await screen.findByText('Tap where you saw Miso')).toBeOnTheScreen()
+})
+
+test('saves an empty room at once in the full version', async () => {
+  await seedEntitlement(services)
+  await openNewRoom()
+
+  expect((await saveRoom()).shapes).toEqual([])
 })
 
 test('undoes a whole drag in one step', async () => {

@@ -21,7 +21,7 @@ import {
   undeletePhotos,
 } from '../deleted-photo-actions'
 import { importPhotos } from '../import-actions'
-import { addRoamLog, deleteRoamLog, updateRoamLog } from '../log-actions'
+import { addRoamLog, deleteRoamLog, repeatRoamLog, updateRoamLog } from '../log-actions'
 import { assignOrphanPhotos, loadOrphanPhotos } from '../orphan-actions'
 import { addCapturedPhoto, rotatePhoto, updatePhoto } from '../photo-actions'
 import { movePhotos } from '../photo-move-actions'
@@ -82,6 +82,7 @@ const ATOMIC_OPERATIONS = {
     return addRoom(context, cat.id, { name: 'Attic', shapes: [] })
   },
   'add a log': ({ context, room }) => addRoamLog(context, room.id, { x: 1, y: 2 }, LOG_INPUT),
+  'repeat a log': ({ context, logs }) => repeatRoamLog(context, logs[0]),
   'edit a log': ({ context, logs }) => updateRoamLog(context, logs[0], LOG_INPUT),
   'delete a log': ({ context, logs }) => deleteRoamLog(context, logs[0].id),
   'change a setting': ({ context }) => updateSettings(context, { playbackSeconds: 2 }),

@@ -1,0 +1,116 @@
+import { FlashList } from '@shopify/flash-list'
+import { useMemo, useState, type JSX, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { createLogRows, type LogRow } from '@/domain/roam-days'
+import type { RoamLog } from '@/domain/schemas'
+import { formatTime } from '@/i18n/formats'
+import { formatRelativeDay } from '@/i18n/room-captions'
+import { getLogTitle, type NamesById } from '@/i18n/room-names'
+import { useTheme } from '@/theme/ThemeProvider'
+import { radii, spacing } from '@/theme/tokens'
+
+import { SpotRow } from './SpotRow'
+import type { FavoriteSpot } from './use-favorite-spots'
+import { AppText } from '../ui/AppText'
+import { ListRow } from '../ui/ListRow'
+
+interface RoomRowsProps {
+  /** Oldest first. */
+  logs: readonly RoamLog[]
+  /** With spots the list shows their ranking instead of `logs`. */
+  spots: readonly FavoriteSpot[] | null
+  shapeNames: NamesById
+  today: string
+  header: ReactElement
+  emptyState: ReactElement
+  onLogPress: (log: RoamLog) => void
+  onSpotPress: (spot: FavoriteSpot) => void
+  onSpotAdd: (spot: FavoriteSpot) => void
+}
+
+type Row =
+  LogRow | { type: 'spot'; key: string; spot: FavoriteSpot; isFirst: boolean; isLast: boolean }
+
+/** Rows are added as the list scrolls, so a slider step lays out a page and not every log. */
+const PAGE_SIZE = 60
+
+function createSpotRows(spots: readonly FavoriteSpot[], maxRowCount: number): Row[] {
+  return spots.slice(0, maxRowCount).map((spot, index) => ({
+    type: 'spot',
+    key: spot.key,
+    spot,
+    isFirst: index === 0,
+    isLast: index === spots.length - 1,
+  }))
+}
+
+/** One list serves both views, so that its header, with the map, stays mounted between them. */
+export function RoomRows(props: RoomRowsProps): JSX.Element {
+  const { logs, spots, shapeNames, today, header, emptyState } = props
+  const { surface, outline } = useTheme()
+  const [maxRowCount, setMaxRowCount] = useState(PAGE_SIZE)
+  const rows = useMemo(
+    () => (spots ? createSpotRows(spots, maxRowCount) : createLogRows(logs, maxRowCount)),
+    [logs, spots, maxRowCount]
+  )
+
+  function renderRow({ item: row }: { item: Row }): JSX.Element {
+    if (row.type === 'heading') {
+      return (
+        <AppText role="heading" variant="detailStrong" style={styles.heading}>
+          {formatRelativeDay(row.date, today)}
+        </AppText>
+      )
+    }
+    const colors = { backgroundColor: surface, borderColor: outline }
+    const edges = [row.isFirst && styles.firstCell, row.isLast && styles.lastCell]
+    return (
+      <View style={[styles.cell, edges, colors]}>
+        {row.type === 'spot' ? (
+          <SpotRow spot={row.spot} onPress={props.onSpotPress} onAdd={props.onSpotAdd} />
+        ) : (
+          <ListRow
+            icon="paw"
+            title={getLogTitle(shapeNames, row.log)}
+            detail={row.log.note ?? undefined}
+            value={formatTime(row.log.loggedAt)}
+            hasChevron={false}
+            onPress={() => props.onLogPress(row.log)}
+          />
+        )}
+      </View>
+    )
+  }
+
+  return (
+    <FlashList<Row>
+      data={rows}
+      keyExtractor={row => row.key}
+      getItemType={row => row.type}
+      renderItem={renderRow}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={spots ? styles.spotHeader : undefined}
+      ListEmptyComponent={emptyState}
+      onEndReached={() => {
+        if (maxRowCount < (spots ?? logs).length) setMaxRowCount(maxRowCount + PAGE_SIZE)
+      }}
+      onEndReachedThreshold={2}
+      contentContainerStyle={styles.content}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.lg },
+  spotHeader: { paddingBottom: spacing.md },
+  heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: 6 },
+  cell: { marginHorizontal: spacing.lg, borderWidth: 1, borderTopWidth: 0 },
+  firstCell: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastCell: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+})
