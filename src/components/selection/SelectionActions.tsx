@@ -50,7 +50,7 @@ export function SelectionActions({ cat, subject, photos }: SelectionActionsProps
   const deletion = useAsyncAction(() => deletePhotos(photos))
   const move = useAsyncAction(async () => movePhotos?.(photos))
 
-  function openRoute(name: 'Playback' | 'BookBuilder'): void {
+  function openRoute(name: 'Playback' | 'Video' | 'BookBuilder'): void {
     navigation.navigate(name, { catId: cat.id, photoIds: photos.map(photo => photo.id) })
   }
 
@@ -62,6 +62,12 @@ export function SelectionActions({ cat, subject, photos }: SelectionActionsProps
         label={selectionStrings.play}
         isDisabled={isDisabled}
         onPress={() => openRoute('Playback')}
+      />
+      <ViewerTool
+        icon="movie-open-outline"
+        label={selectionStrings.video}
+        isDisabled={isDisabled}
+        onPress={() => openRoute('Video')}
       />
       <ViewerTool
         icon="book-open-page-variant-outline"

@@ -46,11 +46,14 @@ test('a long press starts a selection with that photo', async () => {
   expect(await screen.findByRole('checkbox', { checked: true })).toHaveAccessibleName(/^Day 6,/)
 })
 
-test.each(['Play', 'Book', 'Export', 'Delete'])('disables %s without a selection', async name => {
-  await openSelection()
+test.each(['Play', 'Video', 'Book', 'Export', 'Delete'])(
+  'disables %s without a selection',
+  async name => {
+    await openSelection()
 
-  expect(await screen.findByRole('button', { name })).toBeDisabled()
-})
+    expect(await screen.findByRole('button', { name })).toBeDisabled()
+  }
+)
 
 test('a second tap deselects a photo', async () => {
   await openSelection()
