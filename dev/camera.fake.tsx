@@ -38,6 +38,9 @@ export class FakeCamera implements Camera {
   captureCount = 0
   /** Null while no preview is mounted. */
   activeFacing: CameraFacing | null = null
+  /** The values of the latest preview. */
+  zoom = 0
+  isTorchOn = false
 
   readonly Preview = createPreview(this)
 
@@ -61,6 +64,11 @@ export class FakeCamera implements Camera {
     this.isReady = this.startMode === 'ok'
     if (this.isReady) onReady()
     if (this.startMode === 'fail') onError(new Error('camera start failed: startMode=fail'))
+  }
+
+  applySettings(zoom: number, isTorchOn: boolean): void {
+    this.zoom = zoom
+    this.isTorchOn = isTorchOn
   }
 
   stopSession(): void {
@@ -88,7 +96,7 @@ export class FakeCamera implements Camera {
 
 function createPreview(camera: FakeCamera): Camera['Preview'] {
   return function FakeCameraPreview(props: CameraPreviewProps): ReactElement {
-    const { ref, facing, size, onReady, onError } = props
+    const { ref, facing, size, zoom, isTorchOn, onReady, onError } = props
     const startSession = useEffectEvent(() => camera.startSession(facing, onReady, onError))
 
     useImperativeHandle(ref, () => ({ takePicture: () => camera.takePicture(facing) }), [facing])
@@ -96,6 +104,7 @@ function createPreview(camera: FakeCamera): Camera['Preview'] {
       startSession()
       return () => camera.stopSession()
     }, [])
+    useEffect(() => camera.applySettings(zoom, isTorchOn), [zoom, isTorchOn])
 
     return <View testID="camera-preview" style={{ width: size, height: size }} />
   }

@@ -13,6 +13,7 @@ import { FakeDirectoryPicker, FakeGallery, FakeSharing } from './outputs.fake'
 import { FakeDocumentPicker, FakePhotoPicker } from './pickers.fake'
 import { FakePrinter } from './printer.fake'
 import { FakeRecordStorage } from './records.fake'
+import { FakeSounds } from './sounds.fake'
 import { FakeVideoRecorder } from './video-recorder.fake'
 
 export interface FakeServices extends Services {
@@ -35,6 +36,7 @@ export interface FakeServices extends Services {
   printer: FakePrinter
   records: FakeRecordStorage
   sharing: FakeSharing
+  sounds: FakeSounds
   /** Set it to null to simulate Expo Go. */
   videoRecorder: FakeVideoRecorder | null
 }
@@ -63,6 +65,7 @@ export function createFakeServices(): FakeServices {
     printer: new FakePrinter(files),
     records: new FakeRecordStorage(disk),
     sharing: new FakeSharing(files),
+    sounds: new FakeSounds(),
     videoRecorder: new FakeVideoRecorder(files),
   }
 }

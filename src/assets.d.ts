@@ -9,3 +9,9 @@ declare module '*.ttf' {
   const assetId: number
   export default assetId
 }
+
+declare module '*.wav' {
+  /** The bundler's id of the asset. */
+  const assetId: number
+  export default assetId
+}

@@ -24,7 +24,9 @@ export async function openTimeline(services, catFields = {}) {
 
 export async function pickPhotosForReview(services, pickedPhotos) {
   services.photoPicker.queuedResults.push(pickedPhotos)
-  await pressControl(/^Import( photos)?$/)
+  const isTimelineEmpty = screen.queryByRole('button', { name: 'Import photos' }) !== null
+  if (!isTimelineEmpty) await pressControl('Add to the journal')
+  await pressControl('Import photos')
   await screen.findByRole('heading', { name: 'Import photos' })
   await waitFor(() => expect(screen.queryByText(/^Checking photos/)).toBeNull())
 }

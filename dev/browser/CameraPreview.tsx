@@ -12,6 +12,9 @@ import { getCenterSquare } from '@/domain/geometry'
 import type { CameraPreviewProps } from '@/services/camera'
 import type { ImageFile } from '@/services/images'
 
+/** The magnification is exponential in the zoom, as on an iPhone. */
+const MAX_MAGNIFICATION = 100
+
 /** A webcam stream or a still image. */
 export type FrameSource = MediaStream | Blob
 
@@ -35,7 +38,8 @@ function attachSource(
 }
 
 export function CameraPreview(props: BrowserPreviewProps): ReactElement {
-  const { ref, facing, size, onReady, onError, openSource, saveFrame } = props
+  const { ref, facing, size, zoom, isTorchOn, onReady, onError, openSource, saveFrame } = props
+  const magnification = MAX_MAGNIFICATION ** zoom
   const videoRef = useRef<HTMLVideoElement>(null)
   const imageRef = useRef<HTMLImageElement>(null)
   const [activeElement, setActiveElement] = useState<HTMLVideoElement | HTMLImageElement>()
@@ -52,10 +56,11 @@ export function CameraPreview(props: BrowserPreviewProps): ReactElement {
     async takePicture() {
       if (!activeElement) throw new Error('takePicture was called before onReady')
       const frame = await createImageBitmap(activeElement)
-      if (activeElement instanceof HTMLImageElement) return saveFrame(frame)
+      if (activeElement instanceof HTMLImageElement && zoom === 0) return saveFrame(frame)
       // A webcam frame is wider than high, which the app would take for a tilted phone.
-      const { x, y, width, height } = getCenterSquare(frame)
-      return saveFrame(await createImageBitmap(frame, x, y, width, height))
+      const side = Math.round(getCenterSquare(frame).width / magnification)
+      const [x, y] = [Math.floor((frame.width - side) / 2), Math.floor((frame.height - side) / 2)]
+      return saveFrame(await createImageBitmap(frame, x, y, side, side))
     },
   }))
 
@@ -70,7 +75,8 @@ export function CameraPreview(props: BrowserPreviewProps): ReactElement {
       width: size,
       height: size,
       objectFit: 'cover',
-      transform: facing === 'front' ? 'scaleX(-1)' : undefined,
+      transform: `scale(${facing === 'front' ? -magnification : magnification}, ${magnification})`,
+      filter: isTorchOn ? 'brightness(1.2)' : undefined,
     }
   }
 

@@ -11,6 +11,7 @@ import { BrowserImageProcessor } from './images'
 import { createOutputs } from './outputs'
 import { createDocumentPicker, createPhotoPicker } from './pickers'
 import { createRecordStorage } from './records'
+import { sounds } from './sounds'
 import { createVideoRecorder } from './video-recorder'
 
 export interface BrowserServices extends Omit<Services, 'billing'> {
@@ -40,6 +41,7 @@ export async function createBrowserServices(): Promise<BrowserServices> {
     logger: createFileLogger(files, clock),
     photoPicker: createPhotoPicker(files),
     records: createRecordStorage(),
+    sounds,
     videoRecorder: createVideoRecorder(files),
   }
 }

@@ -90,9 +90,14 @@ export function getBook(library: Library, bookId: string): Book | undefined {
   return listRecordsOfType(library, 'books').find(book => book.id === bookId)
 }
 
-/** Returns the cat's most recent photo by `takenAt`. */
-export function getOverlayPhoto(library: Library, catId: string): Photo | undefined {
-  return getCatPhotos(library, catId).at(-1)
+/** Returns the cat's most recent photo by `takenAt`, other than the one with `excludedId`. */
+export function getOverlayPhoto(
+  library: Library,
+  catId: string,
+  excludedId?: string
+): Photo | undefined {
+  const photos = getCatPhotos(library, catId)
+  return photos.at(photos.at(-1)?.id === excludedId ? -2 : -1)
 }
 
 /** Counts the photos in the cats' timelines. */

@@ -15,7 +15,8 @@ export interface GalleryExportResult {
   error?: unknown
 }
 
-async function saveOriginal(
+/** Saves one photo's file, with its date and rotation, to the gallery. */
+export async function saveOriginal(
   services: Services,
   subject: ExportSubject,
   photo: Photo

@@ -22,6 +22,8 @@ export interface Overlays {
   showToast: (toast: ToastMessage) => void
   /** Hides the current toast, and holds later ones back until the returned function is called. */
   suspendToasts: () => () => void
+  /** Hides the current toast, and shows later ones under the header until the result is called. */
+  raiseToasts: () => () => void
   /**
    * Presents a bottom sheet, after any that is open. Resolves with the value passed to `close`, or
    * undefined on dismissal, once the sheet is gone and another modal can be presented.

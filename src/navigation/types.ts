@@ -10,7 +10,8 @@ export type RootStackParamList = {
   /** Without `catId` the form adds a cat. */
   CatForm: { catId?: string }
   CatDetail: { catId: string }
-  Camera: { catId: string }
+  /** The capture replaces the photo with `retakenPhotoId`. */
+  Camera: { catId: string; retakenPhotoId?: string }
   /** `photoIds` limits the viewer to the photos that a filtered timeline shows. */
   PhotoViewer: { catId: string; photoId: string; photoIds?: string[] }
   /** `zoom` is 1 for the whole photo. */

@@ -1,6 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native'
 import type { JSX } from 'react'
 
 import { AlignCamera } from '@/components/camera/AlignCamera'
+import { CameraHeader } from '@/components/camera/CameraHeader'
 import { usePhotoPicker } from '@/components/import/use-photo-picker'
 import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
@@ -11,20 +13,22 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader'
 import { useServices } from '@/hooks/use-app-context'
 import { useAsyncAction } from '@/hooks/use-async-action'
 import { useCameraPermission } from '@/hooks/use-camera-permission'
-import { useCatTimeline } from '@/hooks/use-records'
-import { formatPhotoDay } from '@/i18n/captions'
+import { useOverlays } from '@/hooks/use-overlays'
 import { strings } from '@/i18n/strings'
 import type { RootScreenProps } from '@/navigation/types'
 
 export function CameraScreen({ navigation, route }: RootScreenProps<'Camera'>): JSX.Element {
-  const { catId } = route.params
+  const { catId, retakenPhotoId } = route.params
   const { device } = useServices()
-  const { cat, dayOneDate, today } = useCatTimeline(catId)
+  const { raiseToasts } = useOverlays()
   const permission = useCameraPermission()
   const openSettings = useAsyncAction(() => device.openAppSettings())
   const photoPicker = usePhotoPicker(pickedPhotos =>
     navigation.replace('PhotoImport', { catId, pickedPhotos })
   )
+
+  // Raised toasts lie over the viewfinder, where they cover no control.
+  useFocusEffect(raiseToasts)
 
   if (permission === 'denied') {
     const { title, message, action } = strings.camera.denied
@@ -50,8 +54,11 @@ export function CameraScreen({ navigation, route }: RootScreenProps<'Camera'>): 
 
   return (
     <Screen>
-      <ScreenHeader leading="close" title={cat.name} subtitle={formatPhotoDay(dayOneDate, today)} />
-      {permission === 'granted' && <AlignCamera catId={catId} />}
+      {permission === 'granted' ? (
+        <AlignCamera catId={catId} retakenPhotoId={retakenPhotoId} />
+      ) : (
+        <CameraHeader catId={catId} />
+      )}
     </Screen>
   )
 }

@@ -19,6 +19,10 @@ export interface CameraPreviewProps {
   facing: CameraFacing
   /** Side of the square preview, in points. */
   size: number
+  /** From 0 to 1, the camera's maximum. It applies to the capture too. */
+  zoom: number
+  /** Does nothing on a camera without a torch. */
+  isTorchOn: boolean
   onReady: () => void
   onError: (error: Error) => void
 }

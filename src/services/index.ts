@@ -8,6 +8,7 @@ import type { Logger } from './logger'
 import type { DirectoryPicker, Gallery, Printer, Sharing } from './outputs'
 import type { DatePicker, DocumentPicker, PhotoPicker } from './pickers'
 import type { RecordStorage } from './records'
+import type { Sounds } from './sounds'
 import type { VideoRecorder } from './video-recorder'
 
 /** Every device capability that the app uses. An entry point passes these to `App`. */
@@ -30,6 +31,7 @@ export interface Services {
   printer: Printer
   records: RecordStorage
   sharing: Sharing
+  sounds: Sounds
   /** Null where the phone cannot record a video. */
   videoRecorder: VideoRecorder | null
 }

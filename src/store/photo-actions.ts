@@ -20,7 +20,7 @@ type PhotoEdits = Partial<Omit<Photo, keyof PhotoReference>>
 export function addPhoto(
   context: AppContext,
   image: ImageFile,
-  details: Pick<Photo, 'catId' | 'takenAt' | 'sourceHash'>
+  details: Pick<Photo, 'catId' | 'takenAt' | 'sourceHash'> & { cameraZoom?: number }
 ): Promise<Photo> {
   const { services } = context
   return runTransaction(context, async ({ library }) => {
@@ -49,13 +49,14 @@ export function addPhoto(
 export async function addCapturedPhoto(
   context: AppContext,
   catId: string,
-  frame: ImageFile
+  frame: ImageFile,
+  cameraZoom: number = 0
 ): Promise<Photo> {
   const { services } = context
   const takenAt = getCurrentTimestamp(context)
   try {
     const square = await services.images.cropToSquare(frame.uri, MAX_CAPTURE_SIZE)
-    return await addPhoto(context, square, { catId, takenAt, sourceHash: null })
+    return await addPhoto(context, square, { catId, takenAt, sourceHash: null, cameraZoom })
   } finally {
     await discardFile(services, frame.uri)
   }

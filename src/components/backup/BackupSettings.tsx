@@ -12,6 +12,7 @@ import { strings } from '@/i18n/strings'
 
 import { useBackup } from './use-backup'
 import { useRestore } from './use-restore'
+import { GalleryCopyRow } from '../camera/GalleryCopyRow'
 import { ListGroup } from '../ui/ListGroup'
 import { ListRow } from '../ui/ListRow'
 
@@ -57,6 +58,7 @@ export function BackupSettings(): JSX.Element {
         title={strings.backup.restore.open}
         onPress={() => restore.run()}
       />
+      <GalleryCopyRow />
       <ListRow
         icon="trash-can-outline"
         title={recentlyDeleted.title}

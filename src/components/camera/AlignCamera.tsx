@@ -4,77 +4,97 @@ import { StyleSheet, View } from 'react-native'
 import { getOverlayPhoto } from '@/domain/library'
 import { useAppContext, useAppState } from '@/hooks/use-app-context'
 import { useLayoutSize } from '@/hooks/use-layout-size'
-import { useCatTimeline } from '@/hooks/use-records'
-import { formatPhotoDay } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
-import { createErrorLogger } from '@/services/logger'
-import { updateSettings } from '@/store/settings-actions'
-import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
+import { setViewPreferences } from '@/store/settings-actions'
+import { spacing } from '@/theme/tokens'
 
+import { CameraHeader } from './CameraHeader'
 import { OverlayControls } from './OverlayControls'
+import { OverlayHint } from './OverlayHint'
 import { ShutterRow } from './ShutterRow'
 import { useCameraSession } from './use-camera-session'
+import { useCameraZoom } from './use-camera-zoom'
 import { usePhotoCapture } from './use-photo-capture'
 import { Viewfinder } from './Viewfinder'
-import { AppText } from '../ui/AppText'
+import { ZoomControls } from './ZoomControls'
 import { ErrorState } from '../ui/ErrorState'
+import { IconButton } from '../ui/IconButton'
 
-/** The height of the hint and the overlay controls under the viewfinder. */
-const CONTROLS_HEIGHT = 108
+interface AlignCameraProps {
+  catId: string
+  /** The photo that the capture replaces. */
+  retakenPhotoId: string | undefined
+}
 
-export function AlignCamera({ catId }: { catId: string }): JSX.Element {
+export function AlignCamera({ catId, retakenPhotoId }: AlignCameraProps): JSX.Element {
   const context = useAppContext()
-  const { camera, logger } = context.services
-  const { cat, dayOneDate } = useCatTimeline(catId)
+  const { camera } = context.services
   // Fixed at mount, so that the new photo does not become the overlay while the screen closes.
-  const [overlayPhoto] = useState(() => getOverlayPhoto(context.store.getState().library, catId))
+  const [overlayPhoto] = useState(() =>
+    getOverlayPhoto(context.store.getState().library, catId, retakenPhotoId)
+  )
   const [opacity, setOpacity] = useState(useAppState(state => state.settings.overlayOpacity))
   const [isOverlayHidden, setIsOverlayHidden] = useState(false)
+  const [isTorchRequested, setIsTorchRequested] = useState(false)
   const session = useCameraSession()
+  const zoom = useCameraZoom(session.facing, overlayPhoto?.cameraZoom ?? 0)
   const stage = useLayoutSize()
+  const controls = useLayoutSize()
+  const isBackCamera = session.facing === 'back'
+  const isTorchOn = isTorchRequested && isBackCamera
 
-  const { cameraRef, capturePhoto, isCapturing } = usePhotoCapture(catId, () =>
-    session.restart(session.facing)
+  const { cameraRef, capturePhoto, isCapturing } = usePhotoCapture(
+    { catId, cameraZoom: isBackCamera ? zoom.value : 0, retakenPhotoId },
+    () => session.restart(session.facing)
   )
 
   if (session.status === 'failed') {
     const onRetry = (): void => session.restart('back')
-    return <ErrorState icon="camera-off-outline" {...strings.camera.failed} onRetry={onRetry} />
+    return (
+      <>
+        <CameraHeader catId={catId} />
+        <ErrorState icon="camera-off-outline" {...strings.camera.failed} onRetry={onRetry} />
+      </>
+    )
   }
 
-  const size = Math.floor(Math.min(stage.size.width, stage.size.height - CONTROLS_HEIGHT))
-  const hint = overlayPhoto
-    ? strings.camera.formatOverlayHint(cat.name, formatPhotoDay(dayOneDate, overlayPhoto.takenAt))
-    : strings.camera.formatFirstPhotoHint(cat.name)
+  const controlsHeight = controls.isMeasured ? controls.size.height : 0
+  const size = Math.floor(Math.min(stage.size.width, stage.size.height - controlsHeight))
+  const torchButton = (
+    <IconButton
+      variant={isTorchOn ? 'primary' : 'plain'}
+      icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
+      label={isTorchOn ? strings.camera.turnTorchOff : strings.camera.turnTorchOn}
+      onPress={() => setIsTorchRequested(!isTorchOn)}
+    />
+  )
   return (
     <>
+      <CameraHeader catId={catId} trailing={isBackCamera && torchButton} />
       <View onLayout={stage.onLayout} style={styles.stage}>
-        <Viewfinder
-          size={size}
-          overlayPhoto={overlayPhoto}
-          overlayOpacity={isOverlayHidden ? 0 : opacity}
-          isMirrored={session.facing === 'front'}
-        >
-          {session.status !== 'stopping' && (
-            <camera.Preview
-              ref={cameraRef}
-              facing={session.facing}
-              size={size}
-              onReady={session.onReady}
-              onError={session.onError}
-            />
-          )}
-        </Viewfinder>
-        <View style={styles.controls}>
-          <AppText
-            variant="detail"
-            color="onSurfaceVariant"
-            isCentered
-            numberOfLines={overlayPhoto ? 2 : 4}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        <View>
+          <Viewfinder
+            size={size}
+            overlayPhoto={overlayPhoto}
+            overlayOpacity={isOverlayHidden ? 0 : opacity}
+            isMirrored={!isBackCamera}
           >
-            {hint}
-          </AppText>
+            {session.status !== 'stopping' && (
+              <camera.Preview
+                ref={cameraRef}
+                facing={session.facing}
+                size={size}
+                zoom={zoom.value}
+                isTorchOn={isTorchOn}
+                onReady={session.onReady}
+                onError={session.onError}
+              />
+            )}
+          </Viewfinder>
+          <ZoomControls zoom={zoom} />
+        </View>
+        <View onLayout={controls.onLayout} style={styles.controls}>
+          <OverlayHint catId={catId} overlayPhoto={overlayPhoto} />
           {overlayPhoto && (
             <OverlayControls
               opacity={opacity}
@@ -84,21 +104,16 @@ export function AlignCamera({ catId }: { catId: string }): JSX.Element {
                 setOpacity(value)
                 setIsOverlayHidden(false)
               }}
-              onChangeEnd={overlayOpacity => {
-                updateSettings(context, { overlayOpacity }).catch(
-                  createErrorLogger(logger, 'saveOverlayOpacity')
-                )
-              }}
+              onChangeEnd={overlayOpacity => setViewPreferences(context, { overlayOpacity })}
             />
           )}
         </View>
       </View>
       <ShutterRow
-        latestPhoto={overlayPhoto}
         isReady={session.status === 'ready'}
         isCapturing={isCapturing}
         onCapture={capturePhoto}
-        onSwitchFacing={() => session.restart(session.facing === 'back' ? 'front' : 'back')}
+        onSwitchFacing={() => session.restart(isBackCamera ? 'front' : 'back')}
       />
     </>
   )
@@ -108,7 +123,6 @@ const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   controls: {
     alignSelf: 'stretch',
-    height: CONTROLS_HEIGHT,
     gap: spacing.sm,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,

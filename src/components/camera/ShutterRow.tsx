@@ -1,21 +1,48 @@
 import type { JSX } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
-import type { Photo } from '@/domain/schemas'
 import { strings } from '@/i18n/strings'
-import { THUMBNAIL_SIZE } from '@/rendering/rendition-files'
 import { paperColors } from '@/theme/colors'
-import { radii, spacing } from '@/theme/tokens'
+import { useTheme } from '@/theme/ThemeProvider'
+import { MAX_BAR_FONT_SCALE, radii, spacing } from '@/theme/tokens'
 
-import { PhotoImage } from '../photos/PhotoImage'
-import { IconButton } from '../ui/IconButton'
+import { useAttentionSound } from './use-attention-sound'
+import { AppText } from '../ui/AppText'
+import { Icon, type IconName } from '../ui/Icon'
 import { ScalingPressable } from '../ui/ScalingPressable'
 
 const SIDE_CONTROL_SIZE = 48
 const SHUTTER_SIZE = 80
 
+interface SideControlProps {
+  icon: IconName
+  caption: string
+  accessibilityLabel?: string
+  isDisabled?: boolean
+  onPress: () => void
+}
+
+function SideControl(props: SideControlProps): JSX.Element {
+  const { icon, caption, accessibilityLabel = caption, isDisabled, onPress } = props
+  const { surfaceVariant } = useTheme()
+  return (
+    <ScalingPressable
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.sideControl}
+    >
+      <View style={[styles.sideCircle, { backgroundColor: surfaceVariant }]}>
+        <Icon name={icon} />
+      </View>
+      <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {caption}
+      </AppText>
+    </ScalingPressable>
+  )
+}
+
 interface ShutterRowProps {
-  latestPhoto: Photo | undefined
   isReady: boolean
   isCapturing: boolean
   onCapture: () => void
@@ -23,14 +50,11 @@ interface ShutterRowProps {
 }
 
 export function ShutterRow(props: ShutterRowProps): JSX.Element {
-  const { latestPhoto, isReady, isCapturing, onCapture, onSwitchFacing } = props
+  const { isReady, isCapturing, onCapture, onSwitchFacing } = props
+  const playAttentionSound = useAttentionSound()
   return (
     <View style={styles.row}>
-      <View style={styles.thumbnailSlot}>
-        {latestPhoto && (
-          <PhotoImage photo={latestPhoto} size={THUMBNAIL_SIZE} style={styles.thumbnail} />
-        )}
-      </View>
+      <SideControl icon="bird" caption={strings.camera.attention} onPress={playAttentionSound} />
       <ScalingPressable
         aria-label={strings.camera.shutter}
         aria-busy={isCapturing}
@@ -42,11 +66,10 @@ export function ShutterRow(props: ShutterRowProps): JSX.Element {
           {isCapturing && <ActivityIndicator aria-hidden color={paperColors.ink} />}
         </View>
       </ScalingPressable>
-      <IconButton
-        variant="tonal"
+      <SideControl
         icon="camera-flip-outline"
-        label={strings.camera.switchFacing}
-        size={SIDE_CONTROL_SIZE}
+        caption={strings.camera.flip}
+        accessibilityLabel={strings.camera.switchFacing}
         isDisabled={isCapturing}
         onPress={onSwitchFacing}
       />
@@ -58,12 +81,17 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.xxxl,
+    justifyContent: 'space-evenly',
     paddingVertical: spacing.md,
   },
-  thumbnailSlot: { width: SIDE_CONTROL_SIZE, height: SIDE_CONTROL_SIZE },
-  thumbnail: { flex: 1, borderRadius: 10, borderWidth: 2, borderColor: paperColors.white },
+  sideControl: { width: 96, alignItems: 'center', gap: spacing.xs },
+  sideCircle: {
+    width: SIDE_CONTROL_SIZE,
+    height: SIDE_CONTROL_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
   shutterRing: {
     width: SHUTTER_SIZE,
     height: SHUTTER_SIZE,

@@ -1,16 +1,17 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
-import { useEffect, useRef, useState, type RefObject } from 'react'
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react'
 
 import { StorageFullError } from '@/domain/errors'
-import type { Photo } from '@/domain/schemas'
 import { useAppContext } from '@/hooks/use-app-context'
-import { useAsyncAction, useErrorReporter } from '@/hooks/use-async-action'
+import { useAsyncAction } from '@/hooks/use-async-action'
 import { useOverlays } from '@/hooks/use-overlays'
 import { strings } from '@/i18n/strings'
 import type { CameraHandle } from '@/services/camera'
 import type { ImageFile } from '@/services/images'
-import { addCapturedPhoto, rotatePhoto } from '@/store/photo-actions'
+import { saveCapture, type CaptureRequest, type SavedCapture } from '@/store/capture-actions'
 import { applyTimeout } from '@/utils/async'
+
+import { useCaptureFollowUp } from './use-capture-follow-up'
 
 const CAPTURE_TIMEOUT_MS = 15_000
 
@@ -21,15 +22,19 @@ interface PhotoCapture {
 }
 
 /** Takes one photo, saves it and leaves the screen. `onCameraFailure` should restart the camera. */
-export function usePhotoCapture(catId: string, onCameraFailure: () => void): PhotoCapture {
+export function usePhotoCapture(
+  request: CaptureRequest,
+  onCameraFailure: () => void
+): PhotoCapture {
   const context = useAppContext()
   const navigation = useNavigation()
   const { showToast } = useOverlays()
-  const reportError = useErrorReporter()
+  const startFollowUp = useCaptureFollowUp()
   const cameraRef = useRef<CameraHandle>(null)
-  const [isSaved, setIsSaved] = useState(false)
+  const [savedCapture, setSavedCapture] = useState<SavedCapture | null>(null)
+  const isSaved = savedCapture !== null
 
-  async function takeFrame(camera: CameraHandle): Promise<ImageFile | null> {
+  async function captureFrame(camera: CameraHandle): Promise<ImageFile | null> {
     try {
       return await applyTimeout(camera.takePicture(), CAPTURE_TIMEOUT_MS, 'takePicture')
     } catch (error) {
@@ -41,30 +46,23 @@ export function usePhotoCapture(catId: string, onCameraFailure: () => void): Pho
     }
   }
 
-  /** Phones turn a capture by their tilt, and a frame wider than high reveals that. */
-  function announcePhoto(photo: Photo, frame: ImageFile): void {
-    const onPress = (): void => void rotatePhoto(context, photo).catch(reportError)
-    const rotationOffer = {
-      detail: strings.camera.savedSideways,
-      action: { label: strings.camera.rotate, onPress },
-    }
-    showToast({ message: strings.camera.saved, ...(frame.width > frame.height && rotationOffer) })
-  }
-
   const capture = useAsyncAction(async () => {
     if (!cameraRef.current || isSaved) return
     context.services.haptics.play('impact')
-    const frame = await takeFrame(cameraRef.current)
-    if (!frame) return
-    announcePhoto(await addCapturedPhoto(context, catId, frame), frame)
-    setIsSaved(true)
+    const frame = await captureFrame(cameraRef.current)
+    if (frame) setSavedCapture(await saveCapture(context, frame, request))
   })
 
   // Unmounting the camera in the middle of a capture would lose the photo.
   usePreventRemove(capture.isRunning && !isSaved, () => undefined)
+
+  const leaveCamera = useEffectEvent((saved: SavedCapture) => {
+    navigation.goBack()
+    startFollowUp(saved)
+  })
   useEffect(() => {
-    if (isSaved) navigation.goBack()
-  }, [isSaved, navigation])
+    if (savedCapture) leaveCamera(savedCapture)
+  }, [savedCapture])
 
   return { cameraRef, capturePhoto: capture.run, isCapturing: capture.isRunning || isSaved }
 }

@@ -27,6 +27,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): JSX.Elem
   const [sheet, setSheet] = useState<SheetRequest | null>(null)
   const [requestedToast, setToast] = useState<ToastMessage | null>(null)
   const [areToastsSuspended, setAreToastsSuspended] = useState(false)
+  const [areToastsRaised, setAreToastsRaised] = useState(false)
   const toast = areToastsSuspended ? null : requestedToast
   const [sheetQueue] = useState(createSerialQueue)
 
@@ -55,14 +56,24 @@ export function OverlayProvider({ children }: { children: ReactNode }): JSX.Elem
     setAreToastsSuspended(true)
     return () => setAreToastsSuspended(false)
   }, [])
+  const raiseToasts = useCallback(() => {
+    setToast(null)
+    setAreToastsRaised(true)
+    return () => setAreToastsRaised(false)
+  }, [])
   const overlays = useMemo<Overlays>(
-    () => ({ showSheet, showToast: setToast, suspendToasts }),
-    [showSheet, suspendToasts]
+    () => ({ showSheet, showToast: setToast, suspendToasts, raiseToasts }),
+    [showSheet, suspendToasts, raiseToasts]
   )
 
+  const screenPlacement = areToastsRaised ? 'belowHeader' : 'bottom'
   // A sheet is a modal, so a toast has to render inside it to be seen.
   const toastView = toast && (
-    <Toast toast={toast} onHide={() => setToast(null)} placement={sheet ? 'top' : 'bottom'} />
+    <Toast
+      toast={toast}
+      onHide={() => setToast(null)}
+      placement={sheet ? 'top' : screenPlacement}
+    />
   )
   return (
     <OverlayContext value={overlays}>

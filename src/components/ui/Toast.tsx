@@ -13,22 +13,25 @@ import { Icon } from './Icon'
 
 /** Clears a tab bar with a floating button above it, and a screen's bottom buttons. */
 const BOTTOM_OFFSET = 152
+/** Clears a header with a subtitle, at its largest text size. */
+const HEADER_OFFSET = 68
 
 const TONE_ICONS = { success: 'check-circle', info: 'information', error: 'alert-circle' } as const
 
 interface ToastProps {
   toast: ToastMessage
-  placement: 'top' | 'bottom'
+  placement: 'top' | 'belowHeader' | 'bottom'
   onHide: () => void
 }
 
 export function Toast({ toast, placement, onHide }: ToastProps): JSX.Element {
   const insets = useSafeAreaInsets()
   const opacity = useSharedValue(0)
-  const offset =
-    placement === 'top'
-      ? { top: insets.top + spacing.sm }
-      : { bottom: insets.bottom + BOTTOM_OFFSET }
+  const offset = {
+    top: { top: insets.top + spacing.sm },
+    belowHeader: { top: insets.top + HEADER_OFFSET },
+    bottom: { bottom: insets.bottom + BOTTOM_OFFSET },
+  }[placement]
 
   useEffect(() => {
     opacity.set(withTiming(1, { duration: motion.transitionMs }))

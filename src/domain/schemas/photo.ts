@@ -49,6 +49,8 @@ export const photoSchema = recordSchema
     byteCount: z.int().positive(),
     contentHash: z.string(),
     sourceHash: z.string().nullable().default(null),
+    /** The back camera's zoom at the capture, from 0 to 1. */
+    cameraZoom: fractionSchema.default(0),
     /** Clockwise. */
     rotationDegrees: rotationSchema.default(0),
     alignment: alignmentSchema.nullable().default(null),

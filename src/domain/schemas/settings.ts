@@ -37,6 +37,7 @@ const restoreProgressSchema = z.object({
 export const settingsSchema = preferencesSchema.extend({
   /** When the store last reported a purchase that waits for approval. */
   purchasePendingAt: timestampSchema.nullable().default(null),
+  hasOfferedGalleryCopy: z.boolean().default(false),
   lastBackupAt: timestampSchema.nullable().default(null),
   /** By cat id, the `createdAt` of the latest photo whose alignment prompt was dismissed. */
   alignmentPromptDismissals: z.record(z.string(), timestampSchema).default({}),

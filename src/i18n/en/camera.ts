@@ -1,18 +1,61 @@
 export const camera = {
   shutter: 'Take photo',
   switchFacing: 'Switch camera',
+  flip: 'Flip',
+  attention: 'Look here',
+  soundFailed: 'The sound couldn’t be played',
+  turnTorchOn: 'Turn on the flashlight',
+  turnTorchOff: 'Turn off the flashlight',
+  zoom: {
+    label: 'Zoom',
+    inherited: 'Zoom as last time',
+    changed: 'Zoomed in',
+    formatReset: (status: string): string => `${status}, zoom out`,
+  },
   overlay: 'Last photo overlay',
   overlayOpacity: 'Overlay strength',
   hideOverlay: 'Hide overlay',
   showOverlay: 'Show overlay',
   formatPercent: (fraction: number): string => `${Math.round(fraction * 100)}%`,
-  formatOverlayHint: (name: string, dayCaption: string): string =>
-    `Line ${name} up with the photo from ${dayCaption}`,
+  unnamedCat: 'your cat',
+  formatOverlayHint: (name: string, dayNumber: number): string =>
+    `Line ${name} up with the photo from ${dayNumber < 1 ? 'before Day 1' : `Day ${dayNumber}`}`,
   formatFirstPhotoHint: (name: string): string =>
     `Put ${name}’s eyes in the rings. Next time, this photo will be your guide.`,
   saved: 'Photo saved',
   savedSideways: 'Sideways? Turn it upright.',
   rotate: 'Rotate',
+  retake: 'Retake',
+  retakeOutcomes: {
+    deleted: 'The first one is in Recently deleted.',
+    kept: 'The first one couldn’t be removed.',
+  },
+  galleryCopy: {
+    setting: {
+      title: 'Copy new photos to gallery',
+      detail: 'So your phone’s own backup has them',
+    },
+    offer: {
+      title: 'Copy new photos to your gallery?',
+      message:
+        'Your photo is saved in Purrlapse. With a copy in the gallery, your phone’s own backup has it too, and each new one. You can change this in Settings.',
+      confirmLabel: 'Copy new photos',
+      cancelLabel: 'No thanks',
+    },
+    denied: {
+      title: 'Purrlapse can’t add to your gallery',
+      message:
+        'Allow it to add photos in your phone’s settings, then turn on “Copy new photos to gallery” in Purrlapse’s Settings.',
+      confirmLabel: 'Open settings',
+    },
+    failure: {
+      message: 'Photo saved, but not copied to your gallery',
+      details: {
+        denied: 'Allow Purrlapse to add photos in your phone’s settings.',
+        failed: 'To try again, open it and choose Save to gallery.',
+      },
+    },
+  },
   denied: {
     title: 'The camera is turned off',
     message:

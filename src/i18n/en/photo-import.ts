@@ -1,7 +1,6 @@
 import { formatCount, formatNumber } from '../formats'
 
 export const photoImport = {
-  chip: 'Import',
   title: 'Import photos',
   insteadOfCamera: 'Import photos instead',
   pickerFailed: {

@@ -11,6 +11,7 @@ import {
   renderApp,
   restartApp,
 } from '../../../testing/app'
+import { openCamera } from '../../../testing/camera'
 import { listPhotoFileNames, readStoredRecords, seedCat } from '../../../testing/library'
 
 let services
@@ -23,19 +24,12 @@ afterEach(() => {
   jest.useRealTimers()
 })
 
-async function openCamera(photoDates = ['2025-03-05']) {
-  await seedCat(services, { photoDates })
-  await renderApp(services)
-  await openCat()
-  await pressControl(photoDates.length > 0 ? 'Camera' : 'Open the camera')
-}
-
 const queryOverlay = () => screen.queryByLabelText('Last photo overlay')
 const readPhotos = async () => (await readStoredRecords(services)).photos
 
 describe('overlay', () => {
   test('acceptance 2: the previous photo is overlaid at 40%, and 0 on the slider hides it', async () => {
-    await openCamera()
+    await openCamera(services)
     expect(queryOverlay()).toHaveStyle({ opacity: 0.4 })
 
     await adjustSlider('Overlay strength', 'decrement', 4)
@@ -44,14 +38,14 @@ describe('overlay', () => {
   })
 
   test('stops at 80%', async () => {
-    await openCamera()
+    await openCamera(services)
     await adjustSlider('Overlay strength', 'increment', 5)
 
     expect(queryOverlay()).toHaveStyle({ opacity: 0.8 })
   })
 
   test('keeps its opacity after a restart', async () => {
-    await openCamera()
+    await openCamera(services)
     await adjustSlider('Overlay strength', 'increment')
     await restartApp(services)
     await openCat()
@@ -61,27 +55,53 @@ describe('overlay', () => {
   })
 
   test('is hidden by the toggle', async () => {
-    await openCamera()
+    await openCamera(services)
     await pressControl('Hide overlay')
 
     expect(queryOverlay()).toBeNull()
   })
 
   test('is the latest photo by takenAt, not the last one added', async () => {
-    await openCamera(['2025-03-08', '2025-03-02'])
+    await openCamera(services, ['2025-03-08', '2025-03-02'])
 
     expect(screen.getByText('Line Miso up with the photo from Day 8')).toBeOnTheScreen()
   })
 
+  test('names a photo from before Day 1 in a whole sentence', async () => {
+    await openCamera(services, ['2025-02-20'])
+
+    expect(screen.getByText('Line Miso up with the photo from before Day 1')).toBeOnTheScreen()
+  })
+
+  test('leaves a 40-character name out of the hint', async () => {
+    const name = 'Sir Reginald Wigglesworth of Wolverhampt'
+    await seedCat(services, { name, photoDates: ['2025-03-05'] })
+    await renderApp(services)
+    await openCat(name)
+    await pressControl('Camera')
+
+    expect(screen.getByText('Line your cat up with the photo from Day 5')).toBeOnTheScreen()
+  })
+
+  test('keeps its opacity for the next visit on a full disk', async () => {
+    await openCamera(services)
+    services.disk.fault = 'full'
+    await adjustSlider('Overlay strength', 'increment')
+    await pressControl('Close')
+    await pressControl('Camera')
+
+    expect(queryOverlay()).toHaveStyle({ opacity: 0.5 })
+  })
+
   test('is replaced by a hint for the first photo', async () => {
-    await openCamera([])
+    await openCamera(services, [])
 
     expect(screen.getByText(/Put Miso’s eyes in the rings/)).toBeOnTheScreen()
     expect(queryOverlay()).toBeNull()
   })
 
-  test('reported case 6: is mirrored only over the mirrored front preview', async () => {
-    await openCamera([])
+  test('is mirrored only over the mirrored front preview', async () => {
+    await openCamera(services, [])
     await pressControl('Switch camera')
     await pressControl('Take photo')
     await pressControl('Camera')
@@ -98,7 +118,7 @@ describe('overlay', () => {
 describe('permission and start-up', () => {
   test('acceptance 3: a denied permission shows the explanation and the settings button', async () => {
     services.camera.permission = 'denied'
-    await openCamera()
+    await openCamera(services)
     await pressControl('Open settings')
 
     expect(screen.getByText('The camera is turned off')).toBeOnTheScreen()
@@ -107,14 +127,14 @@ describe('permission and start-up', () => {
 
   test('starts the camera after the first prompt is accepted', async () => {
     services.camera.permission = 'undetermined'
-    await openCamera()
+    await openCamera(services)
 
     expect(await screen.findByTestId('camera-preview')).toBeOnTheScreen()
   })
 
   test('starts the camera on return from Settings with the permission granted', async () => {
     services.camera.permission = 'denied'
-    await openCamera()
+    await openCamera(services)
 
     services.camera.permission = 'granted'
     await act(async () => services.device.setForeground(true))
@@ -124,7 +144,7 @@ describe('permission and start-up', () => {
 
   test('retries a camera that failed to start', async () => {
     services.camera.startMode = 'fail'
-    await openCamera()
+    await openCamera(services)
     await screen.findByText('The camera didn’t start')
 
     services.camera.startMode = 'ok'
@@ -135,7 +155,7 @@ describe('permission and start-up', () => {
 
   test('disables the shutter until the camera is ready', async () => {
     services.camera.startMode = 'hang'
-    await openCamera()
+    await openCamera(services)
 
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled()
   })
@@ -143,14 +163,14 @@ describe('permission and start-up', () => {
 
 describe('capture', () => {
   test('acceptance 4: a photo on 10 March reads "Day 10" for a start date of 1 March', async () => {
-    await openCamera([])
+    await openCamera(services, [])
     await pressControl('Take photo')
 
     expect(await screen.findByRole('button', { name: 'Day 10, March 10, 2025' })).toBeOnTheScreen()
   })
 
   test('saves one photo for a double tap', async () => {
-    await openCamera([])
+    await openCamera(services, [])
     const shutter = screen.getByRole('button', { name: 'Take photo' })
 
     fireEvent.press(shutter)
@@ -161,7 +181,7 @@ describe('capture', () => {
   })
 
   test('plays a haptic', async () => {
-    await openCamera()
+    await openCamera(services)
     await pressControl('Take photo')
 
     expect(services.haptics.playedEffects).toEqual(['impact'])
@@ -170,7 +190,7 @@ describe('capture', () => {
   test('stays open, and saves the photo, when Close is pressed during a capture', async () => {
     let deliverFrame
     services.camera.createFrame = () => new Promise(resolve => (deliverFrame = resolve))
-    await openCamera([])
+    await openCamera(services, [])
     await pressControl('Take photo')
     await pressControl('Close')
     expect(screen.getByTestId('camera-preview')).toBeOnTheScreen()
@@ -182,7 +202,7 @@ describe('capture', () => {
 
   test('offers Rotate for a frame that is wider than high', async () => {
     services.camera.createFrame = () => createSolidFrame(0, { width: 64, height: 48 })
-    await openCamera([])
+    await openCamera(services, [])
     await pressControl('Take photo')
     await pressControl('Rotate')
 
@@ -190,7 +210,7 @@ describe('capture', () => {
   })
 
   test('does not offer Rotate for an upright frame', async () => {
-    await openCamera([])
+    await openCamera(services, [])
     await pressControl('Take photo')
     await screen.findByText('Photo saved')
 
@@ -198,7 +218,7 @@ describe('capture', () => {
   })
 
   test.each(DISK_FAULTS)('reports %s as "Not enough storage" and keeps nothing', async fault => {
-    await openCamera([])
+    await openCamera(services, [])
     services.disk.fault = fault
     await pressControl('Take photo')
 
@@ -210,7 +230,7 @@ describe('capture', () => {
 
   test('reports a capture that never settles', async () => {
     services.camera.captureMode = 'hang'
-    await openCamera()
+    await openCamera(services)
     await flushAsyncWork(50)
     jest.useFakeTimers()
 

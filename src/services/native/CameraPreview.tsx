@@ -34,6 +34,8 @@ export function CameraPreview({
   ref,
   facing,
   size,
+  zoom,
+  isTorchOn,
   onReady,
   onError,
 }: CameraPreviewProps): ReactElement {
@@ -47,6 +49,8 @@ export function CameraPreview({
         ref={cameraViewRef}
         style={[styles.frame, { top: (size - frameHeight) / 2, width: size, height: frameHeight }]}
         facing={facing}
+        zoom={zoom}
+        enableTorch={isTorchOn}
         ratio="4:3"
         // Unmounting during the shutter animation can leave an Android window white.
         animateShutter={false}

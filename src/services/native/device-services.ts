@@ -17,6 +17,7 @@ import { photoPicker } from './photo-picker'
 import { printer } from './printer'
 import { recordStorage } from './records'
 import { createSharing } from './sharing'
+import { createSounds } from './sounds'
 import { createVideoRecorder } from './video-recorder'
 
 /** Every native service except billing. This module never imports expo-iap, which Expo Go lacks. */
@@ -40,6 +41,7 @@ export function createDeviceServices(): Omit<Services, 'billing'> {
     printer,
     records: recordStorage,
     sharing: createSharing(),
+    sounds: createSounds(),
     videoRecorder: createVideoRecorder(),
   }
 }

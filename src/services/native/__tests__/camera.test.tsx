@@ -22,9 +22,9 @@ jest.mock('expo-camera', () => ({
 
 const PREVIEW_SIZE = 360
 
-function renderPreview() {
+function renderPreview(settings = {}) {
   const props = { ref: createRef(), onReady: jest.fn(), onError: jest.fn() }
-  render(<camera.Preview {...props} facing="back" size={PREVIEW_SIZE} />)
+  render(<camera.Preview {...props} {...settings} facing="back" size={PREVIEW_SIZE} />)
   const cameraViewProps = screen.UNSAFE_getByType(CameraView).props
   return { ...props, handle: props.ref.current, cameraViewProps }
 }
@@ -73,6 +73,11 @@ describe('preview', () => {
 
   it('requests a 4:3 frame from Android', () => {
     expect(renderPreview().cameraViewProps.ratio).toBe('4:3')
+  })
+
+  it('passes on the zoom and the torch', () => {
+    const { cameraViewProps } = renderPreview({ zoom: 0.3, isTorchOn: true })
+    expect(cameraViewProps).toMatchObject({ zoom: 0.3, enableTorch: true })
   })
 
   it('disables the shutter animation', () => {
