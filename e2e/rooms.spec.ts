@@ -138,7 +138,7 @@ test('finds the habits in the sample room', async ({ app, page }) => {
 test('fits years of logs and the longest names on the smallest phone', async ({ app, page }) => {
   const name = 'Miso, Duchess of the Windowsill the Third'.slice(0, 40)
   await app.seedLibrary({ cats: [{ name, generatedLogCount: 4000 }] })
-  await page.setViewportSize({ width: 320, height: 568 })
+  await app.setSmallestLayout()
   await openMapTab(page)
   await getButton(page, /^Our home,/).click()
   await getButton(page, 'Edit room').click()

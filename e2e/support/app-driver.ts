@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs'
 import path from 'node:path'
 
 import { listPhotoPaths } from './photos'
-import { OUTPUT_DIRECTORY, saveScreen, setPhoneLayout } from './screens'
+import { OUTPUT_DIRECTORY, saveScreen, setPhoneLayout, SMALLEST_LAYOUT } from './screens'
 import type { LibrarySeed, SeedResult } from '../../dev/browser/seed-library'
 import type { Faults } from '../../dev/faults'
 
@@ -40,6 +40,10 @@ export class AppDriver {
   /** Saves `e2e/output/screens/<name>-{light,dark}.png`, and checks both with axe. */
   async saveScreen(name: string): Promise<void> {
     await saveScreen(this.page, this.devTools, name)
+  }
+
+  async setSmallestLayout(): Promise<void> {
+    await setPhoneLayout(this.page, this.devTools, SMALLEST_LAYOUT)
   }
 
   async setFaults(faults: Partial<Faults>): Promise<void> {

@@ -8,8 +8,9 @@ import { scaleText, waitUntilSettled } from './page-scripts'
 export const OUTPUT_DIRECTORY = path.join(__dirname, '../output')
 
 const DEFAULT_LAYOUT = { ...PHONE_CONTEXT_OPTIONS.viewport, insets: { top: 47, bottom: 34 } }
+export const SMALLEST_LAYOUT = { width: 320, height: 568, insets: { top: 20, bottom: 0 } }
 const VARIANT_LAYOUTS = [
-  { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+  SMALLEST_LAYOUT,
   { width: 430, height: 932, insets: { top: 59, bottom: 34 } },
 ]
 
