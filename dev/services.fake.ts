@@ -7,6 +7,7 @@ import { FakeClock, FakeDevice, FakeHaptics } from './device.fake'
 import { FakeDisk } from './disk.fake'
 import { FakeFileStorage } from './files.fake'
 import { FakeFontLoader } from './fonts.fake'
+import { fakeImageCodec } from './image-codec.fake'
 import { FakeImageProcessor } from './images.fake'
 import { FakeLogger } from './logger.fake'
 import { FakeDirectoryPicker, FakeGallery, FakeSharing } from './outputs.fake'
@@ -59,6 +60,7 @@ export function createFakeServices(): FakeServices {
     fonts: new FakeFontLoader(),
     gallery: new FakeGallery(files),
     haptics: new FakeHaptics(),
+    imageCodec: fakeImageCodec,
     images: new FakeImageProcessor(files),
     logger: new FakeLogger(clock),
     photoPicker: new FakePhotoPicker(files),

@@ -7,6 +7,7 @@ import { DateInput } from './DateInput'
 import { BrowserClock, BrowserDevice } from './device'
 import { BrowserFileStorage } from './files'
 import { fontLoader } from './fonts'
+import { imageCodec } from './image-codec'
 import { BrowserImageProcessor } from './images'
 import { createOutputs } from './outputs'
 import { createDocumentPicker, createPhotoPicker } from './pickers'
@@ -37,6 +38,7 @@ export async function createBrowserServices(): Promise<BrowserServices> {
     files,
     fonts: fontLoader,
     haptics: new FakeHaptics(),
+    imageCodec,
     images: new BrowserImageProcessor(files),
     logger: createFileLogger(files, clock),
     photoPicker: createPhotoPicker(files),

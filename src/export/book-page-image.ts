@@ -1,4 +1,4 @@
-import { ClipOp, ImageFormat, Skia, type SkSurface } from '@shopify/react-native-skia'
+import { ClipOp, Skia, type SkSurface } from '@shopify/react-native-skia'
 
 import { UnreadableBookPhotoError } from '@/domain/errors'
 import { drawBookPage } from '@/rendering/book'
@@ -8,12 +8,13 @@ import { listPagePhotos, type BookPage } from '@/rendering/book-pages'
 import type { DrawFunction } from '@/rendering/offscreen'
 import type { ImageSources } from '@/rendering/photo-image'
 import type { FontSet } from '@/services/fonts'
+import type { ImageCodec } from '@/services/image-codec'
 import { throwIfCancelled, yieldToEventLoop } from '@/utils/async'
 
-/** A4 at 240 dpi. */
-const PAGE_WIDTH = 1985
+/** Just over 240 dpi on A4. */
+const PAGE_WIDTH = 2000
 const PAGE_HEIGHT = getPageHeight(PAGE_WIDTH)
-const STRIP_HEIGHT = 360
+const STRIP_HEIGHT = 180
 const JPEG_QUALITIES = [86, 75, 60, 40, 20]
 
 /** Rasterizing blocks the JavaScript thread, so this draws one horizontal strip per task. */
@@ -24,31 +25,38 @@ async function drawInStrips(
 ): Promise<void> {
   const canvas = surface.getCanvas()
   for (let y = 0; y < PAGE_HEIGHT; y += STRIP_HEIGHT) {
+    await yieldToEventLoop()
+    throwIfCancelled(signal)
     canvas.save()
     canvas.clipRect(Skia.XYWHRect(0, y, PAGE_WIDTH, STRIP_HEIGHT), ClipOp.Intersect, false)
     draw(canvas)
     canvas.restore()
-    await yieldToEventLoop()
-    throwIfCancelled(signal)
   }
+  await yieldToEventLoop()
 }
 
 /** Encodes at the highest quality that fits `maxLength` characters, or else at the lowest. */
-function encodeBase64Jpeg(surface: SkSurface, maxLength: number): string {
+async function encodeWithinLength(
+  codec: ImageCodec,
+  surface: SkSurface,
+  maxLength: number
+): Promise<string> {
   const image = surface.makeImageSnapshot()
-  let base64: string | null = null
-  for (const quality of JPEG_QUALITIES) {
-    base64 = image.encodeToBase64(ImageFormat.JPEG, quality)
-    if (base64 === null || base64.length <= maxLength) break
+  try {
+    let base64 = ''
+    for (const quality of JPEG_QUALITIES) {
+      base64 = await codec.encodeBase64Jpeg(image, quality)
+      if (base64.length <= maxLength) break
+    }
+    return base64
+  } finally {
+    image.dispose()
   }
-  image.dispose()
-  if (base64 === null) throw new Error(`JPEG encoding failed: width=${PAGE_WIDTH}`)
-  return base64
 }
 
 /** Returns `page` at print resolution as a base64 JPEG of at most `maxLength` characters. */
 export async function renderPageImage(
-  resources: ImageSources & { fonts: FontSet },
+  resources: Required<ImageSources> & { fonts: FontSet },
   page: BookPage,
   maxLength: number,
   signal: AbortSignal
@@ -61,7 +69,7 @@ export async function renderPageImage(
     if (unreadablePhoto) throw new UnreadableBookPhotoError(unreadablePhoto)
     const options = { page, images, width: PAGE_WIDTH }
     await drawInStrips(surface, canvas => drawBookPage(canvas, resources.fonts, options), signal)
-    return encodeBase64Jpeg(surface, maxLength)
+    return await encodeWithinLength(resources.imageCodec, surface, maxLength)
   } finally {
     surface?.dispose()
     disposePageImages(images)

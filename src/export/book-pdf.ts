@@ -31,8 +31,11 @@ interface ExportResources {
 const BASE64_LENGTH_PER_BYTE = 4 / 3
 /** The page images' share of a 35 MB PDF. */
 const MAX_BOOK_BASE64_LENGTH = 34e6 * BASE64_LENGTH_PER_BYTE
-/** Android prints blank pages past about 11 MB of JPEG in one HTML document. */
-const MAX_BATCH_BASE64_LENGTH = 6e6 * BASE64_LENGTH_PER_BYTE
+/**
+ * Android prints blank pages past about 11 MB of JPEG in one HTML document. Passing and parsing a
+ * batch blocks the JavaScript thread, which sets the lower limit.
+ */
+const MAX_BATCH_BASE64_LENGTH = 2e6 * BASE64_LENGTH_PER_BYTE
 const WRITE_CHUNK_BYTE_COUNT = 2 ** 20
 
 function listExportedPages(content: BookContent): BookPage[] {
@@ -81,6 +84,7 @@ export async function exportBookPdf(
 
   const merger = await createPdfMerger(content.title)
   const pageResources = {
+    imageCodec: services.imageCodec,
     files: services.files,
     fonts,
     renditions,

@@ -3,6 +3,7 @@ import { ImageFormat, Skia, type SkCanvas, type SkImage } from '@shopify/react-n
 import { UnreadableImageError } from '@/domain/errors'
 import type { Size } from '@/domain/geometry'
 import type { FileStorage } from '@/services/files'
+import type { ImageCodec } from '@/services/image-codec'
 
 import { createSrgbFilter, parseWideGamutJpeg } from './color-profile'
 
@@ -62,14 +63,23 @@ function convertToSrgb(image: SkImage, matrix: number[][]): SkImage {
   }
 }
 
-/** Decodes the image at `uri` at full size, a JPEG in sRGB. The caller disposes it. */
-export async function loadImage(files: FileStorage, uri: string): Promise<SkImage> {
+/**
+ * Decodes the image at `uri` at full size, a JPEG in sRGB. The caller disposes it. Without `codec`,
+ * Skia decodes it on the calling thread when it is first drawn.
+ */
+export async function loadImage(
+  files: FileStorage,
+  uri: string,
+  codec?: ImageCodec
+): Promise<SkImage> {
   const bytes = await files.readBytes(uri).catch((cause: unknown) => {
     throw new UnreadableImageError(`image read failed: uri=${uri}`, { cause })
   })
   const wideGamutJpeg = parseWideGamutJpeg(bytes)
-  const data = Skia.Data.fromBytes(wideGamutJpeg?.untaggedBytes ?? bytes)
-  const image = Skia.Image.MakeImageFromEncoded(data)
+  const encodedBytes = wideGamutJpeg?.untaggedBytes ?? bytes
+  const image = codec
+    ? await codec.decodeJpeg(encodedBytes)
+    : Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(encodedBytes))
   if (!image) {
     throw new UnreadableImageError(`image decoding failed: uri=${uri} byteCount=${bytes.length}`)
   }

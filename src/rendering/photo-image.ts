@@ -3,6 +3,7 @@ import type { SkImage } from '@shopify/react-native-skia'
 import { UnreadableImageError } from '@/domain/errors'
 import type { Photo } from '@/domain/schemas'
 import type { FileStorage } from '@/services/files'
+import type { ImageCodec } from '@/services/image-codec'
 import { getPhotoUri } from '@/storage/photo-files'
 
 import { loadImage } from './offscreen'
@@ -11,6 +12,8 @@ import type { RenditionCache } from './rendition-cache'
 export interface ImageSources {
   files: FileStorage
   renditions: RenditionCache
+  /** See `loadImage`. */
+  imageCodec?: ImageCodec
 }
 
 /**
@@ -18,17 +21,17 @@ export interface ImageSources {
  * `squareSize` pixels. The caller disposes it. Rejects with `UnreadableImageError`.
  */
 export async function loadPhotoImage(
-  { files, renditions }: ImageSources,
+  { files, renditions, imageCodec }: ImageSources,
   photo: Photo,
   squareSize: number,
   signal: AbortSignal
 ): Promise<SkImage> {
   const uri = await renditions.loadRendition(photo, squareSize, signal)
   try {
-    return await loadImage(files, uri)
+    return await loadImage(files, uri, imageCodec)
   } catch (error) {
     // The stored photo can be readable when its rendition is damaged or purged.
     if (!(error instanceof UnreadableImageError)) throw error
-    return loadImage(files, getPhotoUri(files, photo.id))
+    return loadImage(files, getPhotoUri(files, photo.id), imageCodec)
   }
 }

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { BookFields } from '@/components/books/BookFields'
 import { FreeExportNotice, PhotoNotice } from '@/components/books/BookNotices'
-import { BookPager, PagePosition } from '@/components/books/BookPager'
+import { BookPager, formatCurrentPage } from '@/components/books/BookPager'
 import { ThemeSwatches } from '@/components/books/ThemeSwatches'
 import { useBookContent } from '@/components/books/use-book-content'
 import { useBookDeletion } from '@/components/books/use-book-deletion'
@@ -24,7 +24,7 @@ import { useTheme } from '@/theme/ThemeProvider'
 import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
 /** A preview page's width divided by the window's height. */
-const PAGE_WIDTH_FRACTION = 0.21
+const PAGE_WIDTH_FRACTION = 0.195
 
 export function BookBuilderScreen({
   navigation,
@@ -54,6 +54,7 @@ export function BookBuilderScreen({
     <Screen>
       <ScreenHeader
         title={builderStrings.heading}
+        subtitle={formatCurrentPage({ content, pageIndex })}
         trailing={
           isStored && (
             <IconButton
@@ -74,7 +75,6 @@ export function BookBuilderScreen({
             onIndexChange={setRequestedPageIndex}
             onPagePress={index => navigation.navigate('BookPreview', { book, pageIndex: index })}
           />
-          <PagePosition content={content} pageIndex={pageIndex} variant="caption" />
           <ThemeSwatches value={book.theme} onChange={changeTheme} />
         </View>
         <View style={styles.form}>

@@ -1,8 +1,9 @@
 import { useState, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { BookPager, PagePosition } from '@/components/books/BookPager'
+import { BookPager, formatCurrentPage } from '@/components/books/BookPager'
 import { useBookContent } from '@/components/books/use-book-content'
+import { AppText } from '@/components/ui/AppText'
 import { IconButton } from '@/components/ui/IconButton'
 import { MeasuredView } from '@/components/ui/MeasuredView'
 import { Screen } from '@/components/ui/Screen'
@@ -46,7 +47,9 @@ export function BookPreviewScreen({ route }: RootScreenProps<'BookPreview'>): JS
           isDisabled={pageIndex === 0}
           onPress={() => setPageIndex(pageIndex - 1)}
         />
-        <PagePosition content={content} pageIndex={pageIndex} variant="detail" />
+        <AppText variant="detail" color="onSurfaceVariant" isCentered style={styles.position}>
+          {formatCurrentPage({ content, pageIndex })}
+        </AppText>
         <IconButton
           icon="chevron-right"
           variant="tonal"
@@ -61,6 +64,7 @@ export function BookPreviewScreen({ route }: RootScreenProps<'BookPreview'>): JS
 
 const styles = StyleSheet.create({
   pages: { justifyContent: 'center' },
+  position: { flexShrink: 1 },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

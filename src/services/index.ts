@@ -3,6 +3,7 @@ import type { Camera } from './camera'
 import type { Clock, Device, Haptics } from './device'
 import type { FileStorage } from './files'
 import type { FontLoader } from './fonts'
+import type { ImageCodec } from './image-codec'
 import type { ImageProcessor } from './images'
 import type { Logger } from './logger'
 import type { DirectoryPicker, Gallery, Printer, Sharing } from './outputs'
@@ -25,6 +26,7 @@ export interface Services {
   fonts: FontLoader
   gallery: Gallery
   haptics: Haptics
+  imageCodec: ImageCodec
   images: ImageProcessor
   logger: Logger
   photoPicker: PhotoPicker

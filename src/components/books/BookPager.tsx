@@ -1,5 +1,4 @@
 import type { JSX } from 'react'
-import { StyleSheet } from 'react-native'
 
 import { joinDetails } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
@@ -8,7 +7,6 @@ import { countBookPages, getBookPage, getPageKind, type BookContent } from '@/re
 import { spacing } from '@/theme/tokens'
 
 import { BookPageImage } from './BookPageImage'
-import { AppText } from '../ui/AppText'
 import { Pager } from '../ui/Pager'
 import { ScalingPressable } from '../ui/ScalingPressable'
 
@@ -68,15 +66,7 @@ export function BookPager(props: BookPagerProps): JSX.Element {
   )
 }
 
-/** Reads "Cover · 1 of 4". */
-export function PagePosition(props: CurrentPage & { variant: 'caption' | 'detail' }): JSX.Element {
-  return (
-    <AppText variant={props.variant} color="onSurfaceVariant" isCentered style={styles.position}>
-      {joinDetails(formatPageName(props), formatPosition(props))}
-    </AppText>
-  )
+/** Formats "Cover · 1 of 4". */
+export function formatCurrentPage(page: CurrentPage): string {
+  return joinDetails(formatPageName(page), formatPosition(page))
 }
-
-const styles = StyleSheet.create({
-  position: { flexShrink: 1 },
-})

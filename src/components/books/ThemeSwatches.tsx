@@ -47,7 +47,7 @@ export function ThemeSwatches({ value, onChange }: ThemeSwatchesProps): JSX.Elem
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xs, marginTop: spacing.xs },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xs },
   ring: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

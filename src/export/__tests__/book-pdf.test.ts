@@ -95,8 +95,8 @@ test('deletes the intermediate PDFs', async () => {
 })
 
 test('lowers the JPEG quality until a page fits its share of the size limit', async () => {
-  const { files, jpegEncoder } = services
-  const resources = { ...(await restartStore(services)), files, jpegEncoder }
+  const { files, imageCodec } = services
+  const resources = { ...(await restartStore(services)), files, imageCodec }
   const page = getBookPage(createBookContent([]), 0)
   const maxLength = (await renderPageImage(resources, page, Infinity, controller.signal)).length - 1
 

@@ -12,6 +12,7 @@ import { createFileStorage } from './files'
 import { fontLoader } from './fonts'
 import { gallery } from './gallery'
 import { createHaptics } from './haptics'
+import { createImageCodec } from './image-codec'
 import { createImageProcessor } from './images'
 import { photoPicker } from './photo-picker'
 import { printer } from './printer'
@@ -35,6 +36,7 @@ export function createDeviceServices(): Omit<Services, 'billing'> {
     fonts: fontLoader,
     gallery,
     haptics: createHaptics(logger),
+    imageCodec: createImageCodec(),
     images: createImageProcessor(),
     logger,
     photoPicker,
