@@ -8,6 +8,7 @@ import {
   restoreArchive,
   startFullLibrary,
 } from '../../../testing/backup'
+import { createEntry } from '../../../testing/entries'
 import { createBook, createId, seedPhoto, restartStore } from '../../../testing/library'
 import { FAULTS, runWithEachFault } from '../../../testing/write-faults'
 import { dismissAlignmentPrompt, saveAlignment } from '../alignment-actions'
@@ -20,6 +21,7 @@ import {
   purgeOverduePhotos,
   undeletePhotos,
 } from '../deleted-photo-actions'
+import { addEntry, deleteEntry, undeleteEntry, updateEntry } from '../entry-actions'
 import { importPhotos } from '../import-actions'
 import { addRoamLog, deleteRoamLog, repeatRoamLog, updateRoamLog } from '../log-actions'
 import { assignOrphanPhotos, loadOrphanPhotos } from '../orphan-actions'
@@ -38,6 +40,7 @@ const ALIGNMENT = {
   ],
   isScaleMatched: true,
 }
+const NOTE_CONTENT = { kind: 'note', occurredAt: TIMESTAMP, note: 'Slept in the sink' }
 const LOG_INPUT = { loggedAt: TIMESTAMP, note: 'On the sofa' }
 
 function createCacheImage({ files }, colorIndex) {
@@ -72,6 +75,11 @@ const ATOMIC_OPERATIONS = {
     const { photos } = await loadOrphanPhotos(context, createTaskOptions())
     await assignOrphanPhotos(context, photos, cat.id)
   },
+  'add an entry': ({ context, cat }) => addEntry(context, cat.id, NOTE_CONTENT),
+  'edit an entry': ({ context, entry }) =>
+    updateEntry(context, entry, { ...NOTE_CONTENT, note: 'Woke up' }),
+  'delete an entry': ({ context, entry }) => deleteEntry(context, entry.id),
+  'undelete an entry': ({ context, deletedEntry }) => undeleteEntry(context, deletedEntry),
   'add a book': ({ context, newBook }) => saveBook(context, newBook, {}),
   'edit a book': ({ context, book }) => saveBook(context, book, { title: 'Spring' }),
   'delete a book': ({ context, book }) => deleteBook(context, book.id),
@@ -112,6 +120,8 @@ let otherArchive
 
 beforeAll(async () => {
   fixture = await startFullLibrary()
+  fixture.entry = await addEntry(fixture.context, fixture.cat.id, NOTE_CONTENT)
+  fixture.deletedEntry = createEntry({ catId: fixture.cat.id })
   fixture.newBook = createBook(fixture.photos)
   const { services, cat } = fixture
   fixture.deletedPhoto = await seedPhoto(services, {
