@@ -81,6 +81,12 @@ describe('with two faces and a blank photo', () => {
     expect(screen.queryByText('1 needs your help')).toBeNull()
   })
 
+  test('opens the video without the photo that needs help', async () => {
+    await pressControl('Make a video')
+
+    expect(await screen.findByText(/^2 photos fill/)).toBeOnTheScreen()
+  })
+
   test('leaves a prompt for the photo that needs help', async () => {
     await pressControl('Done')
 
