@@ -9,15 +9,12 @@ interface LayoutSize {
   onLayout: (event: LayoutChangeEvent) => void
 }
 
-/**
- * Measures the view that gets `onLayout`. Until then it estimates the window's width, and its
- * height less `reservedHeight`, so that the first frame is already close.
- */
-export function useLayoutSize(reservedHeight: number = 0): LayoutSize {
+/** Measures the view that gets `onLayout`. Until then, `size` is the window's. */
+export function useLayoutSize(): LayoutSize {
   const { width, height } = useWindowDimensions()
   const [measuredSize, setMeasuredSize] = useState<Size | null>(null)
   return {
-    size: measuredSize ?? { width, height: Math.max(height - reservedHeight, 0) },
+    size: measuredSize ?? { width, height },
     isMeasured: measuredSize !== null,
     onLayout: ({ nativeEvent: { layout } }) => {
       // A screen that another one covers can report an empty layout.
