@@ -19,7 +19,7 @@ const PLAIN_FORMS: Record<string, string> = {
 const PLAIN_FORM_PATTERN = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g')
 
 /** Removes the differences of case and accents. */
-export function foldText(text: string): string {
+function foldText(text: string): string {
   // Most text needs no `normalize`, which Hermes passes to the platform.
   if (ASCII_PATTERN.test(text)) return text.toLowerCase()
   return text

@@ -1,7 +1,7 @@
 import { GRAMS_PER_UNIT, OUNCES_PER_POUND, type Weight } from './weight'
 
-export const MIN_WEIGHT_GRAMS = 30
-export const MAX_WEIGHT_GRAMS = 20_000
+const MIN_WEIGHT_GRAMS = 30
+const MAX_WEIGHT_GRAMS = 20_000
 export const WEIGHT_FIELD_UNITS = ['kg', 'g', 'lb'] as const
 
 export interface WeightInput {
