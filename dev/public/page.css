@@ -103,6 +103,12 @@ canvas {
   filter: opacity(1);
 }
 
+/* A field's frame shows its focus, as it does on a phone. */
+input:not([type^='date']),
+textarea {
+  outline: none;
+}
+
 /* A multiline field grows with its text, as it does on a phone. */
 textarea {
   field-sizing: content;

@@ -1,5 +1,6 @@
 import { set } from 'date-fns/set'
 import { subDays } from 'date-fns/subDays'
+import { subMonths } from 'date-fns/subMonths'
 
 import { catSchema, type Book, type Cat } from '@/domain/schemas'
 import { createCalendarDate, createTimestamp } from '@/domain/timestamps'
@@ -17,6 +18,8 @@ export interface CatProfile {
   photoDayNumbers: number[]
   captionsByDayNumber: Record<number, string>
   favoriteDayNumbers: number[]
+  /** This day's photo moves to today's day of an earlier month, so the cat list has a memory. */
+  memory?: { dayNumber: number; monthCount: number }
   /** Growth rises linearly with the day number, from 0 in the first photo to this in the last. */
   finalGrowth: number
   /** Each later photo adds 1. Seeds are unique across cats, because they also set the photo ids. */
@@ -52,6 +55,7 @@ export const MISO: CatProfile = {
     314: 'Not so tiny anymore',
   },
   favoriteDayNumbers: [38, 59, 122, 314],
+  memory: { dayNumber: 220, monthCount: 3 },
   finalGrowth: 1,
   firstSeed: 9,
 }
@@ -104,7 +108,10 @@ export function listPhotoPlans(profile: CatProfile, now: Date): PhotoPlan[] {
     return {
       id: createSampleId('photo', seed),
       catId: profile.id,
-      takenAt: getSampleTimestamp(profile, now, dayNumber, PHOTO_HOUR),
+      takenAt:
+        dayNumber === profile.memory?.dayNumber
+          ? createTimestamp(subMonths(now, profile.memory.monthCount))
+          : getSampleTimestamp(profile, now, dayNumber, PHOTO_HOUR),
       caption: profile.captionsByDayNumber[dayNumber] ?? null,
       isFavorite: profile.favoriteDayNumbers.includes(dayNumber),
       pose: { ...createKittenPose(seed, growth), coat: profile.coat },

@@ -43,8 +43,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.control - 2,
     paddingLeft: spacing.lg,
     fontSize: typography.body.fontSize,
-    // The frame shows focus.
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 })
