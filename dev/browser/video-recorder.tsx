@@ -1,54 +1,59 @@
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia'
+import { AlphaType, ColorType, Skia, type SkSurface } from '@shopify/react-native-skia'
 import { BufferTarget, CanvasSource, Mp4OutputFormat, Output } from 'mediabunny'
 import { useImperativeHandle, useRef, type JSX } from 'react'
 
+import type { Size } from '@/domain/geometry'
 import type { FileStorage } from '@/services/files'
-import type { RecorderViewProps, RecordingRequest, VideoRecorder } from '@/services/video-recorder'
+import type {
+  DrawFrame,
+  RecorderViewProps,
+  RecordingRequest,
+  VideoRecorder,
+} from '@/services/video-recorder'
 import { throwIfCancelled, yieldToEventLoop } from '@/utils/async'
 
 const PIXEL_FORMAT = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul }
 
-/** Draws each frame with Skia, copies it to `canvas`, and calls `captureFrame`. */
-async function drawFrames(
-  canvas: HTMLCanvasElement,
-  { frameSize, frameCount, loadFrame, signal }: RecordingRequest,
-  captureFrame: (frameIndex: number) => Promise<void>
-): Promise<void> {
-  const { width, height } = frameSize
+/** Each surface has a WebGL context that cannot be released, so recordings share them. */
+const surfacesBySize = new Map<string, SkSurface>()
+
+function getSurface({ width, height }: Size): SkSurface {
+  const key = `${width}x${height}`
+  const surface = surfacesBySize.get(key) ?? Skia.Surface.MakeOffscreen(width, height)
+  if (!surface) throw new Error(`surface allocation failed: size=${key}`)
+  surfacesBySize.set(key, surface)
+  return surface
+}
+
+/** Draws a frame with Skia, and copies its pixels to `canvas`. */
+function paintFrame(canvas: HTMLCanvasElement, drawFrame: DrawFrame): void {
+  const size = { width: canvas.width, height: canvas.height }
+  const skiaCanvas = getSurface(size).getCanvas()
+  drawFrame(skiaCanvas, size)
+  const pixels = skiaCanvas.readPixels(0, 0, { ...size, ...PIXEL_FORMAT })
   const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true })
-  const surface = Skia.Surface.Make(width, height)
-  if (!context || !surface) throw new Error(`no surface: width=${width} height=${height}`)
-  try {
-    for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
-      await yieldToEventLoop()
-      throwIfCancelled(signal)
-      const drawFrame = await loadFrame(frameIndex)
-      drawFrame(surface.getCanvas(), frameSize)
-      const pixels = surface.getCanvas().readPixels(0, 0, { ...frameSize, ...PIXEL_FORMAT })
-      if (!pixels) throw new Error(`surface readback failed: frameIndex=${frameIndex}`)
-      const bytes = new Uint8ClampedArray(pixels.buffer as ArrayBuffer)
-      context.putImageData(new ImageData(bytes, width, height), 0, 0)
-      await captureFrame(frameIndex)
-    }
-  } finally {
-    surface.dispose()
-  }
+  if (!pixels || !context) throw new Error(`frame copy failed: width=${size.width}`)
+  const bytes = new Uint8ClampedArray(pixels.buffer as ArrayBuffer)
+  context.putImageData(new ImageData(bytes, size.width, size.height), 0, 0)
 }
 
 async function encodeVideo(
   canvas: HTMLCanvasElement,
   request: RecordingRequest
 ): Promise<Uint8Array> {
-  const { frameSize, framesPerSecond, bitsPerSecond } = request
+  const { frameSize, frameCount, framesPerSecond, bitsPerSecond, loadFrame, signal } = request
   Object.assign(canvas, frameSize)
   const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() })
   const source = new CanvasSource(canvas, { codec: 'avc', bitrate: bitsPerSecond })
   output.addVideoTrack(source, { frameRate: framesPerSecond })
   await output.start()
   try {
-    await drawFrames(canvas, request, frameIndex =>
-      source.add(frameIndex / framesPerSecond, 1 / framesPerSecond)
-    )
+    for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
+      await yieldToEventLoop()
+      throwIfCancelled(signal)
+      paintFrame(canvas, await loadFrame(frameIndex))
+      await source.add(frameIndex / framesPerSecond, 1 / framesPerSecond)
+    }
   } catch (error) {
     await output.cancel()
     throw error

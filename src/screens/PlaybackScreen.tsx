@@ -1,7 +1,9 @@
 import { useMemo, useState, type JSX } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { MascotPrints } from '@/components/cats/MascotPrints'
 import { Player } from '@/components/playback/Player'
+import { Chip } from '@/components/ui/Chip'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { IconButton } from '@/components/ui/IconButton'
 import { Screen } from '@/components/ui/Screen'
@@ -49,25 +51,26 @@ export function PlaybackScreen({ navigation, route }: RootScreenProps<'Playback'
       <ScreenHeader
         leading="close"
         title={title}
-        subtitle={
-          isFiltered
-            ? strings.playback.formatFavoriteCount(photos.length)
-            : strings.common.formatPhotoCount(photos.length)
-        }
+        subtitle={strings.common.formatPhotoCount(photos.length)}
         trailing={
-          <>
-            {isFilterable && (
-              <IconButton
-                icon={isFiltered ? 'heart' : 'heart-outline'}
-                label={isFiltered ? strings.playback.showAll : strings.playback.showFavorites}
-                onPress={() => setIsFavoritesChosen(!isFiltered)}
-              />
-            )}
-            <IconButton icon="export-variant" label={strings.playback.share} onPress={openVideo} />
-          </>
+          <IconButton icon="export-variant" label={strings.playback.share} onPress={openVideo} />
         }
       />
+      {isFilterable && (
+        <View style={styles.filter}>
+          <Chip
+            icon="heart-outline"
+            label={strings.playback.favorites}
+            isChecked={isFiltered}
+            onPress={() => setIsFavoritesChosen(!isFiltered)}
+          />
+        </View>
+      )}
       <Player key={photos.length} photos={photos} dayOneDate={dayOneDate} />
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  filter: { alignSelf: 'center' },
+})

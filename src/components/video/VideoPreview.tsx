@@ -9,7 +9,7 @@ import { strings } from '@/i18n/strings'
 import { VIDEO_BACKGROUND_COLOR, type VideoContent } from '@/rendering/video-frame'
 import { paperColors } from '@/theme/colors'
 import { useTheme } from '@/theme/ThemeProvider'
-import { radii, sizes } from '@/theme/tokens'
+import { radii, spacing } from '@/theme/tokens'
 
 import { usePreviewPicture } from './use-preview-picture'
 import { VideoStage } from './VideoStage'
@@ -43,6 +43,7 @@ function PreviewPlayer({ isSuspended, ...props }: VideoPreviewProps & Size): JSX
     <Pressable
       role="button"
       aria-label={strings.video.preview[isPaused ? 'play' : 'pause']}
+      aria-busy={!picture}
       onPress={() => setIsPaused(!isPaused)}
       style={[styles.player, size]}
     >
@@ -52,7 +53,7 @@ function PreviewPlayer({ isSuspended, ...props }: VideoPreviewProps & Size): JSX
       {!picture && <ActivityIndicator aria-hidden color={paperColors.ink} />}
       {isPaused && (
         <View style={[styles.playBadge, { backgroundColor: primary }]}>
-          <Icon name="play" size={32} color="onPrimary" />
+          <Icon name="play" color="onPrimary" />
         </View>
       )}
     </Pressable>
@@ -78,10 +79,10 @@ const styles = StyleSheet.create({
   },
   canvas: { position: 'absolute', pointerEvents: 'none' },
   playBadge: {
-    width: sizes.floatingButton,
-    height: sizes.floatingButton,
-    alignItems: 'center',
-    justifyContent: 'center',
+    position: 'absolute',
+    left: spacing.sm,
+    bottom: spacing.sm,
+    padding: spacing.xs,
     borderRadius: radii.pill,
   },
 })

@@ -45,6 +45,8 @@ export function useVideoRecording(
   useEffect(suspendToasts, [suspendToasts])
 
   useEffect(() => {
+    const recorder = recorderRef.current
+    if (!recorder) throw new Error('recorder view not mounted: recorderRef.current=null')
     const controller = new AbortController()
     const { signal } = controller
     const unsubscribe = services.device.subscribeToForeground(isForeground => {
@@ -52,10 +54,6 @@ export function useVideoRecording(
       controller.abort()
       reportError(new RecordingInterruptedError('recording interrupted: isForeground=false'))
     })
-    // The handle is read at each use, because it is replaced when the view is measured.
-    const recorder: RecorderHandle = {
-      recordVideo: async request => recorderRef.current?.recordVideo(request),
-    }
     createVideoFile({ services, sources, recorder }, content, { signal, onProgress: setProgress })
       .then(file => {
         if (!signal.aborted) reportFile(file)

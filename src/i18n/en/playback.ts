@@ -14,9 +14,7 @@ export const playback = {
     `${day}, ${formatNumber(photoNumber)} of ${formatNumber(photoCount)}`,
   loading: 'Loading',
   share: 'Share as a video',
-  showFavorites: 'Play favorites only',
-  showAll: 'Play all photos',
-  formatFavoriteCount: (count: number): string => formatCount(count, 'favorite'),
+  favorites: 'Favorites only',
   empty: {
     title: 'Nothing to play',
     message: 'These photos are no longer in the timeline. Choose others, or take a new one.',

@@ -29,7 +29,7 @@ export const video = {
   tooFewPhotos: {
     title: 'A video needs two photos',
     formatCatMessage: (name: string): string =>
-      `Take another on a different day, and watch ${name} grow from one to the next.`,
+      `With two or more, you can watch ${name} grow from one to the next.`,
     takePhoto: 'Take a photo',
     filterMessage: 'This choice has fewer. Pick another under Photos.',
     missingMessage: 'Some are missing. Restoring a backup from Settings brings them back.',

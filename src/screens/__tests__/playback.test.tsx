@@ -248,7 +248,7 @@ describe('playback', () => {
     await openTimeline()
     await startPlayback()
 
-    pressNow('Play favorites only')
+    pressNow('Favorites only', 'checkbox')
     await loadImages()
     await advanceTime(1000)
 

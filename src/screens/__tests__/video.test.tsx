@@ -6,6 +6,7 @@ import { createFakeServices } from '../../../dev/services.fake'
 import { openCat, pressControl, renderApp, restartApp } from '../../../testing/app'
 import { seedCat, seedPhoto } from '../../../testing/library'
 import { listVideoFiles } from '../../../testing/video'
+import { VideoScreen } from '../VideoScreen'
 
 const PHOTO_DATES = ['2025-03-01', '2025-03-02', '2025-03-05', '2025-03-09']
 
@@ -107,7 +108,7 @@ describe('with four photos', () => {
     await renderApp(services)
     await openCat()
     await pressControl('Play')
-    await pressControl('Play favorites only')
+    await pressControl('Favorites only', 'checkbox')
 
     await pressControl('Share as a video')
 
@@ -181,6 +182,25 @@ describe('with four photos', () => {
 
     expect(screen.getByRole('button', { name: 'Make video' })).toBeEnabled()
     await waitFor(() => expect(listVideoFiles(services)).toEqual([]))
+  })
+
+  test('takes Back as Cancel', async () => {
+    await startHeldRecording()
+
+    act(() => screen.UNSAFE_getByType(VideoScreen).props.navigation.goBack())
+
+    expect(await screen.findByRole('button', { name: 'Make video' })).toBeEnabled()
+  })
+
+  test('leaves no toast over the recorded canvas', async () => {
+    await makeVideo()
+    await pressControl('Save to gallery')
+    await pressControl('Change video')
+    services.videoRecorder.isHeld = true
+
+    await pressControl('Make video')
+
+    expect(screen.queryByText('Video saved to your gallery')).toBeNull()
   })
 
   test('stops in the background, without a file', async () => {

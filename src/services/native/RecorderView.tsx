@@ -1,5 +1,5 @@
 import { createPicture, SkiaPictureView, type SkPicture } from '@shopify/react-native-skia'
-import { useEffect, useImperativeHandle, useState, type JSX } from 'react'
+import { useEffect, useImperativeHandle, useRef, useState, type JSX } from 'react'
 import { RecordingView, useViewRecorder } from 'react-native-view-recorder'
 import { runOnUIAsync } from 'react-native-worklets'
 
@@ -32,13 +32,20 @@ export function RecorderView({ ref, width, height }: RecorderViewProps): JSX.Ele
   const recorder = useViewRecorder()
   const [frame, setFrame] = useState<ShownFrame | null>(null)
 
+  // A recording can start before the view is measured.
+  const sizeRef = useRef({ width, height })
+
+  useEffect(() => {
+    sizeRef.current = { width, height }
+  }, [width, height])
+
   useEffect(() => {
     frame?.onCommit()
     return () => frame?.picture.dispose()
   }, [frame])
 
   function showFrame(drawFrame: DrawFrame): Promise<void> {
-    const size = { width, height }
+    const size = sizeRef.current
     const picture = createPicture(canvas => drawFrame(canvas, size), size)
     return new Promise(onCommit => setFrame({ picture, onCommit }))
   }

@@ -1,7 +1,7 @@
+import { SkiaPictureView } from '@shopify/react-native-skia'
 import { render, screen } from '@testing-library/react-native'
 import { createRef } from 'react'
 import { NativeModules, Platform, TurboModuleRegistry } from 'react-native'
-import { SkiaPictureView } from '@shopify/react-native-skia'
 
 import { FrameSizeRejectedError } from '@/domain/video-errors'
 
@@ -85,12 +85,15 @@ test('captures each frame only after its own picture is committed', async () => 
   expect(new Set(capturedPictures.filter(Boolean)).size).toBe(3)
 })
 
-test('draws at the size of the view, which the recorder stretches', async () => {
+test('draws at the latest size of the view, which the recorder stretches', async () => {
   const drawFrame = jest.fn()
 
-  await recordVideo({ loadFrame: async () => drawFrame })
+  const recording = recordVideo({ loadFrame: async () => drawFrame })
 
-  expect(drawFrame.mock.lastCall[1]).toEqual({ width: 360, height: 640 })
+  screen.rerender(<RecorderView ref={createRef()} width={270} height={480} />)
+  await recording
+
+  expect(drawFrame.mock.calls[0][1]).toEqual({ width: 270, height: 480 })
 })
 
 test("reports Android's encoder setup failure as a rejected size", async () => {
