@@ -10,6 +10,7 @@ import { FakeFontLoader } from './fonts.fake'
 import { fakeImageCodec } from './image-codec.fake'
 import { FakeImageProcessor } from './images.fake'
 import { FakeLogger } from './logger.fake'
+import { FakeNotifications } from './notifications.fake'
 import { FakeDirectoryPicker, FakeGallery, FakeSharing } from './outputs.fake'
 import { FakeDocumentPicker, FakePhotoPicker } from './pickers.fake'
 import { FakePrinter } from './printer.fake'
@@ -33,6 +34,7 @@ export interface FakeServices extends Services {
   haptics: FakeHaptics
   images: FakeImageProcessor
   logger: FakeLogger
+  notifications: FakeNotifications
   photoPicker: FakePhotoPicker
   printer: FakePrinter
   records: FakeRecordStorage
@@ -63,6 +65,7 @@ export function createFakeServices(): FakeServices {
     imageCodec: fakeImageCodec,
     images: new FakeImageProcessor(files),
     logger: new FakeLogger(clock),
+    notifications: new FakeNotifications(),
     photoPicker: new FakePhotoPicker(files),
     printer: new FakePrinter(files),
     records: new FakeRecordStorage(disk),

@@ -18,7 +18,7 @@ export function DateInput(props: DatePickerProps): ReactElement {
     <input
       aria-label={accessibilityLabel}
       defaultValue={formatDateInput(value, mode)}
-      max={formatDateInput(maximumDate, mode)}
+      max={maximumDate && formatDateInput(maximumDate, mode)}
       onChange={event => changeDate(event.target.value)}
       style={{
         accentColor,
@@ -31,7 +31,7 @@ export function DateInput(props: DatePickerProps): ReactElement {
         background: 'transparent',
         font: '16px system-ui, sans-serif',
       }}
-      type={mode === 'date' ? 'date' : 'datetime-local'}
+      type={mode === 'datetime' ? 'datetime-local' : mode}
     />
   )
 }

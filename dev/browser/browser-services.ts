@@ -9,6 +9,7 @@ import { BrowserFileStorage } from './files'
 import { fontLoader } from './fonts'
 import { imageCodec } from './image-codec'
 import { BrowserImageProcessor } from './images'
+import { createNotifications } from './notifications'
 import { createOutputs } from './outputs'
 import { createDocumentPicker, createPhotoPicker } from './pickers'
 import { createRecordStorage } from './records'
@@ -41,6 +42,7 @@ export async function createBrowserServices(): Promise<BrowserServices> {
     imageCodec,
     images: new BrowserImageProcessor(files),
     logger: createFileLogger(files, clock),
+    notifications: createNotifications(),
     photoPicker: createPhotoPicker(files),
     records: createRecordStorage(),
     sounds,

@@ -11,6 +11,8 @@ import { clearLibrary, type DevSession } from '../dev-session'
 import type { FaultSwitch } from '../faults'
 import { MenuButton } from './MenuButton'
 import { MenuSection } from './MenuSection'
+import { ReminderSection } from './ReminderSection'
+import { FakeNotifications } from '../notifications.fake'
 import { loadSampleLibrary } from '../sample/sample-library'
 
 const FAULT_ROWS: { name: FaultSwitch; label: string }[] = [
@@ -30,6 +32,7 @@ export function DevMenu({ session }: { session: DevSession }): ReactElement {
   const isBusy = useStore(session.view, view => !view.isAppMounted)
   const [isConfirmingClear, setIsConfirmingClear] = useState(false)
   const [errorMessage, setErrorMessage] = useState<string | null>(null)
+  const { notifications } = session.services
   const textColor = { color: theme.onSurface }
 
   function closeMenu(): void {
@@ -113,6 +116,9 @@ export function DevMenu({ session }: { session: DevSession }): ReactElement {
                 <MenuButton label="Approve pending purchase" onPress={approvePurchase} />
               )}
             </MenuSection>
+            {notifications instanceof FakeNotifications && (
+              <ReminderSection session={session} notifications={notifications} />
+            )}
           </ScrollView>
         </View>
       </View>

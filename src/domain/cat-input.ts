@@ -2,16 +2,68 @@ import type { Cat } from './schemas'
 import { getTextError, MAX_CAT_NAME_LENGTH, type TextError } from './text'
 import { isFutureDay } from './timestamps'
 
-export type CatInput = Pick<Cat, 'name' | 'startDate'>
+export const MIN_CAT_YEAR = 1950
+
+export type CatInput = Pick<Cat, 'name' | 'startDate' | 'startDateType' | 'birthDate' | 'reminder'>
+
+export type CatDateError = 'future' | 'tooEarly' | 'afterAdoption'
 
 export interface CatInputErrors {
   name: TextError | null
-  startDate: 'future' | null
+  startDate: CatDateError | null
+  birthDate: CatDateError | null
 }
 
-export function validateCatInput({ name, startDate }: CatInput, now: Date): CatInputErrors {
+export function createCatInput(cat: Cat | undefined): CatInput {
   return {
-    name: getTextError(name, MAX_CAT_NAME_LENGTH),
-    startDate: startDate !== null && isFutureDay(startDate, now) ? 'future' : null,
+    name: cat?.name ?? '',
+    startDate: cat?.startDate ?? null,
+    startDateType: cat?.startDateType ?? null,
+    birthDate: cat?.birthDate ?? null,
+    reminder: cat?.reminder ?? null,
+  }
+}
+
+/** Clears the fields that do not apply: a type without its date, and a second birth date. */
+export function normalizeCatInput(input: CatInput): CatInput {
+  const startDateType = input.startDate === null ? null : input.startDateType
+  return { ...input, startDateType, birthDate: startDateType === 'birth' ? null : input.birthDate }
+}
+
+function getDateError(date: string | null, now: Date): CatDateError | null {
+  if (date === null) return null
+  if (date < `${MIN_CAT_YEAR}-01-01`) return 'tooEarly'
+  return isFutureDay(date, now) ? 'future' : null
+}
+
+function getBirthDateError(
+  input: CatInput,
+  storedCat: Cat | undefined,
+  now: Date
+): CatDateError | null {
+  const { startDate, startDateType, birthDate } = input
+  if (birthDate === null || startDateType === 'birth') return null
+  const isChanged = birthDate !== storedCat?.birthDate
+  const dateError = isChanged ? getDateError(birthDate, now) : null
+  const isAfterAdoption =
+    startDateType === 'adoption' && startDate !== null && birthDate > startDate
+  const isOrderChanged = isChanged || startDate !== storedCat.startDate
+  return dateError ?? (isAfterAdoption && isOrderChanged ? 'afterAdoption' : null)
+}
+
+/**
+ * Validates only the values that differ from `storedCat`. A stored date can be tomorrow after
+ * travel west, and an earlier release accepted more names and dates.
+ */
+export function validateCatInput(
+  input: CatInput,
+  storedCat: Cat | undefined,
+  now: Date
+): CatInputErrors {
+  const { name, startDate } = input
+  return {
+    name: name === storedCat?.name ? null : getTextError(name, MAX_CAT_NAME_LENGTH),
+    startDate: startDate === storedCat?.startDate ? null : getDateError(startDate, now),
+    birthDate: getBirthDateError(input, storedCat, now),
   }
 }

@@ -7,6 +7,9 @@ export const MAX_CAPTION_LENGTH = 60
 export const MAX_ENTRY_NOTE_LENGTH = 500
 export const MAX_MILESTONE_TITLE_LENGTH = 40
 
+/** White space, control and format characters, lone marks, and the Hangul and Braille fillers. */
+const BLANK_TEXT_PATTERN = /^[\s\p{Cc}\p{Cf}\p{M}\u115F\u1160\u2800\u3164\uFFA0]*$/u
+
 export type TextError = 'empty' | 'tooLong'
 
 /** Counts code points after trimming. */
@@ -14,9 +17,8 @@ export function getTextLength(text: string): number {
   return Array.from(text.trim()).length
 }
 
-/** Validates required text against `maxLength`, and returns null when it is valid. */
+/** Returns null for valid required text. Text without a visible character is `empty`. */
 export function getTextError(text: string, maxLength: number): TextError | null {
-  const length = getTextLength(text)
-  if (length === 0) return 'empty'
-  return length > maxLength ? 'tooLong' : null
+  if (BLANK_TEXT_PATTERN.test(text)) return 'empty'
+  return getTextLength(text) > maxLength ? 'tooLong' : null
 }

@@ -7,6 +7,7 @@ import { startOverduePurge } from '@/store/deleted-photo-actions'
 import { loadAppContext } from '@/store/hydration'
 import { startOrphanScan } from '@/store/orphan-scan'
 import { startPurchaseReconciliation } from '@/store/purchase-actions'
+import { startReminderSync } from '@/store/reminder-actions'
 import { startSnapshotRefresh } from '@/store/snapshot-actions'
 
 type Startup =
@@ -33,6 +34,7 @@ export function useStartup(services: Services): Startup {
     const stopFunctions = [
       startPurchaseReconciliation(startup.context),
       startSnapshotRefresh(startup.context),
+      startReminderSync(startup.context),
       startOrphanScan(startup.context),
       startOverduePurge(startup.context),
       startQueuedAlignment(startup.context),

@@ -20,6 +20,8 @@ export const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short
 export const formatMonth = createFormatter({ month: 'long', year: 'numeric' })
 export const formatMonthName = createFormatter({ month: 'long' })
 export const formatShortMonthName = createFormatter({ month: 'short' })
+export const formatWeekday = createFormatter({ weekday: 'long' })
+export const formatShortWeekday = createFormatter({ weekday: 'short' })
 export const formatYear = createFormatter({ year: 'numeric' })
 export const formatTime = createFormatter({ hour: 'numeric', minute: '2-digit' })
 

@@ -10,6 +10,7 @@ import { licenses } from './en/licenses'
 import { photoChanges } from './en/photo-changes'
 import { photoImport } from './en/photo-import'
 import { playback } from './en/playback'
+import { reminders } from './en/reminders'
 import { rooms } from './en/rooms'
 import { selection } from './en/selection'
 import { settings, unlock } from './en/settings'
@@ -34,6 +35,7 @@ export const strings = {
   photoImport,
   playback,
   progress,
+  reminders,
   rooms,
   selection,
   settings,

@@ -6,7 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { LibraryNotices } from '@/components/backup/LibraryNotices'
 import { useLibraryTasks } from '@/components/backup/use-library-tasks'
 import { CatCard } from '@/components/cats/CatCard'
+import { HighlightCard } from '@/components/cats/HighlightCard'
 import { MascotPrints } from '@/components/cats/MascotPrints'
+import { useCameraLauncher } from '@/components/cats/use-camera-launcher'
+import { NotificationNotice } from '@/components/reminders/NotificationNotice'
+import { useReminderPresses } from '@/components/reminders/use-reminder-presses'
 import { AppText } from '@/components/ui/AppText'
 import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
@@ -14,6 +18,7 @@ import { IconButton } from '@/components/ui/IconButton'
 import { Screen } from '@/components/ui/Screen'
 import { getCats } from '@/domain/library'
 import { useAppState } from '@/hooks/use-app-context'
+import { useLayoutSize } from '@/hooks/use-layout-size'
 import { strings } from '@/i18n/strings'
 import type { RootScreenProps } from '@/navigation/types'
 import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
@@ -22,6 +27,10 @@ export function CatListScreen({ navigation }: RootScreenProps<'CatList'>): JSX.E
   const cats = useAppState(state => getCats(state.library))
   const insets = useSafeAreaInsets()
   const tasks = useLibraryTasks()
+  const { size, onLayout } = useLayoutSize()
+  const openCamera = useCameraLauncher()
+  // This screen is always mounted, at the bottom of the stack.
+  useReminderPresses(openCamera)
   const openCatForm = (): void => navigation.navigate('CatForm', {})
   const openCat = useCallback(
     (catId: string) => navigation.navigate('CatDetail', { catId }),
@@ -30,12 +39,13 @@ export function CatListScreen({ navigation }: RootScreenProps<'CatList'>): JSX.E
   const banners = (
     <View style={styles.banners}>
       <LibraryNotices tasks={tasks} />
+      {cats.some(cat => cat.reminder !== null) && <NotificationNotice />}
     </View>
   )
 
   return (
     <Screen isBottomInsetHandled={cats.length > 0}>
-      <View style={styles.header}>
+      <View onLayout={onLayout} style={styles.header}>
         <AppText
           role="heading"
           variant="display"
@@ -45,12 +55,7 @@ export function CatListScreen({ navigation }: RootScreenProps<'CatList'>): JSX.E
           {strings.cats.listTitle}
         </AppText>
         {cats.length > 0 && (
-          <IconButton
-            variant="primary"
-            icon="plus"
-            label={strings.cats.add}
-            onPress={openCatForm}
-          />
+          <IconButton icon="plus" label={strings.cats.add} onPress={openCatForm} />
         )}
         <IconButton
           icon="cog-outline"
@@ -79,13 +84,20 @@ export function CatListScreen({ navigation }: RootScreenProps<'CatList'>): JSX.E
         <FlashList
           data={cats}
           keyExtractor={cat => cat.id}
-          renderItem={({ item }) => (
+          renderItem={({ item, index }) => (
             <View style={styles.card}>
-              <CatCard catId={item.id} onPress={openCat} />
+              <CatCard
+                catId={item.id}
+                index={index}
+                width={size.width - 2 * spacing.lg}
+                onPress={openCat}
+                onPressCamera={openCamera}
+              />
             </View>
           )}
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={banners}
+          ListFooterComponent={HighlightCard}
           contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
         />
       )}

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native'
 import { AlignmentPrompt } from '@/components/alignment/AlignmentPrompt'
 import { MascotPrints } from '@/components/cats/MascotPrints'
 import { useEntrySheets } from '@/components/journal/use-entry-sheets'
+import { ReminderOffer } from '@/components/reminders/ReminderOffer'
+import { useReminderOffer } from '@/components/reminders/use-reminder-offer'
 import { FilterBar } from '@/components/timeline/FilterBar'
 import { TimelineList } from '@/components/timeline/TimelineList'
 import { TimelineToolbar } from '@/components/timeline/TimelineToolbar'
@@ -38,6 +40,7 @@ export function TimelineScreen({ navigation, route }: CatTabScreenProps<'Timelin
     [isFiltered, matches.photos]
   )
   const { showEditSheet } = useEntrySheets(cat)
+  const reminderOffer = useReminderOffer(cat, photos.length > 0)
   const editEntry = useAsyncAction(async (entry: JournalEntry) => {
     const editedEntry = await showEditSheet(entry)
     if (editedEntry && editedEntry.occurredAt !== entry.occurredAt) view.revealEntry(entry.id)
@@ -84,6 +87,13 @@ export function TimelineScreen({ navigation, route }: CatTabScreenProps<'Timelin
     )
   }
 
+  const prompts = (
+    <>
+      {reminderOffer.isVisible && <ReminderOffer cat={cat} onDismiss={reminderOffer.dismiss} />}
+      <AlignmentPrompt catId={catId} photos={photos} />
+    </>
+  )
+
   return (
     <View style={styles.screen}>
       <TimelineToolbar
@@ -116,7 +126,7 @@ export function TimelineScreen({ navigation, route }: CatTabScreenProps<'Timelin
             months={matches.months}
             layout={view.layout}
             scrollRequest={view.scrollRequest}
-            header={isFiltered ? null : <AlignmentPrompt catId={catId} photos={photos} />}
+            header={isFiltered ? null : prompts}
             onPress={openViewer}
             onLongPress={startSelection}
             onPressMonth={month => view.openFinder(month.startDate)}

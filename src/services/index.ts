@@ -6,6 +6,7 @@ import type { FontLoader } from './fonts'
 import type { ImageCodec } from './image-codec'
 import type { ImageProcessor } from './images'
 import type { Logger } from './logger'
+import type { Notifications } from './notifications'
 import type { DirectoryPicker, Gallery, Printer, Sharing } from './outputs'
 import type { DatePicker, DocumentPicker, PhotoPicker } from './pickers'
 import type { RecordStorage } from './records'
@@ -29,6 +30,7 @@ export interface Services {
   imageCodec: ImageCodec
   images: ImageProcessor
   logger: Logger
+  notifications: Notifications
   photoPicker: PhotoPicker
   printer: Printer
   records: RecordStorage

@@ -24,10 +24,10 @@ export interface DocumentPicker {
 }
 
 export interface DatePickerProps {
-  mode: 'date' | 'datetime'
+  mode: 'date' | 'datetime' | 'time'
   value: Date
   /** Not enforced for the time of day on every platform, so validate the result. */
-  maximumDate: Date
+  maximumDate?: Date
   accessibilityLabel: string
   colorScheme: 'light' | 'dark'
   accentColor: string

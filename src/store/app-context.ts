@@ -9,6 +9,7 @@ import { createTimestamp } from '@/domain/timestamps'
 import type { RenditionCache } from '@/rendering/rendition-cache'
 import type { Services } from '@/services'
 import type { FontSet } from '@/services/fonts'
+import type { NotificationPermission } from '@/services/notifications'
 import type { SerialQueue } from '@/utils/async'
 
 export interface AppState {
@@ -21,6 +22,8 @@ export interface AppState {
   repairedCounts: RecordCounts | null
   /** Photos that no cat shows, as of the last scan: their record or their cat's is missing. */
   orphanPhotoIds: readonly string[]
+  /** Null until start-up has read it. */
+  notificationPermission: NotificationPermission | null
 }
 
 /** The first parameter of every action. */

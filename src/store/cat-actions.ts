@@ -13,7 +13,10 @@ export function requireCat(library: Library, catId: string): Cat {
   return cat
 }
 
-export function addCat(context: AppContext, input: CatInput): Promise<Cat> {
+export function addCat(
+  context: AppContext,
+  input: Pick<CatInput, 'name' | 'startDate'> & Partial<CatInput>
+): Promise<Cat> {
   return runTransaction(context, async () => {
     const fields = createRecordFields(context)
     const name = input.name.trim()
@@ -23,13 +26,15 @@ export function addCat(context: AppContext, input: CatInput): Promise<Cat> {
   })
 }
 
-export function updateCat(context: AppContext, catId: string, input: CatInput): Promise<void> {
+export function updateCat(
+  context: AppContext,
+  catId: string,
+  edits: Partial<CatInput>
+): Promise<void> {
   return runTransaction(context, ({ library }) => {
-    const cat = applyEdits(context, requireCat(library, catId), {
-      ...input,
-      name: input.name.trim(),
-    })
-    return commitChanges(context, { cats: [cat] })
+    const cat = requireCat(library, catId)
+    const name = (edits.name ?? cat.name).trim()
+    return commitChanges(context, { cats: [applyEdits(context, cat, { ...edits, name })] })
   })
 }
 

@@ -54,6 +54,7 @@ function createState(stored: ParsedRecords, records: RecordSet): LoadedState {
     unreadableKeys: stored.unreadableKeys,
     repairedCounts: null,
     orphanPhotoIds: [],
+    notificationPermission: null,
   }
   return { state, unfinishedDeletions, repairedRecords: null }
 }

@@ -10,7 +10,7 @@ import mascotImage from '../../../assets/mascot.png'
 import { PhotoImage } from '../photos/PhotoImage'
 
 /** Fills its parent with the cat's photo, or with the mascot until there is one. */
-export function CatPortrait({ photo }: { photo: Photo | undefined }): JSX.Element {
+export function CatPortrait({ photo }: { photo?: Photo }): JSX.Element {
   if (photo) return <PhotoImage photo={photo} size={DISPLAY_SIZE} style={StyleSheet.absoluteFill} />
   return (
     <View style={[StyleSheet.absoluteFill, styles.background]}>

@@ -2,7 +2,7 @@ import type { JSX, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useTheme } from '@/theme/ThemeProvider'
-import { MAX_BAR_FONT_SCALE, radii, shadows, spacing } from '@/theme/tokens'
+import { radii, shadows, spacing } from '@/theme/tokens'
 
 import { AppText } from './AppText'
 import { ScalingPressable } from './ScalingPressable'
@@ -12,15 +12,14 @@ interface CardProps {
   picture: ReactNode
   title: string
   detail: string
-  badge?: string | null
   onPress: () => void
 }
 
-export function Card({ picture, title, detail, badge, onPress }: CardProps): JSX.Element {
+export function Card({ picture, title, detail, onPress }: CardProps): JSX.Element {
   const theme = useTheme()
   return (
     <ScalingPressable
-      aria-label={[title, badge, detail].filter(Boolean).join(', ')}
+      aria-label={`${title}, ${detail}`}
       onPress={onPress}
       style={[styles.card, { backgroundColor: theme.surface }]}
     >
@@ -34,13 +33,6 @@ export function Card({ picture, title, detail, badge, onPress }: CardProps): JSX
             {detail}
           </AppText>
         </View>
-        {badge && (
-          <View style={[styles.badge, { backgroundColor: theme.primaryContainer }]}>
-            <AppText variant="detailStrong" color="link" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-              {badge}
-            </AppText>
-          </View>
-        )}
       </View>
     </ScalingPressable>
   )
@@ -64,9 +56,4 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radii.card,
   },
   text: { flex: 1 },
-  badge: {
-    paddingHorizontal: spacing.md - 2,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
-  },
 })

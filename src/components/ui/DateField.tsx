@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native'
 
 import { useServices } from '@/hooks/use-app-context'
 import { strings } from '@/i18n/strings'
+import type { DatePickerProps } from '@/services/pickers'
 import { useTheme } from '@/theme/ThemeProvider'
 import { sizes, spacing } from '@/theme/tokens'
 
@@ -15,7 +16,7 @@ import { ScalingPressable } from './ScalingPressable'
 import { SheetSwipeBlocker } from './SheetSwipeBlocker'
 
 interface DateFieldProps extends FieldProps {
-  mode: 'date' | 'datetime'
+  mode: DatePickerProps['mode']
   icon: IconName
   value: Date | null
   /** `value` as the user reads it. */
@@ -24,7 +25,7 @@ interface DateFieldProps extends FieldProps {
   onClear?: () => void
 }
 
-/** A field that opens the platform's date picker, limited to the present and the past. */
+/** A field that opens the platform's picker. A date is limited to the present and the past. */
 export function DateField({
   mode,
   icon,
@@ -74,8 +75,8 @@ export function DateField({
           <datePicker.Picker
             mode={mode}
             value={value ?? openedAt}
-            maximumDate={openedAt}
-            accessibilityLabel={strings.common.chooseDate}
+            maximumDate={mode === 'time' ? undefined : openedAt}
+            accessibilityLabel={mode === 'time' ? fieldProps.label : strings.common.chooseDate}
             colorScheme={theme.colorScheme}
             accentColor={theme.link}
             onChange={onChange}

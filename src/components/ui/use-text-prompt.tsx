@@ -46,7 +46,7 @@ function TextPromptContent(props: TextPrompt & { close: CloseSheet<string> }): J
 
   function submitText(): void {
     setIsSubmitted(true)
-    if (!isMissing && textError !== 'tooLong') close(text.trim())
+    if (!isMissing && textError !== 'tooLong') close(textError === 'empty' ? '' : text.trim())
   }
 
   return (

@@ -17,3 +17,14 @@ test('accepts text up to maxLength and rejects longer text', () => {
     })
   )
 })
+
+test.each(['\u200B', '\u200D\uFE0F', ' \u2060\u00AD ', '\u3164', '\u2800', '\u202E', '\u0000'])(
+  'treats invisible text %# as empty',
+  text => {
+    expect(getTextError(text, 40)).toBe('empty')
+  }
+)
+
+test.each(['🐈\u200D⬛', 'می\u200Cشا', 'मिसो'])('accepts %s, which has joiners or marks', text => {
+  expect(getTextError(text, 40)).toBeNull()
+})

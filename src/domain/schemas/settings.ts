@@ -41,6 +41,8 @@ export const settingsSchema = preferencesSchema.extend({
   lastBackupAt: timestampSchema.nullable().default(null),
   /** By cat id, the `createdAt` of the latest photo whose alignment prompt was dismissed. */
   alignmentPromptDismissals: z.record(z.string(), timestampSchema).default({}),
+  /** The cats for which a photo reminder has been offered. */
+  reminderOfferedCatIds: z.array(z.string()).default([]),
   /** Set from the start of a restore until the backup's last part is restored. */
   unfinishedRestore: restoreProgressSchema.nullable().default(null),
 })

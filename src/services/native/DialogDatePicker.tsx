@@ -29,6 +29,7 @@ function openDialog(mode: 'date' | 'time', value: Date, maximumDate?: Date): Pro
 
 /** Android has no combined dialog, so `datetime` asks for the date and then the time. */
 async function pickDate({ mode, value, maximumDate }: DatePickerProps): Promise<Date | null> {
+  if (mode === 'time') return openDialog('time', value)
   const date = await openDialog('date', value, maximumDate)
   return date !== null && mode === 'datetime' ? openDialog('time', date) : date
 }

@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native'
 
 import type { DatePickerProps } from '../pickers'
 
-/** The iOS calendar. */
+/** The iOS calendar, or its wheels for a time alone. */
 export function InlineDatePicker(props: DatePickerProps): ReactElement {
   return (
     <DateTimePicker
       style={styles.picker}
-      display="inline"
+      display={props.mode === 'time' ? 'spinner' : 'inline'}
       mode={props.mode}
       value={props.value}
       maximumDate={props.maximumDate}

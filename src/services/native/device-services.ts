@@ -14,6 +14,7 @@ import { gallery } from './gallery'
 import { createHaptics } from './haptics'
 import { createImageCodec } from './image-codec'
 import { createImageProcessor } from './images'
+import { createNotifications } from './notifications'
 import { photoPicker } from './photo-picker'
 import { printer } from './printer'
 import { recordStorage } from './records'
@@ -39,6 +40,7 @@ export function createDeviceServices(): Omit<Services, 'billing'> {
     imageCodec: createImageCodec(),
     images: createImageProcessor(),
     logger,
+    notifications: createNotifications(),
     photoPicker,
     printer,
     records: recordStorage,

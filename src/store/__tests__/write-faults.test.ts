@@ -28,6 +28,7 @@ import { assignOrphanPhotos, loadOrphanPhotos } from '../orphan-actions'
 import { addCapturedPhoto, rotatePhoto, updatePhoto } from '../photo-actions'
 import { movePhotos } from '../photo-move-actions'
 import { purchaseUnlock, restorePurchases } from '../purchase-actions'
+import { markReminderOffered } from '../reminder-actions'
 import { addRoom, deleteRoom, updateRoom } from '../room-actions'
 import { updateSettings } from '../settings-actions'
 import { refreshSnapshot } from '../snapshot-actions'
@@ -57,6 +58,7 @@ const ATOMIC_OPERATIONS = {
   'add a cat': ({ context }) => addCat(context, { name: 'Mochi', startDate: null }),
   'edit a cat': ({ context, cat }) =>
     updateCat(context, cat.id, { name: 'Mochi', startDate: null }),
+  'mark a reminder as offered': ({ context, cat }) => markReminderOffered(context, cat.id),
   'delete a cat': ({ context, cat }) => deleteCat(context, cat.id),
   'edit a date': ({ context, photos }) =>
     updatePhoto(context, photos[0], () => ({ takenAt: TIMESTAMP })),

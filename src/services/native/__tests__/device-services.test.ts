@@ -4,6 +4,7 @@ import { createDeviceServices } from '../device-services'
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}))
 jest.mock('expo-audio', () => ({}))
+jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }))
 jest.mock('expo-media-library', () => {
   throw new Error('device-services imported expo-media-library, which throws in Expo Go')
 })

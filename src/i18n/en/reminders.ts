@@ -1,0 +1,27 @@
+export const reminders = {
+  title: 'Photo reminder',
+  channelName: 'Photo reminders',
+  frequencies: { off: 'Off', daily: 'Daily', weekly: 'Weekly', monthly: 'Monthly' },
+  weekday: 'Day of the week',
+  dayOfMonth: 'Day of the month',
+  time: 'Time',
+  formatDaily: (time: string): string => `Every day at ${time}`,
+  formatWeekly: (weekday: string, time: string): string => `${weekday}s at ${time}`,
+  formatMonthly: (day: string, time: string): string => `Day ${day} of each month at ${time}`,
+  skipHint: 'Skipped if you already took one',
+  formatTitle: (name: string): string => `Time for a photo of ${name}`,
+  body: 'Tap to open the camera.',
+  permission: {
+    title: 'Notifications are off',
+    message: 'Photo reminders can’t reach you until you allow them.',
+    allow: 'Allow notifications',
+    openSettings: 'Open phone settings',
+  },
+  offer: {
+    formatTitle: (name: string): string => `Watch ${name} grow`,
+    message: 'A photo each week adds up. Want a reminder?',
+    accept: 'Remind me weekly',
+    saved: 'Reminder is on',
+    change: 'Change',
+  },
+}
