@@ -11,6 +11,12 @@ export interface ShapeIndex {
   cells: Int32Array
 }
 
+/** Where a new log goes. */
+export interface LogTarget extends Point {
+  /** It wins over the shape under the point, which can be a smaller one that covers it. */
+  shapeId?: string
+}
+
 const NO_SHAPE = -1
 /** The extra column and row hold the points on the right and bottom edges. */
 const COLUMN_COUNT = ROOM_CANVAS_SIZE / GRID_SIZE + 1
@@ -50,6 +56,10 @@ export function createShapeIndex(allShapes: readonly Shape[]): ShapeIndex {
 
 export function findShapeAt({ shapes, cells }: ShapeIndex, point: Point): Shape | undefined {
   return shapes[cells[getCellIndex(point)] ?? NO_SHAPE]
+}
+
+export function findTargetShape(index: ShapeIndex, target: LogTarget): Shape | undefined {
+  return index.shapes.find(shape => shape.id === target.shapeId) ?? findShapeAt(index, target)
 }
 
 /** Returns a point that resolves to `shape`: its center, unless a smaller shape covers that. */

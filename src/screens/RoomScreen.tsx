@@ -116,7 +116,7 @@ export function RoomScreen({ navigation, route }: RootScreenProps<'Room'>): JSX.
             />
           }
           onLogPress={sheets.editLog}
-          onSpotPress={spot => sheets.addLog(spot.lastLog)}
+          onSpotPress={spot => sheets.repeatLog(spot.lastLog)}
           onSpotAdd={logAtSpot}
         />
       </View>

@@ -1,8 +1,7 @@
 import { RecordNotFoundError } from '@/domain/errors'
-import type { Point } from '@/domain/geometry'
 import { getRoomLogs } from '@/domain/library'
 import { createLogAnchor } from '@/domain/log-anchors'
-import { createShapeIndex, findShapeAt } from '@/domain/room-shape-index'
+import { createShapeIndex, findTargetShape, type LogTarget } from '@/domain/room-shape-index'
 import type { RoamLog } from '@/domain/schemas'
 
 import { applyEdits, createRecordFields, getCurrentTimestamp, type AppContext } from './app-context'
@@ -20,21 +19,21 @@ function getLogFields({ loggedAt, note }: LogInput): Pick<RoamLog, 'loggedAt' | 
   return { loggedAt, note: note.trim() || null }
 }
 
-/** `point` is in canvas units, inside the canvas. */
+/** `target` is in canvas units, inside the canvas. */
 export function addRoamLog(
   context: AppContext,
   roomId: string,
-  point: Point,
+  target: LogTarget,
   input: LogInput
 ): Promise<void> {
   return runTransaction(context, ({ library }) => {
-    const shape = findShapeAt(createShapeIndex(requireRoom(library, roomId).shapes), point)
+    const shapeIndex = createShapeIndex(requireRoom(library, roomId).shapes)
     const log: RoamLog = {
       ...createRecordFields(context),
       roomId,
-      x: point.x,
-      y: point.y,
-      anchor: createLogAnchor(shape, point),
+      x: target.x,
+      y: target.y,
+      anchor: createLogAnchor(findTargetShape(shapeIndex, target), target),
       ...getLogFields(input),
     }
     return commitChanges(context, { logs: [log] })

@@ -2,7 +2,12 @@ import { useMemo, useState } from 'react'
 
 import type { Point } from '@/domain/geometry'
 import { CANVAS_BOUNDS, getCenter } from '@/domain/room-bounds'
-import { createShapeIndex, findShapeAt, getShapePoint } from '@/domain/room-shape-index'
+import {
+  createShapeIndex,
+  findTargetShape,
+  getShapePoint,
+  type LogTarget,
+} from '@/domain/room-shape-index'
 import type { RoamLog, Room, Shape } from '@/domain/schemas'
 import { useAppContext } from '@/hooks/use-app-context'
 import { useAsyncAction } from '@/hooks/use-async-action'
@@ -33,6 +38,8 @@ interface LogSheets {
   /** The point whose sheet is open. */
   activePoint: Point | null
   addLog: (point: Point) => void
+  /** Adds a log at the position and on the shape of `log`. */
+  repeatLog: (log: RoamLog) => void
   editLog: (log: RoamLog) => void
   /** Adds a log at a shape chosen from a list, which needs no tap on the map. */
   chooseShape: () => void
@@ -60,16 +67,16 @@ export function useLogSheets(options: LogSheetOptions): LogSheets {
     showToast({ message: logStrings.saved })
   }
 
-  async function showNewLogSheet(point: Point): Promise<void> {
-    setActivePoint(point)
-    const shapeTitle = getShapeTitle(findShapeAt(shapeIndex, point))
-    const earlierLogs = listEarlierLogs(point)
+  async function showNewLogSheet(target: LogTarget): Promise<void> {
+    setActivePoint(target)
+    const shapeTitle = getShapeTitle(findTargetShape(shapeIndex, target))
+    const earlierLogs = listEarlierLogs(target)
     const selectedLog = await showSheet<RoamLog>(close => (
       <LogForm
         title={logStrings.formatTitle(catName)}
         shapeTitle={shapeTitle}
         saveLabel={logStrings.saveNew}
-        onSave={input => confirmSave(addRoamLog(context, room.id, point, input), input)}
+        onSave={input => confirmSave(addRoamLog(context, room.id, target, input), input)}
         close={close}
       >
         {earlierLogs.length > 0 && (
@@ -83,6 +90,10 @@ export function useLogSheets(options: LogSheetOptions): LogSheets {
       </LogForm>
     ))
     if (selectedLog) await showLogSheet(selectedLog)
+  }
+
+  function showRepeatSheet({ x, y, anchor }: RoamLog): Promise<void> {
+    return showNewLogSheet({ x, y, shapeId: anchor?.shapeId })
   }
 
   async function confirmAndDeleteLog(log: RoamLog): Promise<void> {
@@ -122,7 +133,7 @@ export function useLogSheets(options: LogSheetOptions): LogSheets {
         />
       </LogForm>
     ))
-    if (choice === 'repeat') await showNewLogSheet(log)
+    if (choice === 'repeat') await showRepeatSheet(log)
     if (choice === 'delete') await confirmAndDeleteLog(log)
   }
 
@@ -131,7 +142,7 @@ export function useLogSheets(options: LogSheetOptions): LogSheets {
     return showMenu(formatChooseTitle(catName), [
       ...shapeIndex.shapes.map(shape => ({
         title: getShapeTitle(shape),
-        onSelect: () => showNewLogSheet(getShapePoint(shapeIndex, shape)),
+        onSelect: () => showNewLogSheet({ ...getShapePoint(shapeIndex, shape), shapeId: shape.id }),
       })),
       { title: roomCenter, onSelect: () => showNewLogSheet(getCenter(CANVAS_BOUNDS)) },
     ])
@@ -144,6 +155,7 @@ export function useLogSheets(options: LogSheetOptions): LogSheets {
   return {
     activePoint,
     addLog: point => run(() => showNewLogSheet(point)),
+    repeatLog: log => run(() => showRepeatSheet(log)),
     editLog: log => run(() => showLogSheet(log)),
     chooseShape: () => run(showShapeMenu),
   }

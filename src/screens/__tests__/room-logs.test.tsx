@@ -206,8 +206,9 @@ test('titles the sheet of an earlier log "Edit sighting"', async () => {
   expect(await screen.findByRole('heading', { name: 'Edit sighting' })).toBeOnTheScreen()
 })
 
-test('logs at a shape chosen from the list', async () => {
-  await openRoomWithLogs()
+test('logs at a shape chosen from the list, even under another one', async () => {
+  await seedRoom(services, { shapes: [createShape(), createShape({ stampType: 'table' })] })
+  await openRoom(services)
   await pressControl('Choose a spot from a list')
   await pressControl('Sofa')
   await saveSheet()
