@@ -2,7 +2,8 @@ import { set } from 'date-fns/set'
 import { subDays } from 'date-fns/subDays'
 import { subMonths } from 'date-fns/subMonths'
 
-import { catSchema, type Book, type Cat } from '@/domain/schemas'
+import { createReminder } from '@/domain/reminders'
+import { catSchema, type Book, type Cat, type Reminder } from '@/domain/schemas'
 import { createCalendarDate, createTimestamp } from '@/domain/timestamps'
 
 import { createSampleId } from './sample-ids'
@@ -12,6 +13,7 @@ export interface CatProfile {
   id: string
   name: string
   coat: KittenPose['coat']
+  reminderFrequency: Reminder['frequency']
   ageDays: number
   /** The cat's age on Day 1. At 0 that day is its birth, and otherwise the day it came home. */
   startAgeDays: number
@@ -43,6 +45,7 @@ export const MISO: CatProfile = {
   id: createSampleId('cat', 0),
   name: 'Miso',
   coat: 'ginger',
+  reminderFrequency: 'weekly',
   ageDays: 315,
   startAgeDays: 0,
   photoDayNumbers: [38, 45, 59, 73, 94, 122, 150, 185, 220, 255, 297, 314],
@@ -64,6 +67,7 @@ export const BISCUIT: CatProfile = {
   id: createSampleId('cat', 1),
   name: 'Biscuit',
   coat: 'gray',
+  reminderFrequency: 'daily',
   ageDays: 63,
   startAgeDays: 30,
   photoDayNumbers: [28, 35, 42, 49, 56, 62],
@@ -82,6 +86,7 @@ export function createSampleCat(profile: CatProfile, now: Date): Cat {
     startDate: createCalendarDate(startTime),
     startDateType: isBirth ? 'birth' : 'adoption',
     birthDate: isBirth ? null : createCalendarDate(subDays(startTime, profile.startAgeDays)),
+    reminder: createReminder(profile.reminderFrequency, createCalendarDate(now)),
     createdAt: createTimestamp(startTime),
     updatedAt: createTimestamp(startTime),
   })

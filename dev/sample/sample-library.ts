@@ -55,6 +55,8 @@ async function storeSamplePhoto(services: Services, plan: PhotoPlan): Promise<Ph
  * storage only, so a running app must hydrate again to show them.
  */
 export async function loadSampleLibrary(services: Services): Promise<void> {
+  // The sample cats have reminders.
+  await services.notifications.requestPermission()
   const now = services.clock.getCurrentTime()
   const { records: stored } = await readRecords(services.records)
   const cats = CAT_PROFILES.map(profile => createSampleCat(profile, now))

@@ -1,9 +1,8 @@
 import { getBirthDate, getElapsedTime } from './day-count'
 import { getCatPhotos, getCats, type Library } from './library'
 import { findPartitionIndex } from './record-lists'
-import { addDaysToDate, DAYS_PER_WEEK } from './reminders'
 import type { Cat, Photo } from './schemas'
-import { getCalendarDate } from './timestamps'
+import { addDaysToDate, DAYS_PER_WEEK, getCalendarDate } from './timestamps'
 
 const MONTHS_PER_YEAR = 12
 /** Bounds the search when a photo is dated centuries ago. */

@@ -1,4 +1,4 @@
-import { getEpochDay, getEpochDayDate } from './timestamps'
+import { addDaysToDate, getEpochDay, getEpochDayDate } from './timestamps'
 
 /** The months of the device's calendar, which need not be the Gregorian ones. */
 export interface MonthCalendar {
@@ -16,10 +16,6 @@ interface CalendarFormatters {
 const MAX_MONTH_DAY_COUNT = 31
 /** A lunisolar leap year. */
 const MAX_YEAR_DAY_COUNT = 385
-
-function addDays(date: string, dayCount: number): string {
-  return getEpochDayDate(getEpochDay(date) + dayCount)
-}
 
 /**
  * Finds a month's start as the first day that has its label, because Hermes has no calendar
@@ -54,10 +50,10 @@ export function createMonthCalendar(formatters: CalendarFormatters): MonthCalend
   function listMonthStarts(date: string): string[] {
     const year = formatYear(date)
     const monthStarts: string[] = []
-    let monthStart = getMonthStart(addDays(date, MAX_YEAR_DAY_COUNT))
+    let monthStart = getMonthStart(addDaysToDate(date, MAX_YEAR_DAY_COUNT))
     while (monthStart > date || formatYear(monthStart) === year) {
       if (formatYear(monthStart) === year) monthStarts.unshift(monthStart)
-      monthStart = getMonthStart(addDays(monthStart, -1))
+      monthStart = getMonthStart(addDaysToDate(monthStart, -1))
     }
     return monthStarts
   }

@@ -1,12 +1,6 @@
-import {
-  addDaysToDate,
-  DAYS_PER_WEEK,
-  getNextReminderDate,
-  getWeekday,
-  isPhotoDue,
-} from './reminders'
+import { getNextReminderDate, getWeekday, isPhotoDue } from './reminders'
 import type { Reminder } from './schemas'
-import { createCalendarDate, getWallClockDate } from './timestamps'
+import { addDaysToDate, createCalendarDate, DAYS_PER_WEEK, getWallClockDate } from './timestamps'
 
 /** iOS silently drops pending requests beyond this. */
 export const MAX_PENDING_REQUEST_COUNT = 64

@@ -1,8 +1,7 @@
 import { findPartitionIndex } from './record-lists'
 import { MAX_REMINDER_DAY_OF_MONTH, type Photo, type Reminder } from './schemas'
-import { getCalendarDate, getEpochDay, getEpochDayDate } from './timestamps'
+import { addDaysToDate, DAYS_PER_WEEK, getCalendarDate } from './timestamps'
 
-export const DAYS_PER_WEEK = 7
 const DEFAULT_HOUR = 10
 
 /** Returns 0 for a Sunday, and 6 for a Saturday. */
@@ -12,10 +11,6 @@ export function getWeekday(date: string): number {
 
 function getDayOfMonth(date: string): number {
   return new Date(date).getUTCDate()
-}
-
-export function addDaysToDate(date: string, dayCount: number): string {
-  return getEpochDayDate(getEpochDay(date) + dayCount)
 }
 
 /** Returns a reminder at 10:00, on the weekday and the day of the month of `today`. */

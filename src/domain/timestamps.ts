@@ -1,6 +1,7 @@
 import { formatISO } from 'date-fns/formatISO'
 import { lightFormat } from 'date-fns/lightFormat'
 
+export const DAYS_PER_WEEK = 7
 const MILLISECONDS_PER_DAY = 86_400_000
 
 /** Formats `date` as ISO 8601 with milliseconds and the device's UTC offset at that moment. */
@@ -27,6 +28,10 @@ export function getEpochDay(dateOrTimestamp: string): number {
 /** Returns the `YYYY-MM-DD` day for a result of `getEpochDay`. */
 export function getEpochDayDate(epochDay: number): string {
   return getCalendarDate(new Date(epochDay * MILLISECONDS_PER_DAY).toISOString())
+}
+
+export function addDaysToDate(date: string, dayCount: number): string {
+  return getEpochDayDate(getEpochDay(date) + dayCount)
 }
 
 /**

@@ -4,10 +4,10 @@ import {
   type AgeReference,
   type ElapsedTime,
 } from '@/domain/day-count'
+import { DAYS_PER_WEEK } from '@/domain/timestamps'
 
 import { strings } from './strings'
 
-const DAYS_PER_WEEK = 7
 /** A kitten's age is given in weeks until it is this many weeks old. */
 const MAX_AGE_IN_WEEKS = 12
 /** Other durations are given in months from this many. */

@@ -1,4 +1,4 @@
-import { addDaysToDate } from '@/domain/reminders'
+import { addDaysToDate } from '@/domain/timestamps'
 import type { Reminder } from '@/domain/schemas'
 
 import { formatNumber, formatTime, formatWeekday } from './formats'

@@ -1,8 +1,7 @@
 import type { JSX } from 'react'
 
-import { DAYS_PER_WEEK } from '@/domain/reminders'
 import { MAX_REMINDER_DAY_OF_MONTH, type Reminder } from '@/domain/schemas'
-import { getWallClockDate } from '@/domain/timestamps'
+import { DAYS_PER_WEEK, getWallClockDate } from '@/domain/timestamps'
 import { formatNumber, formatShortWeekday, formatTime, formatWeekday } from '@/i18n/formats'
 import { getReminderTimestamp, getWeekdayDate } from '@/i18n/reminder-captions'
 import { strings } from '@/i18n/strings'

@@ -2,9 +2,9 @@ import fc from 'fast-check'
 
 import { createPhoto } from '../../../testing/library'
 import { MAX_PENDING_REQUEST_COUNT, scheduleReminders } from '../reminder-schedule'
-import { addDaysToDate, getLastPhotoDate, isPhotoDue } from '../reminders'
+import { getLastPhotoDate, isPhotoDue } from '../reminders'
 import { REMINDER_FREQUENCIES } from '../schemas'
-import { createCalendarDate } from '../timestamps'
+import { addDaysToDate, createCalendarDate } from '../timestamps'
 
 const SUNDAYS = { frequency: 'weekly', hour: 10, minute: 0, weekday: 0, dayOfMonth: 15 }
 const DAILY = { ...SUNDAYS, frequency: 'daily' }
