@@ -86,13 +86,32 @@ test('saves the choice of the photo that stands in for an absent cover', async (
   expect(await readBooks(services)).toMatchObject([{ coverPhotoId: photos[0].id }])
 })
 
-test('shows 200 of the photos of a book that names more, and says so', async () => {
-  const { cat } = await seedCat(services)
-  const photos = Array.from({ length: 205 }, () => createPhoto({ catId: cat.id }))
-  await writeRecords(services.records, { photos, books: [createBook(photos)] })
-  await openBooksTab(services)
+describe('a book that names 205 present photos', () => {
+  beforeEach(async () => {
+    const { cat } = await seedCat(services)
+    const photos = Array.from({ length: 205 }, () => createPhoto({ catId: cat.id }))
+    await writeRecords(services.records, { photos, books: [createBook(photos)] })
+    await openBooksTab(services)
+    await pressControl('Tiny days, 200 photos · 51 pages')
+  })
 
-  await pressControl('Tiny days, 200 photos · 51 pages')
+  test('says that it shows an even spread', async () => {
+    expect(await screen.findByText(/spread evenly over your 205/)).toBeOnTheScreen()
+  })
 
-  expect(await screen.findByText(/spread evenly over your 205/)).toBeOnTheScreen()
+  test('accepts no photo choice over the limit', async () => {
+    await pressControl(/^Photos,/)
+
+    expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled()
+  })
+
+  test('saves an even spread on request', async () => {
+    await pressControl(/^Photos,/)
+
+    await pressControl('Spread 200 evenly')
+    await pressControl('Done')
+
+    await screen.findByRole('button', { name: 'Photos, 200 of 205' })
+    expect((await readBooks(services))[0].photoIds).toHaveLength(200)
+  })
 })

@@ -231,6 +231,15 @@ test('deletes a book but not its photos', async () => {
   expect(await readStoredRecords(services)).toMatchObject({ books: [], photos: [{}] })
 })
 
+test('explains a printer failure', async () => {
+  await startBook(services, ['2025-03-01'])
+  services.printer.mode = 'fail'
+
+  await pressControl('Print')
+
+  expect(await screen.findByText('The PDF couldn’t be made')).toBeOnTheScreen()
+})
+
 test('names the photo whose file is missing', async () => {
   const { photos } = await seedBook(services, ['2025-03-01', '2025-03-02'])
   await services.files.deleteFile(getPhotoUri(services.files, photos[1].id))

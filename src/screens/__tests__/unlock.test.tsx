@@ -10,6 +10,7 @@ import {
   waitUntilSheetCloses,
 } from '../../../testing/app'
 import { readStoredRecords, seedCat, seedEntitlement } from '../../../testing/library'
+import { openMapTab, seedRoom } from '../../../testing/rooms'
 
 const BUY_LABEL = 'Unlock for $4.99'
 
@@ -39,6 +40,15 @@ async function dismissSheet() {
 
 const readEntitlement = async () => (await readStoredRecords(services)).entitlement
 const findUnlockedHeading = () => screen.findByRole('heading', { name: 'Full version unlocked' })
+
+test('says at the room limit whose home is the free room', async () => {
+  await seedRoom(services)
+  await openMapTab(services)
+
+  await pressControl('Add a room')
+
+  expect(await screen.findByText('Miso’s home is your free room')).toBeOnTheScreen()
+})
 
 describe('purchase', () => {
   test('stores the entitlement', async () => {
