@@ -30,6 +30,19 @@ export function writeRoomDraft(
   return storage.write([[getDraftKey(ownerId), JSON.stringify(content)]])
 }
 
+/** Copies the value unparsed, and never replaces a draft of `targetOwnerId`. */
+export async function copyRoomDraft(
+  storage: RecordStorage,
+  sourceOwnerId: string,
+  targetOwnerId: string
+): Promise<void> {
+  const value = await storage.read(getDraftKey(sourceOwnerId))
+  const targetKey = getDraftKey(targetOwnerId)
+  if (value !== null && (await storage.read(targetKey)) === null) {
+    await storage.write([[targetKey, value]])
+  }
+}
+
 export function removeRoomDrafts(storage: RecordStorage, ownerIds: string[]): Promise<void> {
   return removeKeys(storage, ownerIds.map(getDraftKey))
 }

@@ -1,6 +1,6 @@
 import type { BackupManifest } from '@/domain/backup-manifest'
 import { sumByteCounts } from '@/domain/backup-parts'
-import { joinCats, type CatPair } from '@/domain/cat-joins'
+import { getCatRedirects, joinCats, type CatPair } from '@/domain/cat-joins'
 import { InsufficientSpaceError } from '@/domain/errors'
 import { listRecords } from '@/domain/library'
 import { mergeRecords } from '@/domain/record-merge'
@@ -16,6 +16,7 @@ import type { BackupArchive } from '@/export/backup-reader'
 import type { FileStorage } from '@/services/files'
 import { createErrorLogger } from '@/services/logger'
 import { finishPhotoReplacements, listPhotoFileIds } from '@/storage/photo-files'
+import { copyRoomDraft } from '@/storage/room-drafts'
 import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
 
 import { getCurrentTimestamp, type AppContext } from './app-context'
@@ -54,6 +55,10 @@ async function restoreRecords(
   const cats = [...manifest.cats, ...joinedCats.map(joinCats)]
   const stored = listRecords(context.store.getState().library)
   const { records, conflictCount } = mergeRecords(stored, { ...manifest, cats, photos: [] })
+  // The draft of a new room is deleted with its cat's record, so it is copied first.
+  for (const [joinedCatId, remainingCatId] of getCatRedirects(records.cats)) {
+    await copyRoomDraft(context.services.records, joinedCatId, remainingCatId)
+  }
   await commitRecordSet(context, records)
   return conflictCount
 }

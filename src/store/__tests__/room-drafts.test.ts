@@ -1,5 +1,7 @@
+import { getCat } from '@/domain/library'
+
 import { createFakeServices } from '../../../dev/services.fake'
-import { createArchive, restoreArchive } from '../../../testing/backup'
+import { createArchive, restoreArchive, startFullLibrary } from '../../../testing/backup'
 import { restartStore, waitForTransactions } from '../../../testing/library'
 import { seedRoom } from '../../../testing/rooms'
 import { deleteCat } from '../cat-actions'
@@ -52,6 +54,38 @@ test('leaves a draft out of a backup', async () => {
   await restoreArchive(otherContext, await createArchive(context))
 
   expect(await loadRoomDraft(otherContext, room.id)).toBeNull()
+})
+
+describe('when a restore joins the cat with the backup’s', () => {
+  /** Resolves with the id of the remaining cat. */
+  async function restoreAndJoin() {
+    const source = await startFullLibrary()
+    const storedCat = getCat(context.store.getState().library, room.catId)
+    const pairs = [{ storedCat, incomingCat: source.cat }]
+    await restoreArchive(context, await createArchive(source.context), undefined, pairs)
+    return source.cat.id
+  }
+
+  test('gives the draft of a new room to the remaining cat', async () => {
+    await storeRoomDraft(context, room.catId, DRAFT)
+    const catId = await restoreAndJoin()
+
+    expect(await loadRoomDraft(context, catId)).toEqual(DRAFT)
+  })
+
+  test('keeps the draft of a saved room', async () => {
+    await storeRoomDraft(context, room.id, DRAFT)
+    await restoreAndJoin()
+
+    expect(await loadRoomDraft(context, room.id)).toEqual(DRAFT)
+  })
+
+  test('leaves no draft once the remaining cat is deleted', async () => {
+    await storeRoomDraft(context, room.catId, DRAFT)
+    await deleteCat(context, await restoreAndJoin())
+
+    expect(await isDraftInStorage()).toBe(false)
+  })
 })
 
 test('keeps the previous draft when a write fails', async () => {
