@@ -5,7 +5,7 @@ import { CancellationError } from '@/domain/errors'
 import { listImportSources } from '@/domain/import-review'
 import { useAppContext, useAppState } from '@/hooks/use-app-context'
 import { useAsyncAction, type AsyncAction } from '@/hooks/use-async-action'
-import { useOverlays, type ToastMessage } from '@/hooks/use-overlays'
+import { useOverlays } from '@/hooks/use-overlays'
 import { getErrorMessage } from '@/i18n/error-messages'
 import { strings } from '@/i18n/strings'
 import { importPhotos, type ImportResult } from '@/store/import-actions'
@@ -16,18 +16,6 @@ import { useConfirmation } from '../ui/use-confirmation'
 import { useProgressTask } from '../ui/use-progress-task'
 
 const importStrings = strings.photoImport
-
-function getInterruptionToast(
-  { photos, stopReason }: ImportResult,
-  totalCount: number
-): ToastMessage {
-  const countText = importStrings.formatPartlyImported(photos.length, totalCount)
-  if (stopReason instanceof CancellationError) {
-    return { message: importStrings.stopped, detail: countText, tone: 'info' }
-  }
-  const { message, detail } = getErrorMessage(stopReason)
-  return { message, detail: [countText, detail].join(' '), tone: 'error' }
-}
 
 /**
  * Imports the ready photos of `review`. `onFinished` receives the ids to align, which are none when
@@ -58,6 +46,18 @@ export function useImportTask(
     })
   }
 
+  function reportInterruption({ photos, stopReason }: ImportResult, totalCount: number): void {
+    review.refreshImportedPhotos()
+    const countText = importStrings.formatPartlyImported(photos.length, totalCount)
+    if (stopReason instanceof CancellationError) {
+      showToast({ message: importStrings.stopped, detail: countText, tone: 'info' })
+      return
+    }
+    context.services.logger.logError('importPhotos', stopReason)
+    const { message, detail } = getErrorMessage(stopReason)
+    showToast({ message, detail: [countText, detail].join(' '), tone: 'error' })
+  }
+
   /** Asks nothing when alignment is automatic and every file was read. */
   async function confirmAlignment(result: ImportResult): Promise<boolean> {
     const refusedItems = review.items.filter(item => item.inspection?.isReadable === false)
@@ -83,8 +83,7 @@ export function useImportTask(
     )
     importedIdsRef.current.push(...result.photos.map(photo => photo.id))
     if (result.stopReason !== null) {
-      review.refreshImportedPhotos()
-      showToast(getInterruptionToast(result, sources.length))
+      reportInterruption(result, sources.length)
     } else if (navigation.isFocused()) {
       context.services.haptics.play('success')
       onFinished((await confirmAlignment(result)) ? importedIdsRef.current : [])

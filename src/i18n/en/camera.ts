@@ -38,7 +38,7 @@ export const camera = {
     offer: {
       title: 'Copy new photos to your gallery?',
       message:
-        'Your photo is saved in Purrlapse. With a copy in the gallery, your phone’s own backup has it too, and each new one. You can change this in Settings.',
+        'Then your phone’s own backup has them too, starting with this one. You can change it in Settings.',
       confirmLabel: 'Copy new photos',
       cancelLabel: 'No thanks',
     },

@@ -1,11 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { DEFAULT_SETTINGS } from '@/domain/schemas'
 import { writeRecords } from '@/storage/records'
 
 import { createFakeServices } from '../../../dev/services.fake'
 import { pressControl } from '../../../testing/app'
-import { createPngWithStatedSize } from '../../../testing/image-files'
 import { readStoredRecords } from '../../../testing/library'
 import {
   createPickedPhoto,
@@ -14,6 +13,7 @@ import {
   openTimeline,
   pickPhotosForReview,
 } from '../../../testing/photo-import'
+import { createBlankPng } from '../../../testing/png-chunks'
 
 const DATE = '2025:03:01'
 const ALIGNMENT_RESULT_HEADING = { name: 'Not lined up yet' }
@@ -81,7 +81,7 @@ describe('review', () => {
   })
 
   test('says that a 30,000 px square image is too large', async () => {
-    await openReview(services, [{ bytes: createPngWithStatedSize(30_000, 30_000) }])
+    await openReview(services, [{ bytes: createBlankPng(30_000) }])
 
     expect(screen.getByText('Too large to open: over 250 megapixels')).toBeOnTheScreen()
   })
@@ -155,6 +155,22 @@ describe('when the disk fills up at the third of five photos', () => {
 
     expect(await screen.findByText('5 need your help')).toBeOnTheScreen()
   })
+})
+
+test('says how many were imported when the import is cancelled', async () => {
+  await openReview(services, createDatedPhotos(3))
+  const { images } = services
+  const resizeToFit = images.resizeToFit.bind(images)
+  let finishConversion
+  const conversion = new Promise(resolve => (finishConversion = resolve))
+  images.resizeToFit = (uri, maxSize) => conversion.then(() => resizeToFit(uri, maxSize))
+  await pressControl('Import 3 photos')
+  await screen.findByText('Importing your photos')
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Cancel' }).at(-1))
+  finishConversion()
+
+  expect(await screen.findByText('1 of 3 photos imported.')).toBeOnTheScreen()
 })
 
 test('explains a failure of the picker', async () => {

@@ -1,15 +1,16 @@
+import { ImageFormat } from '@shopify/react-native-skia'
 import piexif from 'piexifjs'
 
 import { CancellationError, StorageFullError } from '@/domain/errors'
-import { renderJpeg } from '@/rendering/offscreen'
+import { renderJpeg, renderOffscreen } from '@/rendering/offscreen'
 import { drawRoundedRect } from '@/rendering/primitives'
 import { getPhotoUri } from '@/storage/photo-files'
 
 import { createSolidFrame } from '../../../dev/camera.fake'
 import { createFakeServices } from '../../../dev/services.fake'
-import { insertPngChunk, renderPng } from '../../../testing/image-files'
 import { getStateRecords, restartStore, seedCat } from '../../../testing/library'
 import { decodePixels, matchColor } from '../../../testing/pixels'
+import { insertPngChunk } from '../../../testing/png-chunks'
 import { importPhotos, inspectPickedFile, pickPhotos } from '../import-actions'
 
 const UPRIGHT_SIZE = { width: 96, height: 64 }
@@ -63,6 +64,11 @@ async function importPixels(bytes) {
 
 const createOrientationExif = orientation =>
   piexif.dump({ '0th': { [piexif.ImageIFD.Orientation]: orientation } })
+
+/** Pixels that `draw` leaves uncovered are transparent. */
+function renderPng(size, draw) {
+  return Buffer.from(renderOffscreen(size, draw, image => image.encodeToBytes(ImageFormat.PNG)))
+}
 
 function getStoredSize(orientation) {
   const { width, height } = UPRIGHT_SIZE

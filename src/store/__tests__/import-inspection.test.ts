@@ -8,8 +8,8 @@ import { validatePickedImage } from '@/storage/picked-images'
 
 import { createSolidFrame } from '../../../dev/camera.fake'
 import { createFakeServices } from '../../../dev/services.fake'
-import { createPngWithStatedSize } from '../../../testing/image-files'
 import { restartStore, seedCat, seedPhoto } from '../../../testing/library'
+import { createBlankPng } from '../../../testing/png-chunks'
 import { inspectPickedFile } from '../import-actions'
 
 let services
@@ -59,7 +59,7 @@ function createJpegWithStatedSize(width, height) {
 
 describe('size limit', () => {
   test.each([
-    ['PNG', createPngWithStatedSize],
+    ['PNG', createBlankPng],
     ['JPEG', createJpegWithStatedSize],
   ])('refuses a 30,000 px square %s without decoding it', async (_, createFile) => {
     const inspection = await inspectBytes(createFile(30_000, 30_000))
