@@ -1,5 +1,5 @@
 import type { Rect } from '@/domain/geometry'
-import { getTextSeed } from '@/domain/seed'
+import { hashString } from '@/domain/string-hash'
 
 /** Height of a print divided by its width. */
 export const PRINT_ASPECT_RATIO = 1.18
@@ -33,6 +33,6 @@ export function getPrintLayout(width: number): PrintLayout {
 
 /** Returns a stable tilt within ±1.5° for a record id. */
 export function getPrintTiltDegrees(id: string): number {
-  const fraction = (getTextSeed(id) % 1001) / 1000
+  const fraction = (hashString(id) % 1001) / 1000
   return (fraction * 2 - 1) * MAX_TILT_DEGREES
 }

@@ -13,7 +13,7 @@ import type { Bounds } from '@/domain/room-bounds'
 import { LABEL_FONT_SIZE, layOutLabels } from '@/domain/room-labels'
 import { sortShapesByArea, STAMP_SIZES } from '@/domain/room-shapes'
 import { ROOM_CANVAS_SIZE, type Shape, type StampType } from '@/domain/schemas'
-import { getTextSeed } from '@/domain/seed'
+import { hashString } from '@/domain/string-hash'
 import type { FontSet } from '@/services/fonts'
 import { paperColors } from '@/theme/colors'
 import { roomColors } from '@/theme/room-colors'
@@ -85,7 +85,7 @@ export function getShapePicture(shape: Shape): SkPicture {
     canvas.translate(shape.w / 2, shape.h / 2)
     canvas.rotate(shape.rotationDegrees, 0, 0)
     canvas.translate(-width / 2, -height / 2)
-    drawSketch(canvas, shape.stampType, { width, height }, getTextSeed(shape.id))
+    drawSketch(canvas, shape.stampType, { width, height }, hashString(shape.id))
   })
 }
 
@@ -157,6 +157,6 @@ export function drawStampIcon(canvas: SkCanvas, stampType: StampType, size: Size
   canvas.translate(size.width / 2, size.height / 2)
   canvas.scale(scale, scale)
   canvas.translate(-sketchSize.width / 2, -sketchSize.height / 2)
-  drawSketch(canvas, stampType, sketchSize, getTextSeed(stampType))
+  drawSketch(canvas, stampType, sketchSize, hashString(stampType))
   canvas.restore()
 }

@@ -35,7 +35,7 @@ export function Slider(props: SliderProps): JSX.Element {
   const { thumbs, maxValue, accessibilityStep = 1, onChange, onChangeEnd, testID } = props
   const theme = useTheme()
   const { size, onLayout } = useLayoutSize()
-  // The end of the range that stays put during a drag, which lets the thumbs cross.
+  // The end of the range that does not move during a drag, which lets the thumbs cross.
   const anchorRef = useRef<number | undefined>(undefined)
   const [lowerThumb, upperThumb] = thumbs
 

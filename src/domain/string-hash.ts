@@ -1,5 +1,5 @@
 /** Returns a stable positive 31-bit integer for `text`, to derive repeatable variation from. */
-export function getTextSeed(text: string): number {
+export function hashString(text: string): number {
   const modulus = 2 ** 31 - 1
   let hash = 7
   for (let index = 0; index < text.length; index++) {
