@@ -4,7 +4,7 @@ import { version } from './package.json'
 
 const APPLICATION_ID = 'app.purrlapse'
 /** Each store upload needs a higher value. */
-const BUILD_NUMBER = 1
+const BUILD_NUMBER = 2
 
 const LIGHT_BACKGROUND_COLOR = '#FFF9F0'
 const DARK_BACKGROUND_COLOR = '#0D1117'

@@ -16,7 +16,7 @@ export function useCameraPermission(): CameraPermission {
         () => setPermission('denied')
       )
     }
-    // The system answers without a prompt when the permission is granted, or denied for good.
+    // The system answers without a prompt when the permission is granted, or permanently denied.
     applyResult(camera.requestPermission())
     return device.subscribeToForeground(isForeground => {
       if (isForeground) applyResult(camera.getPermission())

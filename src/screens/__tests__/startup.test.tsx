@@ -12,7 +12,7 @@ beforeEach(async () => {
   ;({ photos } = await seedCat(services, { photoDates: ['2025-03-02', '2025-03-03'] }))
 })
 
-test('reported case 5: a corrupt photo record is kept and reported, and the rest load', async () => {
+test('a corrupt photo record is kept and reported, and the rest load', async () => {
   const key = `photo:${photos[0].id}`
   services.records.values.set(key, '{"id":')
 

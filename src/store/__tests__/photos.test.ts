@@ -59,16 +59,13 @@ function readCornerBrightness(uri) {
 test.each([
   ['4:3', { width: 600, height: 800 }],
   ['16:9', { width: 1200, height: 675 }],
-])(
-  'reported case 7: the saved square of a %s frame has the marks in its corners',
-  async (_, size) => {
-    const { id } = await addCapturedPhoto(context, cat.id, createMarkedFrame(size))
+])('the saved square of a %s frame has the marks in its corners', async (_, size) => {
+  const { id } = await addCapturedPhoto(context, cat.id, createMarkedFrame(size))
 
-    expect(Math.min(...readCornerBrightness(getPhotoUri(services.files, id)))).toBeGreaterThan(200)
-  }
-)
+  expect(Math.min(...readCornerBrightness(getPhotoUri(services.files, id)))).toBeGreaterThan(200)
+})
 
-test('reported case 4: a photo loads after the document directory moves', async () => {
+test('a photo loads after the document directory moves', async () => {
   services.files.moveDocumentDirectory()
   const { renditions } = await restartStore(services)
 
