@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal'
+
 import { indexById } from './record-lists'
 import type { RecordSet } from './record-types'
 import { compareUpdateTimes, fillPhotoGaps } from './record-versions'
@@ -18,18 +20,42 @@ function isInSameTimeline(first: Photo | undefined, second: Photo | undefined): 
   return first?.deletedAt === null && second?.deletedAt === null && first.catId === second.catId
 }
 
+/** Returns `previous` when only the cat differs, because a move is no edit of the print. */
+function getVersionBeforeMove(photo: Photo, previous: Photo | undefined): Photo {
+  const { catId, updatedAt } = photo
+  return previous && isEqual({ ...previous, catId, updatedAt }, photo) ? previous : photo
+}
+
 /** Prefers an intact file, a real record, an edited one, and then the later version. */
-function sortByPrecedence(pair: [Photo, Photo], rules: DuplicateRules): [Photo, Photo] {
+function sortByPrecedence(
+  pair: [Photo, Photo],
+  previousById: ReadonlyMap<string, Photo>,
+  rules: DuplicateRules
+): [Photo, Photo] {
+  const getVersion = (photo: Photo): Photo =>
+    getVersionBeforeMove(photo, previousById.get(photo.id))
   const compareBy = (isPreferred: (photo: Photo) => boolean, first: Photo, second: Photo): number =>
     Number(isPreferred(second)) - Number(isPreferred(first))
   return pair.sort(
     (first, second) =>
       compareBy(rules.hasIntactFile, first, second) ||
       compareBy(photo => !photo.isPlaceholder, first, second) ||
-      compareBy(photo => photo.updatedAt !== photo.createdAt, first, second) ||
-      compareUpdateTimes(second, first) ||
+      compareBy(photo => getVersion(photo).updatedAt !== photo.createdAt, first, second) ||
+      compareUpdateTimes(getVersion(second), getVersion(first)) ||
       (first.id < second.id ? -1 : 1)
   )
+}
+
+/** Returns `photo` with the owner's line-up or crop of `other`, unless it has its own. */
+function inheritManualFraming(photo: Photo, other: Photo): Photo {
+  // The points are fractions of the stored image, so they fit only an identical file.
+  const isInherited =
+    photo.contentHash === other.contentHash &&
+    photo.alignmentStatus !== 'manual' &&
+    other.alignmentStatus === 'manual'
+  if (!isInherited) return photo
+  const { alignment, alignmentStatus, suggestedEyePoints, crop, rotationDegrees } = other
+  return { ...photo, alignment, alignmentStatus, suggestedEyePoints, crop, rotationDegrees }
 }
 
 function replaceBookPhoto(book: Book, removedId: string, remainingId: string): Book {
@@ -78,10 +104,10 @@ export function removeDuplicatePhotos(
     const photo = photosById.get(id)
     const duplicate = photo && findDuplicate(photo)
     if (!duplicate) continue
-    const [remaining, removed] = sortByPrecedence([photo, duplicate], rules)
+    const [remaining, removed] = sortByPrecedence([photo, duplicate], previousById, rules)
     photosById.delete(removed.id)
     photosById.set(remaining.id, {
-      ...fillPhotoGaps(remaining, removed),
+      ...inheritManualFraming(fillPhotoGaps(remaining, removed), removed),
       deletedAt: null,
       overdueDates: [],
     })

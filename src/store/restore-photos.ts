@@ -13,6 +13,7 @@ import { getPhotoUri, inspectPhotoFile, replacePhotoFile } from '@/storage/photo
 import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
 
 import type { AppContext } from './app-context'
+import { finishDeletions, listDeletedIds } from './deletions'
 import { commitRecordSet } from './merge-actions'
 
 /** A commit costs in proportion to the library, so the photos that share one grow with it. */
@@ -22,6 +23,8 @@ const MAX_BATCH_SIZE = 100
 export interface PhotoRestoreResult {
   /** Photos on the phone whose missing or damaged files were replaced. */
   repairedPhotoCount: number
+  /** Added files that have no record in the archive, and so wait as unsorted photos. */
+  addedOrphanCount: number
   /** The entry names of needed photos that are missing or damaged in the archive. */
   damagedNames: string[]
   conflictCount: number
@@ -97,9 +100,17 @@ export async function restorePhotos(
   const { files, photos } = archive.manifest
   const storedPhotosById = indexById(listRecordsOfType(store.getState().library, 'photos'))
   const archivedPhotosById = indexById(photos)
-  const result: PhotoRestoreResult = { repairedPhotoCount: 0, damagedNames: [], conflictCount: 0 }
+  const result: PhotoRestoreResult = {
+    repairedPhotoCount: 0,
+    addedOrphanCount: 0,
+    damagedNames: [],
+    conflictCount: 0,
+  }
 
   async function restoreBatch(batch: readonly BackupFile[]): Promise<void> {
+    // An earlier step can remove a photo as a duplicate, and its marker would delete it again.
+    const deletedIds = listDeletedIds(context, 'photos')
+    if (batch.some(file => deletedIds.has(file.id))) await finishDeletions(context)
     const idsByOutcome: Record<FileOutcome, string[]> = {
       intact: [],
       added: [],
@@ -121,6 +132,7 @@ export async function restorePhotos(
       )
       result.conflictCount += await commitPhotos(context, batchPhotos, archivedPhotosById)
       result.repairedPhotoCount += repaired.length
+      result.addedOrphanCount += added.filter(id => !archivedPhotosById.has(id)).length
     } catch (error) {
       for (const id of idsByOutcome.added)
         await discardFile(services, getPhotoUri(services.files, id))

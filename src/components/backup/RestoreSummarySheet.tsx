@@ -25,6 +25,7 @@ interface Outcome {
   icon: IconName
   title: string
   counts: Partial<RecordCounts>
+  orphanCount?: number
 }
 
 function listOutcomes(manifest: BackupManifest, summary: RestoreSummary): Outcome[] {
@@ -34,11 +35,21 @@ function listOutcomes(manifest: BackupManifest, summary: RestoreSummary): Outcom
   )
   existingCounts.photos -= repairedPhotoCount + damagedNames.length
   return [
-    { icon: 'plus-circle-outline', title: restoreStrings.added, counts: addedCounts },
+    {
+      icon: 'plus-circle-outline',
+      title: restoreStrings.added,
+      counts: addedCounts,
+      orphanCount: summary.addedOrphanCount,
+    },
     { icon: 'update', title: restoreStrings.updated, counts: updatedCounts },
     { icon: 'bandage', title: restoreStrings.repaired, counts: { photos: repairedPhotoCount } },
     { icon: 'check-circle-outline', title: restoreStrings.existing, counts: existingCounts },
   ]
+}
+
+function formatOutcome({ counts, orphanCount = 0 }: Outcome): string {
+  const orphans = orphanCount > 0 ? [restoreStrings.formatOrphans(orphanCount)] : []
+  return strings.backup.formatRecordCounts(counts, ...orphans)
 }
 
 function getTitle({ partNumber, partCount }: BackupManifest, summary: RestoreSummary): string {
@@ -48,7 +59,10 @@ function getTitle({ partNumber, partCount }: BackupManifest, summary: RestoreSum
   }
   if (partCount > 1) return restoreStrings.formatAllPartsRestored(partCount)
   const changeCount =
-    sumCounts(summary.addedCounts) + sumCounts(summary.updatedCounts) + summary.repairedPhotoCount
+    sumCounts(summary.addedCounts) +
+    sumCounts(summary.updatedCounts) +
+    summary.repairedPhotoCount +
+    summary.addedOrphanCount
   if (changeCount > 0) return restoreStrings.restored
   return summary.conflictCount > 0 ? restoreStrings.nothingChanged : restoreStrings.unchanged
 }
@@ -57,7 +71,7 @@ export function RestoreSummarySheet(props: RestoreSummarySheetProps): JSX.Elemen
   const { manifest, summary, close } = props
   const { conflictCount, damagedNames, missingPartNumbers } = summary
   const rows = listOutcomes(manifest, summary)
-    .map(({ counts, ...row }) => ({ ...row, detail: strings.backup.formatRecordCounts(counts) }))
+    .map(outcome => ({ icon: outcome.icon, title: outcome.title, detail: formatOutcome(outcome) }))
     .filter(row => row.detail !== '')
   return (
     <SheetContent

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { getPhotoUri } from '@/storage/photo-files'
 
+import { createSolidFrame } from '../../../dev/camera.fake'
 import { createFakeServices } from '../../../dev/services.fake'
 import { pressControl, renderApp, waitUntilSheetCloses } from '../../../testing/app'
 import {
@@ -12,7 +13,7 @@ import {
   seedFullLibrary,
   startFullLibrary,
 } from '../../../testing/backup'
-import { getStateRecords, restartStore, seedCat } from '../../../testing/library'
+import { createId, getStateRecords, restartStore, seedCat } from '../../../testing/library'
 
 let services
 let source
@@ -75,6 +76,18 @@ test.each([
   await screen.findByText('Backup restored')
   const { cats } = getStateRecords(await restartStore(services))
   expect(cats.map(cat => cat.name).sort()).toEqual(expectedNames)
+})
+
+test('a restore that adds only an unsorted photo says so', async () => {
+  await restoreArchive(await restartStore(services), await createArchive(source.context))
+  const { files } = source.services
+  files.setBytes(getPhotoUri(files, createId()), createSolidFrame(3).bytes)
+  await pickInSettings(await createArchive(source.context))
+
+  await pressControl('Restore')
+
+  await screen.findByText('Backup restored')
+  expect(screen.getByText('1 unsorted photo')).toBeOnTheScreen()
 })
 
 test('Cancel stops a backup that is opening', async () => {

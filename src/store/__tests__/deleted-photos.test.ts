@@ -17,7 +17,8 @@ import {
 import { planBackup } from '../backup-actions'
 import { saveBook } from '../book-actions'
 import { deletePhotos, purgeOverduePhotos, undeletePhotos } from '../deleted-photo-actions'
-import { addPhoto, updatePhoto } from '../photo-actions'
+import { addPhoto, changePhotoDate, updatePhoto } from '../photo-actions'
+import { cropPhoto, toggleFavorite } from '../photo-edit-actions'
 import { movePhotos } from '../photo-move-actions'
 
 const DAY_MS = 86_400_000
@@ -70,8 +71,7 @@ describe('a deleted photo', () => {
   })
 
   test('returns to a book that was edited meanwhile, as its cover', async () => {
-    const remainingId = library.photos[1].id
-    await saveBook(context, library.book, { photoIds: [remainingId], coverPhotoId: remainingId })
+    await saveBook(context, library.book, { photoIds: [library.photos[1].id] })
 
     await undeletePhotos(context, [photo.id])
 
@@ -200,5 +200,27 @@ describe('a moved photo', () => {
     await movePhotos(context, [photo.id], library.otherCat.id)
 
     expect(listTimelineIds(library.otherCat)).toHaveLength(2)
+  })
+
+  test('keeps the date that the owner gave the other cat’s print', async () => {
+    const copy = await addCopy(library.otherCat.id)
+    await changePhotoDate(context, copy, '2025-01-15')
+    services.clock.advanceTime(1000)
+
+    await movePhotos(context, [photo.id], library.otherCat.id)
+
+    const [oldestPhoto] = getCatPhotos(context.store.getState().library, library.otherCat.id)
+    expect(oldestPhoto.takenAt).toMatch(/^2025-01-15/)
+  })
+
+  test('that was edited later keeps the crop of the other cat’s print', async () => {
+    const framing = { crop: { center: { x: 0.5, y: 0.5 }, zoom: 2 }, rotationDegrees: 90 }
+    await cropPhoto(context, await addCopy(library.otherCat.id), framing)
+    services.clock.advanceTime(1000)
+    await toggleFavorite(context, photo)
+
+    await movePhotos(context, [photo.id], library.otherCat.id)
+
+    expect(getStateRecords(context).photos.find(({ id }) => id === photo.id)).toMatchObject(framing)
   })
 })
