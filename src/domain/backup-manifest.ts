@@ -17,6 +17,12 @@ const FORMAT_NAME = 'purrlapse-backup'
 const MAX_NESTED_ITEM_COUNT = 2000
 /** The app stores up to 7.5 megapixels. */
 const MAX_PIXEL_COUNT = 50_000_000
+const MAX_OBJECT_COUNT = 600_000
+/**
+ * Bounds what `JSON.parse` allocates, which the byte count does not. A manifest of real records
+ * reaches `MAX_ENTRY_BYTE_COUNT` before any of these.
+ */
+const MAX_COUNTS_BY_CHARACTER = { '{': MAX_OBJECT_COUNT, '[': 200_000, ',': 5_000_000 }
 
 const headerSchema = z.looseObject({
   format: z.literal(FORMAT_NAME),
@@ -109,11 +115,32 @@ function hasOversizedList(record: unknown): boolean {
   )
 }
 
+function isOversizedRecordList(list: unknown): boolean {
+  return Array.isArray(list) && (list.length > MAX_OBJECT_COUNT || list.some(hasOversizedList))
+}
+
+function requireCharacterCountsWithinLimits(bytes: Uint8Array): void {
+  for (const [character, maxCount] of Object.entries(MAX_COUNTS_BY_CHARACTER)) {
+    const byte = character.charCodeAt(0)
+    let count = 0
+    for (let index = bytes.indexOf(byte); index >= 0; index = bytes.indexOf(byte, index + 1)) {
+      count += 1
+      if (count > maxCount) {
+        throw new InvalidBackupError('oversized', `character=${character} maxCount=${maxCount}`)
+      }
+    }
+  }
+}
+
 /** Migrates and validates a manifest. Throws `InvalidBackupError` or `NewerVersionError`. */
 export function parseManifest(bytes: Uint8Array): BackupManifest {
+  requireCharacterCountsWithinLimits(bytes)
   const header = parseManifestHeader(bytes)
-  if (Object.values(header).some(list => Array.isArray(list) && list.some(hasOversizedList))) {
-    throw new InvalidBackupError('oversized', `maxNestedItemCount=${MAX_NESTED_ITEM_COUNT}`)
+  if (Object.values(header).some(isOversizedRecordList)) {
+    throw new InvalidBackupError(
+      'oversized',
+      `maxRecordCount=${MAX_OBJECT_COUNT} maxNestedItemCount=${MAX_NESTED_ITEM_COUNT}`
+    )
   }
   const json = migrateRecords(header, header.formatVersion)
   const { preferences, createdAt, ...part } = parseField(detailsSchema, json, 'details')

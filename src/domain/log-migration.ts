@@ -1,5 +1,3 @@
-import { z } from 'zod'
-
 import { createLogAnchor } from './log-anchors'
 import { groupByKey } from './record-lists'
 import { createShapeIndex, findShapeAt } from './room-shape-index'
@@ -13,10 +11,10 @@ interface RawLog {
   y: number
 }
 
-const rawLogSchema = z.compile(z.object({ roomId: z.string(), x: z.number(), y: z.number() }))
-
+/** A schema would build an error for each invalid log, of which a damaged backup can have many. */
 function isRawLog(value: unknown): value is RawLog {
-  return rawLogSchema.safeParse(value).success
+  const { roomId, x, y } = (value ?? {}) as Record<string, unknown>
+  return typeof roomId === 'string' && typeof x === 'number' && typeof y === 'number'
 }
 
 /**

@@ -163,6 +163,14 @@ describe('an unusable file is refused before any write', () => {
       () => rewriteManifest(archive, manifest => ({ ...manifest, logs: Array(1e6).fill({}) })),
     ],
     [
+      'a million invalid logs without compression',
+      'oversized',
+      () => {
+        const manifest = { format: 'purrlapse-backup', formatVersion: 1, logs: Array(1e6).fill({}) }
+        return zipSync({ 'manifest.json': strToU8(JSON.stringify(manifest)) }, { level: 0 })
+      },
+    ],
+    [
       'a 30,000 px square photo',
       'oversized',
       () =>
