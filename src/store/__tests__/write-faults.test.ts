@@ -12,8 +12,9 @@ import { createEntry } from '../../../testing/entries'
 import { createBook, createId, seedPhoto, restartStore } from '../../../testing/library'
 import { FAULTS, runWithEachFault } from '../../../testing/write-faults'
 import { dismissAlignmentPrompt, saveAlignment } from '../alignment-actions'
-import { setAutoAlignmentEnabled } from '../auto-alignment-actions'
+import { alignPhotos, dequeuePhotos, setAutoAlignmentEnabled } from '../auto-alignment-actions'
 import { deleteBook, saveBook } from '../book-actions'
+import { saveCapture } from '../capture-actions'
 import { addCat, deleteCat, updateCat } from '../cat-actions'
 import {
   deletePhotos,
@@ -24,8 +25,9 @@ import {
 import { addEntry, deleteEntry, undeleteEntry, updateEntry } from '../entry-actions'
 import { importPhotos } from '../import-actions'
 import { addRoamLog, deleteRoamLog, repeatRoamLog, updateRoamLog } from '../log-actions'
-import { assignOrphanPhotos, loadOrphanPhotos } from '../orphan-actions'
-import { addCapturedPhoto, rotatePhoto, updatePhoto } from '../photo-actions'
+import { assignOrphanPhotos, deleteOrphanFiles, loadOrphanPhotos } from '../orphan-actions'
+import { addCapturedPhoto, changePhotoDate, rotatePhoto } from '../photo-actions'
+import { changePhotoCaption, cropPhoto, toggleFavorite } from '../photo-edit-actions'
 import { movePhotos } from '../photo-move-actions'
 import { purchaseUnlock, restorePurchases } from '../purchase-actions'
 import { markReminderOffered } from '../reminder-actions'
@@ -41,6 +43,7 @@ const ALIGNMENT = {
   ],
   isScaleMatched: true,
 }
+const FRAMING = { crop: { center: { x: 0.5, y: 0.5 }, zoom: 2 }, rotationDegrees: 90 }
 const NOTE_CONTENT = { kind: 'note', occurredAt: TIMESTAMP, note: 'Slept in the sink' }
 const LOG_INPUT = { loggedAt: TIMESTAMP, note: 'On the sofa' }
 
@@ -60,8 +63,10 @@ const ATOMIC_OPERATIONS = {
     updateCat(context, cat.id, { name: 'Mochi', startDate: null }),
   'mark a reminder as offered': ({ context, cat }) => markReminderOffered(context, cat.id),
   'delete a cat': ({ context, cat }) => deleteCat(context, cat.id),
-  'edit a date': ({ context, photos }) =>
-    updatePhoto(context, photos[0], () => ({ takenAt: TIMESTAMP })),
+  'edit a date': ({ context, photos }) => changePhotoDate(context, photos[0], '2025-03-09'),
+  'edit a caption': ({ context, photos }) => changePhotoCaption(context, photos[0], 'First nap'),
+  'toggle a favorite': ({ context, photos }) => toggleFavorite(context, photos[0]),
+  'crop a photo': ({ context, photos }) => cropPhoto(context, photos[0], FRAMING),
   'rotate a photo': ({ context, photos }) => rotatePhoto(context, photos[0]),
   'align a photo': ({ context, photos }) =>
     saveAlignment(context, photos[0], { alignment: ALIGNMENT, rotationDegrees: 90 }),
@@ -103,6 +108,31 @@ const ATOMIC_OPERATIONS = {
   purchase: ({ context }) => purchaseUnlock(context),
 }
 
+/** Atomic operations on one more photo, which is stored with the fields that the first function returns. */
+const SEEDED_OPERATIONS = {
+  'align a queued photo': [
+    () => ({ alignmentStatus: 'queued' }),
+    ({ context, cat, photo }) =>
+      alignPhotos(context, { catId: cat.id, photoIds: [photo.id] }, createTaskOptions()),
+  ],
+  'dequeue a photo': [
+    () => ({ alignmentStatus: 'queued' }),
+    ({ context, cat, photo }) => dequeuePhotos(context, { catId: cat.id, photoIds: [photo.id] }),
+  ],
+  'move a photo onto its duplicate': [
+    ({ otherPhoto }) => ({ sourceHash: otherPhoto.contentHash }),
+    ({ context, otherCat, photo }) => movePhotos(context, [photo.id], otherCat.id),
+  ],
+  'delete an unsorted photo': [
+    () => ({ catId: createId() }),
+    ({ context, photo }) => deleteOrphanFiles(context, [photo.id]),
+  ],
+  'purge a photo on its third overdue day': [
+    () => ({ deletedAt: '2025-01-05T08:00:00.000Z', overdueDates: ['2025-03-08', '2025-03-09'] }),
+    ({ context }) => purgeOverduePhotos(context),
+  ],
+}
+
 /** Each operation adds photos one by one, so any subset of its records is a valid result. */
 const INCREMENTAL_OPERATIONS = {
   import: async ({ context, cat }) => {
@@ -139,12 +169,37 @@ function listAllRecords(state) {
   return RECORD_TYPES.flatMap(type => state[type])
 }
 
+function countLivePhotos({ photos }) {
+  return photos.filter(photo => photo.deletedAt === null).length
+}
+
 describe.each(Object.entries(FAULTS))('when each write in turn %s', (_, scheduleFault) => {
   test.each(Object.entries(ATOMIC_OPERATIONS))(
     '%s leaves the new state if it resolved, and the old state otherwise',
     async (_, operation) => {
       const { oldState, newState, results } = await runWithEachFault(
         fixture,
+        operation,
+        scheduleFault
+      )
+
+      for (const { isResolved, state } of results) {
+        expect(state).toEqual(isResolved ? newState : oldState)
+      }
+    }
+  )
+
+  test.each(Object.entries(SEEDED_OPERATIONS))(
+    '%s leaves the new state if it resolved, and the old state otherwise',
+    async (_, [getPhotoFields, operation]) => {
+      const library = await startFullLibrary()
+      const photo = await seedPhoto(library.services, {
+        catId: library.cat.id,
+        ...getPhotoFields(library),
+      })
+
+      const { oldState, newState, results } = await runWithEachFault(
+        { ...library, photo },
         operation,
         scheduleFault
       )
@@ -170,4 +225,19 @@ describe.each(Object.entries(FAULTS))('when each write in turn %s', (_, schedule
       }
     }
   )
+
+  test('a retake never leaves the timeline without one of the two photos', async () => {
+    const retake = ({ context, cat, photos }) =>
+      saveCapture(context, createCacheImage(context.services, 1), {
+        catId: cat.id,
+        cameraZoom: 0,
+        retakenPhotoId: photos[0].id,
+      })
+
+    const { oldState, results } = await runWithEachFault(fixture, retake, scheduleFault)
+
+    for (const { state } of results) {
+      expect(countLivePhotos(state)).toBeGreaterThanOrEqual(countLivePhotos(oldState))
+    }
+  })
 })
