@@ -22,7 +22,8 @@ export function useArchiveSaving(): (archive: ArchivePart) => Promise<boolean> {
   async function copyToDirectory(uri: string): Promise<boolean> {
     const directory = await directoryPicker?.pickDirectory()
     if (!directory) return false
-    await runProgressTask({ title: text.copying, icon: 'folder-outline', unit: 'photo' }, () =>
+    // The platform's copy has no cancellation and no progress.
+    await runProgressTask({ ...text.copying, icon: 'folder-outline', unit: 'megabyte' }, () =>
       directory.copyFile(uri)
     )
     return true

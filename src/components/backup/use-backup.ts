@@ -1,11 +1,12 @@
 import type { BackupManifest } from '@/domain/backup-manifest'
-import { ZipLimitError } from '@/domain/errors'
+import { CancellationError, ZipLimitError } from '@/domain/errors'
 import { countRecords } from '@/domain/library'
 import { createBackupArchive } from '@/export/backup-writer'
 import { useAppContext } from '@/hooks/use-app-context'
 import { useAsyncAction, type AsyncAction } from '@/hooks/use-async-action'
 import { useOverlays, type ToastMessage } from '@/hooks/use-overlays'
 import { strings } from '@/i18n/strings'
+import { createErrorLogger } from '@/services/logger'
 import { planBackup } from '@/store/backup-actions'
 import { updateSettings } from '@/store/settings-actions'
 
@@ -43,7 +44,10 @@ export function useBackup(): AsyncAction<[]> {
       const isSaved = await saveArchive({ uri, manifest, ...omissions })
       if (!isSaved) return { ...text.unfinished, tone: 'info' }
     }
-    await updateSettings(context, { lastBackupAt: createdAt })
+    // The archives are saved, so a failure to store the date must not read as a failed backup.
+    await updateSettings(context, { lastBackupAt: createdAt }).catch(
+      createErrorLogger(context.services.logger, 'storeLastBackupAt')
+    )
     const { skippedNames, unreadableRecordCount } = omissions
     if (skippedNames.length + unreadableRecordCount > 0) {
       return { ...text.formatIncomplete(skippedNames.length, unreadableRecordCount), tone: 'error' }
@@ -56,7 +60,9 @@ export function useBackup(): AsyncAction<[]> {
     try {
       showToast(await backUpLibrary())
     } catch (error) {
+      if (error instanceof CancellationError) return showToast({ ...text.unfinished, tone: 'info' })
       if (!(error instanceof ZipLimitError)) throw error
+      context.services.logger.logError('createBackup', error)
       showToast({ ...text.tooLarge, tone: 'error' })
     }
   })

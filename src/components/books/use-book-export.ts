@@ -34,15 +34,17 @@ export function useBookExport(book: Book, content: BookContent): AsyncAction<[Ex
     await (target === 'print' ? printer.printPdf(uri) : sharing.shareFile(uri, 'application/pdf'))
     // On a small screen, the banner that says so can be scrolled out of view.
     if (isExportTruncated(content.photos.length, content.isUnlocked))
-      showToast(exportStrings.truncated)
+      showToast({ ...exportStrings.truncated, tone: 'info' })
   }
 
   function reportBookError(error: unknown): void {
     if (error instanceof UnreadableBookPhotoError) {
+      context.services.logger.logError('exportBook', error)
       const photoLabel = formatPhotoLabel(content.dayOneDate, error.photo.takenAt)
       const message = exportStrings.formatUnreadablePhoto(photoLabel)
       showToast({ message, detail: exportStrings.unreadablePhotoDetail, tone: 'error' })
     } else if (error instanceof PdfRenderingError) {
+      context.services.logger.logError('exportBook', error)
       showToast({ ...exportStrings.failure, tone: 'error' })
     } else {
       throw error

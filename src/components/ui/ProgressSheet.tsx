@@ -1,9 +1,10 @@
 import { useEffect, type JSX } from 'react'
-import { StyleSheet } from 'react-native'
+import { ActivityIndicator, StyleSheet } from 'react-native'
 import { useStore, type StoreApi } from 'zustand'
 
 import { joinDetails } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
+import { useTheme } from '@/theme/ThemeProvider'
 import { spacing } from '@/theme/tokens'
 import type { Progress } from '@/utils/async'
 
@@ -20,6 +21,8 @@ export interface TaskDescription {
   title: string
   icon: IconName
   unit: keyof typeof strings.progress.units
+  /** For a task that can neither stop nor report progress. It replaces the bar and Cancel. */
+  uncancellableMessage?: string
 }
 
 export interface TaskState extends Progress {
@@ -47,17 +50,30 @@ function formatTaskState(state: TaskState, unit: TaskDescription['unit']): strin
 }
 
 export function ProgressSheet(props: ProgressSheetProps): JSX.Element {
-  const { title, icon, unit, store, onCancel, close } = props
+  const { title, icon, unit, uncancellableMessage, store, onCancel, close } = props
+  const theme = useTheme()
   const state = useStore(store)
   const fraction = state.completedCount / Math.max(state.totalCount, 1)
 
   useDismissHandler(source => {
-    if (source === 'back') onCancel()
+    if (source === 'back' && uncancellableMessage === undefined) onCancel()
   })
   useEffect(() => {
     if (state.status === 'settled') close()
   }, [close, state.status])
 
+  if (uncancellableMessage !== undefined) {
+    return (
+      <SheetContent title={title} icon={icon} message={uncancellableMessage}>
+        <ActivityIndicator
+          size="large"
+          color={theme.primary}
+          aria-label={title}
+          style={styles.bar}
+        />
+      </SheetContent>
+    )
+  }
   return (
     <SheetContent title={title} icon={icon} message={formatTaskState(state, unit)}>
       <ProgressBar label={title} fraction={fraction} style={styles.bar} />

@@ -15,14 +15,17 @@ function getResultToast(result: GalleryExportResult, totalCount: number): ToastM
   const { savedCount, skippedCount, error } = result
   const { gallery, formatSkipped } = strings.viewer
   const partialCount = gallery.formatPartlySaved(savedCount, totalCount)
-  if (error instanceof CancellationError) return { message: gallery.stopped, detail: partialCount }
+  if (error instanceof CancellationError) {
+    return { message: gallery.stopped, detail: partialCount, tone: 'info' }
+  }
   if (error !== undefined) {
     const { message, detail } = getErrorMessage(error)
     return { message, detail: savedCount > 0 ? partialCount : detail, tone: 'error' }
   }
   if (savedCount === 0) return { ...strings.errors.unreadablePhoto, tone: 'error' }
-  const detail = skippedCount > 0 ? formatSkipped(skippedCount) : undefined
-  return { message: gallery.formatSaved(savedCount), detail }
+  const message = gallery.formatSaved(savedCount)
+  if (skippedCount > 0) return { message, detail: formatSkipped(skippedCount), tone: 'error' }
+  return { message }
 }
 
 /** Returns a function that saves originals to the gallery, or offers to share them when denied. */

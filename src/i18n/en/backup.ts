@@ -62,7 +62,10 @@ export const backup = {
     packing: 'Packing your backup',
     formatPackingPart: (partNumber: number, partCount: number): string =>
       `Packing part ${partNumber} of ${partCount}`,
-    copying: 'Saving your backup',
+    copying: {
+      title: 'Saving your backup',
+      uncancellableMessage: 'Keep Purrlapse open. A big backup can take a few minutes.',
+    },
     ready: 'Your backup is ready',
     readyIncomplete: 'This backup is incomplete',
     formatPartReady: (partNumber: number, partCount: number): string =>

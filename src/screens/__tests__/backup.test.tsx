@@ -56,6 +56,27 @@ describe('backing up', () => {
     expect(listCachedArchives()).toEqual([])
   })
 
+  test('the copy to a directory, which cannot stop, offers no Cancel', async () => {
+    services.directoryPicker.pickDirectory = async () => ({ copyFile: () => new Promise(() => {}) })
+    await startBackup()
+
+    await pressControl('Save to a folder')
+
+    await screen.findByText(/^Keep Purrlapse open/)
+    expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull()
+  })
+
+  test('a saved backup says so when its date cannot be stored', async () => {
+    services.directoryPicker.pickDirectory = async () => ({
+      copyFile: async () => void (services.disk.fault = 'full'),
+    })
+    await startBackup()
+
+    await pressControl('Save to a folder')
+
+    expect(await screen.findByText('Backup saved')).toBeOnTheScreen()
+  })
+
   test('a share counts once the user confirms it', async () => {
     services.directoryPicker = null
     await startBackup()

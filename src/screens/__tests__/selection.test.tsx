@@ -2,6 +2,7 @@ import { fireEvent, renderHook, screen } from '@testing-library/react-native'
 import { unzipSync } from 'fflate'
 
 import { usePhotoSelection } from '@/components/selection/use-photo-selection'
+import { Icon } from '@/components/ui/Icon'
 import { getPhotoUri } from '@/storage/photo-files'
 
 import { createFakeServices } from '../../../dev/services.fake'
@@ -127,6 +128,22 @@ test('saves the selected originals to the gallery', async () => {
 
   expect(await screen.findByText('3 photos saved to your gallery')).toBeOnTheScreen()
   expect(services.gallery.savedImages).toHaveLength(3)
+})
+
+test('a stopped save to the gallery has no success tick', async () => {
+  let finishSave
+  services.gallery.saveImage = () => new Promise(resolve => (finishSave = resolve))
+  await openExportMenuForAll()
+  await pressControl(/^Save to gallery/)
+  await screen.findByText('Saving to your gallery')
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Cancel' }).at(-1))
+  finishSave()
+
+  await screen.findByText('Saving stopped')
+  expect(screen.UNSAFE_getByProps({ role: 'alert' }).findByType(Icon).props.name).toBe(
+    'information'
+  )
 })
 
 test('offers a zip of the originals when gallery access is denied', async () => {
