@@ -7,12 +7,11 @@ export const licenses = {
         {
           title: 'The Oxford-IIIT Pet Dataset',
           detail:
-            'By Omkar M. Parkhi, Andrea Vedaldi, Andrew Zisserman and C. V. Jawahar. Purrlapse’s eye detector learned from these photos, with eye positions added.\nCC BY-SA 4.0\nrobots.ox.ac.uk/~vgg/data/pets',
+            'By Parkhi, Vedaldi, Zisserman and Jawahar. Purrlapse’s eye detector learned from these photos, with eye positions added.\nCC BY-SA 4.0',
         },
         {
           title: 'The eye detector',
-          detail:
-            'It runs on this phone, and is shared under the same license.\ncreativecommons.org/licenses/by-sa/4.0',
+          detail: 'It runs on this phone, and is shared under the same license.\nCC BY-SA 4.0',
         },
         {
           title: 'The CAT dataset',
@@ -23,9 +22,19 @@ export const licenses = {
     {
       heading: 'Fonts and icons',
       credits: [
-        { title: 'Caveat', detail: 'The Caveat Project Authors\nSIL Open Font License 1.1' },
-        { title: 'Inter', detail: 'The Inter Project Authors\nSIL Open Font License 1.1' },
+        {
+          title: 'Caveat',
+          detail: 'Copyright 2014 The Caveat Project Authors\nSIL Open Font License 1.1',
+        },
+        {
+          title: 'Inter',
+          detail: 'Copyright 2020 The Inter Project Authors\nSIL Open Font License 1.1',
+        },
         { title: 'Material Design Icons', detail: 'Pictogrammers\nApache License 2.0' },
+        {
+          title: 'React Native Vector Icons',
+          detail: 'Copyright 2015 Joel Arvidsson\nMIT License',
+        },
       ],
     },
   ],
