@@ -23,9 +23,11 @@ import { MAX_BAR_FONT_SCALE, sizes, spacing } from '@/theme/tokens'
 export function PhotoCropScreen({ navigation, route }: RootScreenProps<'PhotoCrop'>): JSX.Element {
   const context = useAppContext()
   const photo = usePhoto(route.params.catId, route.params.photoId)
+  // Fixed at mount, because automatic alignment can change the stored photo meanwhile.
+  const [initialFraming] = useState(() => getPrintFraming(photo))
   const [editedFraming, setEditedFraming] = useState<Framing | null>(null)
   const [resetCount, setResetCount] = useState(0)
-  const framing = editedFraming ?? getPrintFraming(photo)
+  const framing = editedFraming ?? initialFraming
   const { rotationDegrees } = framing
   const disableDiscardGuard = useDiscardGuard(editedFraming !== null)
   const cropStrings = strings.viewer.crop

@@ -16,7 +16,8 @@ export function PhotoZoomScreen({ route }: RootScreenProps<'PhotoZoom'>): JSX.El
   const { catId, photoId, zoom } = route.params
   const { dayOneDate } = useCatTimeline(catId)
   const photo = usePhoto(catId, photoId)
-  const { rotationDegrees, crop: printCrop } = getPrintFraming(photo)
+  // Fixed at mount, because automatic alignment can change the stored photo meanwhile.
+  const [{ rotationDegrees, crop: printCrop }] = useState(() => getPrintFraming(photo))
   const [crop, setCrop] = useState({ center: printCrop.center, zoom })
 
   return (

@@ -46,7 +46,8 @@ export function writeFile(services: FileServices, uri: string, bytes: Uint8Array
   return streamFile(services, uri, writeChunk => writeChunk(bytes))
 }
 
-async function hasJpegEndMarker(files: FileStorage, uri: string): Promise<boolean> {
+/** Android truncates a newly encoded JPEG on a full disk without an error. */
+export async function hasJpegEndMarker(files: FileStorage, uri: string): Promise<boolean> {
   const reader = await files.openReader(uri)
   try {
     const lastBytes = await reader.readRange(Math.max(reader.byteCount - 2, 0), 2)
@@ -57,9 +58,8 @@ async function hasJpegEndMarker(files: FileStorage, uri: string): Promise<boolea
 }
 
 /**
- * Moves a newly encoded JPEG to `destinationUri`, which must not exist. Android truncates a JPEG on
- * a full disk without an error, so the end marker is checked first. On failure the source is
- * deleted and the call rejects with `StorageFullError`.
+ * Moves a newly encoded JPEG to `destinationUri`, which must not exist, after checking its end
+ * marker. On failure the source is deleted and the call rejects with `StorageFullError`.
  */
 export async function moveJpegFile(
   services: FileServices,

@@ -38,6 +38,11 @@ function isQueued(photo: Photo): boolean {
   return photo.alignmentStatus === 'queued' && photo.alignment === null
 }
 
+/** An `unsure` photo without a suggestion was unreadable, which a restore can have repaired. */
+function needsDetection(photo: Photo): boolean {
+  return isAwaitingAlignment(photo) && !isQueued(photo) && photo.suggestedEyePoints === null
+}
+
 /** Stores what `getUpdate` returns for the latest record of each photo, unless that is null. */
 function updatePhotos(
   context: AppContext,
@@ -80,7 +85,7 @@ function alignQueuedPhoto(context: AppContext, photo: Photo, signal: AbortSignal
 }
 
 /**
- * Aligns the selected photos that have not been tried yet, oldest first. They are stored as `queued`
+ * Aligns the selected photos that need detection, oldest first. They are stored as `queued`
  * first, so that whatever is left after a rejection resumes at the next launch.
  */
 export async function alignPhotos(
@@ -89,9 +94,7 @@ export async function alignPhotos(
   { signal, onProgress }: TaskOptions
 ): Promise<void> {
   await updatePhotos(context, selection, photo =>
-    photo.alignmentStatus === 'none' && isAwaitingAlignment(photo)
-      ? { ...photo, alignmentStatus: 'queued' }
-      : null
+    needsDetection(photo) ? { ...photo, alignmentStatus: 'queued' } : null
   )
   const photos = listPhotos(context.store.getState(), selection).filter(isQueued)
   for (const [index, photo] of photos.entries()) {

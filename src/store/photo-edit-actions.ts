@@ -24,5 +24,6 @@ export function cropPhoto(context: AppContext, photo: Photo, framing: Framing): 
     crop: getCoveringCrop(framing.crop, photo),
     alignment: null,
     alignmentStatus: 'manual',
+    suggestedEyePoints: null,
   }))
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 
+import type { Photo } from '@/domain/schemas'
 import { useAppContext } from '@/hooks/use-app-context'
 import { useErrorReporter } from '@/hooks/use-async-action'
 import { useOverlays, type ToastMessage } from '@/hooks/use-overlays'
@@ -30,10 +31,16 @@ export function useCaptureFollowUp(): (capture: SavedCapture) => void {
   const galleryCopy = useGalleryCopy()
   const cameraStrings = strings.camera
 
+  /** A sideways face gets no correction, so the rotated photo is tried again. */
+  async function rotateCapture(photo: Photo): Promise<void> {
+    await rotatePhoto(context, photo)
+    startCaptureCorrection(context, photo)
+  }
+
   function createSavedToast({ photo, isSideways, retakeOutcome }: SavedCapture): ToastMessage {
     const retakeDetail = retakeOutcome ? cameraStrings.retakeOutcomes[retakeOutcome] : undefined
     if (isSideways) {
-      const onPress = (): void => void rotatePhoto(context, photo).catch(reportError)
+      const onPress = (): void => void rotateCapture(photo).catch(reportError)
       const detail = [cameraStrings.savedSideways, retakeDetail].filter(Boolean).join(' ')
       return {
         message: cameraStrings.saved,

@@ -1,6 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
+import { MAX_DETECTION_SIZE } from '@/domain/eye-detection/detect-eyes'
+
+import { createSolidFrame } from '../../../dev/camera.fake'
 import { createFakeServices } from '../../../dev/services.fake'
 import { adjustSlider, flushAsyncWork, pressControl } from '../../../testing/app'
 import { openCamera } from '../../../testing/camera'
@@ -187,4 +190,17 @@ test('corrects the alignment of a capture', async () => {
   await waitFor(async () =>
     expect(await readPhotos()).toMatchObject([{ alignmentStatus: 'automatic' }])
   )
+})
+
+test('tries the correction again once Rotate has turned a sideways capture', async () => {
+  services.camera.createFrame = () => createSolidFrame(0, { width: 64, height: 48 })
+  const resizeToFit = jest.spyOn(services.images, 'resizeToFit')
+  const countDetections = () =>
+    resizeToFit.mock.calls.filter(([, maxSize]) => maxSize === 2 * MAX_DETECTION_SIZE).length
+  await openCamera(services, [])
+  await pressControl('Take photo')
+
+  await pressControl('Rotate')
+
+  await waitFor(() => expect(countDetections()).toBe(2))
 })

@@ -96,6 +96,12 @@ describe('Crop', () => {
     expect((await saveCrop()).crop.center.x).toBeCloseTo(0.6)
   })
 
+  test('drops the suggested eye points', async () => {
+    await openCrop({ alignmentStatus: 'unsure', suggestedEyePoints: ALIGNMENT.eyePoints })
+
+    expect((await saveCrop()).suggestedEyePoints).toBeNull()
+  })
+
   test('replaces an automatic alignment as a manual edit', async () => {
     await openCrop({ alignment: ALIGNMENT, alignmentStatus: 'automatic' })
 

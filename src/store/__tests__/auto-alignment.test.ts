@@ -3,6 +3,7 @@ import { waitFor } from '@testing-library/react-native'
 import { CancellationError, StorageFullError } from '@/domain/errors'
 import { getPhotoUri } from '@/storage/photo-files'
 
+import { createSolidFrame } from '../../../dev/camera.fake'
 import { createFakeServices } from '../../../dev/services.fake'
 import { createKittenFrame } from '../../../testing/kitten-photos'
 import { readStoredRecords, restartStore, seedCat, seedPhoto } from '../../../testing/library'
@@ -13,6 +14,8 @@ import {
   startCaptureCorrection,
   startQueuedAlignment,
 } from '../auto-alignment-actions'
+import { deletePhotos } from '../deleted-photo-actions'
+import { movePhotos } from '../photo-move-actions'
 
 const NO_ALIGNMENT = { alignment: null, rotationDegrees: 0 }
 
@@ -103,9 +106,51 @@ test('continues after a photo whose file is missing', async () => {
   expect(await readStatuses()).toEqual(['unsure', 'automatic'])
 })
 
-test('leaves a photo queued when the disk fills up', async () => {
+test('aligns a photo whose missing file has been restored', async () => {
   await seedKittens([{}])
-  const fillDisk = () => void (services.disk.fault = 'full')
+  const uri = getPhotoUri(services.files, photos[0].id)
+  await services.files.move(uri, `${uri}.moved`)
+  await alignAll()
+  await services.files.move(`${uri}.moved`, uri)
+
+  await alignAll()
+
+  expect(await readStatuses()).toEqual(['automatic'])
+})
+
+test('does not repeat a detection that was unsure', async () => {
+  await seedKittens([{}], createSolidFrame(1))
+  await alignAll()
+
+  await alignAll()
+
+  expect(services.images.conversionCount).toBe(1)
+})
+
+test('follows a photo that moves to another cat during the resumed task', async () => {
+  await seedKittens([{ alignmentStatus: 'queued' }])
+  const otherCat = (await seedCat(services, { name: 'Tofu' })).cat
+  context = await restartStore(services)
+  interceptDetection(() => movePhotos(context, [photos[0].id], otherCat.id))
+
+  startQueuedAlignment(context)
+
+  const expectedFields = { catId: otherCat.id, alignmentStatus: 'automatic' }
+  await waitFor(async () => expect(await readPhotos()).toMatchObject([expectedFields]))
+})
+
+test('does not undelete a photo that is deleted during the detection', async () => {
+  await seedKittens([{}])
+  interceptDetection(() => deletePhotos(context, [photos[0].id]))
+
+  await alignAll()
+
+  expect(await readPhotos()).toMatchObject([{ deletedAt: expect.any(String) }])
+})
+
+test.each(['full', 'truncatedJpeg'])('leaves a photo queued on disk fault %s', async fault => {
+  await seedKittens([{}])
+  const fillDisk = () => void (services.disk.fault = fault)
 
   await expect(alignAll({ onProgress: fillDisk })).rejects.toThrow(StorageFullError)
 
