@@ -26,8 +26,12 @@ export function createCatInput(cat: Cat | undefined): CatInput {
 
 /** Clears the fields that do not apply: a type without its date, and a second birth date. */
 export function normalizeCatInput(input: CatInput): CatInput {
-  const startDateType = input.startDate === null ? null : input.startDateType
-  return { ...input, startDateType, birthDate: startDateType === 'birth' ? null : input.birthDate }
+  const { startDate, startDateType, birthDate } = input
+  return {
+    ...input,
+    startDateType: startDate === null ? null : startDateType,
+    birthDate: startDateType === 'birth' ? null : birthDate,
+  }
 }
 
 function getDateError(date: string | null, now: Date): CatDateError | null {
@@ -42,7 +46,7 @@ function getBirthDateError(
   now: Date
 ): CatDateError | null {
   const { startDate, startDateType, birthDate } = input
-  if (birthDate === null || startDateType === 'birth') return null
+  if (birthDate === null) return null
   const isChanged = birthDate !== storedCat?.birthDate
   const dateError = isChanged ? getDateError(birthDate, now) : null
   const isAfterAdoption =

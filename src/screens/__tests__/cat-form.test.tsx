@@ -60,6 +60,16 @@ test('drops the birthday when Day 1 becomes the birth', async () => {
   expect(await saveCat()).toMatchObject({ startDateType: 'birth', birthDate: null })
 })
 
+test('saves although the hidden birthday field holds an invalid date', async () => {
+  await openEditForm({ startDate: null })
+  await pressControl('Came home', 'radio')
+  await chooseDate(/^Birthday/, '2025-03-11')
+  await pressControl('Born', 'radio')
+  await typeText('Name', 'Mochi')
+
+  expect(await saveCat()).toMatchObject({ name: 'Mochi', birthDate: null })
+})
+
 test.each([
   ['a birthday after the homecoming', /^Birthday/, '2025-03-05', /on or before the day/],
   ['a birthday in the future', /^Birthday/, '2025-03-11', /today or an earlier day/],
