@@ -17,7 +17,7 @@ export async function loadVideoFixture(services, catId, fields = {}) {
     hasWatermark: false,
     ...fields,
   }
-  return { content, sources: { files: services.files, renditions, fonts } }
+  return { content, sources: { files: services.files, logger: services.logger, renditions, fonts } }
 }
 
 /** Lists every MP4 in the cache directory, partial recordings included. */

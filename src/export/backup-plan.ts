@@ -12,7 +12,7 @@ import { preferencesSchema, type Photo, type Settings } from '@/domain/schemas'
 import { getCalendarDate } from '@/domain/timestamps'
 import { formatPhotoDay } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
-import type { FileStorage } from '@/services/files'
+import type { FileServices } from '@/storage/file-writes'
 import { inspectPhotoFile } from '@/storage/photo-files'
 import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
 
@@ -78,7 +78,7 @@ function listNamedPhotos({ library, unrecordedPhotoIds }: BackupSource): NamedPh
 
 /** Hashes every photo file, and divides the intact ones into parts. It writes nothing. */
 export async function planBackupArchives(
-  files: FileStorage,
+  services: FileServices,
   source: BackupSource,
   { signal, onProgress }: TaskOptions
 ): Promise<BackupPlan> {
@@ -86,7 +86,7 @@ export async function planBackupArchives(
   const intactFiles: BackupFile[] = []
   const skippedNames: string[] = []
   for (const [index, { id, entryName, record }] of namedPhotos.entries()) {
-    const file = await inspectPhotoFile(files, id)
+    const file = await inspectPhotoFile(services, id)
     const isIntact = file !== null && (record === null || record.contentHash === file.contentHash)
     if (isIntact) intactFiles.push({ id, entryName, ...file })
     else skippedNames.push(entryName)
@@ -102,7 +102,7 @@ export async function planBackupArchives(
     source.createdAt
   )
   const fileGroups = splitIntoParts(intactFiles, {
-    freeByteCount: files.getFreeByteCount(),
+    freeByteCount: services.files.getFreeByteCount(),
     sharedByteCount: new TextEncoder().encode(JSON.stringify(sharedManifest)).length,
   })
   const parts = fileGroups.map((partFiles, index) => {

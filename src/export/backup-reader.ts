@@ -132,8 +132,9 @@ function createFileExtractor(
       return await files.getHash(uri)
     } catch (error) {
       await discardFile(services, uri)
-      if (error instanceof InvalidBackupError) return null
-      throw error
+      if (!(error instanceof InvalidBackupError)) throw error
+      services.logger.logError('extractEntry', error)
+      return null
     }
   }
 

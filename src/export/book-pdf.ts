@@ -86,6 +86,7 @@ export async function exportBookPdf(
   const pageResources = {
     imageCodec: services.imageCodec,
     files: services.files,
+    logger: services.logger,
     fonts,
     renditions,
   }

@@ -1,4 +1,4 @@
-import { UnreadableImageError } from '@/domain/errors'
+import { CancellationError, UnreadableImageError } from '@/domain/errors'
 import type { Photo } from '@/domain/schemas'
 import type { Services } from '@/services'
 import { discardFile } from '@/storage/file-writes'
@@ -46,6 +46,8 @@ export async function saveOriginalsToGallery(
       await saveOriginal(services, subject, photo)
       counts.savedCount += 1
     } catch (error) {
+      if (error instanceof CancellationError) return { ...counts, error }
+      services.logger.logError('saveOriginal', error)
       if (!(error instanceof UnreadableImageError)) return { ...counts, error }
       counts.skippedCount += 1
     }

@@ -10,8 +10,8 @@ import { loadImage, renderOffscreen, type DrawFunction } from '@/rendering/offsc
 import { drawPrint } from '@/rendering/print'
 import { drawPrintWatermark } from '@/rendering/watermark'
 import type { Services } from '@/services'
-import type { FileStorage } from '@/services/files'
 import type { FontSet } from '@/services/fonts'
+import { createErrorLogger } from '@/services/logger'
 import { createExportUri } from '@/storage/cache-files'
 import { streamFile } from '@/storage/file-writes'
 import { getPhotoUri } from '@/storage/photo-files'
@@ -52,13 +52,15 @@ function readPixels(image: SkImage): Int32Array | null {
 
 /** Resolves with null when the photo's file is unreadable. */
 async function renderFrame(
-  files: FileStorage,
+  { files, logger }: Services,
   fonts: FontSet,
   { dayOneDate, hasWatermark }: GifContent,
   photo: Photo
 ): Promise<Int32Array | null> {
-  const image = await loadImage(files, getPhotoUri(files, photo.id)).catch(() => null)
-  if (image === null) return null
+  const image = await loadImage(files, getPhotoUri(files, photo.id)).catch(
+    createErrorLogger(logger, 'loadGifPhoto')
+  )
+  if (!image) return null
   const caption = getPrintCaption(dayOneDate, photo)
   const drawFrame: DrawFunction = canvas => {
     canvas.clear(Skia.Color(paperColors.exportBackground))
@@ -93,7 +95,7 @@ export async function createGifFile(
     for (const [index, photo] of photos.entries()) {
       onProgress({ completedCount: index, totalCount: photos.length })
       await yieldToEventLoop()
-      const pixels = await renderFrame(services.files, fonts, content, photo)
+      const pixels = await renderFrame(services, fonts, content, photo)
       await yieldToEventLoop()
       throwIfCancelled(signal)
       if (pixels === null) continue

@@ -1,9 +1,8 @@
 import { UnreadableImageError } from '@/domain/errors'
 import type { Photo } from '@/domain/schemas'
 import type { Services } from '@/services'
-import type { FileStorage } from '@/services/files'
 import { createExportUri } from '@/storage/cache-files'
-import { getPhotoUri } from '@/storage/photo-files'
+import { inspectPhotoFile } from '@/storage/photo-files'
 import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
 
 import {
@@ -32,7 +31,7 @@ interface PhotoArchive {
 }
 
 async function listIntactPhotos(
-  files: FileStorage,
+  services: Services,
   photos: readonly Photo[],
   signal: AbortSignal
 ): Promise<Photo[]> {
@@ -40,8 +39,8 @@ async function listIntactPhotos(
   for (const photo of photos) {
     await yieldToEventLoop()
     throwIfCancelled(signal)
-    const hash = await files.getHash(getPhotoUri(files, photo.id)).catch(() => null)
-    if (hash === photo.contentHash) intactPhotos.push(photo)
+    const file = await inspectPhotoFile(services, photo.id)
+    if (file?.contentHash === photo.contentHash) intactPhotos.push(photo)
   }
   return intactPhotos
 }
@@ -53,7 +52,7 @@ export async function createPhotoArchive(
   options: TaskOptions
 ): Promise<PhotoArchive> {
   // The writer needs its entry list in advance, so damage is detected before encoding.
-  const intactPhotos = await listIntactPhotos(services.files, photos, options.signal)
+  const intactPhotos = await listIntactPhotos(services, photos, options.signal)
   if (intactPhotos.length === 0) {
     throw new UnreadableImageError(`no intact photo file: photoCount=${photos.length}`)
   }

@@ -56,6 +56,7 @@ async function listReadablePhotos(
       readablePhotos.push(photo)
     } catch (error) {
       if (!(error instanceof UnreadableImageError)) throw error
+      sources.logger.logError('loadVideoPhoto', error)
     }
   }
   return readablePhotos
@@ -88,6 +89,7 @@ async function writeVideo(
   } catch (error) {
     await discardFile(services, uri)
     throwIfCancelled(signal)
+    services.logger.logError('writeVideo', error)
     // No recorder names a full disk as the cause of its failure.
     requireRecordingSpace(services.files)
     throw error

@@ -6,14 +6,17 @@ import { useServices } from './use-app-context'
 
 /** Asks for the camera on first use, and checks again when the user returns from Settings. */
 export function useCameraPermission(): CameraPermission {
-  const { camera, device } = useServices()
+  const { camera, device, logger } = useServices()
   const [permission, setPermission] = useState<CameraPermission>('undetermined')
 
   useEffect(() => {
     const applyResult = (result: Promise<CameraPermission>): void => {
       result.then(
         status => setPermission(status === 'granted' ? 'granted' : 'denied'),
-        () => setPermission('denied')
+        (error: unknown) => {
+          logger.logError('getCameraPermission', error)
+          setPermission('denied')
+        }
       )
     }
     // The system answers without a prompt when the permission is granted, or permanently denied.
@@ -21,7 +24,7 @@ export function useCameraPermission(): CameraPermission {
     return device.subscribeToForeground(isForeground => {
       if (isForeground) applyResult(camera.getPermission())
     })
-  }, [camera, device])
+  }, [camera, device, logger])
 
   return permission
 }

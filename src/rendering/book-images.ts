@@ -24,9 +24,11 @@ export async function loadPageImages(
     try {
       images.set(photo.id, await loadPhotoImage(sources, photo, pixelCount, signal))
     } catch (error) {
-      if (error instanceof UnreadableImageError) continue
-      disposePageImages(images)
-      throw error
+      if (!(error instanceof UnreadableImageError)) {
+        disposePageImages(images)
+        throw error
+      }
+      sources.logger.logError('loadBookPhoto', error)
     }
   }
   return images

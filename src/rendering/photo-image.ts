@@ -4,6 +4,7 @@ import { UnreadableImageError } from '@/domain/errors'
 import type { Photo } from '@/domain/schemas'
 import type { FileStorage } from '@/services/files'
 import type { ImageCodec } from '@/services/image-codec'
+import type { Logger } from '@/services/logger'
 import { getPhotoUri } from '@/storage/photo-files'
 
 import { loadImage } from './offscreen'
@@ -11,6 +12,7 @@ import type { RenditionCache } from './rendition-cache'
 
 export interface ImageSources {
   files: FileStorage
+  logger: Logger
   renditions: RenditionCache
   /** See `loadImage`. */
   imageCodec?: ImageCodec
@@ -21,7 +23,7 @@ export interface ImageSources {
  * `squareSize` pixels. The caller disposes it. Rejects with `UnreadableImageError`.
  */
 export async function loadPhotoImage(
-  { files, renditions, imageCodec }: ImageSources,
+  { files, logger, renditions, imageCodec }: ImageSources,
   photo: Photo,
   squareSize: number,
   signal: AbortSignal
@@ -32,6 +34,7 @@ export async function loadPhotoImage(
   } catch (error) {
     // The stored photo can be readable when its rendition is damaged or purged.
     if (!(error instanceof UnreadableImageError)) throw error
+    logger.logError('loadRenditionImage', error)
     return loadImage(files, getPhotoUri(files, photo.id), imageCodec)
   }
 }

@@ -51,8 +51,9 @@ export function createVideoRenderer(
     try {
       return { slide: await loadSlide(sources, photo, slideSize, controller.signal) }
     } catch (error) {
-      const isUnreadable = error instanceof UnreadableImageError
-      return { error: isUnreadable ? new UnreadableVideoPhotoError(photo.id) : error }
+      if (!(error instanceof UnreadableImageError)) return { error }
+      sources.logger.logError('loadSlide', error)
+      return { error: new UnreadableVideoPhotoError(photo.id) }
     }
   }
 

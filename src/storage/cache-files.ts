@@ -27,15 +27,15 @@ export function createTemporaryUri({ device, files }: CacheServices, extension: 
  * Start-up empties the temporary directory, so a file there does not outlive a killed app.
  * Returns the file's new URI, or `uri` when the move fails.
  */
-export async function moveToTemporaryDirectory(
-  services: CacheServices,
-  uri: string
-): Promise<string> {
+export async function moveToTemporaryDirectory(services: Services, uri: string): Promise<string> {
   const temporaryUri = createTemporaryUri(services, /\.(\w+)$/.exec(uri)?.[1] ?? 'jpg')
-  return services.files.move(uri, temporaryUri).then(
-    () => temporaryUri,
-    () => uri
-  )
+  try {
+    await services.files.move(uri, temporaryUri)
+    return temporaryUri
+  } catch (error) {
+    services.logger.logError('moveToTemporaryDirectory', error)
+    return uri
+  }
 }
 
 /** Returns an unused URI that ends with `fileName`. Its directory's name holds the current time. */

@@ -5,6 +5,7 @@ import { StorageFullError } from '@/domain/errors'
 import type { Size } from '@/domain/geometry'
 import { getPhotoFilePath, PHOTO_DIRECTORY_NAME, type Photo } from '@/domain/schemas'
 import type { FileStorage } from '@/services/files'
+import { createErrorLogger } from '@/services/logger'
 
 import { discardFile, moveJpegFile, type FileServices } from './file-writes'
 
@@ -38,13 +39,14 @@ export function listPhotoFileIds(files: FileStorage): string[] {
 
 /** Resolves with null when the photo's file is missing or unreadable. */
 export async function inspectPhotoFile(
-  files: FileStorage,
+  { files, logger }: FileServices,
   photoId: string
 ): Promise<Pick<Photo, 'byteCount' | 'contentHash'> | null> {
   const uri = getPhotoUri(files, photoId)
   const info = files.getInfo(uri)
-  const contentHash = info && (await files.getHash(uri).catch(() => null))
-  return info && contentHash !== null ? { byteCount: info.byteCount, contentHash } : null
+  if (!info) return null
+  const contentHash = await files.getHash(uri).catch(createErrorLogger(logger, 'hashPhotoFile'))
+  return contentHash ? { byteCount: info.byteCount, contentHash } : null
 }
 
 /** Reads the size from the header. Returns null unless it is an image that is safe to decode. */
@@ -67,7 +69,7 @@ export async function storePhotoFile(
   const uri = getPhotoUri(files, photoId)
   const byteCount = files.getInfo(sourceUri)?.byteCount ?? 0
   await moveJpegFile(services, sourceUri, uri)
-  const file = await inspectPhotoFile(files, photoId)
+  const file = await inspectPhotoFile(services, photoId)
   if (file?.byteCount !== byteCount) {
     await discardFile(services, uri)
     throw new StorageFullError(`verification failed: uri=${uri} byteCount=${byteCount}`)

@@ -25,5 +25,5 @@ export async function planBackup(context: AppContext, options: TaskOptions): Pro
       createdAt: getCurrentTimestamp(context),
     }
   })
-  return planBackupArchives(files, source, options)
+  return planBackupArchives(context.services, source, options)
 }

@@ -46,8 +46,9 @@ async function createThumbnail(context: AppContext, uri: string): Promise<string
     const thumbnail = await convertPickedImage(context.services, uri, REVIEW_THUMBNAIL_SIZE)
     return await moveToTemporaryDirectory(context.services, thumbnail.uri)
   } catch (error) {
-    if (error instanceof StorageFullError) return null
-    throw error
+    if (!(error instanceof StorageFullError)) throw error
+    context.services.logger.logError('createThumbnail', error)
+    return null
   }
 }
 
@@ -104,6 +105,7 @@ export async function importPhotos(
       importedHashes.add(sourceHash)
     } catch (error) {
       if (!(error instanceof UnreadableImageError)) return { ...result, stopReason: error }
+      context.services.logger.logError('importPhoto', error)
       result.unreadableNames.push(name)
     }
   }

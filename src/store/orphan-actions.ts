@@ -4,7 +4,7 @@ import { indexById, mergeSorted } from '@/domain/record-lists'
 import { getRecordKey } from '@/domain/record-types'
 import { getPhotoFilePath, photoSchema, type Photo } from '@/domain/schemas'
 import { createTimestamp } from '@/domain/timestamps'
-import type { FileStorage } from '@/services/files'
+import type { FileServices } from '@/storage/file-writes'
 import { getPhotoUri, inspectPhotoFile, readPhotoSize } from '@/storage/photo-files'
 import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
 
@@ -26,10 +26,11 @@ export interface OrphanPhotos {
 }
 
 /** Builds a record dated by the file's modification time. Resolves with null if it is unreadable. */
-async function createRecordFromFile(files: FileStorage, id: string): Promise<Photo | null> {
+async function createRecordFromFile(services: FileServices, id: string): Promise<Photo | null> {
+  const { files } = services
   const uri = getPhotoUri(files, id)
   const info = files.getInfo(uri)
-  const file = await inspectPhotoFile(files, id)
+  const file = await inspectPhotoFile(services, id)
   const size = file && readPhotoSize(await files.readBytes(uri))
   if (!info || !file || !size) return null
   const timestamp = createTimestamp(new Date(info.modifiedAt))
@@ -56,7 +57,7 @@ export async function loadOrphanPhotos(
   const photos: Photo[] = []
   const unreadableIds: string[] = []
   for (const [index, id] of ids.entries()) {
-    const photo = storedById.get(id) ?? (await createRecordFromFile(context.services.files, id))
+    const photo = storedById.get(id) ?? (await createRecordFromFile(context.services, id))
     if (photo) photos.push(photo)
     else unreadableIds.push(id)
     onProgress({ completedCount: index + 1, totalCount: ids.length })

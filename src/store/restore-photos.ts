@@ -42,7 +42,7 @@ async function restoreFile(
   const { services } = context
   const hasRealRecord = storedPhoto !== undefined && !storedPhoto.isPlaceholder
   const expectedHash = hasRealRecord ? storedPhoto.contentHash : file.contentHash
-  const storedFile = await inspectPhotoFile(services.files, file.id)
+  const storedFile = await inspectPhotoFile(services, file.id)
   if (storedFile?.contentHash === expectedHash) return 'intact'
   const uri = expectedHash === file.contentHash ? await archive.extractFile(file, signal) : null
   if (uri === null) return 'damaged'

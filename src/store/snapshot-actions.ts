@@ -29,10 +29,11 @@ export async function refreshSnapshot(
 
 /** Leaves one snapshot of the state and no earlier one, or rejects. Call it inside a transaction. */
 export async function replaceSnapshots(context: AppContext): Promise<void> {
-  const { files } = context.services
+  const { files, logger } = context.services
   // The screen shows the change before the snapshot's first chunk is serialized.
   await yieldToEventLoop()
-  await refreshSnapshot(context, yieldToEventLoop).catch(async () => {
+  await refreshSnapshot(context, yieldToEventLoop).catch(async (error: unknown) => {
+    logger.logError('replaceSnapshots', error)
     // On a full disk, the older snapshot makes room. The newer one stays until it is replaced.
     await deleteSnapshots(files, 1)
     await refreshSnapshot(context, yieldToEventLoop)

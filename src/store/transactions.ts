@@ -84,7 +84,8 @@ export async function retryWithoutRenditions(
   { services }: AppContext,
   commit: () => Promise<void>
 ): Promise<void> {
-  await commit().catch(async () => {
+  await commit().catch(async (error: unknown) => {
+    services.logger.logError('commitDeletion', error)
     await services.files
       .deleteDirectory(getRenditionDirectoryUri(services.files))
       .catch(createErrorLogger(services.logger, 'deleteRenditionDirectory'))

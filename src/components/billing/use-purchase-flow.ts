@@ -29,7 +29,10 @@ export function usePurchaseFlow(): PurchaseFlow {
     if (price.status !== 'loading') return
     context.services.billing.getProduct().then(
       text => setPrice({ status: 'ready', text }),
-      () => setPrice({ status: 'failed' })
+      (error: unknown) => {
+        context.services.logger.logError('getProduct', error)
+        setPrice({ status: 'failed' })
+      }
     )
   }, [context, price])
 
@@ -61,6 +64,7 @@ export function usePurchaseFlow(): PurchaseFlow {
         reportLateOutcome({ message: strings.unlock.unlockedTitle })
       }
     } catch (error) {
+      context.services.logger.logError('purchaseUnlock', error)
       const isPaid = error instanceof StorageFullError
       reportFailure(isPaid ? strings.unlock.notStored : getErrorMessage(error))
     }

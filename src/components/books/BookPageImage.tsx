@@ -22,10 +22,10 @@ interface BookPageImageProps {
 /** One sheet of paper, which is blank until its picture is drawn. */
 export function BookPageImage({ page, width }: BookPageImageProps): JSX.Element {
   const { fonts, renditions, services } = useAppContext()
-  const { files } = services
+  const { files, logger } = services
 
   async function renderPage(size: Size, signal: AbortSignal): Promise<string> {
-    const images = await loadPageImages({ files, renditions }, page, size.width, signal)
+    const images = await loadPageImages({ files, logger, renditions }, page, size.width, signal)
     try {
       const options = { page, images, width: size.width }
       return renderDataUri(size, canvas => drawBookPage(canvas, fonts, options), 'jpeg')

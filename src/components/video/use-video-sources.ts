@@ -6,7 +6,7 @@ import type { VideoSources } from '@/rendering/video-renderer'
 export function useVideoSources(): VideoSources {
   const { services, renditions, fonts } = useAppContext()
   return useMemo(
-    () => ({ files: services.files, renditions, fonts }),
+    () => ({ files: services.files, logger: services.logger, renditions, fonts }),
     [services, renditions, fonts]
   )
 }

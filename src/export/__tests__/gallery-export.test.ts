@@ -45,6 +45,18 @@ test('saves no truncated photo when the disk fills up', async () => {
   expect(services.gallery.savedImages).toHaveLength(1)
 })
 
+test('logs the failure that ends the export', async () => {
+  await saveAll(() => (services.disk.fault = 'full'))
+
+  expect(await services.logger.readLog()).toContain('saveOriginal\n  StorageFullError')
+})
+
+test('logs no cancellation', async () => {
+  await saveAll(() => controller.abort())
+
+  expect(services.logger.entries).toEqual([])
+})
+
 test('deletes its copy of each saved photo', async () => {
   await saveAll()
 

@@ -77,6 +77,14 @@ test('leaves out a photo whose file is missing', async () => {
   expect([decodeGif(gif).getFrameCount(), gif.skippedCount]).toEqual([2, 1])
 })
 
+test('logs why a photo is left out', async () => {
+  await deletePhotoFile(photos[0])
+
+  await createGif()
+
+  expect(await services.logger.readLog()).toContain('loadGifPhoto\n  UnreadableImageError')
+})
+
 test('rejects when every file is missing', async () => {
   await Promise.all(photos.map(deletePhotoFile))
 

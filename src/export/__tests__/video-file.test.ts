@@ -73,6 +73,14 @@ test.each([
   expect(content.photos).toEqual([photos[0], photos[2]])
 })
 
+test('logs why a photo is left out', async () => {
+  await services.files.deleteFile(getPhotoUri(services.files, photos[1].id))
+
+  await createVideo()
+
+  expect(await services.logger.readLog()).toContain('loadVideoPhoto\n  UnreadableImageError')
+})
+
 test('rejects when fewer than two photos are readable', async () => {
   for (const { id } of photos.slice(1)) {
     await services.files.deleteFile(getPhotoUri(services.files, id))

@@ -13,7 +13,7 @@ test('loads the stored photo when its rendition is damaged', async () => {
   services.files.setBytes(renditionUri, new Uint8Array())
   const page = { kind: 'cover', prints: [{ photo }] }
 
-  const images = await loadPageImages({ files: services.files, renditions }, page, 200, signal)
+  const images = await loadPageImages({ ...services, renditions }, page, 200, signal)
 
   expect(images.has(photo.id)).toBe(true)
 })

@@ -56,6 +56,39 @@ test('has no name or file name from the failure', async () => {
   expect(await shareReportFromSettings()).not.toMatch(/Miso|\.jpg/)
 })
 
+test('has the cause of a camera permission that could not be read', async () => {
+  services.camera.requestPermission = () => Promise.reject(new RangeError('failed'))
+  await seedCat(services, { photoDates: [] })
+  await renderApp(services)
+  await openCat()
+  await pressControl('Open the camera')
+  await screen.findByRole('button', { name: 'Open settings' })
+
+  expect(await services.logger.readLog()).toContain('getCameraPermission\n  RangeError')
+})
+
+test('has the cause of a price that did not load', async () => {
+  services.billing.mode = 'offline'
+  await renderApp(services)
+  await pressControl('Settings')
+  await pressControl('Unlock full version')
+  await screen.findByText(strings.errors.storeUnreachable.message)
+
+  expect(await services.logger.readLog()).toContain('getProduct\n  StoreUnreachableError')
+})
+
+test('has the cause of a failed purchase', async () => {
+  await renderApp(services)
+  await pressControl('Settings')
+  await pressControl('Unlock full version')
+  await screen.findByRole('button', { name: /^Unlock for/ })
+  services.billing.mode = 'offline'
+  await pressControl(/^Unlock for/)
+  await screen.findByText(strings.errors.storeUnreachable.message)
+
+  expect(await services.logger.readLog()).toContain('purchaseUnlock\n  StoreUnreachableError')
+})
+
 test('can be shared when start-up fails', async () => {
   jest.spyOn(services.records, 'readAll').mockRejectedValue(new RangeError('failed'))
   await renderApp(services)

@@ -162,6 +162,12 @@ test('names an unreadable file and imports the files after it', async () => {
   expect(result.photos).toHaveLength(2)
 })
 
+test('logs why a file is unreadable', async () => {
+  await runImport(await pickSources([new Uint8Array(64)]))
+
+  expect(await services.logger.readLog()).toContain('importPhoto\n  UnreadableImageError')
+})
+
 test('keeps the finished photos after a cancellation', async () => {
   const controller = new AbortController()
 

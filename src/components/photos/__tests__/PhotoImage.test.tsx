@@ -79,7 +79,11 @@ describe.each([null, 'full'])('with the disk fault %s', diskFault => {
     ['a rotated crop', { crop: { center: { x: 0.55, y: 0.4 }, zoom: 2 }, rotationDegrees: 90 }],
   ])('the screen and the export agree on %s', async (_, fields) => {
     const { photo, context, style } = await renderPhoto(fields, { diskFault })
-    const sources = { files: services.files, renditions: context.renditions }
+    const sources = {
+      files: services.files,
+      logger: services.logger,
+      renditions: context.renditions,
+    }
     const image = await loadPhotoImage(sources, photo, THUMBNAIL_SIZE, signal)
 
     const pixels = decodePixels(
