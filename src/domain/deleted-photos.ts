@@ -1,5 +1,8 @@
+import { getDayOneDate } from './day-count'
 import { clampValue } from './geometry'
-import type { Photo } from './schemas'
+import { getCatPhotos, getDeletedPhotos, type Library } from './library'
+import { mergeSorted } from './record-lists'
+import type { Cat, Photo } from './schemas'
 import { getEpochDay } from './timestamps'
 
 export const RETENTION_DAY_COUNT = 30
@@ -44,4 +47,16 @@ export function sortByLatestDeletion(photos: readonly Photo[]): Photo[] {
     .map(photo => ({ photo, time: Date.parse(photo.deletedAt ?? photo.takenAt) }))
     .sort((first, second) => second.time - first.time)
     .map(({ photo }) => photo)
+}
+
+/** Returns the Day 1 that the cat would have with all of its deleted photos put back. */
+export function getUndeletedDayOneDate(library: Library, cat: Cat): string | null {
+  const deletedPhotos = getDeletedPhotos(library).filter(photo => photo.catId === cat.id)
+  const firstPhotos = [deletedPhotos, getCatPhotos(library, cat.id)].flatMap(photos =>
+    photos.slice(0, 1)
+  )
+  return getDayOneDate(
+    cat,
+    mergeSorted([], firstPhotos, photo => photo.takenAt)
+  )
 }

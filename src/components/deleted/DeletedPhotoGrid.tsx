@@ -2,9 +2,8 @@ import { FlashList } from '@shopify/flash-list'
 import { useMemo, type JSX } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { getDayOneDate } from '@/domain/day-count'
-import { getRemainingDayCount } from '@/domain/deleted-photos'
-import { getCatPhotos, getCats } from '@/domain/library'
+import { getRemainingDayCount, getUndeletedDayOneDate } from '@/domain/deleted-photos'
+import { getCats } from '@/domain/library'
 import type { Photo } from '@/domain/schemas'
 import { getCalendarDate } from '@/domain/timestamps'
 import { useAppState } from '@/hooks/use-app-context'
@@ -35,7 +34,7 @@ export function DeletedPhotoGrid({
       new Map(
         getCats(library).map(cat => [
           cat.id,
-          { name: cat.name, dayOneDate: getDayOneDate(cat, getCatPhotos(library, cat.id)) },
+          { name: cat.name, dayOneDate: getUndeletedDayOneDate(library, cat) },
         ])
       ),
     [library]

@@ -72,6 +72,19 @@ describe('select mode', () => {
   })
 })
 
+test('deleted photos keep their day numbers when the first photo is among them', async () => {
+  for (const date of ['2025-02-01', '2025-02-10']) {
+    const takenAt = `${date}T12:00:00.000Z`
+    await seedPhoto(services, { catId: cat.id, takenAt, deletedAt: '2025-03-09T12:00:00.000Z' })
+  }
+  await renderApp(services)
+  await pressControl('Settings')
+
+  await pressControl('Recently deleted, 2 photos')
+
+  expect(await screen.findByRole('checkbox', { name: /^Day 10,/ })).toBeOnTheScreen()
+})
+
 describe('Recently deleted', () => {
   beforeEach(async () => {
     await seedPhoto(services, { catId: cat.id, deletedAt: '2025-03-09T12:00:00.000Z' })
