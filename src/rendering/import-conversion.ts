@@ -1,5 +1,6 @@
 import { AlphaType, FilterMode, MipmapMode, Skia, type SkImage } from '@shopify/react-native-skia'
 
+import { UnreadableImageError } from '@/domain/errors'
 import type { Services } from '@/services'
 import type { FileStorage } from '@/services/files'
 import type { ImageFile } from '@/services/images'
@@ -9,12 +10,19 @@ import { writeFile } from '@/storage/file-writes'
 import { readPngOrientation, validatePickedImage, type ImageHeader } from '@/storage/picked-images'
 import { paperColors } from '@/theme/colors'
 
-import { loadImage, renderJpeg } from './offscreen'
+import { createSrgbFilter, parseWideGamutPng } from './color-profile'
+import { renderJpeg } from './offscreen'
 
 const ALPHA_FORMATS = ['png', 'webp', 'gif']
 /** Skia reads the whole file and decodes it at full size, so these limits bound its memory. */
 const MAX_FLATTENED_BYTE_COUNT = 50 * 2 ** 20
 const MAX_FLATTENED_PIXEL_COUNT = 25_000_000
+
+interface TransparentImage {
+  image: SkImage
+  /** See `WideGamutImage`. Null when the pixels are in sRGB. */
+  srgbMatrix: number[][] | null
+}
 
 /** The image is rotated clockwise, and then mirrored left to right. */
 interface OrientationTransform {
@@ -38,14 +46,21 @@ async function loadTransparentImage(
   files: FileStorage,
   uri: string,
   { type, width, height }: ImageHeader
-): Promise<SkImage | null> {
+): Promise<TransparentImage | null> {
   const byteCount = files.getInfo(uri)?.byteCount ?? 0
   if (byteCount > MAX_FLATTENED_BYTE_COUNT || width * height > MAX_FLATTENED_PIXEL_COUNT)
     return null
   if (!ALPHA_FORMATS.includes(type)) return null
+  const bytes = await files.readBytes(uri)
+  const wideGamutPng = type === 'png' ? parseWideGamutPng(bytes) : null
   // Only the header is parsed until the image is drawn.
-  const image = await loadImage(files, uri)
-  if (image.getImageInfo().alphaType !== AlphaType.Opaque) return image
+  const image = Skia.Image.MakeImageFromEncoded(
+    Skia.Data.fromBytes(wideGamutPng?.untaggedBytes ?? bytes)
+  )
+  if (!image) throw new UnreadableImageError(`image decoding failed: uri=${uri} type=${type}`)
+  if (image.getImageInfo().alphaType !== AlphaType.Opaque) {
+    return { image, srgbMatrix: wideGamutPng?.matrix ?? null }
+  }
   image.dispose()
   return null
 }
@@ -67,7 +82,7 @@ async function readOrientationTransform(
 
 async function flattenImage(
   services: Services,
-  image: SkImage,
+  { image, srgbMatrix }: TransparentImage,
   { rotationDegrees, isMirrored }: OrientationTransform,
   maxSize: number
 ): Promise<ImageFile> {
@@ -78,6 +93,8 @@ async function flattenImage(
     rotationDegrees % 180 === 0
       ? { width: scaledWidth, height: scaledHeight }
       : { width: scaledHeight, height: scaledWidth }
+  const paint = Skia.Paint()
+  if (srgbMatrix) paint.setColorFilter(createSrgbFilter(srgbMatrix))
   const bytes = renderJpeg(size, canvas => {
     canvas.drawColor(Skia.Color(paperColors.white))
     canvas.translate(size.width / 2, size.height / 2)
@@ -85,7 +102,7 @@ async function flattenImage(
     canvas.rotate(rotationDegrees, 0, 0)
     canvas.translate(-scaledWidth / 2, -scaledHeight / 2)
     canvas.scale(scaledWidth / image.width(), scaledHeight / image.height())
-    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear)
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear, paint)
   })
   const uri = createTemporaryUri(services, 'jpg')
   await writeFile(services, uri, bytes)
@@ -103,12 +120,12 @@ export async function convertPickedImage(
 ): Promise<ImageFile> {
   const header = await validatePickedImage(services.files, uri)
   // The platform's decoder has the last word on a file that Skia cannot read.
-  const image =
+  const source =
     header &&
     (await loadTransparentImage(services.files, uri, header).catch(
       createErrorLogger(services.logger, 'loadTransparentImage')
     ))
-  if (!header || !image) return services.images.resizeToFit(uri, maxSize)
+  if (!header || !source) return services.images.resizeToFit(uri, maxSize)
   const transform = await readOrientationTransform(services, uri, header)
-  return flattenImage(services, image, transform, maxSize).finally(() => image.dispose())
+  return flattenImage(services, source, transform, maxSize).finally(() => source.image.dispose())
 }

@@ -1,7 +1,11 @@
 import { Skia } from '@shopify/react-native-skia'
 import fc from 'fast-check'
+import { deflateSync } from 'node:zlib'
 
-import { parseWideGamutJpeg } from '../color-profile'
+import { createFakeServices } from '../../../dev/services.fake'
+import { insertPngChunk } from '../../../testing/png-chunks'
+import { parseWideGamutJpeg, parseWideGamutPng } from '../color-profile'
+import { convertPickedImage } from '../import-conversion'
 import { loadImage, renderJpeg, renderOffscreen } from '../offscreen'
 
 const SIZE = { width: 16, height: 16 }
@@ -45,6 +49,16 @@ function createJpeg(color, profile) {
   return new Uint8Array(Buffer.concat([jpeg.subarray(0, 2), header, profile, tables]))
 }
 
+/** Returns a PNG of one color, with an alpha channel and `profile`, as a phone's screenshot has. */
+function createPng(color, profile) {
+  const drawColor = canvas => canvas.drawColor(Skia.Color(color))
+  const png = Buffer.from(renderOffscreen(SIZE, drawColor, image => image.encodeToBytes()))
+  // The encoder's own color chunks lie between the header and the pixel data.
+  const untaggedPng = Buffer.concat([png.subarray(0, 33), png.subarray(png.indexOf('IDAT') - 4)])
+  const data = Buffer.concat([Buffer.from('Profile\0\0'), deflateSync(profile)])
+  return new Uint8Array(insertPngChunk(untaggedPng, 'iCCP', data))
+}
+
 function readColor(image) {
   const drawImage = canvas => canvas.drawImage(image, 0, 0)
   return [...renderOffscreen(SIZE, drawImage, result => result.readPixels()).slice(0, 3)]
@@ -73,6 +87,30 @@ test('hides the profile from the decoder, so that every platform decodes the sam
 
 test('leaves an sRGB photo unconverted', () => {
   expect(parseWideGamutJpeg(createJpeg('#c87838', createProfile(SRGB)))).toBeNull()
+})
+
+describe('a PNG with an alpha channel', () => {
+  test('is imported from Display P3 as color management converts it', async () => {
+    const services = createFakeServices()
+    const bytes = createPng('#c87838', createProfile(DISPLAY_P3))
+    const uri = `${services.files.cacheDirectoryUri}screenshot.png`
+    services.files.setBytes(uri, bytes)
+
+    const result = await convertPickedImage(services, uri, SIZE.width)
+
+    const importedImage = decodeImage(services.files.getBytes(result.uri))
+    expect(readColor(importedImage)).toEqual(matchColor(readColor(decodeImage(bytes))))
+  })
+
+  test('has its profile hidden from the decoder', () => {
+    const { untaggedBytes } = parseWideGamutPng(createPng('#c87838', createProfile(DISPLAY_P3)))
+
+    expect(readColor(decodeImage(untaggedBytes))).toEqual([0xc8, 0x78, 0x38])
+  })
+
+  test('is left unconverted when it is in sRGB', () => {
+    expect(parseWideGamutPng(createPng('#c87838', createProfile(SRGB)))).toBeNull()
+  })
 })
 
 test('does not throw on a damaged or truncated profile', () => {
