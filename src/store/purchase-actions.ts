@@ -17,13 +17,24 @@ export function isAwaitingApproval({ settings }: AppState, now: Date): boolean {
   return ageMs < PENDING_PURCHASE_LIFETIME_MS
 }
 
-/** Changes the state first, so that a full disk does not lead to a second purchase. */
-async function recordPendingPurchase(context: AppContext): Promise<void> {
-  const purchasePendingAt = getCurrentTimestamp(context)
+/** Changes the state first, so that the Unlock sheet follows it on a full disk too. */
+async function setPurchasePendingAt(
+  context: AppContext,
+  purchasePendingAt: string | null
+): Promise<void> {
   context.store.setState(({ settings }) => ({ settings: { ...settings, purchasePendingAt } }))
   await updateSettings(context, {}).catch(
-    createErrorLogger(context.services.logger, 'recordPendingPurchase')
+    createErrorLogger(context.services.logger, 'setPurchasePendingAt')
   )
+}
+
+function recordPendingPurchase(context: AppContext): Promise<void> {
+  return setPurchasePendingAt(context, getCurrentTimestamp(context))
+}
+
+/** Allows another attempt. The store never charges twice for a non-consumable product. */
+export function clearPendingPurchase(context: AppContext): Promise<void> {
+  return setPurchasePendingAt(context, null)
 }
 
 /**

@@ -1,10 +1,10 @@
 import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { useAppState, useServices } from '@/hooks/use-app-context'
+import { useAppContext, useAppState } from '@/hooks/use-app-context'
 import { strings } from '@/i18n/strings'
 import { isUnlocked } from '@/store/app-context'
-import { isAwaitingApproval } from '@/store/purchase-actions'
+import { clearPendingPurchase, isAwaitingApproval } from '@/store/purchase-actions'
 import { spacing } from '@/theme/tokens'
 
 import { UnlockArtwork } from './UnlockArtwork'
@@ -93,17 +93,28 @@ function PurchaseButton({
 }
 
 function PurchaseActions({ flow }: { flow: PurchaseFlow }): JSX.Element {
-  const { clock } = useServices()
+  const context = useAppContext()
+  const { clock } = context.services
   const isPending = useAppState(state => isAwaitingApproval(state, clock.getCurrentTime()))
   const restore = usePurchaseRestore()
-  const notice = isPending ? strings.unlock.pending : flow.notice
   return (
     <>
-      {notice && (
+      {isPending && (
         <Banner
-          icon={isPending ? 'clock-outline' : 'information-outline'}
-          title={notice.message}
-          message={notice.detail}
+          icon="clock-outline"
+          title={strings.unlock.pending.message}
+          message={strings.unlock.pending.detail}
+          action={{
+            label: strings.unlock.reportDeclined,
+            onPress: () => void clearPendingPurchase(context),
+          }}
+        />
+      )}
+      {!isPending && flow.notice && (
+        <Banner
+          icon="information-outline"
+          title={flow.notice.message}
+          message={flow.notice.detail}
         />
       )}
       {!isPending && <PurchaseButton flow={flow} isDisabled={restore.isRunning} />}

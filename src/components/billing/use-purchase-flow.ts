@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react'
+import { use, useEffect, useRef, useState } from 'react'
 
 import { StorageFullError } from '@/domain/errors'
 import { useAppContext } from '@/hooks/use-app-context'
@@ -7,6 +7,8 @@ import { useOverlays, type ToastMessage } from '@/hooks/use-overlays'
 import { getErrorMessage, type ErrorMessage } from '@/i18n/error-messages'
 import { strings } from '@/i18n/strings'
 import { purchaseUnlock } from '@/store/purchase-actions'
+
+import { SheetStateContext } from '../ui/sheet-context'
 
 type Price = { status: 'loading' } | { status: 'failed' } | { status: 'ready'; text: string }
 
@@ -21,6 +23,7 @@ export interface PurchaseFlow {
 export function usePurchaseFlow(): PurchaseFlow {
   const context = useAppContext()
   const { showToast } = useOverlays()
+  const { isClosing } = use(SheetStateContext)
   const isSheetOpenRef = useRef(true)
   const [price, setPrice] = useState<Price>({ status: 'loading' })
   const [notice, setNotice] = useState<ErrorMessage | null>(null)
@@ -37,13 +40,13 @@ export function usePurchaseFlow(): PurchaseFlow {
   }, [context, price])
 
   useEffect(() => {
-    isSheetOpenRef.current = true
+    isSheetOpenRef.current = !isClosing
     return () => {
       isSheetOpenRef.current = false
     }
-  }, [])
+  }, [isClosing])
 
-  /** The store can answer after the sheet has closed, when only a toast is still visible. */
+  /** The store can answer while the sheet closes or afterwards, when only a toast stays visible. */
   function reportLateOutcome(toast: ToastMessage): void {
     if (!isSheetOpenRef.current) showToast(toast)
   }

@@ -59,6 +59,7 @@ export function Sheet(props: SheetProps): JSX.Element {
   const sheetRef = useRef<ActionSheetRef>(null)
   const dismissHandlerRef = useRef<DismissHandler | null>(null)
   const [outcome, setOutcome] = useState<{ result: unknown } | null>(null)
+  const [isClosing, setIsClosing] = useState(false)
   const [isClosed, setIsClosed] = useState(false)
   const [isPresented, setIsPresented] = useState(false)
   const [isSettled, setIsSettled] = useState(false)
@@ -86,7 +87,10 @@ export function Sheet(props: SheetProps): JSX.Element {
     setSwipeLockCount(count => count + 1)
     return () => setSwipeLockCount(count => count - 1)
   }, [])
-  const sheetState = useMemo(() => ({ isSettled, lockSwipe }), [isSettled, lockSwipe])
+  const sheetState = useMemo(
+    () => ({ isSettled, isClosing, lockSwipe }),
+    [isSettled, isClosing, lockSwipe]
+  )
 
   function allowDismissal(requestType: number): boolean {
     const handler = dismissHandlerRef.current
@@ -121,6 +125,7 @@ export function Sheet(props: SheetProps): JSX.Element {
       }
       onOpen={() => setIsPresented(true)}
       onRequestClose={allowDismissal}
+      onBeforeClose={() => setIsClosing(true)}
       onClose={() => setIsClosed(true)}
     >
       <DismissHandlerContext value={dismissHandlerRef}>

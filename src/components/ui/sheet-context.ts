@@ -3,6 +3,8 @@ import { createContext } from 'react'
 export interface SheetState {
   /** False while the sheet slides in. */
   isSettled: boolean
+  /** True while the sheet slides out, when its content is still mounted. */
+  isClosing: boolean
   /** Turns swiping off. Returns the function that releases this lock. */
   lockSwipe: () => () => void
 }
@@ -10,5 +12,6 @@ export interface SheetState {
 /** Its default describes content outside any sheet. */
 export const SheetStateContext = createContext<SheetState>({
   isSettled: true,
+  isClosing: false,
   lockSwipe: () => () => undefined,
 })

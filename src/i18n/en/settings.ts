@@ -41,9 +41,9 @@ export const unlock = {
   buying: 'Waiting for the store…',
   pending: {
     message: 'Waiting for approval',
-    detail:
-      'The full version unlocks by itself once the store confirms the purchase. If it doesn’t, you can try again in a day.',
+    detail: 'The full version unlocks by itself once the store confirms the purchase.',
   },
+  reportDeclined: 'My request was declined',
   refused: {
     message: 'The store declined the purchase',
     detail: 'Check your payment method in the store, then try again.',

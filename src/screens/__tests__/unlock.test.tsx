@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { addHours } from 'date-fns/addHours'
+import ActionSheet from 'react-native-actions-sheet'
 
 import { createFakeServices } from '../../../dev/services.fake'
 import {
@@ -124,19 +125,33 @@ describe('purchase', () => {
   })
 })
 
-describe('after the sheet has closed', () => {
+describe('a late outcome', () => {
+  let resolvePurchase
+
+  beforeEach(async () => {
+    services.billing.purchase = () => new Promise(resolve => (resolvePurchase = resolve))
+    await buyUnlock('ok')
+  })
+
   test.each([
     ['refused', 'The store declined the purchase'],
     ['pending', 'Waiting for approval'],
-  ])('shows a late %s outcome', async (status, message) => {
-    let resolvePurchase
-    services.billing.purchase = () => new Promise(resolve => (resolvePurchase = resolve))
-    await buyUnlock('ok')
+  ])('is shown when %s after the sheet has closed', async (status, message) => {
     await dismissSheet()
 
     await act(async () => resolvePurchase({ status }))
 
     expect(await screen.findByText(message)).toBeOnTheScreen()
+  })
+
+  test('is shown when refused during the closing animation', async () => {
+    // The mocked animation has no duration, so this sends the event of its start.
+    act(() => screen.UNSAFE_getByType(ActionSheet).props.onBeforeClose())
+    await act(async () => resolvePurchase({ status: 'refused' }))
+
+    await dismissSheet()
+
+    expect(screen.getByText('The store declined the purchase')).toBeOnTheScreen()
   })
 })
 
@@ -180,6 +195,15 @@ describe('a pending purchase', () => {
     await startUnlistedPurchase()
     advanceClock(24)
 
+    await reopenSheet()
+
+    expect(await screen.findByRole('button', { name: BUY_LABEL })).toBeOnTheScreen()
+  })
+
+  test('can be tried again as soon as the owner says that it was declined', async () => {
+    await startUnlistedPurchase()
+
+    await pressControl('My request was declined')
     await reopenSheet()
 
     expect(await screen.findByRole('button', { name: BUY_LABEL })).toBeOnTheScreen()
