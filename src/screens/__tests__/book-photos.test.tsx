@@ -115,3 +115,13 @@ describe('a book that names 205 present photos', () => {
     expect((await readBooks(services))[0].photoIds).toHaveLength(200)
   })
 })
+
+test('leaves later photos out of the first-year book of the birthday card', async () => {
+  const photoDates = ['2023-06-02', '2024-03-13', '2024-03-14']
+  await seedCat(services, { startDate: '2023-03-13', startDateType: 'birth', photoDates })
+  await renderApp(services)
+
+  await pressControl('Make a book')
+
+  expect(await screen.findByRole('button', { name: 'Photos, 2 of 3' })).toBeOnTheScreen()
+})
