@@ -81,10 +81,12 @@ export function drawInnerText(canvas: SkCanvas, fonts: FontSet, page: InnerPage)
     fontSize: 40,
     align: 'left',
   })
-  drawText(canvas, fonts, page.ages.toUpperCase(), agesBounds, {
+  // A line breaks only between the two ages of a range.
+  const ages = page.ages.split(' to ').map(age => age.replaceAll(' ', NO_BREAK_SPACE))
+  drawText(canvas, fonts, ages.join(' to ').toUpperCase(), agesBounds, {
     ...CAPITALS,
     align: 'right',
-    maxLineCount: 2,
+    maxLineCount: ages.length,
   })
   if (page.footItems.length === 0) drawFootOrnament(canvas, tint)
   else {

@@ -34,6 +34,8 @@ const MAX_SHRINK_STEP_COUNT = 14
 const WHOLE_WORD_STEP_COUNT = 6
 const TEXT_ALIGNS = { left: TextAlign.Left, center: TextAlign.Center, right: TextAlign.Right }
 
+/** Pasted text can hold more line breaks than any font size fits into the bounds. */
+const LINE_BREAKS = /[\n-\r\u0085\u2028\u2029]+/g
 /** The blocks from Hebrew to Arabic Extended-A, and their presentation forms. */
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/
 
@@ -69,7 +71,7 @@ function createParagraph(
   const builder = Skia.ParagraphBuilder.Make(paragraphStyle, fonts.provider)
   for (const span of spans) {
     builder.pushStyle(createTextStyle(fonts, { ...options, ...span }))
-    builder.addText(span.text)
+    builder.addText(span.text.replace(LINE_BREAKS, ' '))
     builder.pop()
   }
   const paragraph = builder.build()

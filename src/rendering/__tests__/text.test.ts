@@ -25,3 +25,9 @@ test('wraps between words instead of shrinking them', async () => {
 
   expect(await renderText(words, 3)).not.toBe(await renderText(words, 1))
 })
+
+test('draws the line breaks of pasted text as a space', async () => {
+  expect(await renderText('For Mom,\r\n\nwith love', 3)).toBe(
+    await renderText('For Mom, with love', 3)
+  )
+})
