@@ -1,5 +1,5 @@
 import { createPicture, SkiaPictureView, type SkPicture } from '@shopify/react-native-skia'
-import { useEffect, useImperativeHandle, useRef, useState, type JSX } from 'react'
+import { memo, useEffect, useImperativeHandle, useRef, useState, type JSX } from 'react'
 import { RecordingView, useViewRecorder } from 'react-native-view-recorder'
 import { runOnUIAsync } from 'react-native-worklets'
 
@@ -28,7 +28,12 @@ async function waitForPresentation(): Promise<void> {
   await new Promise(requestAnimationFrame)
 }
 
-export function RecorderView({ ref, width, height }: RecorderViewProps): JSX.Element {
+/**
+ * `SkiaPictureView` redraws on every render, and ignores a picture that arrives during a redraw.
+ * Without `memo`, a progress update could therefore make the recording repeat the previous frame.
+ */
+export const RecorderView = memo(function RecorderView(props: RecorderViewProps): JSX.Element {
+  const { ref, width, height } = props
   const recorder = useViewRecorder()
   const [frame, setFrame] = useState<ShownFrame | null>(null)
 
@@ -84,4 +89,4 @@ export function RecorderView({ ref, width, height }: RecorderViewProps): JSX.Ele
       <SkiaPictureView picture={frame?.picture} style={{ width, height }} />
     </RecordingView>
   )
-}
+})

@@ -85,6 +85,17 @@ test('captures each frame only after its own picture is committed', async () => 
   expect(new Set(capturedPictures.filter(Boolean)).size).toBe(3)
 })
 
+test('does not render the canvas again when its parent renders', () => {
+  const ref = createRef()
+  const getCanvasProps = () => screen.UNSAFE_getAllByType(SkiaPictureView).at(-1).props
+  render(<RecorderView ref={ref} width={360} height={640} />)
+  const initialProps = getCanvasProps()
+
+  screen.rerender(<RecorderView ref={ref} width={360} height={640} />)
+
+  expect(getCanvasProps()).toBe(initialProps)
+})
+
 test('draws at the latest size of the view, which the recorder stretches', async () => {
   const drawFrame = jest.fn()
 
