@@ -53,7 +53,7 @@ function PreviewPlayer({ isSuspended, ...props }: VideoPreviewProps & Size): JSX
       {!picture && <ActivityIndicator aria-hidden color={paperColors.ink} />}
       {isPaused && (
         <View style={[styles.playBadge, { backgroundColor: primary }]}>
-          <Icon name="play" color="onPrimary" />
+          <Icon name="play" size={16} color="onPrimary" />
         </View>
       )}
     </Pressable>
@@ -80,8 +80,8 @@ const styles = StyleSheet.create({
   canvas: { position: 'absolute', pointerEvents: 'none' },
   playBadge: {
     position: 'absolute',
-    left: spacing.sm,
-    bottom: spacing.sm,
+    left: spacing.xs,
+    bottom: spacing.xs,
     padding: spacing.xs,
     borderRadius: radii.pill,
   },
