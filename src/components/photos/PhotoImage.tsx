@@ -1,9 +1,10 @@
-import { Image } from 'expo-image'
+import { Image, type ImageErrorEventData } from 'expo-image'
 import { useEffect, useEffectEvent, type JSX } from 'react'
 import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native'
 
 import { getPhotoPlacement } from '@/domain/photo-placement'
 import type { Photo } from '@/domain/schemas'
+import { useServices } from '@/hooks/use-app-context'
 import { useRendition } from '@/hooks/use-rendition'
 import { strings } from '@/i18n/strings'
 import { DISPLAY_SIZE, type RenditionSize } from '@/rendering/rendition-files'
@@ -32,6 +33,7 @@ interface PhotoImageProps {
 export function PhotoImage(props: PhotoImageProps): JSX.Element {
   const { photo, size, fadeMs = 0, cachePolicy = 'memory', hasFiller = true, style } = props
   const { onDisplay, onUnreadable } = props
+  const { logger } = useServices()
   const { rendition, reload } = useRendition(photo, size)
   const { frame, rotationDegrees, filler } = getPhotoPlacement(photo)
   const reportUnreadable = useEffectEvent(() => onUnreadable?.())
@@ -39,6 +41,11 @@ export function PhotoImage(props: PhotoImageProps): JSX.Element {
   useEffect(() => {
     if (rendition.status === 'unreadable') reportUnreadable()
   }, [rendition.status])
+
+  function handleError({ error }: ImageErrorEventData): void {
+    logger.logError('displayPhoto', new Error(error))
+    reload()
+  }
 
   const imageProps = {
     recyclingKey: photo.id,
@@ -72,7 +79,7 @@ export function PhotoImage(props: PhotoImageProps): JSX.Element {
             testID="photo-image"
             source={{ uri: rendition.imageUri }}
             onDisplay={onDisplay}
-            onError={reload}
+            onError={handleError}
             style={getRectStyle(frame, rotationDegrees)}
           />
         </View>

@@ -1,5 +1,5 @@
 import { Skia } from '@shopify/react-native-skia'
-import { render, screen } from '@testing-library/react-native'
+import { fireEvent, render, screen } from '@testing-library/react-native'
 import { StyleSheet } from 'react-native'
 
 import { rotateVector } from '@/domain/alignment'
@@ -104,4 +104,12 @@ test.each([
   await renderPhoto({ alignment }, { hasFiller })
 
   expect(screen.queryAllByTestId('photo-backdrop')).toHaveLength(expectedCount)
+})
+
+test('logs why the image view failed to load the photo', async () => {
+  await renderPhoto({})
+
+  fireEvent(screen.getByTestId('photo-image'), 'error', { nativeEvent: { error: 'Out of memory' } })
+
+  expect(await services.logger.readLog()).toContain('displayPhoto\n  Error category=outOfMemory')
 })
