@@ -13,7 +13,7 @@ import { MenuButton } from './MenuButton'
 import { MenuSection } from './MenuSection'
 import { ReminderSection } from './ReminderSection'
 import { FakeNotifications } from '../notifications.fake'
-import { loadSampleLibrary } from '../sample/sample-library'
+import { loadBirthdaySample, loadSampleLibrary } from '../sample/sample-library'
 
 const FAULT_ROWS: { name: FaultSwitch; label: string }[] = [
   { name: 'isCameraDenied', label: 'Camera denied' },
@@ -76,6 +76,11 @@ export function DevMenu({ session }: { session: DevSession }): ReactElement {
                 isDisabled={isBusy}
                 label="Load sample library"
                 onPress={() => restartApp(loadSampleLibrary)}
+              />
+              <MenuButton
+                isDisabled={isBusy}
+                label="Add a cat with a birthday"
+                onPress={() => restartApp(loadBirthdaySample)}
               />
               <MenuButton
                 isDisabled={isBusy}

@@ -77,6 +77,21 @@ export const BISCUIT: CatProfile = {
   firstSeed: 32,
 }
 
+/** Turns one within a week. */
+export const PEPPER: CatProfile = {
+  id: createSampleId('cat', 2),
+  name: 'Pepper',
+  coat: 'gray',
+  reminderFrequency: 'monthly',
+  ageDays: 362,
+  startAgeDays: 0,
+  photoDayNumbers: [56, 140, 250, 360],
+  captionsByDayNumber: { 360: 'Almost one' },
+  favoriteDayNumbers: [56],
+  finalGrowth: 1,
+  firstSeed: 48,
+}
+
 export function createSampleCat(profile: CatProfile, now: Date): Cat {
   const startTime = subDays(now, profile.ageDays)
   const isBirth = profile.startAgeDays === 0

@@ -13,6 +13,8 @@ import {
   createSampleCat,
   listPhotoPlans,
   MISO,
+  PEPPER,
+  type CatProfile,
   type PhotoPlan,
 } from './sample-cats'
 import { createSampleEntries } from './sample-entries'
@@ -20,7 +22,6 @@ import { createSampleLogs, createSampleRoom } from './sample-room'
 import { drawKitten } from '../kitten/draw-kitten'
 
 const PHOTO_SIZE: Size = { width: 1080, height: 1080 }
-const CAT_PROFILES = [MISO, BISCUIT]
 
 function excludeStored<T extends { id: string }>(
   candidates: readonly T[],
@@ -50,28 +51,39 @@ async function storeSamplePhoto(services: Services, plan: PhotoPlan): Promise<Ph
   })
 }
 
-/**
- * Adds the sample records that storage lacks, dated relative to `services.clock`. It writes to
- * storage only, so a running app must hydrate again to show them.
- */
-export async function loadSampleLibrary(services: Services): Promise<void> {
+/** Adds the cats of `profiles` and their photos, except those that storage has. */
+async function storeSampleCats(services: Services, profiles: readonly CatProfile[]): Promise<void> {
   // The sample cats have reminders.
   await services.notifications.requestPermission()
   const now = services.clock.getCurrentTime()
   const { records: stored } = await readRecords(services.records)
-  const cats = CAT_PROFILES.map(profile => createSampleCat(profile, now))
-  const photoPlans = CAT_PROFILES.flatMap(profile => listPhotoPlans(profile, now))
+  const cats = profiles.map(profile => createSampleCat(profile, now))
+  const photoPlans = profiles.flatMap(profile => listPhotoPlans(profile, now))
 
   const photos: Photo[] = []
   for (const plan of excludeStored(photoPlans, stored.photos)) {
     photos.push(await storeSamplePhoto(services, plan))
   }
+  await writeRecords(services.records, { cats: excludeStored(cats, stored.cats), photos })
+}
+
+/**
+ * Adds the sample records that storage lacks, dated relative to `services.clock`. It writes to
+ * storage only, so a running app must hydrate again to show them.
+ */
+export async function loadSampleLibrary(services: Services): Promise<void> {
+  await storeSampleCats(services, [MISO, BISCUIT])
+  const now = services.clock.getCurrentTime()
+  const { records: stored } = await readRecords(services.records)
   await writeRecords(services.records, {
-    cats: excludeStored(cats, stored.cats),
-    photos,
     entries: excludeStored(createSampleEntries(now), stored.entries),
     rooms: excludeStored([createSampleRoom(MISO.id, now)], stored.rooms),
     logs: excludeStored(createSampleLogs(now), stored.logs),
     books: excludeStored(createSampleBooks(now), stored.books),
   })
+}
+
+/** Separate from `loadSampleLibrary`, because a birthday replaces the cat list's memory card. */
+export function loadBirthdaySample(services: Services): Promise<void> {
+  return storeSampleCats(services, [PEPPER])
 }

@@ -1,9 +1,11 @@
 import { getDayNumber } from '@/domain/day-count'
+import { findHighlight } from '@/domain/highlights'
+import { EMPTY_LIBRARY, putRecords } from '@/domain/library'
 import { getPhotoUri } from '@/storage/photo-files'
 import { readRecords, writeRecords } from '@/storage/records'
 
 import { createFakeServices } from '../../services.fake'
-import { loadSampleLibrary } from '../sample-library'
+import { loadBirthdaySample, loadSampleLibrary } from '../sample-library'
 
 async function createLoadedLibrary() {
   const services = createFakeServices()
@@ -60,6 +62,16 @@ describe('the loaded sample library', () => {
 
     expect(Math.max(...logTimes)).toBeLessThan(library.services.clock.getCurrentTime().getTime())
   })
+})
+
+test('the birthday sample has a first birthday within a week', async () => {
+  const services = createFakeServices()
+  await loadBirthdaySample(services)
+  const { records } = await readRecords(services.records)
+
+  const highlight = findHighlight(putRecords(EMPTY_LIBRARY, records), '2025-03-10')
+
+  expect(highlight).toMatchObject({ type: 'birthday', ageYears: 1, remainingDayCount: 3 })
 })
 
 describe('a second load', () => {
