@@ -7,10 +7,18 @@ import type { NotificationPermission, Notifications, ReminderNotification } from
 
 const CHANNEL_ID = 'photo-reminders'
 
-function getPermissionState(
+/** On Android, the owner can turn the channel off while the permission stays granted. */
+async function isChannelBlocked(): Promise<boolean> {
+  const channel = await ExpoNotifications.getNotificationChannelAsync(CHANNEL_ID)
+  return channel?.importance === ExpoNotifications.AndroidImportance.NONE
+}
+
+async function getPermissionState(
   response: ExpoNotifications.NotificationPermissionsStatus
-): NotificationPermission {
-  if (response.status === ExpoNotifications.PermissionStatus.GRANTED) return 'granted'
+): Promise<NotificationPermission> {
+  if (response.status === ExpoNotifications.PermissionStatus.GRANTED) {
+    return (await isChannelBlocked()) ? 'denied' : 'granted'
+  }
   // Android reports `denied` before the first request, and `granted: true` when only switched off.
   return response.canAskAgain && !response.granted ? 'undetermined' : 'denied'
 }

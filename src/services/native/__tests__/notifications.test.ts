@@ -12,6 +12,7 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
   dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(async () => null),
   getPermissionsAsync: jest.fn(),
   getPresentedNotificationsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -41,6 +42,14 @@ test.each([
   ExpoNotifications.getPermissionsAsync.mockResolvedValue(response)
 
   expect(await notifications.getPermission()).toBe(expected)
+})
+
+test('reads a channel that is turned off as denied', async () => {
+  const importance = ExpoNotifications.AndroidImportance.NONE
+  ExpoNotifications.getPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true })
+  ExpoNotifications.getNotificationChannelAsync.mockResolvedValueOnce({ importance })
+
+  expect(await notifications.getPermission()).toBe('denied')
 })
 
 test.each([
