@@ -103,7 +103,8 @@ export function TimelineList(props: TimelineListProps): JSX.Element {
     <FlashList
       ref={listRef}
       data={rows}
-      keyExtractor={row => row.key}
+      // The list reuses a cell by key, and a print shares `row.key` with the tiles that it starts.
+      keyExtractor={row => `${row.type} ${row.key}`}
       getItemType={row => row.type}
       renderItem={({ item }) => renderRow(item)}
       stickyHeaderIndices={headingIndexes}
