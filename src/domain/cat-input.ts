@@ -1,12 +1,10 @@
+import { getDateError, type DateError } from './date-input'
 import type { Cat } from './schemas'
 import { getTextError, MAX_CAT_NAME_LENGTH, type TextError } from './text'
-import { isFutureDay } from './timestamps'
-
-export const MIN_CAT_YEAR = 1950
 
 export type CatInput = Pick<Cat, 'name' | 'startDate' | 'startDateType' | 'birthDate' | 'reminder'>
 
-export type CatDateError = 'future' | 'tooEarly' | 'afterAdoption'
+export type CatDateError = DateError | 'afterAdoption'
 
 export interface CatInputErrors {
   name: TextError | null
@@ -34,12 +32,6 @@ export function normalizeCatInput(input: CatInput): CatInput {
   }
 }
 
-function getDateError(date: string | null, now: Date): CatDateError | null {
-  if (date === null) return null
-  if (date < `${MIN_CAT_YEAR}-01-01`) return 'tooEarly'
-  return isFutureDay(date, now) ? 'future' : null
-}
-
 function getBirthDateError(
   input: CatInput,
   storedCat: Cat | undefined,
@@ -65,9 +57,10 @@ export function validateCatInput(
   now: Date
 ): CatInputErrors {
   const { name, startDate } = input
+  const isNewStartDate = startDate !== null && startDate !== storedCat?.startDate
   return {
     name: name === storedCat?.name ? null : getTextError(name, MAX_CAT_NAME_LENGTH),
-    startDate: startDate === storedCat?.startDate ? null : getDateError(startDate, now),
+    startDate: isNewStartDate ? getDateError(startDate, now) : null,
     birthDate: getBirthDateError(input, storedCat, now),
   }
 }

@@ -1,5 +1,10 @@
 import type { JournalEntry, MilestoneType } from './schemas'
-import { getTextError, MAX_ENTRY_NOTE_LENGTH, MAX_MILESTONE_TITLE_LENGTH } from './text'
+import {
+  getTextError,
+  MAX_ENTRY_NOTE_LENGTH,
+  MAX_MILESTONE_TITLE_LENGTH,
+  parseOptionalText,
+} from './text'
 import type { Weight } from './weight'
 import { parseWeight, type WeightError, type WeightInput } from './weight-input'
 
@@ -29,7 +34,7 @@ export type EntryDraftResult =
 export function parseEntryDraft(draft: EntryDraft): EntryDraftResult {
   const { kind, occurredAt, milestoneType } = draft
   const noteError = getTextError(draft.note, MAX_ENTRY_NOTE_LENGTH)
-  const note = noteError === 'empty' ? null : draft.note.trim()
+  const note = parseOptionalText(draft.note)
   if (noteError === 'tooLong') return { status: 'invalid', field: 'note' }
 
   switch (kind) {

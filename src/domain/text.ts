@@ -22,3 +22,8 @@ export function getTextError(text: string, maxLength: number): TextError | null 
   if (BLANK_TEXT_PATTERN.test(text)) return 'empty'
   return getTextLength(text) > maxLength ? 'tooLong' : null
 }
+
+/** Returns the trimmed text, or null when it has no visible character. */
+export function parseOptionalText(text: string): string | null {
+  return BLANK_TEXT_PATTERN.test(text) ? null : text.trim()
+}

@@ -3,6 +3,7 @@ import { getRoomLogs } from '@/domain/library'
 import { createLogAnchor } from '@/domain/log-anchors'
 import { createShapeIndex, findTargetShape, type LogTarget } from '@/domain/room-shape-index'
 import type { RoamLog } from '@/domain/schemas'
+import { parseOptionalText } from '@/domain/text'
 
 import { applyEdits, createRecordFields, getCurrentTimestamp, type AppContext } from './app-context'
 import { deleteRecord } from './deletions'
@@ -16,7 +17,7 @@ export interface LogInput {
 }
 
 function getLogFields({ loggedAt, note }: LogInput): Pick<RoamLog, 'loggedAt' | 'note'> {
-  return { loggedAt, note: note.trim() || null }
+  return { loggedAt, note: parseOptionalText(note) }
 }
 
 /** `target` is in canvas units, inside the canvas. */

@@ -1,15 +1,14 @@
 import { getCoveringCrop, type Framing } from '@/domain/crop'
 import type { Photo } from '@/domain/schemas'
-import { getTextError, MAX_CAPTION_LENGTH } from '@/domain/text'
+import { parseOptionalText } from '@/domain/text'
 
 import type { AppContext } from './app-context'
 import { updatePhoto } from './photo-actions'
 
 /** `text` has at most `MAX_CAPTION_LENGTH` characters. Blank text removes the caption. */
 export function changePhotoCaption(context: AppContext, photo: Photo, text: string): Promise<void> {
-  const isBlank = getTextError(text, MAX_CAPTION_LENGTH) === 'empty'
   // Pasted line breaks would push the text off the print.
-  const caption = isBlank ? null : text.trim().replace(/\s*[\r\n]\s*/g, ' ')
+  const caption = parseOptionalText(text.replace(/\s*[\r\n]\s*/g, ' '))
   return updatePhoto(context, photo, () => ({ caption }))
 }
 

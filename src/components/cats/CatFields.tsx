@@ -1,12 +1,7 @@
 import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import {
-  MIN_CAT_YEAR,
-  type CatDateError,
-  type CatInput,
-  type CatInputErrors,
-} from '@/domain/cat-input'
+import { type CatDateError, type CatInput, type CatInputErrors } from '@/domain/cat-input'
 import { MAX_CAT_NAME_LENGTH } from '@/domain/text'
 import { createCalendarDate, getWallClockDate } from '@/domain/timestamps'
 import { formatLongDate } from '@/i18n/formats'
@@ -29,8 +24,7 @@ const START_DATE_TYPE_OPTIONS = [
 ] as const
 
 const DATE_ERROR_MESSAGES: Record<CatDateError, string> = {
-  future: strings.common.futureDate,
-  tooEarly: formStrings.formatTooEarly(MIN_CAT_YEAR),
+  ...strings.common.dateErrors,
   afterAdoption: formStrings.birthAfterAdoption,
 }
 

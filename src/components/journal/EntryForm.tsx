@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal'
 import { useState, type JSX } from 'react'
 
+import { getDateError } from '@/domain/date-input'
 import {
   ENTRY_KINDS,
   parseEntryDraft,
@@ -12,12 +13,7 @@ import { listAvailableMilestoneTypes } from '@/domain/milestones'
 import { getEditedTakenAt } from '@/domain/photo-date'
 import type { JournalEntry } from '@/domain/schemas'
 import { MAX_ENTRY_NOTE_LENGTH } from '@/domain/text'
-import {
-  createCalendarDate,
-  getWallClockDate,
-  isFutureDay,
-  replaceCalendarDate,
-} from '@/domain/timestamps'
+import { createCalendarDate, getWallClockDate, replaceCalendarDate } from '@/domain/timestamps'
 import { getWeightSystem, listWeightEntries } from '@/domain/weight'
 import { useServices } from '@/hooks/use-app-context'
 import { useAsyncAction } from '@/hooks/use-async-action'
@@ -81,9 +77,10 @@ export function EntryForm(props: EntryFormProps): JSX.Element {
   const isNew = onDelete === undefined
   const isEdited = !isEqual({ ...draft, kind: initialDraft.kind }, initialDraft)
   // An unchanged date stays valid after the owner travels west.
-  const isFuture =
-    draft.occurredAt !== initialDraft.occurredAt &&
-    isFutureDay(draft.occurredAt, clock.getCurrentTime())
+  const dateError =
+    draft.occurredAt === initialDraft.occurredAt
+      ? null
+      : getDateError(draft.occurredAt, clock.getCurrentTime())
   const invalidField = rejection?.status === 'invalid' ? rejection.field : null
   const latestWeight = isNew ? listWeightEntries(otherEntries).at(-1) : undefined
 
@@ -97,7 +94,7 @@ export function EntryForm(props: EntryFormProps): JSX.Element {
   function changeDate(date: Date): void {
     const now = clock.getCurrentTime()
     const day = createCalendarDate(date)
-    const occurredAt = isFutureDay(day, now)
+    const occurredAt = getDateError(day, now)
       ? replaceCalendarDate(draft.occurredAt, day)
       : getEditedTakenAt(initialDraft.occurredAt, day, now)
     changeDraft({ occurredAt })
@@ -105,7 +102,7 @@ export function EntryForm(props: EntryFormProps): JSX.Element {
 
   const save = useAsyncAction(async (content: EntryContent) => {
     // The button still takes presses while the sheet slides away.
-    if (isSaved || isFuture) return
+    if (isSaved || dateError) return
     await onSave(content)
     setIsSaved(true)
   })
@@ -178,7 +175,7 @@ export function EntryForm(props: EntryFormProps): JSX.Element {
         icon="calendar-outline"
         value={getWallClockDate(draft.occurredAt)}
         valueText={formatRelativeDay(draft.occurredAt, today)}
-        error={isFuture ? strings.common.futureDate : null}
+        error={dateError && strings.common.dateErrors[dateError]}
         onChange={changeDate}
       />
       {isEdited && isDismissalRefused && (

@@ -1,5 +1,6 @@
 import { useState, type JSX, type ReactNode } from 'react'
 
+import { getDateError } from '@/domain/date-input'
 import type { RoamLog } from '@/domain/schemas'
 import { getTextError, MAX_NOTE_LENGTH } from '@/domain/text'
 import { createTimestamp, getWallClockDate } from '@/domain/timestamps'
@@ -29,6 +30,12 @@ interface LogFormProps {
   children?: ReactNode
 }
 
+function getTimeErrorMessage(loggedAt: string, now: Date): string | null {
+  if (Date.parse(loggedAt) > now.getTime()) return strings.rooms.log.futureTime
+  const dateError = getDateError(loggedAt, now)
+  return dateError && strings.common.dateErrors[dateError]
+}
+
 /** The content of the sheet that adds or edits a log. */
 export function LogForm(props: LogFormProps): JSX.Element {
   const { title, shapeTitle, saveLabel, log, onSave, close, children } = props
@@ -43,13 +50,13 @@ export function LogForm(props: LogFormProps): JSX.Element {
   const isTimeChanged = loggedAt !== undefined && loggedAt !== log?.loggedAt
   const isEdited = isTimeChanged || note !== initialNote
   // An unchanged time stays valid after the device's clock is set back.
-  const isFuture = isTimeChanged && Date.parse(loggedAt) > clock.getCurrentTime().getTime()
+  const timeError = isTimeChanged ? getTimeErrorMessage(loggedAt, clock.getCurrentTime()) : null
 
   useDismissHandler(isEdited ? () => setHint(strings.common.saveOrCancel) : null)
 
   const save = useAsyncAction(async () => {
     // The button still takes presses while the sheet slides away.
-    if (isSaved || isFuture || getTextError(note, MAX_NOTE_LENGTH) === 'tooLong') return
+    if (isSaved || timeError || getTextError(note, MAX_NOTE_LENGTH) === 'tooLong') return
     await onSave({ note, loggedAt: loggedAt ?? createTimestamp(clock.getCurrentTime()) })
     setIsSaved(true)
     close()
@@ -74,7 +81,7 @@ export function LogForm(props: LogFormProps): JSX.Element {
         icon="clock-outline"
         value={loggedAt === undefined ? openedAt : getWallClockDate(loggedAt)}
         valueText={loggedAt === undefined ? strings.rooms.log.now : formatLogTime(loggedAt, today)}
-        error={isFuture ? strings.rooms.log.futureTime : null}
+        error={timeError}
         onChange={date => setLoggedAt(createTimestamp(date))}
       />
       <Button label={saveLabel} isBusy={save.isRunning} onPress={() => save.run()} />

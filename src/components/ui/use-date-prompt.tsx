@@ -1,6 +1,7 @@
 import { useState, type JSX } from 'react'
 
-import { createCalendarDate, getWallClockDate, isFutureDay } from '@/domain/timestamps'
+import { getDateError } from '@/domain/date-input'
+import { createCalendarDate, getWallClockDate } from '@/domain/timestamps'
 import { useServices } from '@/hooks/use-app-context'
 import { useOverlays, type CloseSheet } from '@/hooks/use-overlays'
 import { strings } from '@/i18n/strings'
@@ -21,8 +22,16 @@ interface DatePrompt {
 
 /** Returns a function that asks for a day up to today, and resolves with it as `YYYY-MM-DD`. */
 export function useDatePrompt(): (prompt: DatePrompt) => Promise<string | undefined> {
-  const { showSheet } = useOverlays()
-  return prompt => showSheet<string>(close => <DatePromptContent {...prompt} close={close} />)
+  const { clock } = useServices()
+  const { showSheet, showToast } = useOverlays()
+  return async prompt => {
+    const date = await showSheet<string>(close => <DatePromptContent {...prompt} close={close} />)
+    // A system dialog closes the sheet with any day, so its error is shown afterwards.
+    const dateError = date === undefined ? null : getDateError(date, clock.getCurrentTime())
+    if (dateError === null) return date
+    showToast({ message: strings.common.dateErrors[dateError], tone: 'error' })
+    return undefined
+  }
 }
 
 /** One button saves: Save under an inline picker, or the OK of a system dialog. */
@@ -34,7 +43,7 @@ function DatePromptContent(props: DatePrompt & { close: CloseSheet<string> }): J
   const [changedDate, setChangedDate] = useState<string | null>(null)
   const [isDismissalRefused, setIsDismissalRefused] = useState(false)
   const date = changedDate ?? initialDate ?? createCalendarDate(openedAt)
-  const isFuture = isFutureDay(date, openedAt)
+  const dateError = getDateError(date, openedAt)
   const hasUnsavedDate = changedDate !== null && changedDate !== initialDate
 
   useDismissHandler(hasUnsavedDate ? () => setIsDismissalRefused(true) : null)
@@ -58,14 +67,18 @@ function DatePromptContent(props: DatePrompt & { close: CloseSheet<string> }): J
           onClose={() => close()}
         />
       </SheetSwipeBlocker>
-      {(isFuture || isDismissalRefused) && (
-        <AppText role="alert" variant="detail" color={isFuture ? 'error' : 'onSurfaceVariant'}>
-          {isFuture ? strings.common.futureDate : strings.common.saveOrCancel}
+      {(dateError || isDismissalRefused) && (
+        <AppText role="alert" variant="detail" color={dateError ? 'error' : 'onSurfaceVariant'}>
+          {dateError ? strings.common.dateErrors[dateError] : strings.common.saveOrCancel}
         </AppText>
       )}
       {datePicker.isInline && (
         <>
-          <Button label={strings.common.save} isDisabled={isFuture} onPress={() => close(date)} />
+          <Button
+            label={strings.common.save}
+            isDisabled={dateError !== null}
+            onPress={() => close(date)}
+          />
           <Button variant="text" label={strings.common.cancel} onPress={() => close()} />
         </>
       )}

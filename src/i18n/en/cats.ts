@@ -50,7 +50,6 @@ export const cats = {
     birthDate: 'Birthday',
     birthDateHint: 'A guess is fine.',
     birthAfterAdoption: 'Choose a birthday on or before the day they came home.',
-    formatTooEarly: (year: number): string => `Choose a day in ${year} or later.`,
   },
   formatDelete: (name: string): string => `Delete ${name}`,
   formatDeleteTitle: (name: string): string => `Delete ${name}?`,

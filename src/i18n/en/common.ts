@@ -1,3 +1,5 @@
+import { MIN_INPUT_YEAR } from '@/domain/date-input'
+
 import { formatCount, formatNumber } from '../formats'
 
 export const common = {
@@ -16,7 +18,10 @@ export const common = {
   optional: '(optional)',
   clearDate: 'Clear date',
   chooseDate: 'Choose a date',
-  futureDate: 'Choose today or an earlier day.',
+  dateErrors: {
+    future: 'Choose today or an earlier day.',
+    tooEarly: `Choose a day in ${MIN_INPUT_YEAR} or later.`,
+  },
   permanentDeletion: 'This is for good: nothing goes to Recently deleted.',
   formatDeletion: (contents: string): string => `Delete ${contents}`,
   formatRequired: (label: string): string => `${label} can’t be empty.`,

@@ -56,6 +56,7 @@ describe('a note', () => {
     ['blank', '  ', '2025-03-10', 'Write a few words first.'],
     ['over 500 characters', 'a'.repeat(501), '2025-03-10', 'Use 500 characters or fewer.'],
     ['in the future', 'Ate a moth', '2025-03-11', 'Choose today or an earlier day.'],
+    ['in the year 26', 'Ate a moth', '0026-03-10', 'Choose a day in 1950 or later.'],
   ])('is refused when it is %s', async (_, text, date, expectedMessage) => {
     await openAddSheet('Note')
     await typeText('Note', text)

@@ -128,15 +128,28 @@ test('saves one log for two presses of Save', async () => {
   expect(await readLogs()).toHaveLength(1)
 })
 
-test('refuses a future time', async () => {
+test.each([
+  ['a future time', '2025-03-10T12:01', 'Choose now or an earlier time.'],
+  ['a time in the year 26', '0026-03-10T12:00', 'Choose a day in 1950 or later.'],
+])('refuses %s', async (_, time, expectedMessage) => {
   await openRoomWithLogs()
   await tapMap(SOFA_POINT)
   await pressControl(/^Time,/)
-  await pickDate('2025-03-10T12:01')
+  await pickDate(time)
   await pressControl(/^Save/)
 
-  expect(screen.getByText('Choose now or an earlier time.')).toBeOnTheScreen()
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen()
   expect(await readLogs()).toEqual([])
+})
+
+test('stores no note for a zero-width space', async () => {
+  await openRoomWithLogs()
+  await tapMap(SOFA_POINT)
+  await typeText('Note', '\u200B')
+  await pressControl(/^Save/)
+  await waitUntilSheetCloses()
+
+  expect(await readLogs()).toMatchObject([{ note: null }])
 })
 
 test('refuses a note of 121 characters', async () => {

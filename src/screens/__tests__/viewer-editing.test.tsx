@@ -128,6 +128,25 @@ describe('Edit date', () => {
     expect(await screen.findByText(/^Save your changes/)).toBeOnTheScreen()
   })
 
+  test('cannot save a day in the year 26', async () => {
+    await openPhoto()
+    await pressControl('Edit date')
+    await pickDate('0026-03-03')
+
+    expect(screen.getByText('Choose a day in 1950 or later.')).toBeOnTheScreen()
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled()
+  })
+
+  test("refuses a day in 1926 from Android's dialog", async () => {
+    services.datePicker.isInline = false
+    await openPhoto()
+    await pressControl('Edit date')
+    await pickDate('1926-03-03')
+
+    expect(await screen.findByText('Choose a day in 1950 or later.')).toBeOnTheScreen()
+    await expectStoredFields({ takenAt: photo.takenAt })
+  })
+
   test("saves with the OK of Android's dialog", async () => {
     services.datePicker.isInline = false
     await openPhoto()
