@@ -35,6 +35,12 @@ async function dateAllPhotos(page) {
   await page.getByRole('button', { name: 'Save' }).click()
 }
 
+/** The sample files span a decade, so the review questions the oldest. */
+async function keepEarlyDates(page) {
+  await expect(page.getByRole('button', { name: /^Import \d+ photo/ })).toBeVisible()
+  await page.getByRole('button', { name: 'Keep the dates' }).click()
+}
+
 function listGpsTagNames(bytes: Buffer) {
   return Object.keys(loadExifTags(bytes)).filter(name => name.startsWith('GPS'))
 }
@@ -109,6 +115,7 @@ test('stores and exports no GPS tag', async ({ app, page }) => {
   for (const filePath of filePaths) expect(listGpsTagNames(readFileSync(filePath))).not.toEqual([])
   await openEmptyTimeline(app, page, null)
   await pickPhotos(app, page, 'Import photos', filePaths)
+  if (SAMPLE_DIRECTORY) await keepEarlyDates(page)
   await page.getByRole('button', { name: /^Import \d+ photo/ }).click()
   await page.getByRole('button', { name: 'Done' }).click()
 
@@ -132,7 +139,7 @@ if (SAMPLE_DIRECTORY) {
     const getPath = row => path.join(SAMPLE_DIRECTORY, row.file)
     await openEmptyTimeline(app, page, null)
     await pickPhotos(app, page, 'Import photos', rows.map(getPath))
-    await expect(page.getByRole('button', { name: /^Import \d+ photos/ })).toBeVisible()
+    await keepEarlyDates(page)
     await dateAllPhotos(page)
     await page.getByRole('button', { name: `Import ${readableRows.length} photos` }).click()
     await expect(page.getByText('Couldn’t read 1 file')).toBeVisible({

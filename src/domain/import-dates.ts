@@ -42,23 +42,32 @@ export function findPhotoDate(metadata: DateMetadata): SourcedDate | null {
   return null
 }
 
+/** Follows `batchDays` back from `confirmedDays`, or else from the latest, to a gap of over a year. */
+function getSeriesStartDay(confirmedDays: readonly number[], batchDays: readonly number[]): number {
+  const descendingDays = [...batchDays].sort((first, second) => second - first)
+  let startDay = confirmedDays.length > 0 ? Math.min(...confirmedDays) : (descendingDays[0] ?? 0)
+  for (const day of descendingDays) {
+    if (day >= startDay - MAX_GAP_DAYS) startDay = Math.min(startDay, day)
+  }
+  return startDay
+}
+
 /**
- * Returns the epoch day a year before `startDate`. Without one, it follows `batchDates` back from
- * `confirmedDates`, or else from the latest of them, until a gap of over a year.
+ * Returns the epoch day a year before `startDate` or before the other photos, whichever is later.
+ * A batch date within a year of `startDate` counts as confirmed: it shows an older cat as a kitten.
  */
 export function getFirstPlausibleDay(
   startDate: string | null,
   confirmedDates: readonly string[],
   batchDates: readonly string[]
 ): number {
-  if (startDate !== null) return getEpochDay(startDate) - MAX_GAP_DAYS
-  const batchDays = batchDates.map(getEpochDay).sort((first, second) => second - first)
-  let earliestDay =
-    confirmedDates.length > 0 ? Math.min(...confirmedDates.map(getEpochDay)) : (batchDays[0] ?? 0)
-  for (const day of batchDays) {
-    if (day >= earliestDay - MAX_GAP_DAYS) earliestDay = Math.min(earliestDay, day)
-  }
-  return earliestDay - MAX_GAP_DAYS
+  const dayOne = startDate === null ? -Infinity : getEpochDay(startDate)
+  const batchDays = batchDates.map(getEpochDay)
+  const confirmedDays = [
+    ...confirmedDates.map(getEpochDay),
+    ...batchDays.filter(day => Math.abs(day - dayOne) <= MAX_GAP_DAYS),
+  ]
+  return Math.max(dayOne, getSeriesStartDay(confirmedDays, batchDays)) - MAX_GAP_DAYS
 }
 
 /**

@@ -44,7 +44,20 @@ test.each([
     ['2023-09-01', '2024-06-01', '2025-04-01'],
     [],
   ],
-  ['of no photo after Day 1', '2015-01-01', ['2026-03-01'], ['2015-02-01', '2026-04-01'], []],
+  [
+    'over a year before the other photos, and long after Day 1',
+    '2015-01-01',
+    ['2026-03-01'],
+    ['2020-01-01', '2026-04-01'],
+    ['2020-01-01'],
+  ],
+  [
+    'of no photo from the first year',
+    '2015-01-01',
+    ['2026-03-01'],
+    ['2015-02-01', '2026-04-01'],
+    [],
+  ],
   ['of no photo on account of a future date', null, [], ['2026-03-01', '2031-01-01'], []],
 ])('asks about the dates %s', (_, startDate, photoDates, batchDates, expectedDates) => {
   const candidates = batchDates.map(date => createCandidate(date))
