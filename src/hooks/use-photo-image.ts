@@ -27,6 +27,8 @@ export function usePhotoImage(photoId: string): PhotoImageState {
       .then(image => (isCurrent ? setResult({ photoId, image }) : image?.dispose()))
     return () => {
       isCurrent = false
+      // The caller disposes this image, so a quick return to `photoId` must not receive it again.
+      setResult(null)
     }
   }, [files, logger, photoId])
 
