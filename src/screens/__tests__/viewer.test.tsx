@@ -9,6 +9,7 @@ import { createFakeServices } from '../../../dev/services.fake'
 import {
   adjustSlider,
   flushAsyncWork,
+  openCat,
   pickDate,
   pressControl,
   waitUntilSheetCloses,
@@ -252,9 +253,9 @@ describe('a date changes from 1 January to 31 December', () => {
 
   test('the timeline order and captions follow', async () => {
     await pressControl('Back')
-    // The list reuses its rows, so only a newly mounted layout has them in display order.
-    await pressControl('Show as grid')
-    await screen.findByRole('button', { name: 'Show as list' })
+    // The list reuses its rows, so only a newly mounted one has them in display order.
+    await pressControl('Back')
+    await openCat()
 
     const [firstPrint, secondPrint] = await screen.findAllByRole('button', { name: /^Day \d+,/ })
     expect(firstPrint).toHaveAccessibleName('Day 366, December 31, 2024')
