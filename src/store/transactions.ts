@@ -29,7 +29,7 @@ function listStoredRecords({ store, unfinishedDeletions }: AppContext): StoredRe
 }
 
 /** Writes the whole state after a reset or a migration. Call it inside a transaction. */
-export async function completeStorage(context: AppContext): Promise<void> {
+async function completeStorage(context: AppContext): Promise<void> {
   const { records } = context.services
   if (!(await isStorageComplete(records)))
     await writeAllRecords(records, listStoredRecords(context))
