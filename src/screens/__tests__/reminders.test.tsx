@@ -13,6 +13,7 @@ import {
   typeText,
 } from '../../../testing/app'
 import { createId, readStoredRecords, seedCat } from '../../../testing/library'
+import { createPickedPhoto, finishImport, openReview } from '../../../testing/photo-import'
 
 const WEEKLY = createReminder('weekly', '2025-03-09')
 const OFFER_TITLE = 'Watch Miso grow'
@@ -138,6 +139,13 @@ describe('the offer after the first photo', () => {
     await takeFirstPhoto()
 
     expect(screen.getByText('Photo saved')).toBeOnTheScreen()
+  })
+
+  test('also follows an import', async () => {
+    await openReview(services, [createPickedPhoto(0, '2025:02:01')])
+    await finishImport()
+
+    expect(await screen.findByText(OFFER_TITLE)).toBeOnTheScreen()
   })
 
   test('turns on a weekly reminder', async () => {
