@@ -7,7 +7,7 @@ import type { Photo } from '@/domain/schemas'
 import { formatPrintLabel, joinDetails } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
 import { PRINT_ASPECT_RATIO } from '@/rendering/print-layout'
-import { MAX_BAR_FONT_SCALE, motion, spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { ZoomTrigger } from './ZoomTrigger'
 import { PhotoPrint } from '../photos/PhotoPrint'
@@ -53,12 +53,7 @@ export function PhotoPager(props: PhotoPagerProps): JSX.Element {
           getPageKey={index => getPhoto(index).id}
           renderPage={index => (
             <View style={styles.print}>
-              <PhotoPrint
-                photo={getPhoto(index)}
-                dayOneDate={dayOneDate}
-                width={printWidth}
-                fadeMs={motion.pressMs}
-              />
+              <PhotoPrint photo={getPhoto(index)} dayOneDate={dayOneDate} width={printWidth} />
             </View>
           )}
           onIndexChange={onIndexChange}
