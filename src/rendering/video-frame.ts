@@ -144,23 +144,44 @@ function drawPrintsStyle(canvas: SkCanvas, scene: VideoScene): void {
   drawLabels(canvas, scene, PAPER_PALETTE)
 }
 
-/** Darkens `photoBounds` from `textTop` down, with a soft upper edge. */
-function drawScrim(canvas: SkCanvas, photoBounds: Rect, textTop: number): void {
+/** Darkens `photoBounds` from `textTop` down, with a soft upper edge. `strength` is 0 to 1. */
+function drawScrim(canvas: SkCanvas, photoBounds: Rect, textTop: number, strength: number): void {
   const { x, width, height } = photoBounds
   // Only the upper edge of this rectangle lies inside the photo.
   const rect = { x: x - width, y: textTop - SCRIM_BLUR_SIGMA, width: 3 * width, height }
+  const opacity = SCRIM_PAINT.opacity * strength
   canvas.save()
   canvas.clipRect(createSkiaRect(photoBounds), ClipOp.Intersect, false)
-  drawRoundedRect(canvas, rect, 0, { ...SCRIM_PAINT, blurSigma: SCRIM_BLUR_SIGMA })
+  drawRoundedRect(canvas, rect, 0, { ...SCRIM_PAINT, opacity, blurSigma: SCRIM_BLUR_SIGMA })
   canvas.restore()
+}
+
+/** Returns the part of the crossfade, from 0 to 1, that photos with a caption contribute. */
+function getCaptionedFraction({ content, frame, getSlide }: VideoScene): number {
+  const hasCaption = (photoIndex: number): boolean =>
+    getPrintCaption(content.dayOneDate, getSlide(photoIndex).photo).text !== undefined
+  const { photoIndex, photoOpacity } = frame
+  const incomingFraction = hasCaption(photoIndex) ? photoOpacity : 0
+  const outgoingFraction = photoOpacity < 1 && hasCaption(photoIndex - 1) ? 1 - photoOpacity : 0
+  return incomingFraction + outgoingFraction
+}
+
+/** A caption's scrim fades with its photo. A Square always has one under the name, which grows. */
+function drawCaptionScrim(canvas: SkCanvas, scene: VideoScene): void {
+  const { photo, caption, name } = VIDEO_LAYOUTS[scene.content.shape].fullFrame
+  const captionedFraction = getCaptionedFraction(scene)
+  if (scene.content.shape === 'square') {
+    drawScrim(canvas, photo, name.y + (caption.y - name.y) * captionedFraction, 1)
+  } else if (captionedFraction > 0) {
+    drawScrim(canvas, photo, caption.y, captionedFraction)
+  }
 }
 
 function drawFullFrameStyle(canvas: SkCanvas, scene: VideoScene): void {
   const { fonts, content, frame } = scene
   const layout = VIDEO_LAYOUTS[content.shape].fullFrame
   const caption = getPrintCaption(content.dayOneDate, scene.getSlide(frame.captionIndex).photo)
-  const isSquare = content.shape === 'square'
-  if (!isSquare) {
+  if (content.shape === 'story') {
     const { width, height } = VIDEO_SIZES.story
     drawCrossfade(canvas, scene, 'backdrop', {
       x: (width - height) / 2,
@@ -171,11 +192,9 @@ function drawFullFrameStyle(canvas: SkCanvas, scene: VideoScene): void {
     drawRoundedRect(canvas, getFrameBounds(scene), 0, SCRIM_PAINT)
   }
   drawCrossfade(canvas, scene, 'square', layout.photo)
+  drawCaptionScrim(canvas, scene)
   if (caption.text !== undefined) {
-    drawScrim(canvas, layout.photo, layout.caption.y)
     drawHandwriting(canvas, fonts, caption.text, layout.caption, PHOTO_PALETTE.title)
-  } else if (isSquare) {
-    drawScrim(canvas, layout.photo, layout.name.y)
   }
   drawHandwriting(canvas, fonts, caption.title, layout.day, PHOTO_PALETTE.title)
   drawLabels(canvas, scene, PHOTO_PALETTE)

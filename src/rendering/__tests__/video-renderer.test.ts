@@ -102,6 +102,38 @@ describe.each(VARIANTS)('$style $shape', variant => {
   })
 })
 
+describe.each([
+  { shape: 'story', scrimRow: 140 },
+  { shape: 'square', scrimRow: 77 },
+])('the scrim of a caption in a Full frame $shape', ({ shape, scrimRow }) => {
+  /** Lists the left edge's brightness in the 14 frames from the first photo to the second. */
+  async function listFadeBrightnesses(captionedIndex) {
+    const samePhotos = photos.map((_, index) => ({
+      ...photos[0],
+      caption: index === captionedIndex ? 'Nap' : null,
+    }))
+    const offset = (scrimRow * 1080 * SCALE + 1) * 4
+    const brightnesses = []
+    for (let frameIndex = 29; frameIndex <= 42; frameIndex++) {
+      const fields = { style: 'fullFrame', shape, photos: samePhotos }
+      const { pixels } = await renderFrame(frameIndex, fields)
+      brightnesses.push(pixels[offset] + pixels[offset + 1] + pixels[offset + 2])
+    }
+    return brightnesses
+  }
+
+  test.each([
+    ['out', 0],
+    ['in', 1],
+  ])('fades %s with its photo', async (_, captionedIndex) => {
+    const brightnesses = await listFadeBrightnesses(captionedIndex)
+    const steps = brightnesses.slice(1).map((value, index) => Math.abs(value - brightnesses[index]))
+    const totalChange = Math.abs(brightnesses.at(-1) - brightnesses[0])
+
+    expect(Math.max(...steps)).toBeLessThan(totalChange / 4)
+  })
+})
+
 test('closes with the first and the last photo', async () => {
   const texts = await listDrawnTexts(FRAMES.closing)
 
