@@ -1,4 +1,4 @@
-import type { JSX } from 'react'
+import { useEffect, useRef, type JSX } from 'react'
 
 import { VIDEO_SIZES } from '@/domain/video-timeline'
 import type { VideoFile } from '@/export/video-file'
@@ -7,6 +7,7 @@ import { useAsyncAction } from '@/hooks/use-async-action'
 import { useOverlays } from '@/hooks/use-overlays'
 import { strings } from '@/i18n/strings'
 import { formatVideoSummary } from '@/i18n/video-captions'
+import { discardFile } from '@/storage/file-writes'
 
 import { VideoPanel } from './VideoPanel'
 import { VideoPreview } from './VideoPreview'
@@ -30,15 +31,37 @@ function formatResultNote({ content, frameSize }: VideoFile, missingCount: numbe
   return sentences.length > 0 ? sentences.join(' ') : null
 }
 
+/** Deletes `uri` on unmount, unless the returned function was called to retain it for a recipient. */
+function useFileRetention(uri: string): () => void {
+  const services = useServices()
+  const isRetainedRef = useRef(false)
+  useEffect(
+    () => () => {
+      if (!isRetainedRef.current) void discardFile(services, uri)
+    },
+    [services, uri]
+  )
+  return () => {
+    isRetainedRef.current = true
+  }
+}
+
 export function VideoResult(props: VideoResultProps): JSX.Element {
   const { file, missingCount, onUnreadablePhoto, onChange } = props
   const { device, gallery, sharing } = useServices()
   const { showSheet, showToast } = useOverlays()
   const readyStrings = strings.video.ready
-  const shareFile = (): Promise<void> => sharing.shareFile(file.uri, 'video/mp4')
+  const retainFile = useFileRetention(file.uri)
+
+  function shareFile(): Promise<void> {
+    retainFile()
+    return sharing.shareFile(file.uri, 'video/mp4')
+  }
 
   const videoSharing = useAsyncAction(shareFile)
   const gallerySaving = useAsyncAction(async () => {
+    // The save can outlast this screen.
+    retainFile()
     if (await gallery.requestPermission()) {
       await gallery.saveVideo(file.uri)
       showToast({ message: readyStrings.saved })

@@ -6,6 +6,7 @@ import { useServices } from '@/hooks/use-app-context'
 import { useOverlays } from '@/hooks/use-overlays'
 import type { VideoContent } from '@/rendering/video-frame'
 import type { RecorderHandle } from '@/services/video-recorder'
+import { discardFile } from '@/storage/file-writes'
 
 import { useVideoSources } from './use-video-sources'
 
@@ -55,9 +56,7 @@ export function useVideoRecording(
       reportError(new RecordingInterruptedError('recording interrupted: isForeground=false'))
     })
     createVideoFile({ services, sources, recorder }, content, { signal, onProgress: setProgress })
-      .then(file => {
-        if (!signal.aborted) reportFile(file)
-      })
+      .then(file => (signal.aborted ? discardFile(services, file.uri) : reportFile(file)))
       .catch((error: unknown) => {
         if (!signal.aborted) reportError(error)
       })

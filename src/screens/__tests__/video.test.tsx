@@ -151,6 +151,23 @@ describe('with four photos', () => {
     expect(services.gallery.savedVideos).toMatchObject([{ fileName: 'Miso growing up.mp4' }])
   })
 
+  test.each(['Change video', 'Close'])('deletes an unshared video on %s', async controlName => {
+    await makeVideo()
+
+    await pressControl(controlName)
+
+    await waitFor(() => expect(listVideoFiles(services)).toEqual([]))
+  })
+
+  test.each(['Share', 'Save to gallery'])('retains the file after %s', async controlName => {
+    await makeVideo()
+    await pressControl(controlName)
+
+    await pressControl('Change video')
+
+    expect(listVideoFiles(services)).toHaveLength(1)
+  })
+
   test('offers sharing when the gallery is denied', async () => {
     services.gallery.permission = 'denied'
     await makeVideo()
