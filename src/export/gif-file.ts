@@ -113,6 +113,9 @@ export async function createGifFile(
     }
     await writeChunk(GIF_TRAILER)
     onProgress({ completedCount: photos.length, totalCount: photos.length })
+    // A press of Cancel during the last frame's encoding is handled only now.
+    await yieldToEventLoop()
+    throwIfCancelled(signal)
   })
   return { uri, skippedCount: photos.length - frameCount }
 }

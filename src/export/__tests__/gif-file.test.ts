@@ -91,9 +91,9 @@ test('rejects when every file is missing', async () => {
   await expect(createGif()).rejects.toThrow(UnreadableImageError)
 })
 
-test('leaves no file after cancellation', async () => {
+test.each([2, 3])('leaves no file after cancellation at %i of 3 frames', async frameCount => {
   const controller = new AbortController()
-  const onProgress = ({ completedCount }) => completedCount === 2 && controller.abort()
+  const onProgress = ({ completedCount }) => completedCount === frameCount && controller.abort()
 
   await expect(createGif({}, { signal: controller.signal, onProgress })).rejects.toThrow(
     CancellationError
