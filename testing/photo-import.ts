@@ -28,7 +28,7 @@ export async function pickPhotosForReview(services, pickedPhotos) {
   if (!isTimelineEmpty) await pressControl('Add to the journal')
   await pressControl('Import photos')
   await screen.findByRole('heading', { name: 'Import photos' })
-  await waitFor(() => expect(screen.queryByText(/^Checking photos/)).toBeNull())
+  await waitFor(() => expect(screen.queryByText(/^Checking photos/)).not.toBeOnTheScreen())
 }
 
 export async function openReview(services, pickedPhotos, catFields = {}) {

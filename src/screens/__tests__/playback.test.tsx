@@ -13,6 +13,7 @@ import { CatListScreen } from '../CatListScreen'
 const PHOTO_DATES = ['2025-03-09', '2025-03-02', '2025-03-05']
 /** React's asynchronous `act` settles through these. */
 const FAKE_TIMER_OPTIONS = { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }
+const DECODE_FAILURE = { error: 'decoding failed' }
 
 let services
 let cat
@@ -43,10 +44,10 @@ function runTimers(durationMs) {
 }
 
 /** Runs the pending loads without advancing time, and fires `eventName` on each image view. */
-async function loadImages(eventName = 'display') {
+async function loadImages(eventName = 'display', event = undefined) {
   for (let round = 0; round < 3; round++) {
     await runTimers(0)
-    listImages().forEach(image => fireEvent(image, eventName))
+    listImages().forEach(image => fireEvent(image, eventName, event))
   }
 }
 
@@ -191,9 +192,9 @@ describe('playback', () => {
     await openTimeline()
     jest.useFakeTimers(FAKE_TIMER_OPTIONS)
     pressNow('Play')
-    await loadImages('error')
+    await loadImages('error', DECODE_FAILURE)
     // The rendition is rebuilt once before the photo counts as unreadable.
-    await loadImages('error')
+    await loadImages('error', DECODE_FAILURE)
 
     await runTimers(1000)
 

@@ -29,7 +29,7 @@ async function openCrop(fields) {
 
 async function saveCrop() {
   await pressControl('Save')
-  await waitFor(() => expect(screen.queryByRole('heading', { name: 'Crop' })).toBeNull())
+  await waitFor(() => expect(screen.queryByRole('heading', { name: 'Crop' })).not.toBeOnTheScreen())
   return readStoredPhoto(services, photo)
 }
 
