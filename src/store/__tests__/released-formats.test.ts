@@ -34,7 +34,7 @@ function getValuesByKey(context) {
   return { ...Object.fromEntries(entries), settings, entitlement }
 }
 
-describe.each([1])('format %d, which every later version must open', version => {
+describe.each([1, 2])('format %d, which every later version must open', version => {
   test('keeps every stored field', async () => {
     const values = readFixtureValues(version)
     const expectedEntries = Object.entries(values).filter(([, value]) => typeof value === 'object')
