@@ -87,7 +87,7 @@ it('keeps the time of day when the fake date picker gets a date alone', () => {
   expect(onChange).toHaveBeenCalledWith(new Date(2025, 2, 1, 8, 30))
 })
 
-it('loads the handwriting and label fonts in Node', async () => {
+it('loads the handwriting, label and icon fonts in Node', async () => {
   const { provider } = await createFakeServices().fonts.loadFonts()
-  expect(provider.countFamilies()).toBe(2)
+  expect(provider.countFamilies()).toBe(3)
 })
