@@ -1,5 +1,5 @@
-import { addDaysToDate } from '@/domain/timestamps'
 import type { Reminder } from '@/domain/schemas'
+import { addDaysToDate } from '@/domain/timestamps'
 
 import { formatNumber, formatTime, formatWeekday } from './formats'
 import { strings } from './strings'
