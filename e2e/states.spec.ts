@@ -13,7 +13,7 @@ test('offers a retry when the records cannot be read at start-up', async ({ app,
 })
 
 test('asks for an update when the records have a newer schema version', async ({ app, page }) => {
-  await app.seedLibrary({ rawRecords: { schemaVersion: '2' } })
+  await app.seedLibrary({ rawRecords: { schemaVersion: '3' } })
 
   await expect(page.getByRole('heading', { name: 'Update Purrlapse' })).toBeVisible()
   await app.saveScreen('startup-newer-version')

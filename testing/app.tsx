@@ -51,7 +51,9 @@ export async function adjustSlider(label, actionName, stepCount = 1) {
 /** A failed `toBeNull` prints the element's whole fiber, which blocks each poll for seconds. */
 export async function waitUntilSheetCloses() {
   await waitFor(() =>
-    expect(screen.queryByLabelText('Dismiss', { includeHiddenElements: true })).not.toBeOnTheScreen()
+    expect(
+      screen.queryByLabelText('Dismiss', { includeHiddenElements: true })
+    ).not.toBeOnTheScreen()
   )
   await flushAsyncWork(100)
 }

@@ -68,7 +68,7 @@ function* loadNetwork(definition: NetworkDefinition): Steps<Network> {
 /** Reads the bundled weights on the first call, and keeps them. */
 export function* loadEyeModel(): Steps<EyeModel> {
   if (loadedModel !== null) return loadedModel
-   
+
   const definition = require('./model.json') as Record<keyof EyeModel, NetworkDefinition>
   loadedModel = {
     detector: yield* loadNetwork(definition.detector),

@@ -149,7 +149,9 @@ describe('a dismissed prompt', () => {
     await renderApp(services)
     await openCat()
     await pressControl('Dismiss line-up reminder')
-    await waitFor(() => expect(screen.queryByText('Line up 2 imported photos')).not.toBeOnTheScreen())
+    await waitFor(() =>
+      expect(screen.queryByText('Line up 2 imported photos')).not.toBeOnTheScreen()
+    )
   })
 
   test('stays away after a restart', async () => {
