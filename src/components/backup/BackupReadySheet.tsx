@@ -32,10 +32,10 @@ export function BackupReadySheet(props: BackupReadySheetProps): JSX.Element {
   const { archive, failedMethod, close } = props
   const { directoryPicker, files } = useServices()
   const { partNumber, partCount } = archive.manifest
-  const text = strings.backup.create
+  const backupStrings = strings.backup.create
   const { skippedNames, unreadableRecordCount } = archive
   const isComplete = skippedNames.length + unreadableRecordCount === 0
-  const wholeTitle = isComplete ? text.ready : text.readyIncomplete
+  const wholeTitle = isComplete ? backupStrings.ready : backupStrings.readyIncomplete
   const summary = joinDetails(
     strings.common.formatPhotoCount(archive.manifest.files.length),
     strings.backup.formatSize(files.getInfo(archive.uri)?.byteCount ?? 0)
@@ -49,31 +49,36 @@ export function BackupReadySheet(props: BackupReadySheetProps): JSX.Element {
   return (
     <SheetContent
       icon={isComplete ? 'archive-check-outline' : 'archive-alert-outline'}
-      title={partCount > 1 ? text.formatPartReady(partNumber, partCount) : wholeTitle}
+      title={partCount > 1 ? backupStrings.formatPartReady(partNumber, partCount) : wholeTitle}
       message={summary}
     >
       {failedMethod !== null && (
         <Banner
           icon="alert-outline"
-          {...(failedMethod === 'directory' ? text.copyFailed : text.shareFailed)}
+          {...(failedMethod === 'directory' ? backupStrings.copyFailed : backupStrings.shareFailed)}
         />
       )}
-      <PhotoNamesBanner names={skippedNames} formatTitle={text.formatSkipped} />
+      <PhotoNamesBanner names={skippedNames} formatTitle={backupStrings.formatSkipped} />
       {unreadableRecordCount > 0 && (
-        <Banner icon="alert-outline" title={text.formatUnreadable(unreadableRecordCount)} />
+        <Banner
+          icon="alert-outline"
+          title={backupStrings.formatUnreadable(unreadableRecordCount)}
+        />
       )}
-      <AppText color="onSurfaceVariant">{partCount > 1 ? text.partAdvice : text.advice}</AppText>
+      <AppText color="onSurfaceVariant">
+        {partCount > 1 ? backupStrings.partAdvice : backupStrings.advice}
+      </AppText>
       {directoryPicker && (
         <Button
           icon="folder-outline"
-          label={text.saveToDirectory}
+          label={backupStrings.saveToDirectory}
           onPress={() => close('directory')}
         />
       )}
       <Button
         variant={directoryPicker ? 'secondary' : 'primary'}
         icon="export-variant"
-        label={directoryPicker ? text.share : text.saveOrShare}
+        label={directoryPicker ? backupStrings.share : backupStrings.saveOrShare}
         onPress={() => close('share')}
       />
       <Button variant="text" label={strings.common.cancel} onPress={() => close()} />

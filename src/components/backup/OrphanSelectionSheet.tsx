@@ -19,7 +19,7 @@ interface OrphanSelectionSheetProps {
 }
 
 export function OrphanSelectionSheet({ photos, close }: OrphanSelectionSheetProps): JSX.Element {
-  const text = strings.backup.orphans
+  const orphanStrings = strings.backup.orphans
   const getAllIds = (): Set<string> => new Set(photos.map(photo => photo.id))
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(getAllIds)
   const isAllSelected = selectedIds.size === photos.length
@@ -30,10 +30,10 @@ export function OrphanSelectionSheet({ photos, close }: OrphanSelectionSheetProp
   const header = (
     <View style={styles.header}>
       <AppText role="heading" variant="title">
-        {text.title}
+        {orphanStrings.title}
       </AppText>
       <AppText variant="detail" color="onSurfaceVariant">
-        {text.message}
+        {orphanStrings.message}
       </AppText>
     </View>
   )
@@ -48,14 +48,14 @@ export function OrphanSelectionSheet({ photos, close }: OrphanSelectionSheetProp
       />
       <View style={styles.actions}>
         <Button
-          label={text.formatAdd(selectedIds.size)}
+          label={orphanStrings.formatAdd(selectedIds.size)}
           isDisabled={selectedIds.size === 0}
           maxFontScale={MAX_BAR_FONT_SCALE}
           onPress={() => close(filterByIds(photos, selectedIds))}
         />
         <Button
           variant="text"
-          label={isAllSelected ? text.selectNone : text.selectAll}
+          label={isAllSelected ? orphanStrings.selectNone : orphanStrings.selectAll}
           maxFontScale={MAX_BAR_FONT_SCALE}
           onPress={() => setSelectedIds(isAllSelected ? new Set() : getAllIds())}
         />

@@ -31,7 +31,7 @@ function formatCatContents(manifest: BackupManifest, cat: Cat): string {
 
 export function RestorePreviewSheet({ manifest, close }: RestorePreviewSheetProps): JSX.Element {
   const { cats, photos, files, createdAt, partNumber, partCount } = manifest
-  const text = strings.backup.restore
+  const restoreStrings = strings.backup.restore
   const catIds = new Set(cats.map(cat => cat.id))
   const orphanCount = files.length - photos.filter(photo => catIds.has(photo.catId)).length
   const unlistedCatCount = cats.length - MAX_LISTED_CAT_COUNT
@@ -41,7 +41,11 @@ export function RestorePreviewSheet({ manifest, close }: RestorePreviewSheetProp
     files.length > 0 ? strings.backup.formatSize(sumByteCounts(files)) : null
   )
   return (
-    <SheetContent icon="archive-arrow-down-outline" title={text.previewTitle} message={summary}>
+    <SheetContent
+      icon="archive-arrow-down-outline"
+      title={restoreStrings.previewTitle}
+      message={summary}
+    >
       <ListGroup>
         {cats.slice(0, MAX_LISTED_CAT_COUNT).map(cat => (
           <ListRow
@@ -52,17 +56,19 @@ export function RestorePreviewSheet({ manifest, close }: RestorePreviewSheetProp
           />
         ))}
         {unlistedCatCount > 0 && (
-          <ListRow icon="dots-horizontal" title={text.formatMoreCats(unlistedCatCount)} />
+          <ListRow icon="dots-horizontal" title={restoreStrings.formatMoreCats(unlistedCatCount)} />
         )}
         {orphanCount > 0 && (
-          <ListRow icon="image-search-outline" title={text.formatOrphans(orphanCount)} />
+          <ListRow icon="image-search-outline" title={restoreStrings.formatOrphans(orphanCount)} />
         )}
-        {cats.length + orphanCount === 0 && <ListRow title={text.noRecords} />}
+        {cats.length + orphanCount === 0 && <ListRow title={restoreStrings.noRecords} />}
       </ListGroup>
       <AppText color="onSurfaceVariant">
-        {partCount > 1 ? `${text.mergeRule} ${text.partRule}` : text.mergeRule}
+        {partCount > 1
+          ? `${restoreStrings.mergeRule} ${restoreStrings.partRule}`
+          : restoreStrings.mergeRule}
       </AppText>
-      <Button label={text.confirm} onPress={() => close(true)} />
+      <Button label={restoreStrings.confirm} onPress={() => close(true)} />
       <Button variant="secondary" label={strings.common.cancel} onPress={() => close(false)} />
     </SheetContent>
   )

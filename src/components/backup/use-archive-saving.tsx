@@ -17,21 +17,22 @@ export function useArchiveSaving(): (archive: ArchivePart) => Promise<boolean> {
   const { showSheet } = useOverlays()
   const requestConfirmation = useConfirmation()
   const runProgressTask = useProgressTask()
-  const text = strings.backup.create
+  const backupStrings = strings.backup.create
 
   async function copyToDirectory(uri: string): Promise<boolean> {
     const directory = await directoryPicker?.pickDirectory()
     if (!directory) return false
     // The platform's copy has no cancellation and no progress.
-    await runProgressTask({ ...text.copying, icon: 'folder-outline', unit: 'megabyte' }, () =>
-      directory.copyFile(uri)
+    await runProgressTask(
+      { ...backupStrings.copying, icon: 'folder-outline', unit: 'megabyte' },
+      () => directory.copyFile(uri)
     )
     return true
   }
 
   async function shareAndConfirm(uri: string): Promise<boolean> {
     await sharing.shareFile(uri, 'application/zip')
-    return requestConfirmation({ ...text.confirmation, icon: 'help' })
+    return requestConfirmation({ ...backupStrings.confirmation, icon: 'help' })
   }
 
   return async archive => {

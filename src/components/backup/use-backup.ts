@@ -21,11 +21,12 @@ export function useBackup(): AsyncAction<[]> {
   const { showToast } = useOverlays()
   const runProgressTask = useProgressTask()
   const saveArchive = useArchiveSaving()
-  const text = strings.backup.create
+  const backupStrings = strings.backup.create
 
   function createArchivePart(manifest: BackupManifest): Promise<string> {
     const { partNumber, partCount } = manifest
-    const title = partCount > 1 ? text.formatPackingPart(partNumber, partCount) : text.packing
+    const title =
+      partCount > 1 ? backupStrings.formatPackingPart(partNumber, partCount) : backupStrings.packing
     return runProgressTask({ ...TASK_APPEARANCE, title }, options =>
       createBackupArchive(context.services, manifest, options)
     )
@@ -33,16 +34,17 @@ export function useBackup(): AsyncAction<[]> {
 
   async function backUpLibrary(): Promise<ToastMessage> {
     const { library, orphanPhotoIds } = context.store.getState()
-    if (countRecords(library) + orphanPhotoIds.length === 0) return { ...text.empty, tone: 'info' }
+    if (countRecords(library) + orphanPhotoIds.length === 0)
+      return { ...backupStrings.empty, tone: 'info' }
 
     const { parts, createdAt, ...omissions } = await runProgressTask(
-      { ...TASK_APPEARANCE, title: text.checking },
+      { ...TASK_APPEARANCE, title: backupStrings.checking },
       options => planBackup(context, options)
     )
     for (const manifest of parts) {
       const uri = await createArchivePart(manifest)
       const isSaved = await saveArchive({ uri, manifest, ...omissions })
-      if (!isSaved) return { ...text.unfinished, tone: 'info' }
+      if (!isSaved) return { ...backupStrings.unfinished, tone: 'info' }
     }
     // The archives are saved, so a failure to store the date must not read as a failed backup.
     await updateSettings(context, { lastBackupAt: createdAt }).catch(
@@ -50,20 +52,24 @@ export function useBackup(): AsyncAction<[]> {
     )
     const { skippedNames, unreadableRecordCount } = omissions
     if (skippedNames.length + unreadableRecordCount > 0) {
-      return { ...text.formatIncomplete(skippedNames.length, unreadableRecordCount), tone: 'error' }
+      return {
+        ...backupStrings.formatIncomplete(skippedNames.length, unreadableRecordCount),
+        tone: 'error',
+      }
     }
     context.services.haptics.play('success')
-    return { message: text.saved }
+    return { message: backupStrings.saved }
   }
 
   return useAsyncAction(async () => {
     try {
       showToast(await backUpLibrary())
     } catch (error) {
-      if (error instanceof CancellationError) return showToast({ ...text.unfinished, tone: 'info' })
+      if (error instanceof CancellationError)
+        return showToast({ ...backupStrings.unfinished, tone: 'info' })
       if (!(error instanceof ZipLimitError)) throw error
       context.services.logger.logError('createBackup', error)
-      showToast({ ...text.tooLarge, tone: 'error' })
+      showToast({ ...backupStrings.tooLarge, tone: 'error' })
     }
   })
 }

@@ -22,11 +22,11 @@ export function useOrphanAssignment(): AsyncAction<[]> {
   const showMenu = useMenu()
   const promptForText = useTextPrompt()
   const runProgressTask = useProgressTask()
-  const text = strings.backup.orphans
+  const orphanStrings = strings.backup.orphans
 
   async function assignToCat(photos: Photo[], cat: Cat): Promise<void> {
     await assignOrphanPhotos(context, photos, cat.id)
-    showToast({ message: text.formatAdded(photos.length, cat.name), tone: 'success' })
+    showToast({ message: orphanStrings.formatAdded(photos.length, cat.name), tone: 'success' })
   }
 
   async function assignToNewCat(photos: Photo[]): Promise<void> {
@@ -45,15 +45,15 @@ export function useOrphanAssignment(): AsyncAction<[]> {
       title: cat.name,
       onSelect: () => assignToCat(photos, cat),
     }))
-    return showMenu(text.chooseCat, [
+    return showMenu(orphanStrings.chooseCat, [
       ...catItems,
-      { icon: 'plus', title: text.newCat, onSelect: () => assignToNewCat(photos) },
+      { icon: 'plus', title: orphanStrings.newCat, onSelect: () => assignToNewCat(photos) },
     ])
   }
 
   async function offerDeletion(photoIds: string[]): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      ...text.formatUnreadable(photoIds.length),
+      ...orphanStrings.formatUnreadable(photoIds.length),
       confirmLabel: strings.common.delete,
       isDestructive: true,
     })
@@ -62,7 +62,7 @@ export function useOrphanAssignment(): AsyncAction<[]> {
 
   return useAsyncAction(async () => {
     const { photos, unreadableIds } = await runProgressTask(
-      { title: text.loading, icon: 'image-search-outline', unit: 'photo' },
+      { title: orphanStrings.loading, icon: 'image-search-outline', unit: 'photo' },
       options => loadOrphanPhotos(context, options)
     )
     if (photos.length > 0) {

@@ -30,13 +30,13 @@ interface FailureText {
 
 /** Returns null for an error that has no explanation specific to restoring. */
 function getFailureText(error: unknown): FailureText | null {
-  const text = strings.backup.restore
-  if (error instanceof InvalidBackupError) return text.refusals[error.reason]
-  if (error instanceof NewerVersionError) return text.newerVersion
+  const restoreStrings = strings.backup.restore
+  if (error instanceof InvalidBackupError) return restoreStrings.refusals[error.reason]
+  if (error instanceof NewerVersionError) return restoreStrings.newerVersion
   if (error instanceof InsufficientSpaceError) {
-    return text.formatInsufficientSpace(strings.backup.formatSize(error.missingByteCount))
+    return restoreStrings.formatInsufficientSpace(strings.backup.formatSize(error.missingByteCount))
   }
-  return error instanceof StorageFullError ? text.storageFull : null
+  return error instanceof StorageFullError ? restoreStrings.storageFull : null
 }
 
 /** Picks an archive, shows its contents, restores it on confirmation, and shows the outcome. */
@@ -47,7 +47,7 @@ export function useRestore(): AsyncAction<[]> {
   const runProgressTask = useProgressTask()
   const promptForJoins = useCatJoinPrompt()
   const pickArchive = useArchivePicker()
-  const text = strings.backup.restore
+  const restoreStrings = strings.backup.restore
 
   function showFailure(failure: FailureText): Promise<void> {
     return showSheet(close => (
@@ -60,7 +60,7 @@ export function useRestore(): AsyncAction<[]> {
   async function reportPickFailure(error: unknown): Promise<void> {
     if (error instanceof CancellationError) return
     services.logger.logError('pickArchive', error)
-    await showFailure(getFailureText(error) ?? text.pickFailed)
+    await showFailure(getFailureText(error) ?? restoreStrings.pickFailed)
   }
 
   async function confirmAndRestore(archive: BackupArchive): Promise<void> {
@@ -71,13 +71,14 @@ export function useRestore(): AsyncAction<[]> {
     ))
     const joinedCats = isConfirmed ? await promptForJoins(manifest.cats) : null
     if (!joinedCats) return
-    const summary = await runProgressTask({ ...TASK_APPEARANCE, title: text.restoring }, options =>
-      restoreBackup(context, archive, joinedCats, options)
+    const summary = await runProgressTask(
+      { ...TASK_APPEARANCE, title: restoreStrings.restoring },
+      options => restoreBackup(context, archive, joinedCats, options)
     ).catch((error: unknown) => {
       if (error instanceof CancellationError) return null
       throw error
     })
-    if (!summary) return showToast({ ...text.stopped, tone: 'info' })
+    if (!summary) return showToast({ ...restoreStrings.stopped, tone: 'info' })
     if (summary.damagedNames.length === 0) services.haptics.play('success')
     await showSheet(close => (
       <RestoreSummarySheet manifest={manifest} summary={summary} close={close} />
@@ -87,8 +88,9 @@ export function useRestore(): AsyncAction<[]> {
   async function restoreFile(uri: string): Promise<void> {
     let archive: BackupArchive | undefined
     try {
-      archive = await runProgressTask({ ...TASK_APPEARANCE, title: text.opening }, ({ signal }) =>
-        openBackupArchive(services, uri, signal)
+      archive = await runProgressTask(
+        { ...TASK_APPEARANCE, title: restoreStrings.opening },
+        ({ signal }) => openBackupArchive(services, uri, signal)
       )
       await confirmAndRestore(archive)
     } finally {
@@ -103,7 +105,8 @@ export function useRestore(): AsyncAction<[]> {
     try {
       await restoreFile(uri)
     } catch (error) {
-      if (error instanceof CancellationError) return showToast({ ...text.notStarted, tone: 'info' })
+      if (error instanceof CancellationError)
+        return showToast({ ...restoreStrings.notStarted, tone: 'info' })
       const failure = getFailureText(error)
       if (!failure) throw error
       services.logger.logError('restoreBackup', error)
