@@ -14,7 +14,8 @@ import { throwIfCancelled, yieldToEventLoop } from '@/utils/async'
 /** Just over 240 dpi on A4. */
 const PAGE_WIDTH = 2000
 const PAGE_HEIGHT = getPageHeight(PAGE_WIDTH)
-const STRIP_HEIGHT = 180
+/** A strip through two photos takes about 60 ms; a task of the export must stay under 100 ms. */
+const STRIP_HEIGHT = 80
 const JPEG_QUALITIES = [86, 75, 60, 40, 20]
 
 /** Rasterizing blocks the JavaScript thread, so this draws one horizontal strip per task. */
