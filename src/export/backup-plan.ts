@@ -14,7 +14,8 @@ import { formatPhotoDay } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
 import type { FileServices } from '@/storage/file-writes'
 import { inspectPhotoFile } from '@/storage/photo-files'
-import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
+import { throwIfCancelled, type TaskOptions } from '@/utils/async'
+import { createThrottledYield } from '@/utils/time-slices'
 
 import { createUniqueNameGenerator } from './zip-writer'
 
@@ -85,13 +86,14 @@ export async function planBackupArchives(
   const namedPhotos = listNamedPhotos(source)
   const intactFiles: BackupFile[] = []
   const skippedNames: string[] = []
+  const yieldIfDue = createThrottledYield()
   for (const [index, { id, entryName, record }] of namedPhotos.entries()) {
     const file = await inspectPhotoFile(services, id)
     const isIntact = file !== null && (record === null || record.contentHash === file.contentHash)
     if (isIntact) intactFiles.push({ id, entryName, ...file })
     else skippedNames.push(entryName)
     onProgress({ completedCount: index + 1, totalCount: namedPhotos.length })
-    await yieldToEventLoop()
+    await yieldIfDue()
     throwIfCancelled(signal)
   }
 

@@ -1,7 +1,7 @@
 import { InvalidVideoError } from '@/domain/video-errors'
 import type { FileReader } from '@/services/files'
 import { streamFile, type FileServices, type WriteChunk } from '@/storage/file-writes'
-import { yieldToEventLoop } from '@/utils/async'
+import { createThrottledYield } from '@/utils/time-slices'
 
 import { countFrames, eraseMetadata, MAX_BOX_HEADER_BYTE_COUNT, parseBoxHeader } from './mp4-boxes'
 
@@ -15,9 +15,10 @@ async function copyRange(
   endOffset: number,
   writeChunk: WriteChunk
 ): Promise<void> {
+  const yieldIfDue = createThrottledYield()
   for (let offset = startOffset; offset < endOffset; offset += CHUNK_BYTE_COUNT) {
     await writeChunk(await reader.readRange(offset, Math.min(CHUNK_BYTE_COUNT, endOffset - offset)))
-    await yieldToEventLoop()
+    await yieldIfDue()
   }
 }
 

@@ -3,7 +3,8 @@ import type { Photo } from '@/domain/schemas'
 import type { Services } from '@/services'
 import { createExportUri } from '@/storage/cache-files'
 import { inspectPhotoFile } from '@/storage/photo-files'
-import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
+import { throwIfCancelled, type TaskOptions } from '@/utils/async'
+import { createThrottledYield } from '@/utils/time-slices'
 
 import {
   getExportBaseName,
@@ -36,8 +37,9 @@ async function listIntactPhotos(
   signal: AbortSignal
 ): Promise<Photo[]> {
   const intactPhotos: Photo[] = []
+  const yieldIfDue = createThrottledYield()
   for (const photo of photos) {
-    await yieldToEventLoop()
+    await yieldIfDue()
     throwIfCancelled(signal)
     const file = await inspectPhotoFile(services, photo.id)
     if (file?.contentHash === photo.contentHash) intactPhotos.push(photo)

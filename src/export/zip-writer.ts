@@ -111,15 +111,16 @@ export async function writeZipFile(
     let byteCount = 0
     onProgress({ completedCount: 0, totalCount })
     for (const [index, { name, loadBytes }] of entries.entries()) {
+      // The wait for the next frame overlaps the read.
+      const [bytes] = await Promise.all([loadBytes(), yieldToEventLoop()])
       throwIfCancelled(signal)
-      const encodedBytes = await encodeEntry(name, await loadBytes())
+      const encodedBytes = await encodeEntry(name, bytes)
       byteCount += encodedBytes.length
       if (byteCount > MAX_ZIP_BYTE_COUNT) {
         throw new ZipLimitError(`byteCount=${byteCount} exceeds ${MAX_ZIP_BYTE_COUNT}`)
       }
       await writeChunk(encodedBytes)
       onProgress({ completedCount: index + 1, totalCount })
-      await yieldToEventLoop()
     }
     throwIfCancelled(signal)
   })

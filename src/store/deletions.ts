@@ -11,7 +11,7 @@ import { deletePhotoFile } from '@/storage/photo-files'
 import { getDeletionKey } from '@/storage/record-format'
 import { removeKeys } from '@/storage/records'
 import { removeRoomDrafts } from '@/storage/room-drafts'
-import { yieldToEventLoop } from '@/utils/async'
+import { createThrottledYield } from '@/utils/time-slices'
 
 import type { AppContext } from './app-context'
 import { replaceSnapshots } from './snapshot-actions'
@@ -21,9 +21,6 @@ import {
   runTransaction,
   type StateChanges,
 } from './transactions'
-
-/** File deletion is synchronous on a phone, so a long run yields after this many files. */
-const FILE_BATCH_SIZE = 25
 
 /**
  * Applies `changes`, and permanently deletes the records of `keys` with their descendants and
@@ -65,8 +62,10 @@ export function listDeletedIds(context: AppContext, type: RecordType): Set<strin
 
 async function removePhotoFiles(context: AppContext, photoIds: readonly string[]): Promise<void> {
   const { files, images, logger } = context.services
-  for (const [index, photoId] of photoIds.entries()) {
-    if (index % FILE_BATCH_SIZE === FILE_BATCH_SIZE - 1) await yieldToEventLoop()
+  const yieldIfDue = createThrottledYield()
+  for (const photoId of photoIds) {
+    // File deletion is synchronous on a phone.
+    await yieldIfDue()
     await deletePhotoFile(files, photoId)
     await context.renditions.deleteRenditions(photoId)
   }

@@ -6,7 +6,8 @@ import { getPhotoFilePath, photoSchema, type Photo } from '@/domain/schemas'
 import { createTimestamp } from '@/domain/timestamps'
 import type { FileServices } from '@/storage/file-writes'
 import { getPhotoUri, inspectPhotoFile, readPhotoSize } from '@/storage/photo-files'
-import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
+import { throwIfCancelled, type TaskOptions } from '@/utils/async'
+import { createThrottledYield } from '@/utils/time-slices'
 
 import { applyEdits, type AppContext } from './app-context'
 import { requireCat } from './cat-actions'
@@ -56,12 +57,13 @@ export async function loadOrphanPhotos(
   const storedById = indexById(listRecordsOfType(context.store.getState().library, 'photos'))
   const photos: Photo[] = []
   const unreadableIds: string[] = []
+  const yieldIfDue = createThrottledYield()
   for (const [index, id] of ids.entries()) {
     const photo = storedById.get(id) ?? (await createRecordFromFile(context.services, id))
     if (photo) photos.push(photo)
     else unreadableIds.push(id)
     onProgress({ completedCount: index + 1, totalCount: ids.length })
-    await yieldToEventLoop()
+    await yieldIfDue()
     throwIfCancelled(signal)
   }
   return { photos: mergeSorted([], photos, photo => photo.takenAt), unreadableIds }

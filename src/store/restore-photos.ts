@@ -10,7 +10,8 @@ import type { BackupArchive } from '@/export/backup-reader'
 import { createErrorLogger } from '@/services/logger'
 import { discardFile } from '@/storage/file-writes'
 import { getPhotoUri, inspectPhotoFile, replacePhotoFile } from '@/storage/photo-files'
-import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '@/utils/async'
+import { throwIfCancelled, type TaskOptions } from '@/utils/async'
+import { createThrottledYield } from '@/utils/time-slices'
 
 import type { AppContext } from './app-context'
 import { finishDeletions, listDeletedIds } from './deletions'
@@ -106,6 +107,7 @@ export async function restorePhotos(
     damagedNames: [],
     conflictCount: 0,
   }
+  const yieldIfDue = createThrottledYield()
 
   async function restoreBatch(batch: readonly BackupFile[]): Promise<void> {
     // An earlier step can remove a photo as a duplicate, and its marker would delete it again.
@@ -119,7 +121,7 @@ export async function restorePhotos(
     }
     try {
       for (const file of batch) {
-        await yieldToEventLoop()
+        await yieldIfDue()
         throwIfCancelled(signal)
         const storedPhoto = storedPhotosById.get(file.id)
         const outcome = await restoreFile(context, archive, { file, storedPhoto }, signal)

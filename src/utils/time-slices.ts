@@ -20,3 +20,16 @@ export async function runInSlices<Result>(
     } while (performance.now() < deadline)
   }
 }
+
+/**
+ * Returns a function for a loop of short asynchronous steps, which yields to the event loop once
+ * per slice. A phone fires timers with the next frame, so a yield per step costs up to 16 ms each.
+ */
+export function createThrottledYield(): () => Promise<void> {
+  let deadline = performance.now() + SLICE_DURATION_MS
+  return async () => {
+    if (performance.now() < deadline) return
+    await yieldToEventLoop()
+    deadline = performance.now() + SLICE_DURATION_MS
+  }
+}

@@ -1,6 +1,6 @@
 import { CancellationError } from '@/domain/errors'
 
-import { runInSlices } from '../time-slices'
+import { createThrottledYield, runInSlices } from '../time-slices'
 
 const STEP_DURATION_MS = 15
 
@@ -44,4 +44,29 @@ test('rejects at the end of the slice in which it is cancelled', async () => {
   const steps = runSteps(Infinity, () => controller.abort())
 
   await expect(runInSlices(steps, controller.signal)).rejects.toThrow(CancellationError)
+})
+
+describe('createThrottledYield', () => {
+  /** Returns the time of each yield in a loop of `stepCount` steps. */
+  async function listYieldTimes(stepCount) {
+    const yieldTimes = []
+    jest.spyOn(globalThis, 'setTimeout').mockImplementation(callback => {
+      yieldTimes.push(nowMs)
+      callback()
+    })
+    const yieldIfDue = createThrottledYield()
+    for (let index = 0; index < stepCount; index++) {
+      nowMs += STEP_DURATION_MS
+      await yieldIfDue()
+    }
+    return yieldTimes
+  }
+
+  it('does not yield within the first slice', async () => {
+    expect(await listYieldTimes(1)).toEqual([])
+  })
+
+  it('yields once at the end of each slice', async () => {
+    expect(await listYieldTimes(6)).toEqual([30, 60, 90])
+  })
 })
