@@ -9,6 +9,7 @@ import { PrintFrame } from '@/components/photos/PrintFrame'
 import { Button } from '@/components/ui/Button'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenHeader } from '@/components/ui/ScreenHeader'
+import { ToastAnchor } from '@/components/ui/ToastAnchor'
 import { useDiscardGuard } from '@/components/ui/use-discard-guard'
 import { createCatInput, normalizeCatInput, validateCatInput } from '@/domain/cat-input'
 import { getCat } from '@/domain/library'
@@ -96,12 +97,9 @@ export function CatFormScreen({ navigation, route }: RootScreenProps<'CatForm'>)
             />
           )}
         </ScrollView>
-        <Button
-          label={strings.common.save}
-          isBusy={save.isRunning}
-          onPress={save.run}
-          style={styles.save}
-        />
+        <ToastAnchor style={styles.save}>
+          <Button label={strings.common.save} isBusy={save.isRunning} onPress={save.run} />
+        </ToastAnchor>
       </KeyboardAvoidingView>
     </Screen>
   )

@@ -6,6 +6,8 @@ export interface Theme {
   /** The selected segment of a control on `surfaceVariant`. */
   surfaceSelected: string
   outline: string
+  /** A switch that is off. It has a contrast of 3:1 with `surface`. */
+  switchTrack: string
   onSurface: string
   onSurfaceVariant: string
   primary: string
@@ -25,6 +27,7 @@ export const lightTheme: Theme = {
   surfaceVariant: '#FFF2E1',
   surfaceSelected: '#FFFFFF',
   outline: '#EADFD2',
+  switchTrack: '#9C9286',
   onSurface: '#1F2933',
   onSurfaceVariant: '#5F6673',
   primary: '#FF715B',
@@ -43,6 +46,7 @@ export const darkTheme: Theme = {
   surfaceVariant: '#21262D',
   surfaceSelected: '#3D444D',
   outline: '#30363D',
+  switchTrack: '#656E79',
   onSurface: '#F0F6FC',
   onSurfaceVariant: '#9BA4AE',
   primary: '#E89D5C',

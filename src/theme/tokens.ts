@@ -36,3 +36,6 @@ export const motion = {
 
 /** Caps text scaling in bars whose height is fixed. */
 export const MAX_BAR_FONT_SCALE = 1.3
+
+/** Keeps a heading larger than its message without letting it fill the screen. */
+export const MAX_HEADING_FONT_SCALE = 1.5

@@ -51,6 +51,24 @@ export function BackupReadySheet(props: BackupReadySheetProps): JSX.Element {
       icon={isComplete ? 'archive-check-outline' : 'archive-alert-outline'}
       title={partCount > 1 ? backupStrings.formatPartReady(partNumber, partCount) : wholeTitle}
       message={summary}
+      actions={
+        <>
+          {directoryPicker && (
+            <Button
+              icon="folder-outline"
+              label={backupStrings.saveToDirectory}
+              onPress={() => close('directory')}
+            />
+          )}
+          <Button
+            variant={directoryPicker ? 'secondary' : 'primary'}
+            icon="export-variant"
+            label={directoryPicker ? backupStrings.share : backupStrings.saveOrShare}
+            onPress={() => close('share')}
+          />
+          <Button variant="text" label={strings.common.cancel} onPress={() => close()} />
+        </>
+      }
     >
       {failedMethod !== null && (
         <Banner
@@ -68,20 +86,6 @@ export function BackupReadySheet(props: BackupReadySheetProps): JSX.Element {
       <AppText color="onSurfaceVariant">
         {partCount > 1 ? backupStrings.partAdvice : backupStrings.advice}
       </AppText>
-      {directoryPicker && (
-        <Button
-          icon="folder-outline"
-          label={backupStrings.saveToDirectory}
-          onPress={() => close('directory')}
-        />
-      )}
-      <Button
-        variant={directoryPicker ? 'secondary' : 'primary'}
-        icon="export-variant"
-        label={directoryPicker ? backupStrings.share : backupStrings.saveOrShare}
-        onPress={() => close('share')}
-      />
-      <Button variant="text" label={strings.common.cancel} onPress={() => close()} />
     </SheetContent>
   )
 }

@@ -45,6 +45,12 @@ export function RestorePreviewSheet({ manifest, close }: RestorePreviewSheetProp
       icon="archive-arrow-down-outline"
       title={restoreStrings.previewTitle}
       message={summary}
+      actions={
+        <>
+          <Button label={restoreStrings.confirm} onPress={() => close(true)} />
+          <Button variant="secondary" label={strings.common.cancel} onPress={() => close(false)} />
+        </>
+      }
     >
       <ListGroup>
         {cats.slice(0, MAX_LISTED_CAT_COUNT).map(cat => (
@@ -68,8 +74,6 @@ export function RestorePreviewSheet({ manifest, close }: RestorePreviewSheetProp
           ? `${restoreStrings.mergeRule} ${restoreStrings.partRule}`
           : restoreStrings.mergeRule}
       </AppText>
-      <Button label={restoreStrings.confirm} onPress={() => close(true)} />
-      <Button variant="secondary" label={strings.common.cancel} onPress={() => close(false)} />
     </SheetContent>
   )
 }

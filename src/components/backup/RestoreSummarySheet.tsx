@@ -82,6 +82,7 @@ export function RestoreSummarySheet(props: RestoreSummarySheetProps): JSX.Elemen
           ? restoreStrings.formatMissingParts(missingPartNumbers)
           : undefined
       }
+      actions={<Button label={strings.common.done} onPress={() => close()} />}
     >
       {rows.length > 0 && (
         <ListGroup>
@@ -94,7 +95,6 @@ export function RestoreSummarySheet(props: RestoreSummarySheetProps): JSX.Elemen
         <Banner icon="information-outline" {...restoreStrings.formatConflicts(conflictCount)} />
       )}
       <PhotoNamesBanner names={damagedNames} formatTitle={restoreStrings.formatDamaged} />
-      <Button label={strings.common.done} onPress={() => close()} />
     </SheetContent>
   )
 }

@@ -19,11 +19,21 @@ export function useCatJoinPrompt(): (incomingCats: readonly Cat[]) => Promise<Ca
 
   function askWhetherSame({ incomingCat }: CatPair): Promise<boolean | undefined> {
     return showSheet<boolean>(close => (
-      <SheetContent icon="cat" {...joinStrings.formatQuestion(incomingCat.name)}>
-        <Button label={joinStrings.same} onPress={() => close(true)} />
-        <Button variant="secondary" label={joinStrings.different} onPress={() => close(false)} />
-        <Button variant="text" label={strings.common.cancel} onPress={() => close()} />
-      </SheetContent>
+      <SheetContent
+        icon="cat"
+        {...joinStrings.formatQuestion(incomingCat.name)}
+        actions={
+          <>
+            <Button label={joinStrings.same} onPress={() => close(true)} />
+            <Button
+              variant="secondary"
+              label={joinStrings.different}
+              onPress={() => close(false)}
+            />
+            <Button variant="text" label={strings.common.cancel} onPress={() => close()} />
+          </>
+        }
+      />
     ))
   }
 

@@ -1,11 +1,11 @@
 import type { JSX } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useAppContext, useAppState } from '@/hooks/use-app-context'
 import { strings } from '@/i18n/strings'
 import { isUnlocked } from '@/store/app-context'
 import { clearPendingPurchase, isAwaitingApproval } from '@/store/purchase-actions'
-import { spacing } from '@/theme/tokens'
+import { MAX_HEADING_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { UnlockArtwork } from './UnlockArtwork'
 import { usePurchaseFlow, type PurchaseFlow } from './use-purchase-flow'
@@ -15,6 +15,9 @@ import { Banner } from '../ui/Banner'
 import { Button } from '../ui/Button'
 import { IconBadge } from '../ui/Icon'
 import { SheetContent } from '../ui/SheetContent'
+
+/** The window height, at a font scale of 1, below which the artwork would displace a benefit. */
+const MIN_HEIGHT_FOR_ARTWORK = 660
 
 const BENEFITS = [
   { icon: 'book-open-page-variant-outline', ...strings.unlock.benefits.books },
@@ -30,16 +33,30 @@ interface UnlockSheetProps {
 export function UnlockSheet({ reason, close }: UnlockSheetProps): JSX.Element {
   const hasUnlock = useAppState(isUnlocked)
   const flow = usePurchaseFlow()
+  const { height, fontScale } = useWindowDimensions()
   return (
-    <SheetContent>
+    <SheetContent
+      actions={
+        hasUnlock ? (
+          <Button label={strings.common.done} onPress={close} />
+        ) : (
+          <PurchaseActions flow={flow} />
+        )
+      }
+    >
       {!hasUnlock && (
         <AppText variant="detailStrong" color="link" isCentered>
           {reason}
         </AppText>
       )}
-      <UnlockArtwork />
+      {height / fontScale >= MIN_HEIGHT_FOR_ARTWORK && <UnlockArtwork />}
       <View aria-live="polite" style={styles.heading}>
-        <AppText role="heading" variant="headline" isCentered>
+        <AppText
+          role="heading"
+          variant="headline"
+          isCentered
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+        >
           {hasUnlock ? strings.unlock.unlockedTitle : strings.unlock.title}
         </AppText>
         <AppText color="onSurfaceVariant" isCentered>
@@ -57,13 +74,6 @@ export function UnlockSheet({ reason, close }: UnlockSheetProps): JSX.Element {
           </View>
         </View>
       ))}
-      <View style={styles.actions}>
-        {hasUnlock ? (
-          <Button label={strings.common.done} onPress={close} />
-        ) : (
-          <PurchaseActions flow={flow} />
-        )}
-      </View>
     </SheetContent>
   )
 }
@@ -133,5 +143,4 @@ const styles = StyleSheet.create({
   heading: { marginVertical: spacing.xs },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   benefitText: { flex: 1 },
-  actions: { gap: spacing.sm, marginTop: spacing.sm },
 })

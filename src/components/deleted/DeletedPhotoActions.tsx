@@ -1,5 +1,5 @@
 import type { JSX } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import type { Photo } from '@/domain/schemas'
 import { useAppContext } from '@/hooks/use-app-context'
@@ -10,6 +10,7 @@ import { purgeDeletedPhotos, undeletePhotos } from '@/store/deleted-photo-action
 import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { Button } from '../ui/Button'
+import { ToastAnchor } from '../ui/ToastAnchor'
 import { useConfirmation } from '../ui/use-confirmation'
 
 export function DeletedPhotoActions({ photos }: { photos: readonly Photo[] }): JSX.Element {
@@ -38,7 +39,7 @@ export function DeletedPhotoActions({ photos }: { photos: readonly Photo[] }): J
 
   const buttonProps = { isDisabled: photos.length === 0, maxFontScale: MAX_BAR_FONT_SCALE }
   return (
-    <View style={styles.actions}>
+    <ToastAnchor style={styles.actions}>
       <Button
         variant="destructiveSecondary"
         label={deletedStrings.purge}
@@ -53,7 +54,7 @@ export function DeletedPhotoActions({ photos }: { photos: readonly Photo[] }): J
         style={styles.main}
         {...buttonProps}
       />
-    </View>
+    </ToastAnchor>
   )
 }
 

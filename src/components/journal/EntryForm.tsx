@@ -29,6 +29,7 @@ import { WeightField } from './WeightField'
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
 import { DateField } from '../ui/DateField'
+import { SaveActions } from '../ui/SaveActions'
 import { SegmentedControl } from '../ui/SegmentedControl'
 import { useDismissHandler } from '../ui/Sheet'
 import { SheetContent } from '../ui/SheetContent'
@@ -113,8 +114,24 @@ export function EntryForm(props: EntryFormProps): JSX.Element {
     else setRejection(result)
   }
 
+  const actions = (
+    <>
+      {isEdited && isDismissalRefused && (
+        <AppText role="alert" variant="detail" color="onSurfaceVariant">
+          {strings.common.saveOrCancel}
+        </AppText>
+      )}
+      <SaveActions
+        isBusy={save.isRunning}
+        onSave={submitDraft}
+        onCancel={onCancel}
+        onDelete={isEdited ? undefined : onDelete}
+      />
+    </>
+  )
+
   return (
-    <SheetContent title={title}>
+    <SheetContent title={title} actions={actions}>
       {isNew && (
         <SegmentedControl
           label={journalStrings.kindLabel}
@@ -178,17 +195,6 @@ export function EntryForm(props: EntryFormProps): JSX.Element {
         error={dateError && strings.common.dateErrors[dateError]}
         onChange={changeDate}
       />
-      {isEdited && isDismissalRefused && (
-        <AppText role="alert" variant="detail" color="onSurfaceVariant">
-          {strings.common.saveOrCancel}
-        </AppText>
-      )}
-      <Button label={strings.common.save} isBusy={save.isRunning} onPress={submitDraft} />
-      {onDelete && !isEdited ? (
-        <Button variant="destructiveText" label={strings.common.delete} onPress={onDelete} />
-      ) : (
-        <Button variant="text" label={strings.common.cancel} onPress={onCancel} />
-      )}
     </SheetContent>
   )
 }

@@ -22,7 +22,7 @@ interface MilestoneFieldProps {
   onChange: (changes: Partial<EntryDraft>) => void
 }
 
-/** Shows the suggestions until one is chosen, so that Save then stays in view. */
+/** Shows the suggestions until one is chosen, which leaves the space to the other fields. */
 export function MilestoneField(props: MilestoneFieldProps): JSX.Element {
   const { draft, availableTypes, isMissing, onChange } = props
   const { milestone: milestoneStrings, milestoneNames } = strings.journal
@@ -30,6 +30,11 @@ export function MilestoneField(props: MilestoneFieldProps): JSX.Element {
   if (draft.milestoneType === null) {
     return (
       <>
+        {isMissing && (
+          <AppText role="alert" variant="detail" color="error">
+            {milestoneStrings.required}
+          </AppText>
+        )}
         <View style={styles.chips}>
           {availableTypes.map(milestoneType => (
             <Chip
@@ -40,11 +45,6 @@ export function MilestoneField(props: MilestoneFieldProps): JSX.Element {
             />
           ))}
         </View>
-        {isMissing && (
-          <AppText role="alert" variant="detail" color="error">
-            {milestoneStrings.required}
-          </AppText>
-        )}
       </>
     )
   }

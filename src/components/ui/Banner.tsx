@@ -1,5 +1,5 @@
 import type { JSX } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { strings } from '@/i18n/strings'
 import { useTheme } from '@/theme/ThemeProvider'
@@ -10,7 +10,7 @@ import { Icon, type IconName } from './Icon'
 import { IconButton } from './IconButton'
 import { ScalingPressable } from './ScalingPressable'
 
-/** The action moves below the text when the text would be narrower than this. */
+/** The action moves below the text when the text would be narrower than this, at a font scale of 1. */
 const MIN_TEXT_WIDTH = 190
 
 interface BannerProps {
@@ -23,11 +23,12 @@ interface BannerProps {
 
 export function Banner({ icon, title, message, action, onDismiss }: BannerProps): JSX.Element {
   const { warningContainer } = useTheme()
+  const { fontScale } = useWindowDimensions()
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: warningContainer }]}>
       <Icon name={icon} />
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           {title !== undefined && <AppText variant="detailStrong">{title}</AppText>}
           {message !== undefined && <AppText variant="detail">{message}</AppText>}
         </View>
@@ -51,7 +52,7 @@ export function Banner({ icon, title, message, action, onDismiss }: BannerProps)
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md - 2,
@@ -64,8 +65,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH, paddingVertical: 2 },
-  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
-  dismissal: { marginHorizontal: -spacing.md },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: 2 },
+  // The touch targets extend into the banner's padding.
+  action: { minWidth: sizes.touchTarget, marginVertical: -spacing.sm, paddingVertical: spacing.md },
+  dismissal: { marginHorizontal: -spacing.md, marginVertical: -(spacing.md - 2) },
   actionLabel: { textDecorationLine: 'underline' },
 })

@@ -1,9 +1,11 @@
 import type { JSX, ReactNode } from 'react'
-import { StyleSheet, View, type ViewProps } from 'react-native'
+import { StyleSheet, type ViewProps } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useTheme } from '@/theme/ThemeProvider'
 import { spacing } from '@/theme/tokens'
+
+import { ToastAnchor } from './ToastAnchor'
 
 interface BottomBarProps extends Pick<ViewProps, 'role' | 'style'> {
   children: ReactNode
@@ -15,12 +17,12 @@ export function BottomBar({ role, style, children }: BottomBarProps): JSX.Elemen
   const insets = useSafeAreaInsets()
   const paddingBottom = Math.max(insets.bottom, spacing.sm)
   return (
-    <View
+    <ToastAnchor
       role={role}
       style={[styles.bar, { backgroundColor: surface, borderColor: outline, paddingBottom }, style]}
     >
       {children}
-    </View>
+    </ToastAnchor>
   )
 }
 

@@ -1,13 +1,11 @@
 import type { JSX, ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
-import { spacing } from '@/theme/tokens'
+import { MAX_HEADING_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { AppText } from './AppText'
 import { Button, type ButtonProps } from './Button'
-
-/** Keeps the title above the message's size without pushing the button off the screen. */
-const MAX_TITLE_FONT_SCALE = 1.5
+import { ToastAnchor } from './ToastAnchor'
 
 interface EmptyStateProps {
   illustration: ReactNode
@@ -29,7 +27,7 @@ export function EmptyState(props: EmptyStateProps): JSX.Element {
           role="heading"
           variant="headline"
           isCentered
-          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
         >
           {title}
         </AppText>
@@ -37,10 +35,10 @@ export function EmptyState(props: EmptyStateProps): JSX.Element {
           {message}
         </AppText>
       </View>
-      <View style={styles.actions}>
+      <ToastAnchor style={styles.actions}>
         {action && <Button {...action} />}
         {children}
-      </View>
+      </ToastAnchor>
     </ScrollView>
   )
 }

@@ -1,5 +1,5 @@
 import type { JSX } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { useTheme } from '@/theme/ThemeProvider'
 import { MAX_BAR_FONT_SCALE, radii, shadows, sizes, spacing } from '@/theme/tokens'
@@ -7,6 +7,7 @@ import { MAX_BAR_FONT_SCALE, radii, shadows, sizes, spacing } from '@/theme/toke
 import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
 import { ScalingPressable } from './ScalingPressable'
+import { ToastAnchor } from './ToastAnchor'
 
 /** The bottom padding that lets a list's last item scroll clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = sizes.floatingButton + 2 * spacing.lg
@@ -28,7 +29,7 @@ export function FloatingButton(props: FloatingButtonProps): JSX.Element {
   const { icon, label, onPress, isLabelVisible = false, secondaryAction } = props
   const { primary, surfaceSelected } = useTheme()
   return (
-    <View style={styles.row}>
+    <ToastAnchor style={styles.row}>
       {secondaryAction && (
         <ScalingPressable
           aria-label={secondaryAction.label}
@@ -54,7 +55,7 @@ export function FloatingButton(props: FloatingButtonProps): JSX.Element {
           </AppText>
         )}
       </ScalingPressable>
-    </View>
+    </ToastAnchor>
   )
 }
 

@@ -17,7 +17,7 @@ export function ListGroup({ heading, children }: ListGroupProps): JSX.Element {
   return (
     <View style={styles.section}>
       {heading !== undefined && (
-        <AppText role="heading" variant="detailStrong" color="onSurfaceVariant">
+        <AppText role="heading" variant="detailStrong">
           {heading}
         </AppText>
       )}

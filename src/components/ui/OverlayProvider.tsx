@@ -11,6 +11,7 @@ import { createSerialQueue, waitMilliseconds } from '@/utils/async'
 
 import { Sheet } from './Sheet'
 import { Toast } from './Toast'
+import { ToastAnchorContext, type ToastAnchorEntry } from './ToastAnchor'
 
 const SHORT_TOAST_MS = 3000
 const LONG_TOAST_MS = 7000
@@ -29,6 +30,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): JSX.Elem
   const [areToastsSuspended, setAreToastsSuspended] = useState(false)
   const [areToastsRaised, setAreToastsRaised] = useState(false)
   const toast = areToastsSuspended ? null : requestedToast
+  const [anchors, setAnchors] = useState<readonly ToastAnchorEntry[]>([])
   const [sheetQueue] = useState(createSerialQueue)
 
   useEffect(() => {
@@ -61,6 +63,10 @@ export function OverlayProvider({ children }: { children: ReactNode }): JSX.Elem
     setAreToastsRaised(true)
     return () => setAreToastsRaised(false)
   }, [])
+  const registerAnchor = useCallback((anchor: ToastAnchorEntry) => {
+    setAnchors(others => [...others, anchor])
+    return () => setAnchors(all => all.filter(other => other !== anchor))
+  }, [])
   const overlays = useMemo<Overlays>(
     () => ({ showSheet, showToast: setToast, suspendToasts, raiseToasts }),
     [showSheet, suspendToasts, raiseToasts]
@@ -71,13 +77,14 @@ export function OverlayProvider({ children }: { children: ReactNode }): JSX.Elem
   const toastView = toast && (
     <Toast
       toast={toast}
+      anchors={anchors}
       onHide={() => setToast(null)}
       placement={sheet ? 'top' : screenPlacement}
     />
   )
   return (
     <OverlayContext value={overlays}>
-      {children}
+      <ToastAnchorContext value={registerAnchor}>{children}</ToastAnchorContext>
       {sheet ? <Sheet {...sheet} overlay={toastView} /> : toastView}
     </OverlayContext>
   )

@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   },
   side: { flexGrow: 1, flexBasis: 0, minWidth: sizes.floatingButton + 4, flexDirection: 'row' },
   trailing: { justifyContent: 'flex-end' },
-  titles: { flexShrink: 1 },
+  titles: { flexShrink: 1, paddingVertical: spacing.xs + 2 },
 })

@@ -23,12 +23,12 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'detail' | 'icon'>
 /** A `ListGroup` row that is a switch as a whole. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): JSX.Element {
   const { haptics } = useServices()
-  const { primary, onSurfaceVariant } = useTheme()
+  const { primary, switchTrack } = useTheme()
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withSpring(isOn ? THUMB_TRAVEL : 0, motion.spring) }],
   }))
   const track = (
-    <View style={[styles.track, { backgroundColor: isOn ? primary : onSurfaceVariant }]}>
+    <View style={[styles.track, { backgroundColor: isOn ? primary : switchTrack }]}>
       <Animated.View style={[styles.thumb, thumbStyle]} />
     </View>
   )

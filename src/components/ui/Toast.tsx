@@ -1,36 +1,43 @@
-import { useEffect, type JSX } from 'react'
+import { useEffect, useRef, type JSX } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import Animated, { useSharedValue, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { useLayoutSize } from '@/hooks/use-layout-size'
 import type { ToastMessage } from '@/hooks/use-overlays'
 import { ThemeProvider, useTheme } from '@/theme/ThemeProvider'
-import { motion, radii, shadows, sizes, spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, motion, radii, shadows, sizes, spacing } from '@/theme/tokens'
 
 import { AppText } from './AppText'
 import { Button } from './Button'
 import { Icon } from './Icon'
+import { TOAST_GAP } from './toast-position'
+import type { ToastAnchorEntry } from './ToastAnchor'
+import { useToastOffset } from './use-toast-offset'
 
-/** Clears a tab bar with a floating button above it, and a screen's bottom buttons. */
-const BOTTOM_OFFSET = 152
 /** Clears a header with a subtitle, at its largest text size. */
-const HEADER_OFFSET = 68
+const HEADER_OFFSET = 60
 
 const TONE_ICONS = { success: 'check-circle', info: 'information', error: 'alert-circle' } as const
 
 interface ToastProps {
   toast: ToastMessage
   placement: 'top' | 'belowHeader' | 'bottom'
+  /** The views that a toast at the bottom stays above. */
+  anchors: readonly ToastAnchorEntry[]
   onHide: () => void
 }
 
-export function Toast({ toast, placement, onHide }: ToastProps): JSX.Element {
+export function Toast({ toast, placement, anchors, onHide }: ToastProps): JSX.Element {
   const insets = useSafeAreaInsets()
   const opacity = useSharedValue(0)
-  const offset = {
-    top: { top: insets.top + spacing.sm },
-    belowHeader: { top: insets.top + HEADER_OFFSET },
-    bottom: { bottom: insets.bottom + BOTTOM_OFFSET },
+  const areaRef = useRef<View>(null)
+  const { size, isMeasured, onLayout } = useLayoutSize()
+  const offset = useToastOffset(areaRef, isMeasured ? size.height : sizes.control, anchors)
+  const position = {
+    top: { top: 0 },
+    belowHeader: { top: HEADER_OFFSET },
+    bottom: { bottom: offset },
   }[placement]
 
   useEffect(() => {
@@ -39,22 +46,29 @@ export function Toast({ toast, placement, onHide }: ToastProps): JSX.Element {
   }, [opacity, toast])
 
   return (
-    <Animated.View
-      style={[
-        toast.action ? styles.interactive : styles.passive,
-        styles.container,
-        offset,
-        { opacity },
-      ]}
+    <View
+      ref={areaRef}
+      collapsable={false}
+      style={[styles.area, { top: insets.top + TOAST_GAP, bottom: insets.bottom + TOAST_GAP }]}
     >
-      <ThemeProvider isAlwaysDark>
-        <ToastContent toast={toast} onHide={onHide} />
-      </ThemeProvider>
-    </Animated.View>
+      <Animated.View
+        onLayout={onLayout}
+        style={[
+          toast.action ? styles.interactive : styles.passive,
+          styles.container,
+          position,
+          { opacity },
+        ]}
+      >
+        <ThemeProvider isAlwaysDark>
+          <ToastContent toast={toast} onHide={onHide} />
+        </ThemeProvider>
+      </Animated.View>
+    </View>
   )
 }
 
-function ToastContent({ toast, onHide }: Omit<ToastProps, 'placement'>): JSX.Element {
+function ToastContent({ toast, onHide }: Pick<ToastProps, 'toast' | 'onHide'>): JSX.Element {
   const { message, detail, tone = 'success', action } = toast
   const { surfaceVariant, onSurfaceVariant } = useTheme()
   return (
@@ -71,6 +85,7 @@ function ToastContent({ toast, onHide }: Omit<ToastProps, 'placement'>): JSX.Ele
         <Button
           variant="text"
           label={action.label}
+          maxFontScale={MAX_BAR_FONT_SCALE}
           onPress={() => {
             onHide()
             action.onPress()
@@ -82,7 +97,8 @@ function ToastContent({ toast, onHide }: Omit<ToastProps, 'placement'>): JSX.Ele
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  area: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'box-none' },
+  container: { position: 'absolute', left: 0, right: 0 },
   interactive: { pointerEvents: 'auto' },
   passive: { pointerEvents: 'none' },
   toast: {

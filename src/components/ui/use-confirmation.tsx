@@ -23,21 +23,27 @@ function ConfirmationSheet(props: Confirmation & { close: CloseSheet<boolean> })
   const { confirmLabel, cancelLabel, isDestructive, acknowledgment, close, ...heading } = props
   const [isAcknowledged, setIsAcknowledged] = useState(acknowledgment === undefined)
   return (
-    <SheetContent {...heading}>
+    <SheetContent
+      {...heading}
+      actions={
+        <>
+          <Button
+            variant={isDestructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            isDisabled={!isAcknowledged}
+            onPress={() => close(true)}
+          />
+          <Button
+            variant="secondary"
+            label={cancelLabel ?? strings.common.cancel}
+            onPress={() => close(false)}
+          />
+        </>
+      }
+    >
       {acknowledgment !== undefined && (
         <Checkbox label={acknowledgment} isChecked={isAcknowledged} onChange={setIsAcknowledged} />
       )}
-      <Button
-        variant={isDestructive ? 'destructive' : 'primary'}
-        label={confirmLabel}
-        isDisabled={!isAcknowledged}
-        onPress={() => close(true)}
-      />
-      <Button
-        variant="secondary"
-        label={cancelLabel ?? strings.common.cancel}
-        onPress={() => close(false)}
-      />
     </SheetContent>
   )
 }

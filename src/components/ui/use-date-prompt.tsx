@@ -8,7 +8,7 @@ import { strings } from '@/i18n/strings'
 import { useTheme } from '@/theme/ThemeProvider'
 
 import { AppText } from './AppText'
-import { Button } from './Button'
+import { SaveActions } from './SaveActions'
 import { useDismissHandler } from './Sheet'
 import { SheetContent } from './SheetContent'
 import { SheetSwipeBlocker } from './SheetSwipeBlocker'
@@ -54,7 +54,26 @@ function DatePromptContent(props: DatePrompt & { close: CloseSheet<string> }): J
   }
 
   return (
-    <SheetContent title={title} message={message}>
+    <SheetContent
+      title={title}
+      message={message}
+      actions={
+        <>
+          {(dateError || isDismissalRefused) && (
+            <AppText role="alert" variant="detail" color={dateError ? 'error' : 'onSurfaceVariant'}>
+              {dateError ? strings.common.dateErrors[dateError] : strings.common.saveOrCancel}
+            </AppText>
+          )}
+          {datePicker.isInline && (
+            <SaveActions
+              isDisabled={dateError !== null}
+              onSave={() => close(date)}
+              onCancel={() => close()}
+            />
+          )}
+        </>
+      }
+    >
       <SheetSwipeBlocker>
         <datePicker.Picker
           mode="date"
@@ -67,21 +86,6 @@ function DatePromptContent(props: DatePrompt & { close: CloseSheet<string> }): J
           onClose={() => close()}
         />
       </SheetSwipeBlocker>
-      {(dateError || isDismissalRefused) && (
-        <AppText role="alert" variant="detail" color={dateError ? 'error' : 'onSurfaceVariant'}>
-          {dateError ? strings.common.dateErrors[dateError] : strings.common.saveOrCancel}
-        </AppText>
-      )}
-      {datePicker.isInline && (
-        <>
-          <Button
-            label={strings.common.save}
-            isDisabled={dateError !== null}
-            onPress={() => close(date)}
-          />
-          <Button variant="text" label={strings.common.cancel} onPress={() => close()} />
-        </>
-      )}
     </SheetContent>
   )
 }

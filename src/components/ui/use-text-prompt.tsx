@@ -4,7 +4,7 @@ import { getTextError } from '@/domain/text'
 import { useOverlays, type CloseSheet } from '@/hooks/use-overlays'
 import { strings } from '@/i18n/strings'
 
-import { Button } from './Button'
+import { SaveActions } from './SaveActions'
 import { useDismissHandler } from './Sheet'
 import { SheetContent } from './SheetContent'
 import { TextField } from './TextField'
@@ -50,7 +50,10 @@ function TextPromptContent(props: TextPrompt & { close: CloseSheet<string> }): J
   }
 
   return (
-    <SheetContent title={label}>
+    <SheetContent
+      title={label}
+      actions={<SaveActions onSave={submitText} onCancel={() => close()} />}
+    >
       <TextField
         label={label}
         isLabelHidden
@@ -64,8 +67,6 @@ function TextPromptContent(props: TextPrompt & { close: CloseSheet<string> }): J
         autoFocus
         onSubmit={submitText}
       />
-      <Button label={strings.common.save} onPress={submitText} />
-      <Button variant="text" label={strings.common.cancel} onPress={() => close()} />
     </SheetContent>
   )
 }

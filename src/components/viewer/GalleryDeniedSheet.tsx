@@ -11,9 +11,16 @@ export type GalleryFallback = 'share' | 'settings'
 export function GalleryDeniedSheet({ close }: { close: CloseSheet<GalleryFallback> }): JSX.Element {
   const { title, message, share, openSettings } = strings.viewer.gallery.denied
   return (
-    <SheetContent icon="image-off-outline" title={title} message={message}>
-      <Button icon="export-variant" label={share} onPress={() => close('share')} />
-      <Button variant="secondary" label={openSettings} onPress={() => close('settings')} />
-    </SheetContent>
+    <SheetContent
+      icon="image-off-outline"
+      title={title}
+      message={message}
+      actions={
+        <>
+          <Button icon="export-variant" label={share} onPress={() => close('share')} />
+          <Button variant="secondary" label={openSettings} onPress={() => close('settings')} />
+        </>
+      }
+    />
   )
 }

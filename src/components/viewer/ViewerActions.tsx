@@ -15,6 +15,7 @@ import { usePhotoCaptionEditing, usePhotoDateEditing } from './use-photo-editing
 import { usePhotoSharing } from './use-photo-sharing'
 import { ViewerTool } from './ViewerTool'
 import { Button } from '../ui/Button'
+import { ToastAnchor } from '../ui/ToastAnchor'
 
 interface ViewerActionsProps {
   photo: Photo
@@ -42,7 +43,7 @@ export function ViewerActions({ photo, subject, isUnreadable }: ViewerActionsPro
   }
 
   return (
-    <View style={styles.actions}>
+    <ToastAnchor style={styles.actions}>
       <View style={styles.tools}>
         <ViewerTool
           icon="pencil-outline"
@@ -90,7 +91,7 @@ export function ViewerActions({ photo, subject, isUnreadable }: ViewerActionsPro
           />
         )}
       </View>
-    </View>
+    </ToastAnchor>
   )
 }
 
