@@ -1,4 +1,4 @@
-import { getCenterSquare, type Rect, type Size } from '@/domain/geometry'
+import { getCenterSquare, getReducedSize, type Rect, type Size } from '@/domain/geometry'
 
 export type ConversionKind = 'cropToSquare' | 'resizeToFit'
 
@@ -15,12 +15,5 @@ export function getImageConversion(
 ): ImageConversion {
   const sourceRect =
     kind === 'cropToSquare' ? getCenterSquare({ width, height }) : { x: 0, y: 0, width, height }
-  const scale = Math.min(1, maxSize / Math.max(sourceRect.width, sourceRect.height))
-  return {
-    sourceRect,
-    outputSize: {
-      width: Math.max(1, Math.round(sourceRect.width * scale)),
-      height: Math.max(1, Math.round(sourceRect.height * scale)),
-    },
-  }
+  return { sourceRect, outputSize: getReducedSize(sourceRect, maxSize) }
 }

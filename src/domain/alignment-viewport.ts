@@ -1,5 +1,5 @@
 import { rotateVector } from './alignment'
-import { clampValue, type Point, type Size } from './geometry'
+import { clampValue, getRotatedSize, type Point, type Size } from './geometry'
 import type { RotationDegrees } from './schemas'
 import type { Zoom, ZoomLimits } from './zoom'
 
@@ -36,18 +36,15 @@ export function createViewport(
   photo: Size,
   rotationDegrees: RotationDegrees
 ): Viewport {
-  const scale =
-    rotationDegrees % 180 === 0
-      ? Math.min(size.width / photo.width, size.height / photo.height)
-      : Math.min(size.width / photo.height, size.height / photo.width)
+  const rotatedSize = getRotatedSize(photo, rotationDegrees)
+  const scale = Math.min(size.width / rotatedSize.width, size.height / rotatedSize.height)
   const imageSize = { width: photo.width * scale, height: photo.height * scale }
   const imageCenter = { x: size.width / 2, y: size.height / 2 }
   return { size, imageSize, imageCenter, rotationDegrees }
 }
 
 export function getZoomLimits({ size, imageSize, rotationDegrees }: Viewport): ZoomLimits {
-  const turnedSize = { width: imageSize.height, height: imageSize.width }
-  const contentSize = rotationDegrees % 180 === 0 ? imageSize : turnedSize
+  const contentSize = getRotatedSize(imageSize, rotationDegrees)
   return { viewSize: size, contentSize, maxScale: MAX_ZOOM_SCALE }
 }
 

@@ -1,7 +1,7 @@
 import { createAlignment, getAlignmentTransform } from './alignment'
 import type { EyeDetection } from './eye-detection/detect-eyes'
-import { clampValue, type Point, type Size } from './geometry'
-import type { Alignment, Photo, RotationDegrees } from './schemas'
+import { clampValue, roundToQuarterTurn, type Point, type Size } from './geometry'
+import type { Alignment, Photo } from './schemas'
 import { getUncoveredFraction } from './square-coverage'
 
 /** A face is not enlarged until the square holds fewer stored pixels a side than this. */
@@ -10,7 +10,6 @@ const MIN_CORRECTION_SCALE = 0.75
 const MAX_CORRECTION_SCALE = 1.33
 const MAX_CORRECTION_DEGREES = 20
 const MAX_CORRECTION_UNCOVERED_FRACTION = 0.1
-const ROTATIONS: readonly RotationDegrees[] = [0, 90, 180, 270]
 
 export interface DetectedFace {
   /** The left and the right eye of the upright face, as fractions of the stored image. */
@@ -50,7 +49,7 @@ function alignPhoto(photo: Photo, face: DetectedFace, isScaleMatched: boolean): 
   return {
     ...photo,
     alignment: { ...alignment, previousRotationDegrees: photo.rotationDegrees },
-    rotationDegrees: ROTATIONS.at(Math.round(getUprightDegrees(face, photo) / 90)) ?? 0,
+    rotationDegrees: roundToQuarterTurn(getUprightDegrees(face, photo)),
     alignmentStatus: 'automatic',
   }
 }

@@ -3,7 +3,13 @@ import { addYears } from 'date-fns/addYears'
 import { getBirthDate, type AgeReference } from './day-count'
 import { filterByIds, sampleEvenly } from './record-lists'
 import type { Book, Cat, Photo } from './schemas'
-import { createCalendarDate, getCalendarDate, getEpochDay, getWallClockDate } from './timestamps'
+import {
+  createCalendarDate,
+  DAYS_PER_WEEK,
+  getCalendarDate,
+  getEpochDay,
+  getWallClockDate,
+} from './timestamps'
 
 export const MAX_BOOK_PHOTO_COUNT = 200
 export const PRINTS_PER_PAGE = 4
@@ -30,6 +36,13 @@ export function getPageCount(photoCount: number, hasClosingPage: boolean): numbe
 /** True when the export omits pages that the preview shows. */
 export function isExportTruncated(photoCount: number, isUnlocked: boolean): boolean {
   return !isUnlocked && photoCount > PRINTS_PER_PAGE
+}
+
+export function countBooksWithPhotos(
+  books: readonly Book[],
+  photoIds: ReadonlySet<string>
+): number {
+  return books.filter(book => book.photoIds.some(id => photoIds.has(id))).length
 }
 
 /** Resolves the book's ids against `catPhotos`, which is sorted oldest first. */
@@ -92,7 +105,7 @@ export function pickPhotosByInterval(
     const period =
       interval === 'month'
         ? photo.takenAt.slice(0, 'YYYY-MM'.length)
-        : Math.floor((getEpochDay(photo.takenAt) - dayOne) / 7)
+        : Math.floor((getEpochDay(photo.takenAt) - dayOne) / DAYS_PER_WEEK)
     const pickedPhoto = photosByPeriod.get(period)
     if (!pickedPhoto || (photo.isFavorite && !pickedPhoto.isFavorite)) {
       photosByPeriod.set(period, photo)

@@ -1,5 +1,5 @@
 import { getAlignmentTransform, rotateVector, type PhotoGeometry } from './alignment'
-import { clampValue, type Size } from './geometry'
+import { clampValue, getRotatedSize, roundToQuarterTurn, type Size } from './geometry'
 import type { Crop, RotationDegrees } from './schemas'
 import { applyPan, type Zoom, type ZoomLimits } from './zoom'
 
@@ -13,8 +13,6 @@ export interface Framing {
 
 export const CENTER_CROP: Crop = { center: { x: 0.5, y: 0.5 }, zoom: 1 }
 
-const QUARTER_TURNS = [0, 90, 180, 270] as const
-
 /** Returns the level framing that is nearest to what the photo's print shows. */
 export function getPrintFraming(photo: PhotoGeometry): Framing {
   const { source, target, scale, rotationDegrees } = getAlignmentTransform(photo)
@@ -24,8 +22,7 @@ export function getPrintFraming(photo: PhotoGeometry): Framing {
     y: clampValue((source.y + offset.y / scale) / photo.height, 0, 1),
   }
   const zoom = clampValue(scale * Math.min(photo.width, photo.height), 1, MAX_CROP_ZOOM)
-  const turnCount = Math.round(rotationDegrees / 90) % QUARTER_TURNS.length
-  return { rotationDegrees: QUARTER_TURNS.at(turnCount) ?? 0, crop: { center, zoom } }
+  return { rotationDegrees: roundToQuarterTurn(rotationDegrees), crop: { center, zoom } }
 }
 
 /** Returns the size of the rotated photo when it fits within `viewSize`, or covers it. */
@@ -35,8 +32,7 @@ export function getContentSize(
   viewSize: Size,
   fit: 'contain' | 'cover'
 ): Size {
-  const [width, height] =
-    rotationDegrees % 180 === 0 ? [photo.width, photo.height] : [photo.height, photo.width]
+  const { width, height } = getRotatedSize(photo, rotationDegrees)
   const scales = [viewSize.width / width, viewSize.height / height]
   const scale = fit === 'cover' ? Math.max(...scales) : Math.min(...scales)
   return { width: width * scale, height: height * scale }

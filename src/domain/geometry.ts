@@ -18,10 +18,27 @@ export const EYE_TARGETS: readonly [Point, Point] = [
   { x: 0.595, y: 0.42 },
 ]
 
-const NEXT_ROTATION = { 0: 90, 90: 180, 180: 270, 270: 0 } as const
+const QUARTER_TURNS = [0, 90, 180, 270] as const
 
 export function addQuarterTurn(rotationDegrees: RotationDegrees): RotationDegrees {
-  return NEXT_ROTATION[rotationDegrees]
+  return roundToQuarterTurn(rotationDegrees + 90)
+}
+
+export function roundToQuarterTurn(degrees: number): RotationDegrees {
+  return QUARTER_TURNS.at(Math.round(degrees / 90) % QUARTER_TURNS.length) ?? 0
+}
+
+export function getRotatedSize({ width, height }: Size, rotationDegrees: number): Size {
+  return rotationDegrees % 180 === 0 ? { width, height } : { width: height, height: width }
+}
+
+/** Scales an image down, in whole pixels, until its longer side is at most `maxSize`. */
+export function getReducedSize({ width, height }: Size, maxSize: number): Size {
+  const scale = Math.min(1, maxSize / Math.max(width, height))
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  }
 }
 
 export function clampValue(value: number, minimum: number, maximum: number): number {

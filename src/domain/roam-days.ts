@@ -1,7 +1,7 @@
 import { clampValue } from './geometry'
-import { findPartitionIndex, groupByKey } from './record-lists'
+import { findPartitionIndex } from './record-lists'
 import type { RoamLog } from './schemas'
-import { getCalendarDate, getEpochDay } from './timestamps'
+import { getEpochDay } from './timestamps'
 
 /** Epoch days, both inclusive. */
 export interface DayRange {
@@ -13,10 +13,6 @@ export interface HistogramBin extends DayRange {
   logCount: number
 }
 
-export type LogRow =
-  | { type: 'heading'; key: string; date: string }
-  | { type: 'log'; key: string; log: RoamLog; isFirst: boolean; isLast: boolean }
-
 /** An infinite end follows the span as logs are added and days pass. */
 export const UNBOUNDED_RANGE: DayRange = { startDay: -Infinity, endDay: Infinity }
 
@@ -27,11 +23,6 @@ type TimedItem = Pick<RoamLog, 'loggedAt'>
 
 const PRESET_DAY_COUNTS = { today: 1, week: 7, month: 30, all: Infinity }
 const MAX_BIN_COUNT = 45
-
-/** Returns the `YYYY-MM-DD` date of an epoch day. */
-export function getEpochDayDate(epochDay: number): string {
-  return getCalendarDate(new Date(Date.UTC(1970, 0, 1 + epochDay)).toISOString())
-}
 
 export function getPresetRange(preset: RangePreset, today: string): DayRange {
   return { startDay: getEpochDay(today) - PRESET_DAY_COUNTS[preset] + 1, endDay: Infinity }
@@ -102,20 +93,4 @@ export function createHistogram(logs: readonly RoamLog[], span: DayRange): Histo
     const logCount = countLogsBefore(logs, endDay + 1) - countLogsBefore(logs, startDay)
     return { startDay, endDay, logCount }
   })
-}
-
-/** Lists the newest `maxLogCount` logs, newest first, under one heading per day. */
-export function createLogRows(logs: readonly RoamLog[], maxLogCount: number): LogRow[] {
-  const newestLogs = logs.slice(-maxLogCount).reverse()
-  const logsByDate = groupByKey(newestLogs, log => getCalendarDate(log.loggedAt))
-  return [...logsByDate].flatMap(([date, dayLogs]): LogRow[] => [
-    { type: 'heading', key: date, date },
-    ...dayLogs.map((log, index) => ({
-      type: 'log' as const,
-      key: log.id,
-      log,
-      isFirst: index === 0,
-      isLast: index === dayLogs.length - 1,
-    })),
-  ])
 }

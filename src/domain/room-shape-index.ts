@@ -1,6 +1,6 @@
 import { clampValue, type Point } from './geometry'
 import { expandBounds, getCenter, GRID_SIZE, type Bounds } from './room-bounds'
-import { sortShapesByArea } from './room-shapes'
+import { isNamedShape, sortShapesByArea } from './room-shapes'
 import { ROOM_CANVAS_SIZE, type Shape } from './schemas'
 
 /** Finds the named shape under a point in constant time. */
@@ -39,9 +39,7 @@ function getCellIndex({ x, y }: Point): number {
 }
 
 export function createShapeIndex(allShapes: readonly Shape[]): ShapeIndex {
-  const shapes = sortShapesByArea(
-    allShapes.filter(shape => shape.stampType !== null || shape.label !== null)
-  )
+  const shapes = sortShapesByArea(allShapes.filter(isNamedShape))
   const cells = new Int32Array(COLUMN_COUNT * COLUMN_COUNT).fill(NO_SHAPE)
   shapes.forEach((shape, index) => {
     const { x, y, w, h } = getCoveredBounds(shape)

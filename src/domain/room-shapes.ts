@@ -45,6 +45,11 @@ export function isFurniture({ kind, w, h }: Shape): boolean {
   return kind === 'stamp' || w * h <= MAX_FURNITURE_AREA
 }
 
+/** True for a stamp or a labeled rectangle, which a log can refer to. */
+export function isNamedShape({ stampType, label }: Shape): boolean {
+  return stampType !== null || label !== null
+}
+
 export function createRectShape(id: string, bounds: Bounds): Shape {
   return { id, kind: 'rect', stampType: null, ...bounds, rotationDegrees: 0, label: null }
 }

@@ -13,7 +13,8 @@ const MAX_AGE_IN_WEEKS = 12
 /** Other durations are given in months from this many. */
 const MIN_MONTH_COUNT = 2
 
-function formatMonths({ monthCount }: ElapsedTime): string {
+/** Formats "9 months" or "6 years 9 months". */
+export function formatMonths({ monthCount }: Pick<ElapsedTime, 'monthCount'>): string {
   return strings.time.formatYearsAndMonths(Math.floor(monthCount / 12), monthCount % 12)
 }
 

@@ -2,7 +2,7 @@ import type { Point } from '@/domain/geometry'
 import { groupByKey } from '@/domain/record-lists'
 import type { Spot } from '@/domain/roam-spots'
 import { getCenter } from '@/domain/room-bounds'
-import { findNearbyStamp } from '@/domain/room-shapes'
+import { findNearbyStamp, isNamedShape } from '@/domain/room-shapes'
 import { ROOM_CANVAS_SIZE, type RoamLog, type Room, type Shape } from '@/domain/schemas'
 
 import { strings } from './strings'
@@ -61,7 +61,7 @@ function createDistinctNames(items: readonly NamedPoint[]): NamesById {
 
 function listNamedPoints(shapes: readonly Shape[]): NamedPoint[] {
   return shapes
-    .filter(shape => shape.stampType !== null || shape.label !== null)
+    .filter(isNamedShape)
     .map(shape => ({ id: shape.id, name: getShapeName(shape), ...getCenter(shape) }))
 }
 

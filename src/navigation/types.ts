@@ -20,10 +20,10 @@ export type RootStackParamList = {
   PhotoSelection: { catId: string; initialPhotoId?: string }
   /** Without `photoIds` it plays every photo. */
   Playback: { catId: string; photoIds?: string[] }
-  /** `earlierPhotoId` is paired with the latest photo. The default is the first photo. */
   Growth: { catId: string }
   /** `photoIds` is offered as the selection, beside all of the cat's photos. */
   Video: { catId: string; photoIds?: string[] }
+  /** `earlierPhotoId` is paired with the latest photo. The default is the first photo. */
   Comparison: { catId: string; earlierPhotoId?: string }
   PhotoImport: { catId: string; pickedPhotos: PickedPhoto[] }
   /** Aligns those of the photos that have not been tried yet, then shows the result for all. */

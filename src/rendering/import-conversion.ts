@@ -1,6 +1,7 @@
 import { AlphaType, FilterMode, MipmapMode, Skia, type SkImage } from '@shopify/react-native-skia'
 
 import { UnreadableImageError } from '@/domain/errors'
+import { getReducedSize, getRotatedSize } from '@/domain/geometry'
 import type { Services } from '@/services'
 import type { FileStorage } from '@/services/files'
 import type { ImageFile } from '@/services/images'
@@ -86,13 +87,8 @@ async function flattenImage(
   { rotationDegrees, isMirrored }: OrientationTransform,
   maxSize: number
 ): Promise<ImageFile> {
-  const scale = Math.min(1, maxSize / Math.max(image.width(), image.height()))
-  const scaledWidth = Math.max(1, Math.round(image.width() * scale))
-  const scaledHeight = Math.max(1, Math.round(image.height() * scale))
-  const size =
-    rotationDegrees % 180 === 0
-      ? { width: scaledWidth, height: scaledHeight }
-      : { width: scaledHeight, height: scaledWidth }
+  const scaledSize = getReducedSize({ width: image.width(), height: image.height() }, maxSize)
+  const size = getRotatedSize(scaledSize, rotationDegrees)
   const paint = Skia.Paint()
   if (srgbMatrix) paint.setColorFilter(createSrgbFilter(srgbMatrix))
   const bytes = renderJpeg(size, canvas => {
@@ -100,8 +96,8 @@ async function flattenImage(
     canvas.translate(size.width / 2, size.height / 2)
     canvas.scale(isMirrored ? -1 : 1, 1)
     canvas.rotate(rotationDegrees, 0, 0)
-    canvas.translate(-scaledWidth / 2, -scaledHeight / 2)
-    canvas.scale(scaledWidth / image.width(), scaledHeight / image.height())
+    canvas.translate(-scaledSize.width / 2, -scaledSize.height / 2)
+    canvas.scale(scaledSize.width / image.width(), scaledSize.height / image.height())
     canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear, paint)
   })
   const uri = createTemporaryUri(services, 'jpg')

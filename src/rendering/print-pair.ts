@@ -5,12 +5,10 @@ import type { FontSet } from '@/services/fonts'
 
 import { drawPlacedPrint, type PrintContent, type PrintPlacement } from './placed-print'
 
-export type PairedPrint = PrintContent
-
 export interface PrintPairOptions {
   bounds: Rect
-  earlier: PairedPrint
-  later: PairedPrint
+  earlier: PrintContent
+  later: PrintContent
 }
 
 interface Arrangement extends Size {

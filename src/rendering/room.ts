@@ -18,6 +18,7 @@ import type { FontSet } from '@/services/fonts'
 import { paperColors } from '@/theme/colors'
 import { roomColors } from '@/theme/room-colors'
 
+import { renderImage } from './offscreen'
 import { drawSvgPath, drawWithPaint, type PaintOptions } from './primitives'
 import { createSketch } from './room-sketches'
 import { drawText, type TextOptions } from './text'
@@ -138,12 +139,9 @@ export function createRoomImage(
   pixelSide: number,
   omittedShape?: Shape
 ): SkImage {
-  const surface = Skia.Surface.Make(pixelSide, pixelSide)
-  if (!surface) throw new Error(`surface allocation failed: pixelSide=${pixelSide}`)
-  drawRoom(surface.getCanvas(), fonts, shapes, pixelSide, omittedShape)
-  const image = surface.makeImageSnapshot()
-  surface.dispose()
-  return image
+  return renderImage({ width: pixelSide, height: pixelSide }, canvas =>
+    drawRoom(canvas, fonts, shapes, pixelSide, omittedShape)
+  )
 }
 
 /** Draws a stamp with its default proportions, centered in `size`. */

@@ -21,10 +21,11 @@ import { strings } from '@/i18n/strings'
 import type { FontSet } from '@/services/fonts'
 import { paperColors } from '@/theme/colors'
 
+import type { PrintContent } from './placed-print'
 import { createSkiaRect, drawRoundedRect, drawWithPaint } from './primitives'
 import { drawPrintFrame } from './print'
 import { getPrintLayout } from './print-layout'
-import { drawPrintPair, type PairedPrint } from './print-pair'
+import { drawPrintPair } from './print-pair'
 import { drawText } from './text'
 import { VIDEO_LAYOUTS, type TextSlot } from './video-layout'
 import type { Slide } from './video-slide'
@@ -200,7 +201,7 @@ function drawFullFrameStyle(canvas: SkCanvas, scene: VideoScene): void {
   drawLabels(canvas, scene, PHOTO_PALETTE)
 }
 
-function getPairedPrint(scene: VideoScene, photoIndex: number): PairedPrint {
+function getPairedPrint(scene: VideoScene, photoIndex: number): PrintContent {
   const { square, photo } = scene.getSlide(photoIndex)
   return {
     caption: getPrintCaption(scene.content.dayOneDate, photo),

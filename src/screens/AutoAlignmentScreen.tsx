@@ -4,6 +4,7 @@ import { AlignmentProgress } from '@/components/alignment/AlignmentProgress'
 import { AlignmentResult } from '@/components/alignment/AlignmentResult'
 import { useAlignmentTask } from '@/components/alignment/use-alignment-task'
 import { Screen } from '@/components/ui/Screen'
+import { filterByIds } from '@/domain/record-lists'
 import { useCatTimeline } from '@/hooks/use-records'
 import type { RootScreenProps } from '@/navigation/types'
 
@@ -11,10 +12,7 @@ export function AutoAlignmentScreen({ route }: RootScreenProps<'AutoAlignment'>)
   const { catId, photoIds } = route.params
   const isRunning = useAlignmentTask(route.params)
   const { photos: catPhotos } = useCatTimeline(catId)
-  const photos = useMemo(() => {
-    const selectedIds = new Set(photoIds)
-    return catPhotos.filter(photo => selectedIds.has(photo.id))
-  }, [catPhotos, photoIds])
+  const photos = useMemo(() => filterByIds(catPhotos, photoIds), [catPhotos, photoIds])
 
   return (
     <Screen>

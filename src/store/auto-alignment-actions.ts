@@ -8,6 +8,7 @@ import {
 import { CancellationError, UnreadableImageError } from '@/domain/errors'
 import { detectEyes } from '@/domain/eye-detection/detect-eyes'
 import { getCatPhotos, getCats } from '@/domain/library'
+import { filterByIds } from '@/domain/record-lists'
 import type { Photo } from '@/domain/schemas'
 import { loadDetectionImage } from '@/rendering/detection-image'
 import { createErrorLogger } from '@/services/logger'
@@ -26,8 +27,7 @@ export interface PhotoSelection {
 }
 
 function listPhotos({ library }: AppState, { catId, photoIds }: PhotoSelection): Photo[] {
-  const selectedIds = new Set(photoIds)
-  return getCatPhotos(library, catId).filter(photo => selectedIds.has(photo.id))
+  return filterByIds(getCatPhotos(library, catId), photoIds)
 }
 
 function getSelection({ catId, id }: Photo): PhotoSelection {

@@ -7,6 +7,7 @@ import type { CoverPage } from '@/rendering/book-pages'
 import { BookCover } from './BookCover'
 
 const MAX_WIDTH = 172
+const WIDTH_TO_WINDOW_HEIGHT_RATIO = 0.2
 
 /** The illustration of the empty Books tab: a cover with the mascot and the cat's name. */
 export function SampleBook({ catName }: { catName: string }): JSX.Element {
@@ -22,7 +23,10 @@ export function SampleBook({ catName }: { catName: string }): JSX.Element {
   }
   return (
     <View style={styles.tilted}>
-      <BookCover page={page} width={Math.round(Math.min(MAX_WIDTH, (height - 380) * 0.5))} />
+      <BookCover
+        page={page}
+        width={Math.round(Math.min(MAX_WIDTH, height * WIDTH_TO_WINDOW_HEIGHT_RATIO))}
+      />
     </View>
   )
 }

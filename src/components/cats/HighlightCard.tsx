@@ -6,6 +6,7 @@ import { findHighlight, type Birthday, type Memory } from '@/domain/highlights'
 import { useAppState } from '@/hooks/use-app-context'
 import { useCatTimeline } from '@/hooks/use-records'
 import { useToday } from '@/hooks/use-today'
+import { formatMonths } from '@/i18n/ages'
 import { formatPhotoDay } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
 import { useTheme } from '@/theme/ThemeProvider'
@@ -38,8 +39,7 @@ function HighlightText({ title, message }: { title: string; message: string }): 
 function MemoryCard({ cat, photo, monthCount }: Memory): JSX.Element {
   const navigation = useNavigation()
   const { dayOneDate } = useCatTimeline(cat.id)
-  const duration = strings.time.formatYearsAndMonths(Math.floor(monthCount / 12), monthCount % 12)
-  const title = strings.cats.memory.formatTitle(duration)
+  const title = strings.cats.memory.formatTitle(formatMonths({ monthCount }))
   const message = strings.cats.memory.formatMessage(
     cat.name,
     formatPhotoDay(dayOneDate, photo.takenAt)

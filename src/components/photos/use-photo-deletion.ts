@@ -1,5 +1,7 @@
+import { countBooksWithPhotos } from '@/domain/book'
 import { getRenumberedDayOneDate } from '@/domain/day-renumbering'
 import { getCatBooks, getCatPhotos } from '@/domain/library'
+import { removeByIds } from '@/domain/record-lists'
 import type { Cat, Photo } from '@/domain/schemas'
 import { useAppContext } from '@/hooks/use-app-context'
 import { strings } from '@/i18n/strings'
@@ -21,13 +23,13 @@ export function usePhotoDeletion(cat: Cat): (photos: readonly Photo[]) => Promis
     const { library } = context.store.getState()
     const ids = new Set(photos.map(photo => photo.id))
     const catPhotos = getCatPhotos(library, cat.id)
-    const remainingPhotos = catPhotos.filter(photo => !ids.has(photo.id))
-    const books = getCatBooks(library, cat.id).filter(book => book.photoIds.some(id => ids.has(id)))
+    const remainingPhotos = removeByIds(catPhotos, ids)
+    const bookCount = countBooksWithPhotos(getCatBooks(library, cat.id), ids)
     const isConfirmed = await requestConfirmation({
       icon: 'trash-can-outline',
       title: deletionStrings.formatTitle(ids.size),
       message:
-        deletionStrings.formatMessage(ids.size, books.length) +
+        deletionStrings.formatMessage(ids.size, bookCount) +
         strings.photoChanges.formatRenumbering(
           cat.name,
           getRenumberedDayOneDate(cat, catPhotos, remainingPhotos)

@@ -1,3 +1,4 @@
+import { countBooksWithPhotos } from '@/domain/book'
 import { getRenumberedDayOneDate } from '@/domain/day-renumbering'
 import { getCatBooks, getCatPhotos, getCats, putRecords } from '@/domain/library'
 import type { Cat, Photo } from '@/domain/schemas'
@@ -24,7 +25,7 @@ export function usePhotoMove(cat: Cat): ((photos: readonly Photo[]) => Promise<v
   function formatConsequences(photos: readonly Photo[], targetCat: Cat): string {
     const { library } = context.store.getState()
     const ids = new Set(photos.map(photo => photo.id))
-    const books = getCatBooks(library, cat.id).filter(book => book.photoIds.some(id => ids.has(id)))
+    const bookCount = countBooksWithPhotos(getCatBooks(library, cat.id), ids)
     const nextLibrary = putRecords(library, {
       photos: photos.map(photo => ({ ...photo, catId: targetCat.id })),
     })
@@ -34,7 +35,7 @@ export function usePhotoMove(cat: Cat): ((photos: readonly Photo[]) => Promise<v
       const dayOneDate = getRenumberedDayOneDate(affectedCat, previousPhotos, nextPhotos)
       return strings.photoChanges.formatRenumbering(affectedCat.name, dayOneDate)
     })
-    return moveStrings.formatMessage(ids.size, cat.name, books.length) + renumberings.join('')
+    return moveStrings.formatMessage(ids.size, cat.name, bookCount) + renumberings.join('')
   }
 
   async function confirmAndMove(photos: readonly Photo[], targetCat: Cat): Promise<void> {

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native'
 import {
   clampRange,
   createHistogram,
-  getEpochDayDate,
   openRangeEnds,
   resolveRange,
   type DayRange,
   type HistogramBin,
 } from '@/domain/roam-days'
+import { getEpochDayDate } from '@/domain/timestamps'
 import { useAsyncAction } from '@/hooks/use-async-action'
 import { useOverlays } from '@/hooks/use-overlays'
 import { formatRelativeDay } from '@/i18n/room-captions'

@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native'
 
 import {
   createExactRange,
-  getEpochDayDate,
   getPresetRange,
   RANGE_PRESETS,
   resolveRange,
   type DayRange,
 } from '@/domain/roam-days'
-import { createCalendarDate, getWallClockDate } from '@/domain/timestamps'
+import { createCalendarDate, getEpochDayDate, getWallClockDate } from '@/domain/timestamps'
 import { useToday } from '@/hooks/use-today'
 import { formatShortDate } from '@/i18n/formats'
 import { strings } from '@/i18n/strings'

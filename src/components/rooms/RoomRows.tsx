@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list'
 import { useMemo, useState, type JSX, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { createLogRows, type LogRow } from '@/domain/roam-days'
+import { createLogRows, type LogRow } from '@/domain/roam-rows'
 import type { RoamLog } from '@/domain/schemas'
 import { formatTime } from '@/i18n/formats'
 import { formatRelativeDay } from '@/i18n/room-captions'

@@ -6,17 +6,16 @@ import { mergeSorted } from '../record-lists'
 import {
   createExactRange,
   createHistogram,
-  createLogRows,
   filterLogsByDateRange,
-  getEpochDayDate,
   getLogSpan,
   getPresetRange,
 } from '../roam-days'
 import { createLogDots, listLogsNear } from '../roam-dots'
+import { createLogRows } from '../roam-rows'
 import { getDistance } from '../room-bounds'
 import { createShapeIndex, findShapeAt, getShapePoint } from '../room-shape-index'
 import { createRectShape } from '../room-shapes'
-import { getEpochDay } from '../timestamps'
+import { getEpochDay, getEpochDayDate } from '../timestamps'
 
 const TODAY = '2025-03-10'
 const DOT_DIAMETER = 72
