@@ -24,9 +24,9 @@ export interface EyeDrag {
 }
 
 /** A touch this near a point drags it without a jump, in points. */
-const GRAB_RADIUS = 28
+const HIT_RADIUS = 28
 /** Smaller, so that the second eye of a small face can be tapped. */
-const SINGLE_POINT_GRAB_RADIUS = 12
+const SINGLE_POINT_HIT_RADIUS = 12
 const NO_OFFSET: Point = { x: 0, y: 0 }
 const MAX_ZOOM_SCALE = 10
 
@@ -101,15 +101,15 @@ export function createEyeDrag(
 ): EyeDrag | null {
   'worklet'
   const edgeOffset = getOffset(viewport, position, getEyePoint(viewport, position))
-  if (Math.hypot(edgeOffset.x, edgeOffset.y) > GRAB_RADIUS) return null
+  if (Math.hypot(edgeOffset.x, edgeOffset.y) > HIT_RADIUS) return null
 
   const offsets = eyePoints.map(eyePoint => getOffset(viewport, position, eyePoint))
   const distances = offsets.map(({ x, y }) => Math.hypot(x, y))
   const minDistance = Math.min(...distances)
   const pointIndex = distances.indexOf(minDistance)
   const offset = offsets[pointIndex]
-  const grabRadius = eyePoints.length < 2 ? SINGLE_POINT_GRAB_RADIUS : GRAB_RADIUS
-  if (offset && minDistance <= grabRadius) return { eyePoints, pointIndex, offset }
+  const hitRadius = eyePoints.length < 2 ? SINGLE_POINT_HIT_RADIUS : HIT_RADIUS
+  if (offset && minDistance <= hitRadius) return { eyePoints, pointIndex, offset }
 
   if (isSuggested) return { eyePoints: [], pointIndex: 0, offset: NO_OFFSET }
   if (eyePoints.length < 2) return { eyePoints, pointIndex: eyePoints.length, offset: NO_OFFSET }

@@ -23,7 +23,7 @@ export interface BookPhotos {
   photos: readonly Photo[]
   /** Null when `photos` is empty. */
   coverPhoto: Photo | null
-  /** The number of present photos that the book names. Put back can raise it past the limit. */
+  /** The number of present photos that the book names. Undeleting can raise it past the limit. */
   namedPhotoCount: number
 }
 

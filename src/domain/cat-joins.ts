@@ -34,7 +34,7 @@ export function listJoinCandidates(
   )
 }
 
-/** The incoming cat's id and filled fields win, and the stored cat's fill the gaps. */
+/** The incoming cat's id and filled fields win, and the stored cat's replace its null fields. */
 export function joinCats({ storedCat, incomingCat }: CatPair): Cat {
   const filledFields = Object.entries(incomingCat).filter(([, value]) => value !== null)
   const cat: Cat = { ...storedCat, ...Object.fromEntries(filledFields) }
@@ -47,7 +47,7 @@ export function joinCats({ storedCat, incomingCat }: CatPair): Cat {
     startDateType: isTypeValid ? cat.startDateType : incomingCat.startDateType,
     birthDate: cat.birthDate ?? storedBirthDate,
     mergedCatIds: [...incomingCat.mergedCatIds, storedCat.id, ...storedCat.mergedCatIds].sort(),
-    // The result beats the backup's version, and loses to any later edit on the other phone.
+    // The result is later than the backup's version, and earlier than any further edit of it.
     updatedAt: new Date(Date.parse(incomingCat.updatedAt) + 1).toISOString(),
   }
 }

@@ -49,7 +49,7 @@ export function sortByLatestDeletion(photos: readonly Photo[]): Photo[] {
     .map(({ photo }) => photo)
 }
 
-/** Returns the Day 1 that the cat would have with all of its deleted photos put back. */
+/** Returns the Day 1 that the cat would have with all of its deleted photos undeleted. */
 export function getUndeletedDayOneDate(library: Library, cat: Cat): string | null {
   const deletedPhotos = getDeletedPhotos(library).filter(photo => photo.catId === cat.id)
   const firstPhotos = [deletedPhotos, getCatPhotos(library, cat.id)].flatMap(photos =>

@@ -48,7 +48,7 @@ function getEarlierDateText(today: string, monthCount: number): string {
   return monthStart.toISOString().slice(0, 'YYYY-MM'.length) + today.slice('YYYY-MM'.length)
 }
 
-/** The latest photo is no memory, because Then and now would compare it with itself. */
+/** Excludes the latest photo, because the comparison would compare it with itself. */
 function listMemories(cat: Cat, photos: readonly Photo[], today: string): Memory[] {
   const firstPhoto = photos[0]
   if (!firstPhoto) return []

@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal'
 
 import { indexById } from './record-lists'
 import type { RecordSet } from './record-types'
-import { compareUpdateTimes, fillPhotoGaps } from './record-versions'
+import { compareUpdateTimes, inheritCaptionAndFavorite } from './record-versions'
 import type { Book, Photo } from './schemas'
 
 export interface DuplicateRules {
@@ -46,7 +46,7 @@ function sortByPrecedence(
   )
 }
 
-/** Returns `photo` with the owner's line-up or crop of `other`, unless it has its own. */
+/** Returns `photo` with the owner's alignment or crop of `other`, unless it has its own. */
 function inheritManualFraming(photo: Photo, other: Photo): Photo {
   // The points are fractions of the stored image, so they fit only an identical file.
   const isInherited =
@@ -78,10 +78,10 @@ export function removeDuplicatePhotos(
   rules: DuplicateRules
 ): RecordSet {
   const previousById = indexById(previous.photos)
-  const arrivals = next.photos.filter(
+  const addedPhotos = next.photos.filter(
     photo => photo.deletedAt === null && !isInSameTimeline(photo, previousById.get(photo.id))
   )
-  const idsByHash = new Map(arrivals.flatMap(listHashes).map(hash => [hash, [] as string[]]))
+  const idsByHash = new Map(addedPhotos.flatMap(listHashes).map(hash => [hash, [] as string[]]))
   for (const photo of next.photos) {
     for (const hash of listHashes(photo)) idsByHash.get(hash)?.push(photo.id)
   }
@@ -100,14 +100,14 @@ export function removeDuplicatePhotos(
       )
 
   let { books } = next
-  for (const { id } of arrivals) {
+  for (const { id } of addedPhotos) {
     const photo = photosById.get(id)
     const duplicate = photo && findDuplicate(photo)
     if (!duplicate) continue
     const [remaining, removed] = sortByPrecedence([photo, duplicate], previousById, rules)
     photosById.delete(removed.id)
     photosById.set(remaining.id, {
-      ...inheritManualFraming(fillPhotoGaps(remaining, removed), removed),
+      ...inheritManualFraming(inheritCaptionAndFavorite(remaining, removed), removed),
       deletedAt: null,
       overdueDates: [],
     })

@@ -74,7 +74,7 @@ function displayTargetIfReady(state: PlaybackState): PlaybackState {
 }
 
 /** A drag outruns decoding, so each load finishes before the slider's latest value is requested. */
-function followScrubIndex(state: PlaybackState): PlaybackState {
+function applyScrubIndex(state: PlaybackState): PlaybackState {
   if (state.scrubIndex === null || !isTargetDisplayed(state)) return state
   return displayTargetIfReady({ ...state, targetIndex: state.scrubIndex })
 }
@@ -117,7 +117,7 @@ export function createPlaybackState(frameCount: number, isLooping = false): Play
 }
 
 export function reducePlayback(state: PlaybackState, action: PlaybackAction): PlaybackState {
-  return updateQueue(followScrubIndex(displayTargetIfReady(applyAction(state, action))))
+  return updateQueue(applyScrubIndex(displayTargetIfReady(applyAction(state, action))))
 }
 
 /** Lists the layers to mount, from bottom to top. */

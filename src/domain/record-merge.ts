@@ -39,7 +39,7 @@ function mergeVersions(stored: RecordSet, incoming: RecordSet): MergeResult {
   return { records, conflictCount }
 }
 
-/** Merges a backup's or a snapshot's records into `stored`. Only a joined cat's record goes. */
+/** Merges a backup's or a snapshot's records into `stored`. Only joined cats are removed. */
 export function mergeRecords(stored: RecordSet, incoming: RecordSet): MergeResult {
   const { cats } = mergeVersions(stored, { ...EMPTY_RECORD_SET, cats: incoming.cats }).records
   const redirects = getCatRedirects(cats)

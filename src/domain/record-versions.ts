@@ -21,8 +21,8 @@ export function compareUpdateTimes(
   return Date.parse(first.updatedAt) - Date.parse(second.updatedAt)
 }
 
-/** Returns `photo` with the caption and the heart of `other`, where it has none. */
-export function fillPhotoGaps(photo: Photo, other: Photo): Photo {
+/** Returns `photo` with the `caption` and `isFavorite` of `other`, where its own are unset. */
+export function inheritCaptionAndFavorite(photo: Photo, other: Photo): Photo {
   return {
     ...photo,
     caption: photo.caption ?? other.caption,
@@ -49,9 +49,11 @@ function isAutomaticUpdate(previous: Photo, next: Photo): boolean {
 }
 
 /** Returns the version that wins whatever `updatedAt` says, or null when that decides. */
-function findPrevailingPhoto(stored: Photo, incoming: Photo): Photo | null {
-  if (stored.isPlaceholder && !incoming.isPlaceholder) return fillPhotoGaps(incoming, stored)
-  if (incoming.isPlaceholder && !stored.isPlaceholder) return fillPhotoGaps(stored, incoming)
+function findOverridingPhoto(stored: Photo, incoming: Photo): Photo | null {
+  if (stored.isPlaceholder && !incoming.isPlaceholder)
+    return inheritCaptionAndFavorite(incoming, stored)
+  if (incoming.isPlaceholder && !stored.isPlaceholder)
+    return inheritCaptionAndFavorite(stored, incoming)
   // A photo's file is immutable, so a record with another hash must not replace it.
   if (stored.contentHash !== incoming.contentHash) return stored
   if (isAutomaticUpdate(stored, incoming)) return incoming
@@ -60,8 +62,8 @@ function findPrevailingPhoto(stored: Photo, incoming: Photo): Photo | null {
 
 function reconcilePhotos(stored: Photo, other: Photo): VersionPair<Photo> {
   const incoming = { ...other, deletedAt: stored.deletedAt, overdueDates: stored.overdueDates }
-  const prevailingPhoto = findPrevailingPhoto(stored, incoming)
-  return prevailingPhoto ? [prevailingPhoto, prevailingPhoto] : [stored, incoming]
+  const overridingPhoto = findOverridingPhoto(stored, incoming)
+  return overridingPhoto ? [overridingPhoto, overridingPhoto] : [stored, incoming]
 }
 
 /** Version 1 removed a deleted photo from its books without raising their `updatedAt`. */
@@ -110,10 +112,10 @@ export function selectVersion<Type extends RecordType>(
   const isTie = timeOrder === 0 && !isEqual(stored, incoming)
   const isConflict = isTie && stored.updatedAt === VERSION_1_UPDATED_AT
   // Any other tie is broken by content, so that the order of merges does not matter.
-  const serialize = (record: unknown): string =>
+  const serializeRecord = (record: unknown): string =>
     JSON.stringify(RECORD_DEFINITIONS[type].schema.parse(record))
   const isIncomingSelected =
-    timeOrder > 0 || (isTie && !isConflict && serialize(incoming) > serialize(stored))
+    timeOrder > 0 || (isTie && !isConflict && serializeRecord(incoming) > serializeRecord(stored))
   const record = isIncomingSelected ? incoming : stored
   return { record: isEqual(record, storedRecord) ? storedRecord : record, isConflict }
 }

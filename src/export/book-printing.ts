@@ -36,10 +36,10 @@ async function renderPdfBytes(services: PrintServices, html: string): Promise<Ui
 /** Rejects with `CancellationError` as soon as `signal` aborts, without waiting for `promise`. */
 function applyCancellation<T>(promise: Promise<T>, signal: AbortSignal): Promise<T> {
   return new Promise((resolve, reject) => {
-    const cancel = (): void =>
+    const handleAbort = (): void =>
       reject(new CancellationError('printing cancelled: signal.aborted=true'))
-    signal.addEventListener('abort', cancel)
-    promise.finally(() => signal.removeEventListener('abort', cancel)).then(resolve, reject)
+    signal.addEventListener('abort', handleAbort)
+    promise.finally(() => signal.removeEventListener('abort', handleAbort)).then(resolve, reject)
   })
 }
 

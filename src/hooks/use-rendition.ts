@@ -52,13 +52,13 @@ export function useRendition(photo: Photo, squareSize: number): RenditionResult 
   }
 
   const requestedUri = request.cachedUri ?? (result?.request === request ? result.uri : undefined)
-  // Every rendition holds the whole frame, so the last one stands in while an edit loads another.
+  // Every rendition holds the whole frame, so the last one is shown while an edit loads another.
   const [lastReady, setLastReady] = useState({ photoId: photo.id, uri: requestedUri })
   if (requestedUri && requestedUri !== lastReady.uri) {
     setLastReady({ photoId: photo.id, uri: requestedUri })
   }
-  const canStandIn = lastReady.photoId === photo.id && reloadCount === 0
-  const uri = requestedUri === undefined && canStandIn ? lastReady.uri : requestedUri
+  const canReuseLastUri = lastReady.photoId === photo.id && reloadCount === 0
+  const uri = requestedUri === undefined && canReuseLastUri ? lastReady.uri : requestedUri
   if (uri === null || reloadCount > MAX_RELOAD_COUNT) {
     return { rendition: { status: 'unreadable' }, reload }
   }

@@ -38,13 +38,13 @@ export function formatPageAges(
 }
 
 /** Formats "From 550 g to 4.1 kg in 9 months". */
-export function formatWeightChange(
+export function formatWeightRange(
   first: WeightEntry,
   last: WeightEntry,
   system: WeightSystem
 ): string {
   const isSameDay = getCalendarDate(first.occurredAt) === getCalendarDate(last.occurredAt)
-  return strings.books.page.formatWeightChange(
+  return strings.books.page.formatWeightRange(
     formatWeight(first, system),
     formatWeight(last, system),
     isSameDay ? null : formatDuration(getCalendarDate(first.occurredAt), last.occurredAt)

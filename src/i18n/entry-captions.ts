@@ -61,7 +61,7 @@ export function getMilestoneName({ title, milestoneType }: MilestoneEntry): stri
   return title ?? strings.journal.milestoneNames[milestoneType]
 }
 
-/** Returns the note, and the name of a first. */
+/** Returns the note, and the name of a milestone. */
 export function getEntrySearchText(entry: JournalEntry): string | null {
   return entry.kind === 'milestone' ? `${getMilestoneName(entry)} ${entry.note ?? ''}` : entry.note
 }

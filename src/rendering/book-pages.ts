@@ -15,7 +15,7 @@ import {
   formatBookDates,
   formatPageAges,
   formatPageMonths,
-  formatWeightChange,
+  formatWeightRange,
 } from '@/i18n/book-captions'
 import { getPrintCaption, type PrintCaption } from '@/i18n/captions'
 import { formatEntryTitle } from '@/i18n/entry-captions'
@@ -124,7 +124,7 @@ function listFootItems(
   }))
   if (items.length <= MAX_FOOT_ITEM_COUNT) return items
   const listedItems = items.slice(0, MAX_FOOT_ITEM_COUNT - 2)
-  const text = strings.books.page.formatMoreFirsts(items.length - listedItems.length - 1)
+  const text = strings.books.page.formatMoreMilestones(items.length - listedItems.length - 1)
   return [...listedItems, { icon: ENTRY_KIND_ICONS.milestone, text }, ...items.slice(-1)]
 }
 
@@ -165,9 +165,7 @@ function getClosingPage(content: BookContent): PageFields<ClosingPage> {
     ),
     curve: weights.length > 0 ? { weights, system, birthDate: getBirthDate(cat) } : null,
     summary:
-      firstWeight && lastWeight
-        ? formatWeightChange(firstWeight, lastWeight, system)
-        : photoSummary,
+      firstWeight && lastWeight ? formatWeightRange(firstWeight, lastWeight, system) : photoSummary,
   }
 }
 

@@ -59,7 +59,7 @@ function createFootSpans(items: readonly FootItem[], iconColor: string): TextSpa
   ])
 }
 
-/** Closes a page that has neither firsts nor a weight. */
+/** Closes a page that has neither milestones nor a weight. */
 function drawFootOrnament(canvas: SkCanvas, color: string): void {
   const [x, y] = [PAGE_SIZE.width / 2, FOOT_BOUNDS.y + FOOT_BOUNDS.height / 2]
   drawSvgPath(canvas, `M${x - 96} ${y}h72M${x + 24} ${y}h72`, { color, strokeWidth: 2 })

@@ -115,7 +115,7 @@ export async function convertPickedImage(
   maxSize: number
 ): Promise<ImageFile> {
   const header = await validatePickedImage(services.files, uri)
-  // The platform's decoder has the last word on a file that Skia cannot read.
+  // A file that Skia cannot read falls back to the platform's decoder.
   const source =
     header &&
     (await loadTransparentImage(services.files, uri, header).catch(

@@ -18,7 +18,7 @@ export interface PrintPlacement {
   tiltDegrees: number
 }
 
-/** A decoded photo, or what stands in for one. */
+/** A decoded photo, or its placeholder. */
 export type PrintPicture =
   Pick<PrintOptions, 'image' | 'geometry'> | { placeholder: 'blank' | 'unreadable' | 'mascot' }
 

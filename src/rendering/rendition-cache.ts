@@ -64,7 +64,7 @@ export function createRenditionCache(
     for (const [uri, byteCount] of usedFiles) byteCountsByUri.set(uri, byteCount)
   }
 
-  /** Runs before the first write of a launch, so that start-up does not pay for it. */
+  /** Runs before the first write of a launch, so that it does not delay start-up. */
   async function openCache(): Promise<void> {
     if (isOpen) return
     isOpen = true

@@ -41,7 +41,7 @@ export function BookPhotosScreen({
   const isChanged =
     selectedIds.size !== initialIds.size || [...initialIds].some(id => !selectedIds.has(id))
   const isOverLimit = selectedIds.size > MAX_BOOK_PHOTO_COUNT
-  const liftDiscardGuard = useDiscardGuard(isChanged)
+  const disableDiscardGuard = useDiscardGuard(isChanged)
   const choiceStrings = strings.books.photoChoice
 
   const togglePhoto = useCallback(({ id }: Photo) => {
@@ -53,7 +53,7 @@ export function BookPhotosScreen({
   const submission = useAsyncAction(async () => {
     const photoIds = filterByIds(photos, selectedIds).map(photo => photo.id)
     await saveBook(context, book, isChanged ? { photoIds } : {})
-    liftDiscardGuard()
+    disableDiscardGuard()
     if (navigation.isFocused()) navigation.goBack()
   })
 

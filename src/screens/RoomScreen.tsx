@@ -6,11 +6,11 @@ import { EmptyLogList } from '@/components/rooms/EmptyLogList'
 import { PAW_DOT_SIZE } from '@/components/rooms/PawDot'
 import { RoomMap } from '@/components/rooms/RoomMap'
 import { RoomRows } from '@/components/rooms/RoomRows'
-import { useFavoriteSpots } from '@/components/rooms/use-favorite-spots'
 import { useLogFilter } from '@/components/rooms/use-log-filter'
 import { useLogSheets } from '@/components/rooms/use-log-sheets'
 import { usePressDelay } from '@/components/rooms/use-press-delay'
-import { useQuickLog } from '@/components/rooms/use-quick-log'
+import { useRankedSpots } from '@/components/rooms/use-ranked-spots'
+import { useSpotLogging } from '@/components/rooms/use-spot-logging'
 import { IconButton } from '@/components/ui/IconButton'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenHeader } from '@/components/ui/ScreenHeader'
@@ -44,12 +44,12 @@ export function RoomScreen({ navigation, route }: RootScreenProps<'Room'>): JSX.
   const filter = useLogFilter(room, today)
   const { filteredLogs } = filter
   const hasLogs = filter.logs.length > 0
-  const spots = useFavoriteSpots(room, filter, view === 'spots')
+  const spots = useRankedSpots(room, filter, view === 'spots')
   const shapeNames = useMemo(() => createShapeNames(room), [room])
   const { size, onLayout } = useLayoutSize()
   const side = Math.floor(Math.min(size.width - 2 * spacing.lg, size.height * MAX_MAP_HEIGHT_RATIO))
   const scale = side / ROOM_CANVAS_SIZE
-  const logAtSpot = useQuickLog(filter)
+  const logAtSpot = useSpotLogging(filter)
   const sheets = useLogSheets({
     room,
     catName: cat.name,

@@ -39,7 +39,7 @@ function isQueued(photo: Photo): boolean {
 }
 
 /** An `unsure` photo without a suggestion was unreadable, which a restore can have repaired. */
-function needsDetection(photo: Photo): boolean {
+function isDetectionNeeded(photo: Photo): boolean {
   return isAwaitingAlignment(photo) && !isQueued(photo) && photo.suggestedEyePoints === null
 }
 
@@ -94,7 +94,7 @@ export async function alignPhotos(
   { signal, onProgress }: TaskOptions
 ): Promise<void> {
   await updatePhotos(context, selection, photo =>
-    needsDetection(photo) ? { ...photo, alignmentStatus: 'queued' } : null
+    isDetectionNeeded(photo) ? { ...photo, alignmentStatus: 'queued' } : null
   )
   const photos = listPhotos(context.store.getState(), selection).filter(isQueued)
   for (const [index, photo] of photos.entries()) {

@@ -27,7 +27,7 @@ import { restorePhotos, type PhotoRestoreResult } from './restore-photos'
 import { refreshSnapshot } from './snapshot-actions'
 import { commitChanges, runTransaction } from './transactions'
 
-/** Room for the records and the snapshot, besides the photo files. */
+/** Free space for the records and the snapshot, besides the photo files. */
 const RECORD_RESERVE_BYTE_COUNT = 20_000_000
 
 export interface RestoreSummary extends RestoredCounts, PhotoRestoreResult {

@@ -34,7 +34,7 @@ export async function replaceSnapshots(context: AppContext): Promise<void> {
   await yieldToEventLoop()
   await refreshSnapshot(context, yieldToEventLoop).catch(async (error: unknown) => {
     logger.logError('replaceSnapshots', error)
-    // On a full disk, the older snapshot makes room. The newer one stays until it is replaced.
+    // On a full disk, deleting the older snapshot frees space. The newer one is kept.
     await deleteSnapshots(files, 1)
     await refreshSnapshot(context, yieldToEventLoop)
   })

@@ -79,7 +79,7 @@ export async function commitChanges(
   }))
 }
 
-/** Deleting is how the user frees a full disk, so renditions make room when `commit` fails. */
+/** Deleting is how the user frees a full disk, so renditions are deleted when `commit` fails. */
 export async function retryWithoutRenditions(
   { services }: AppContext,
   commit: () => Promise<void>

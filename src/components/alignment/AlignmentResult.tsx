@@ -23,7 +23,7 @@ interface AlignmentResultProps {
   photos: readonly Photo[]
 }
 
-/** Plays the aligned photos, and lists those that need the owner's help. */
+/** Plays the aligned photos, and lists those whose status is `unsure`. */
 export function AlignmentResult({ catId, photos }: AlignmentResultProps): JSX.Element {
   const navigation = useNavigation()
   const { dayOneDate, photos: catPhotos } = useCatTimeline(catId)
@@ -99,7 +99,7 @@ export function AlignmentResult({ catId, photos }: AlignmentResultProps): JSX.El
         />
         <Button
           icon={hasResult ? 'movie-open-outline' : 'gesture-tap'}
-          label={hasResult ? resultStrings.makeVideo : resultStrings.alignByHand}
+          label={hasResult ? resultStrings.makeVideo : resultStrings.alignManually}
           maxFontScale={MAX_BAR_FONT_SCALE}
           onPress={hasResult ? openVideo : () => openAlignment(photos)}
           style={styles.mainAction}

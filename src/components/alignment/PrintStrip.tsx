@@ -39,10 +39,10 @@ export function PrintStrip(props: PrintStripProps): JSX.Element {
   function renderPrint({ item: photo }: { item: Photo }): JSX.Element {
     const label = formatPhotoLabel(dayOneDate, photo.takenAt)
     const isUnsure = photo.alignmentStatus === 'unsure'
-    const { formatHelpLabel, formatAdjustLabel } = strings.alignment.automatic
+    const { formatUnsureLabel, formatAdjustLabel } = strings.alignment.automatic
     return (
       <ScalingPressable
-        aria-label={isUnsure ? formatHelpLabel(label) : formatAdjustLabel(label)}
+        aria-label={isUnsure ? formatUnsureLabel(label) : formatAdjustLabel(label)}
         onPress={() => onPress(photo)}
         style={styles.item}
       >

@@ -35,7 +35,7 @@ export function BackupReadySheet(props: BackupReadySheetProps): JSX.Element {
   const backupStrings = strings.backup.create
   const { skippedNames, unreadableRecordCount } = archive
   const isComplete = skippedNames.length + unreadableRecordCount === 0
-  const wholeTitle = isComplete ? backupStrings.ready : backupStrings.readyIncomplete
+  const singlePartTitle = isComplete ? backupStrings.ready : backupStrings.readyIncomplete
   const summary = joinDetails(
     strings.common.formatPhotoCount(archive.manifest.files.length),
     strings.backup.formatSize(files.getInfo(archive.uri)?.byteCount ?? 0)
@@ -49,7 +49,7 @@ export function BackupReadySheet(props: BackupReadySheetProps): JSX.Element {
   return (
     <SheetContent
       icon={isComplete ? 'archive-check-outline' : 'archive-alert-outline'}
-      title={partCount > 1 ? backupStrings.formatPartReady(partNumber, partCount) : wholeTitle}
+      title={partCount > 1 ? backupStrings.formatPartReady(partNumber, partCount) : singlePartTitle}
       message={summary}
       actions={
         <>

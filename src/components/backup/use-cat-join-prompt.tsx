@@ -17,7 +17,7 @@ export function useCatJoinPrompt(): (incomingCats: readonly Cat[]) => Promise<Ca
   const { showSheet } = useOverlays()
   const joinStrings = strings.backup.restore.join
 
-  function askWhetherSame({ incomingCat }: CatPair): Promise<boolean | undefined> {
+  function promptForJoin({ incomingCat }: CatPair): Promise<boolean | undefined> {
     return showSheet<boolean>(close => (
       <SheetContent
         icon="cat"
@@ -44,7 +44,7 @@ export function useCatJoinPrompt(): (incomingCats: readonly Cat[]) => Promise<Ca
         other => other.storedCat === pair.storedCat || other.incomingCat === pair.incomingCat
       )
       if (isJoined) continue
-      const isSame = await askWhetherSame(pair)
+      const isSame = await promptForJoin(pair)
       if (isSame === undefined) return null
       if (isSame) pairs.push(pair)
     }

@@ -9,7 +9,7 @@ import { MAX_BAR_FONT_SCALE } from '@/theme/tokens'
 
 import { AppText } from '../ui/AppText'
 
-/** A longer name would pull the sentence apart, and the header shows it already. */
+/** A longer name would add lines to the hint, and the header shows it already. */
 const MAX_NAME_LENGTH = 16
 
 interface OverlayHintProps {

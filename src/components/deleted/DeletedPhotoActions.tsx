@@ -22,7 +22,7 @@ export function DeletedPhotoActions({ photos }: { photos: readonly Photo[] }): J
 
   const undeletion = useAsyncAction(async () => {
     await undeletePhotos(context, photoIds)
-    showToast({ message: deletedStrings.formatPutBackDone(photos.length) })
+    showToast({ message: deletedStrings.formatUndeleteDone(photos.length) })
   })
   const purge = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -48,7 +48,7 @@ export function DeletedPhotoActions({ photos }: { photos: readonly Photo[] }): J
       />
       <Button
         icon="restore"
-        label={deletedStrings.formatPutBack(photos.length)}
+        label={deletedStrings.formatUndelete(photos.length)}
         isBusy={undeletion.isRunning}
         onPress={undeletion.run}
         style={styles.main}

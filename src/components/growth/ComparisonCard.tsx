@@ -22,7 +22,7 @@ interface ComparisonCardProps {
   photos: readonly Photo[]
 }
 
-/** Opens Then and now, and previews its first and latest photo. */
+/** Opens the comparison, and previews its first and latest photo. */
 export function ComparisonCard({ catId, photos }: ComparisonCardProps): JSX.Element {
   const navigation = useNavigation()
   const { surface } = useTheme()

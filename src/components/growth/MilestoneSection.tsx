@@ -23,7 +23,7 @@ interface MilestoneSectionProps {
   onEdit: (entry: JournalEntry) => void
 }
 
-/** The cat's firsts in order, and the suggested ones that it lacks. */
+/** The cat's milestones in order, and the suggested ones that it lacks. */
 export function MilestoneSection(props: MilestoneSectionProps): JSX.Element {
   const { timeline, entries, onAdd, onEdit } = props
   const { dayOneDate, hasDayCount, today } = timeline

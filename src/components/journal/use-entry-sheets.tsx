@@ -28,7 +28,7 @@ export function useEntrySheets(cat: Cat): EntrySheets {
     getCatEntries(context.store.getState().library, cat.id)
 
   /** A newly typed weight switches the app to its units, so that it reads back as typed. */
-  function followInputUnit(entry: JournalEntry, previousEntry?: JournalEntry): void {
+  function applyInputUnit(entry: JournalEntry, previousEntry?: JournalEntry): void {
     if (entry.kind !== 'weight') return
     if (previousEntry?.kind === 'weight' && previousEntry.weightGrams === entry.weightGrams) return
     const weightSystem = getWeightSystem(entry.inputUnit)
@@ -36,7 +36,7 @@ export function useEntrySheets(cat: Cat): EntrySheets {
   }
 
   function confirmSave(entry: JournalEntry, previousEntry?: JournalEntry): void {
-    followInputUnit(entry, previousEntry)
+    applyInputUnit(entry, previousEntry)
     context.services.haptics.play('success')
     showToast({ message: strings.journal.savedMessages[entry.kind] })
   }

@@ -10,7 +10,7 @@ import { useMemo, type JSX } from 'react'
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated'
 
 import type { Bounds } from '@/domain/room-bounds'
-import { CORNERS, getCornerPoint, getSelectionFrame } from '@/domain/room-drag'
+import { CORNERS, getCornerPoint, getSelectionFrame } from '@/domain/room-hit-testing'
 import { layOutLabels } from '@/domain/room-labels'
 import { ROOM_CANVAS_SIZE, type Shape } from '@/domain/schemas'
 import { drawLabel, getShapePicture } from '@/rendering/room'

@@ -18,7 +18,7 @@ interface HeatMapProps {
   side: number
 }
 
-const FAVORITE_DOT_SIZE = 20
+const TOP_SPOT_DOT_SIZE = 20
 
 /** The layout is one bitmap, so a slider step records only the heat. A paw marks the first spot. */
 export function HeatMap({ shapes, spots, side }: HeatMapProps): JSX.Element {
@@ -41,7 +41,7 @@ export function HeatMap({ shapes, spots, side }: HeatMapProps): JSX.Element {
           testID="favorite-dot"
           x={center.x * scale}
           y={center.y * scale}
-          size={FAVORITE_DOT_SIZE}
+          size={TOP_SPOT_DOT_SIZE}
         />
       )}
     </>

@@ -11,7 +11,7 @@ import { useTheme } from '@/theme/ThemeProvider'
 import { radii, spacing } from '@/theme/tokens'
 
 import { SpotRow } from './SpotRow'
-import type { FavoriteSpot } from './use-favorite-spots'
+import type { TitledSpot } from './use-ranked-spots'
 import { AppText } from '../ui/AppText'
 import { ListRow } from '../ui/ListRow'
 
@@ -19,23 +19,23 @@ interface RoomRowsProps {
   /** Oldest first. */
   logs: readonly RoamLog[]
   /** With spots the list shows their ranking instead of `logs`. */
-  spots: readonly FavoriteSpot[] | null
+  spots: readonly TitledSpot[] | null
   shapeNames: NamesById
   today: string
   header: ReactElement
   emptyState: ReactElement
   onLogPress: (log: RoamLog) => void
-  onSpotPress: (spot: FavoriteSpot) => void
-  onSpotAdd: (spot: FavoriteSpot) => void
+  onSpotPress: (spot: TitledSpot) => void
+  onSpotAdd: (spot: TitledSpot) => void
 }
 
 type Row =
-  LogRow | { type: 'spot'; key: string; spot: FavoriteSpot; isFirst: boolean; isLast: boolean }
+  LogRow | { type: 'spot'; key: string; spot: TitledSpot; isFirst: boolean; isLast: boolean }
 
 /** Rows are added as the list scrolls, so a slider step lays out a page and not every log. */
 const PAGE_SIZE = 60
 
-function createSpotRows(spots: readonly FavoriteSpot[], maxRowCount: number): Row[] {
+function createSpotRows(spots: readonly TitledSpot[], maxRowCount: number): Row[] {
   return spots.slice(0, maxRowCount).map((spot, index) => ({
     type: 'spot',
     key: spot.key,

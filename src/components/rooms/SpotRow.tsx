@@ -6,16 +6,16 @@ import { formatNumber } from '@/i18n/formats'
 import { strings } from '@/i18n/strings'
 import { sizes, spacing } from '@/theme/tokens'
 
-import type { FavoriteSpot } from './use-favorite-spots'
+import type { TitledSpot } from './use-ranked-spots'
 import { AppText } from '../ui/AppText'
 import { IconButton } from '../ui/IconButton'
 import { ProgressBar } from '../ui/ProgressBar'
 import { ScalingPressable } from '../ui/ScalingPressable'
 
 interface SpotRowProps {
-  spot: FavoriteSpot
-  onPress: (spot: FavoriteSpot) => void
-  onAdd: (spot: FavoriteSpot) => void
+  spot: TitledSpot
+  onPress: (spot: TitledSpot) => void
+  onAdd: (spot: TitledSpot) => void
 }
 
 /** Keeps the bar of a single log visible beside a spot with hundreds. */

@@ -4,7 +4,8 @@ import { scheduleOnRN } from 'react-native-worklets'
 
 import type { Bounds } from '@/domain/room-bounds'
 import { canAddShape } from '@/domain/room-draft'
-import { beginShapeDrag, findTouchedShape, getDragBounds, type Drag } from '@/domain/room-drag'
+import { getDragBounds } from '@/domain/room-drag'
+import { beginShapeDrag, findTouchedShape, type Drag } from '@/domain/room-hit-testing'
 import { sizes } from '@/theme/tokens'
 
 import type { RoomEditor } from './use-room-editor'
@@ -28,7 +29,7 @@ interface EditorGesture {
 /** A touch that travels fewer points only selects. */
 const MIN_DRAG_DISTANCE = 5
 
-/** Tracks drags on the UI thread. React hears only of the selection and of the final bounds. */
+/** Tracks drags on the UI thread. React receives only the selection and the final bounds. */
 export function useEditorGesture(editor: RoomEditor, scale: number): EditorGesture {
   const { draft, selectedShape, mode, dispatch, addWalls } = editor
   const { shapes, revision } = draft

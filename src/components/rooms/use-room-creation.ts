@@ -7,7 +7,7 @@ import { addRoom } from '@/store/room-actions'
 import { useRoomLimit } from './use-room-limit'
 import { useConfirmation } from '../ui/use-confirmation'
 
-/** Returns a function that adds a room, and resolves with null when the user stops short of it. */
+/** Returns a function that adds a room, and resolves with null when the user cancels. */
 export function useRoomCreation(catId: string): (content: RoomContent) => Promise<Room | null> {
   const context = useAppContext()
   const checkRoomLimit = useRoomLimit()

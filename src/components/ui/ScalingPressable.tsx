@@ -21,9 +21,9 @@ interface ScalingPressableProps extends Omit<PressableProps, 'children' | 'style
 export function ScalingPressable({ style, ...props }: ScalingPressableProps): JSX.Element {
   const pressProgress = useSharedValue(0)
   const scaleChange = useReducedMotion() ? 0 : 0.03
-  const restingOpacity = props.disabled ? DISABLED_OPACITY : 1
+  const baseOpacity = props.disabled ? DISABLED_OPACITY : 1
   const pressStyle = useAnimatedStyle(() => ({
-    opacity: restingOpacity * (1 - 0.2 * pressProgress.get()),
+    opacity: baseOpacity * (1 - 0.2 * pressProgress.get()),
     transform: [{ scale: 1 - scaleChange * pressProgress.get() }],
   }))
   return (

@@ -7,8 +7,8 @@ import { strings } from '@/i18n/strings'
 import { useConfirmation } from './use-confirmation'
 
 /**
- * Asks before the screen closes with unsaved edits, and calls `onDiscard` when the user gives them
- * up. Returns the function that disables the guard, to call after saving and before navigating away.
+ * Asks before the screen closes with unsaved edits, and calls `onDiscard` when the user discards
+ * them. Returns the function that disables the guard, to call between saving and navigating away.
  */
 export function useDiscardGuard(hasUnsavedEdits: boolean, onDiscard?: () => void): () => void {
   const navigation = useNavigation()

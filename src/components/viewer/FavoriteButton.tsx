@@ -19,7 +19,7 @@ export function FavoriteButton({ photo }: { photo: Photo }): JSX.Element {
   const { isFavorite } = photo
   const backgroundColor = isFavorite ? theme.primaryContainer : theme.surfaceVariant
 
-  function toggleHeart(): void {
+  function handlePress(): void {
     context.services.haptics.play('selection')
     toggleFavorite(context, photo).catch(reportError)
   }
@@ -29,7 +29,7 @@ export function FavoriteButton({ photo }: { photo: Photo }): JSX.Element {
       role="switch"
       aria-label={strings.viewer.favorite}
       aria-checked={isFavorite}
-      onPress={toggleHeart}
+      onPress={handlePress}
       style={[styles.button, { backgroundColor }]}
     >
       <Icon

@@ -53,7 +53,7 @@ export function ViewerActions({ photo, subject, isUnreadable }: ViewerActionsPro
         <ViewerTool icon="calendar-edit" label={strings.viewer.editDate} onPress={editDate.run} />
         <ViewerTool
           icon="image-filter-center-focus"
-          label={strings.viewer.lineUp}
+          label={strings.viewer.align}
           isDisabled={isUnreadable}
           onPress={openAlignment}
         />

@@ -84,7 +84,7 @@ describe('version 1 records', () => {
     expect(result).toEqual({ records: stored, conflictCount: 1 })
   })
 
-  test('that differ only by an automatic line-up are no conflict', () => {
+  test('that differ only by an automatic alignment are no conflict', () => {
     const photo = createPhoto({ updatedAt: VERSION_1_UPDATED_AT })
     const stored = { ...EMPTY_RECORD_SET, photos: [{ ...photo, alignmentStatus: 'automatic' }] }
 

@@ -1,5 +1,6 @@
 import { createShape } from '../../../testing/shapes'
-import { beginShapeDrag, findTouchedShape, getDragBounds, resizeShape } from '../room-drag'
+import { getDragBounds, resizeShape } from '../room-drag'
+import { beginShapeDrag, findTouchedShape } from '../room-hit-testing'
 import { createRectShape } from '../room-shapes'
 
 const TOUCH_SIZE = 120

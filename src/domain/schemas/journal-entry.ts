@@ -5,7 +5,7 @@ import { MAX_ENTRY_NOTE_LENGTH, MAX_MILESTONE_TITLE_LENGTH } from '../text'
 
 export const WEIGHT_SYSTEMS = ['metric', 'imperial'] as const
 
-/** The suggested firsts, in the order in which a kitten usually has them. */
+/** The suggested milestones, in the order in which a kitten usually has them. */
 export const MILESTONE_TYPES = [
   'cameHome',
   'purr',

@@ -1,6 +1,6 @@
 import { formatCount, formatNumber } from '../formats'
 
-const formatNeed = (count: number): string => `${count === 1 ? 'needs' : 'need'} your help`
+const formatUnsureSuffix = (count: number): string => `${count === 1 ? 'needs' : 'need'} your help`
 
 export const alignment = {
   title: 'Line up',
@@ -12,7 +12,7 @@ export const alignment = {
     formatOffer: (count: number): string => `Line up ${formatCount(count, 'imported photo')}`,
     formatQueued: (count: number): string => `${formatCount(count, 'photo')} left to line up`,
     formatUnsure: (count: number): string =>
-      `${formatCount(count, 'photo')} ${formatNeed(count)} to line up`,
+      `${formatCount(count, 'photo')} ${formatUnsureSuffix(count)} to line up`,
     dismiss: 'Dismiss line-up reminder',
   },
   setting: { title: 'Line up automatically', detail: 'Finds the eyes on this phone' },
@@ -22,13 +22,13 @@ export const alignment = {
     emptyTitle: 'Not lined up yet',
     formatCounts: (alignedCount: number, totalCount: number): string =>
       `${formatNumber(alignedCount)} of ${formatCount(totalCount, 'photo')}`,
-    formatUnsure: (count: number): string => `${formatNumber(count)} ${formatNeed(count)}`,
+    formatUnsure: (count: number): string => `${formatNumber(count)} ${formatUnsureSuffix(count)}`,
     unsureHint: 'The eyes were hard to find, or too far away. Tap a print to place them.',
     adjustHeading: 'Tap any print to adjust it',
-    formatHelpLabel: (photoLabel: string): string => `Place the eyes: ${photoLabel}`,
+    formatUnsureLabel: (photoLabel: string): string => `Place the eyes: ${photoLabel}`,
     formatAdjustLabel: (photoLabel: string): string => `Adjust: ${photoLabel}`,
     makeVideo: 'Make a video',
-    alignByHand: 'Line up by hand',
+    alignManually: 'Line up by hand',
   },
   hints: {
     empty: {

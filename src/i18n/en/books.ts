@@ -72,9 +72,9 @@ export const books = {
     earliestAge: 'The first days',
     formatAgeUpTo: (age: string): string => `Up to ${age}`,
     formatAgeRange,
-    formatMoreFirsts: (count: number): string => `and ${formatNumber(count)} more`,
+    formatMoreMilestones: (count: number): string => `and ${formatNumber(count)} more`,
     singlePhotoClosingTitle: 'To be continued…',
-    formatWeightChange: (first: string, last: string, duration: string | null): string =>
+    formatWeightRange: (first: string, last: string, duration: string | null): string =>
       `From ${first} to ${last} in ${duration ?? 'one day'}`,
   },
   deletion: {

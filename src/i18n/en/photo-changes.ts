@@ -10,7 +10,7 @@ function formatPhotos(count: number): string {
   return count === 1 ? 'Photo' : formatCount(count, 'photo')
 }
 
-function formatDeparture(photoCount: number, timeline: string, bookCount: number): string {
+function formatRemoval(photoCount: number, timeline: string, bookCount: number): string {
   const books = bookCount === 0 ? '' : ` and ${formatCount(bookCount, 'book')}`
   return `${photoCount === 1 ? 'It leaves' : 'They leave'} ${timeline}${books}.`
 }
@@ -24,7 +24,7 @@ export const photoChanges = {
   deletion: {
     formatTitle: (count: number): string => `Delete ${formatThesePhotos(count)}?`,
     formatMessage: (photoCount: number, bookCount: number): string =>
-      `${formatDeparture(photoCount, 'the timeline', bookCount)} For ${RETENTION_DAY_COUNT} days, you can put ${photoCount === 1 ? 'it' : 'them'} back from Settings.`,
+      `${formatRemoval(photoCount, 'the timeline', bookCount)} For ${RETENTION_DAY_COUNT} days, you can put ${photoCount === 1 ? 'it' : 'them'} back from Settings.`,
     formatDone: (count: number): string => `${formatPhotos(count)} deleted`,
   },
   move: {
@@ -32,7 +32,7 @@ export const photoChanges = {
     formatTitle: (count: number, catName: string): string =>
       `Move ${formatThesePhotos(count)} to ${catName}?`,
     formatMessage: (photoCount: number, catName: string, bookCount: number): string =>
-      formatDeparture(photoCount, `${catName}’s timeline`, bookCount),
+      formatRemoval(photoCount, `${catName}’s timeline`, bookCount),
     confirm: 'Move',
     formatDone: (count: number, catName: string): string =>
       `${formatPhotos(count)} moved to ${catName}`,
@@ -48,9 +48,9 @@ export const photoChanges = {
     },
     formatDaysLeft: (dayCount: number): string =>
       dayCount === 0 ? 'last day' : `${formatCount(dayCount, 'day')} left`,
-    formatPutBack: (count: number): string =>
+    formatUndelete: (count: number): string =>
       count === 0 ? 'Put back' : `Put back ${formatNumber(count)}`,
-    formatPutBackDone: (count: number): string => `${formatPhotos(count)} put back`,
+    formatUndeleteDone: (count: number): string => `${formatPhotos(count)} put back`,
     purge: 'Delete now',
     formatPurgeTitle: (count: number): string => `Delete ${formatThesePhotos(count)} for good?`,
     purgeMessage: 'This can’t be undone.',

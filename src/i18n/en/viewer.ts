@@ -4,7 +4,7 @@ export const viewer = {
   sharePrint: 'Share print',
   saveToGallery: 'Save to gallery',
   editDate: 'Edit date',
-  lineUp: 'Line up',
+  align: 'Line up',
   rotate: 'Rotate',
   favorite: 'Favorite',
   more: 'More for this photo',

@@ -59,7 +59,7 @@ describe('keeps a 10 mm margin', () => {
     expect(await measureMargin(photoCount, 1)).toBeGreaterThanOrEqual(MIN_MARGIN)
   })
 
-  test('around the longest list of firsts', async () => {
+  test('around the longest list of milestones', async () => {
     expect(await measureMargin(4, 1, { entries: LONG_FIRSTS })).toBeGreaterThanOrEqual(MIN_MARGIN)
   })
 

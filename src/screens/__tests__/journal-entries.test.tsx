@@ -197,7 +197,7 @@ describe('a weight', () => {
   })
 })
 
-describe('a first', () => {
+describe('a milestone', () => {
   test('is chosen from the suggestions', async () => {
     await openAddSheet('A first')
     await pressControl('First purr')

@@ -96,7 +96,7 @@ describe('after the import', () => {
     expect(await screen.findByRole('heading', ALIGNMENT_RESULT_HEADING)).toBeOnTheScreen()
   })
 
-  test('offers Line up by hand when automatic alignment is off', async () => {
+  test('offers manual alignment when automatic alignment is off', async () => {
     const settings = { ...DEFAULT_SETTINGS, isAutoAlignmentEnabled: false }
     await writeRecords(services.records, { settings })
     await openReview(services, createDatedPhotos(2))

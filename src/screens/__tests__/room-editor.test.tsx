@@ -74,7 +74,7 @@ test('rewrites no log when its furniture moves', async () => {
   expect((await readStoredRecords(services)).logs).toEqual(logs)
 })
 
-test('keeps a sighting on its sofa when another item takes the sofa’s position', async () => {
+test('keeps a log on its sofa when another item takes the sofa’s position', async () => {
   const litter = createShape({ stampType: 'litter', x: 700, y: 700, w: 120, h: 120 })
   await openExistingRoom({ shapes: [createShape(), litter], logs: [SOFA_CENTER] })
   await dragOnCanvas(SOFA_CENTER, { x: 450, y: 570 })
@@ -85,7 +85,7 @@ test('keeps a sighting on its sofa when another item takes the sofa’s position
   expect(await listDotPoints()).toEqual([{ x: 450, y: 570 }])
 })
 
-test('keeps the name and the last position of a sighting whose furniture is deleted', async () => {
+test('keeps the name and the last position of a log whose furniture is deleted', async () => {
   await openExistingRoom({ logs: [SOFA_CENTER] })
   await dragOnCanvas(SOFA_CENTER, { x: 450, y: 570 })
   await saveRoom()

@@ -26,7 +26,7 @@ async function openSettings() {
   await pressControl('Settings')
 }
 
-async function buyUnlock(billingMode) {
+async function purchaseUnlock(billingMode) {
   await openSettings()
   await pressControl('Unlock full version')
   await screen.findByRole('button', { name: BUY_LABEL })
@@ -53,7 +53,7 @@ test('says at the room limit whose home is the free room', async () => {
 
 describe('purchase', () => {
   test('stores the entitlement', async () => {
-    await buyUnlock('ok')
+    await purchaseUnlock('ok')
     await findUnlockedHeading()
 
     expect(await readEntitlement()).toEqual({
@@ -69,21 +69,21 @@ describe('purchase', () => {
     ['pending', 'Waiting for approval'],
     ['offline', "Can't reach the store, try again"],
   ])('stays locked with a message in %s mode', async (mode, message) => {
-    await buyUnlock(mode)
+    await purchaseUnlock(mode)
 
     expect(await screen.findByText(message)).toBeOnTheScreen()
     expect(await readEntitlement()).toBeNull()
   })
 
   test('changes nothing when cancelled', async () => {
-    await buyUnlock('cancel')
+    await purchaseUnlock('cancel')
 
     expect(screen.getByRole('button', { name: BUY_LABEL })).toBeOnTheScreen()
     expect(await readEntitlement()).toBeNull()
   })
 
   test('unlocks when the store confirms a pending purchase', async () => {
-    await buyUnlock('pending')
+    await purchaseUnlock('pending')
 
     await act(async () => services.billing.approvePendingPurchase())
 
@@ -106,7 +106,7 @@ describe('purchase', () => {
 
   test('leaves the transaction unfinished when the entitlement cannot be stored', async () => {
     services.disk.fault = 'full'
-    await buyUnlock('ok')
+    await purchaseUnlock('ok')
 
     expect(await screen.findByText(/Your purchase is safe/)).toBeOnTheScreen()
     expect(services.billing.finishedPurchases).toEqual([])
@@ -130,7 +130,7 @@ describe('a late outcome', () => {
 
   beforeEach(async () => {
     services.billing.purchase = () => new Promise(resolve => (resolvePurchase = resolve))
-    await buyUnlock('ok')
+    await purchaseUnlock('ok')
   })
 
   test.each([
@@ -164,7 +164,7 @@ describe('a pending purchase', () => {
 
   /** Like an Ask to Buy request in the App Store. */
   async function startUnlistedPurchase() {
-    await buyUnlock('pending')
+    await purchaseUnlock('pending')
     await screen.findByText('Waiting for approval')
     services.billing.hasPendingPurchase = false
   }
@@ -210,7 +210,7 @@ describe('a pending purchase', () => {
   })
 
   test('lasts for as long as the store lists it', async () => {
-    await buyUnlock('pending')
+    await purchaseUnlock('pending')
     advanceClock(72)
 
     await reopenSheet()
@@ -221,7 +221,7 @@ describe('a pending purchase', () => {
   test('is shown on a full disk', async () => {
     services.disk.fault = 'full'
 
-    await buyUnlock('pending')
+    await purchaseUnlock('pending')
 
     expect(await screen.findByText('Waiting for approval')).toBeOnTheScreen()
   })

@@ -163,7 +163,7 @@ describe('with photos on days 2, 4 and 6, open at day 4', () => {
     )
   })
 
-  test('opens Line up with the current photo', async () => {
+  test('opens the alignment screen with the current photo', async () => {
     await pressControl('Line up')
 
     expect(await screen.findByRole('heading', { name: /^Line up/ })).toBeOnTheScreen()

@@ -11,7 +11,7 @@ beforeEach(() => {
 
 const readLogAfterRestart = () => createFileLogger(services.files, services.clock).readLog()
 
-async function overfillLog() {
+async function logPastSizeLimit() {
   const error = new Error('failed')
   logger.logError('oldestOperation', error)
   for (let index = 0; index < 6000; index++) logger.logError('repeatedOperation', error)
@@ -29,7 +29,7 @@ test('appends to the entries of the previous launch', async () => {
 })
 
 test('keeps its file within 200 KB', async () => {
-  await overfillLog()
+  await logPastSizeLimit()
   const { byteCount } = services.files.getInfo(`${services.files.documentDirectoryUri}errors.log`)
 
   expect(byteCount).toBeGreaterThan(190_000)
@@ -37,7 +37,7 @@ test('keeps its file within 200 KB', async () => {
 })
 
 test('drops whole entries, oldest first', async () => {
-  await overfillLog()
+  await logPastSizeLimit()
 
   expect(await readLogAfterRestart()).toMatch(/^2025\S+ repeatedOperation\n[^]*newestOperation/)
 })

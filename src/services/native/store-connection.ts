@@ -17,7 +17,7 @@ export function createStoreConnection(addListeners: () => void): StoreConnection
   let hasListeners = false
   let connection: Promise<void> | null = null
 
-  async function connect(): Promise<void> {
+  async function openConnection(): Promise<void> {
     if (!hasListeners) addListeners()
     hasListeners = true
     if (!(await initConnection())) throw new Error('initConnection resolved with false')
@@ -26,7 +26,7 @@ export function createStoreConnection(addListeners: () => void): StoreConnection
   return {
     async run(operationName, request) {
       try {
-        connection ??= connect()
+        connection ??= openConnection()
         await connection
         return await request()
       } catch (cause) {

@@ -219,10 +219,10 @@ test('empties the queue when it is turned off', async () => {
 })
 
 describe('a capture', () => {
-  const tiltedFrame = () => createKittenFrame({ rotationDegrees: 4 })
+  const createTiltedFrame = () => createKittenFrame({ rotationDegrees: 4 })
 
   test('is corrected in its record only', async () => {
-    await seedKittens([{}], tiltedFrame())
+    await seedKittens([{}], createTiltedFrame())
 
     startCaptureCorrection(context, photos[0])
 
@@ -240,7 +240,7 @@ describe('a capture', () => {
   })
 
   test('stays as framed when automatic alignment is off', async () => {
-    await seedKittens([{}], tiltedFrame())
+    await seedKittens([{}], createTiltedFrame())
     await setAutoAlignmentEnabled(context, false)
 
     startCaptureCorrection(context, photos[0])
@@ -249,7 +249,7 @@ describe('a capture', () => {
   })
 
   test('keeps what the owner saves during the detection', async () => {
-    await seedKittens([{}], tiltedFrame())
+    await seedKittens([{}], createTiltedFrame())
     interceptDetection(() => saveAlignment(context, photos[0], NO_ALIGNMENT))
 
     startCaptureCorrection(context, photos[0])

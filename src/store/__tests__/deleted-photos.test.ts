@@ -78,7 +78,7 @@ describe('a deleted photo', () => {
     expect(getStateRecords(context).books[0].coverPhotoId).toBe(photo.id)
   })
 
-  test('that was imported again is put back as one print', async () => {
+  test('that was imported again is undeleted as one print', async () => {
     const copy = await addCopy(library.cat.id)
 
     await undeletePhotos(context, [photo.id])

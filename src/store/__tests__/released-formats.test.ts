@@ -64,7 +64,7 @@ describe('the migration of format 1', () => {
     expectedRecords = getStateRecords(await restartStore(createPhone(values)))
   })
 
-  test('treats a line-up as the owner’s', () => {
+  test('treats an alignment as manual', () => {
     const alignedPhotos = expectedRecords.photos.filter(photo => photo.alignment !== null)
 
     expect(alignedPhotos).toMatchObject([{ alignmentStatus: 'manual' }])

@@ -4,16 +4,16 @@ import { strings } from '@/i18n/strings'
 import { deleteRoamLog, repeatRoamLog } from '@/store/log-actions'
 import { waitMilliseconds } from '@/utils/async'
 
-import type { FavoriteSpot } from './use-favorite-spots'
 import type { LogFilter } from './use-log-filter'
 import { DOUBLE_TAP_DELAY_MS } from './use-press-delay'
+import type { TitledSpot } from './use-ranked-spots'
 import { useUndoToast } from '../ui/use-undo-toast'
 
 /** Returns the handler that logs the current time at a spot, and offers to undo that. */
-export function useQuickLog(filter: LogFilter): (spot: FavoriteSpot) => void {
+export function useSpotLogging(filter: LogFilter): (spot: TitledSpot) => void {
   const context = useAppContext()
   const showUndoToast = useUndoToast()
-  const { run } = useAsyncAction(async ({ lastLog, title }: FavoriteSpot) => {
+  const { run } = useAsyncAction(async ({ lastLog, title }: TitledSpot) => {
     const log = await repeatRoamLog(context, lastLog)
     const restoreRange = filter.includeDay(log.loggedAt)
     context.services.haptics.play('success')

@@ -8,18 +8,18 @@ import { createSpotTitles } from '@/i18n/room-names'
 
 import type { LogFilter } from './use-log-filter'
 
-export interface FavoriteSpot extends RankedSpot {
+export interface TitledSpot extends RankedSpot {
   title: string
   /** True for furniture that the drawing no longer has. */
   isRemoved: boolean
 }
 
 /** Ranks the spots of the filtered logs. It does no work, and returns null, unless `isEnabled`. */
-export function useFavoriteSpots(
+export function useRankedSpots(
   room: Room,
   { logs, range }: LogFilter,
   isEnabled: boolean
-): FavoriteSpot[] | null {
+): TitledSpot[] | null {
   const index = useMemo(() => {
     if (!isEnabled) return null
     const { spots, visits } = createSpotIndex(indexRoomShapes(room), logs)
