@@ -53,11 +53,18 @@ async function exportBook() {
   return PDFDocument.load(services.sharing.sharedFiles[0].bytes)
 }
 
-test('acceptance 6: the free version previews 4 pages and exports 2', async () => {
+test('acceptance 6: the free version previews 4 pages, with a notice', async () => {
   await seedBook(services, NINE_DATES)
+
   await openStoredBook(services)
+
   expect(screen.getByText('Cover · 1 of 4')).toBeOnTheScreen()
   expect(screen.getByText(FREE_NOTICE)).toBeOnTheScreen()
+})
+
+test('acceptance 6: the free version exports 2 pages', async () => {
+  await seedBook(services, NINE_DATES)
+  await openStoredBook(services)
 
   expect((await exportBook()).getPageCount()).toBe(2)
 })
@@ -80,6 +87,15 @@ test('says after a free export that it omitted pages', async () => {
   await exportBook()
 
   expect(await screen.findByText('That PDF has the cover and page 1')).toBeOnTheScreen()
+})
+
+test('counts the pages during an export', async () => {
+  services.printer.mode = 'hang'
+  await startBook(services, ['2025-03-01'])
+
+  await pressControl('Export PDF')
+
+  expect(await screen.findByText(/^\d of 2 pages/)).toBeOnTheScreen()
 })
 
 test('shows no free notice for four photos', async () => {
@@ -206,17 +222,24 @@ test('starts with an even spread of more than 200 photos, and says so', async ()
   expect(screen.getByRole('button', { name: 'Photos, 200 of 201' })).toBeOnTheScreen()
 })
 
-test('exports a book without photos only after it gets some', async () => {
-  await seedBook(services, ['2025-03-01'], { photoIds: [], coverPhotoId: null })
-  await openBooksTab(services)
-  await pressControl('Tiny days, No photos')
-  expect(screen.getByRole('button', { name: 'Export PDF' })).toBeDisabled()
+describe('a book without photos', () => {
+  beforeEach(async () => {
+    await seedBook(services, ['2025-03-01'], { photoIds: [], coverPhotoId: null })
+    await openBooksTab(services)
+    await pressControl('Tiny days, No photos')
+  })
 
-  await pressControl('Choose photos')
-  await pressControl('All')
-  await pressControl('Done')
+  test('cannot be exported', () => {
+    expect(screen.getByRole('button', { name: 'Export PDF' })).toBeDisabled()
+  })
 
-  expect(await screen.findByRole('button', { name: 'Export PDF' })).toBeEnabled()
+  test('can be exported once it has some', async () => {
+    await pressControl('Choose photos')
+    await pressControl('All')
+    await pressControl('Done')
+
+    expect(await screen.findByRole('button', { name: 'Export PDF' })).toBeEnabled()
+  })
 })
 
 test('deletes a book but not its photos', async () => {

@@ -28,9 +28,14 @@ const queryOverlay = () => screen.queryByLabelText('Last photo overlay')
 const readPhotos = async () => (await readStoredRecords(services)).photos
 
 describe('overlay', () => {
-  test('acceptance 2: the previous photo is overlaid at 40%, and 0 on the slider hides it', async () => {
+  test('acceptance 2: the previous photo is overlaid at 40%', async () => {
     await openCamera(services)
+
     expect(queryOverlay()).toHaveStyle({ opacity: 0.4 })
+  })
+
+  test('acceptance 2: is hidden by 0 on the slider', async () => {
+    await openCamera(services)
 
     await adjustSlider('Overlay strength', 'decrement', 4)
 
@@ -100,18 +105,25 @@ describe('overlay', () => {
     expect(queryOverlay()).toBeNull()
   })
 
-  test('is mirrored only over the mirrored front preview', async () => {
-    await openCamera(services, [])
-    await pressControl('Switch camera')
-    await pressControl('Take photo')
-    await pressControl('Camera')
-    expect(queryOverlay()).toHaveStyle({ transform: [{ scaleX: 1 }] })
+  describe('of a photo from the front camera', () => {
+    beforeEach(async () => {
+      await openCamera(services, [])
+      await pressControl('Switch camera')
+      await pressControl('Take photo')
+      await pressControl('Camera')
+    })
 
-    await pressControl('Switch camera')
-    await screen.findByTestId('camera-preview')
+    test('is not mirrored over the back preview', () => {
+      expect(queryOverlay()).toHaveStyle({ transform: [{ scaleX: 1 }] })
+    })
 
-    expect(services.camera.activeFacing).toBe('front')
-    expect(queryOverlay()).toHaveStyle({ transform: [{ scaleX: -1 }] })
+    test('is mirrored over the mirrored front preview', async () => {
+      await pressControl('Switch camera')
+      await screen.findByTestId('camera-preview')
+
+      expect(services.camera.activeFacing).toBe('front')
+      expect(queryOverlay()).toHaveStyle({ transform: [{ scaleX: -1 }] })
+    })
   })
 })
 
@@ -187,17 +199,25 @@ describe('capture', () => {
     expect(services.haptics.playedEffects).toEqual(['impact'])
   })
 
-  test('stays open, and saves the photo, when Close is pressed during a capture', async () => {
+  describe('when Close is pressed during a capture', () => {
     let deliverFrame
-    services.camera.createFrame = () => new Promise(resolve => (deliverFrame = resolve))
-    await openCamera(services, [])
-    await pressControl('Take photo')
-    await pressControl('Close')
-    expect(screen.getByTestId('camera-preview')).toBeOnTheScreen()
 
-    deliverFrame(createSolidFrame(0))
+    beforeEach(async () => {
+      services.camera.createFrame = () => new Promise(resolve => (deliverFrame = resolve))
+      await openCamera(services, [])
+      await pressControl('Take photo')
+      await pressControl('Close')
+    })
 
-    expect(await screen.findByRole('button', { name: /^Day 10/ })).toBeOnTheScreen()
+    test('stays open', () => {
+      expect(screen.getByTestId('camera-preview')).toBeOnTheScreen()
+    })
+
+    test('saves the photo', async () => {
+      deliverFrame(createSolidFrame(0))
+
+      expect(await screen.findByRole('button', { name: /^Day 10/ })).toBeOnTheScreen()
+    })
   })
 
   test('offers Rotate for a frame that is wider than high', async () => {

@@ -34,6 +34,11 @@ async function shareGif() {
   return sharedFiles.at(-1)
 }
 
+function listGifFiles() {
+  const { files } = services
+  return files.listFiles(files.cacheDirectoryUri).filter(path => path.endsWith('.gif'))
+}
+
 /** The seeded photos are solid colors, so only a watermark gives their corner any contrast. */
 function hasMarkedCorner({ bytes }) {
   const frame = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes))
@@ -83,4 +88,30 @@ test('reports a full disk', async () => {
   await pressControl('Make GIF')
 
   expect(await screen.findByText('Not enough storage')).toBeOnTheScreen()
+})
+
+describe('while the GIF is made', () => {
+  let resumeReads
+
+  beforeEach(async () => {
+    await openGifSheet()
+    const readBytes = services.files.readBytes.bind(services.files)
+    const resumed = new Promise(resolve => (resumeReads = resolve))
+    services.files.readBytes = uri => resumed.then(() => readBytes(uri))
+    await pressControl('Make GIF')
+  })
+
+  test('counts its frames', async () => {
+    expect(await screen.findByText('0 of 3 frames')).toBeOnTheScreen()
+  })
+
+  test('Cancel returns to the video screen without a file', async () => {
+    await screen.findByText(/of 3 frames/)
+
+    await pressControl('Cancel')
+    resumeReads()
+
+    expect(await screen.findByRole('button', { name: 'GIF', disabled: false })).toBeOnTheScreen()
+    await waitFor(() => expect(listGifFiles()).toEqual([]))
+  })
 })

@@ -97,19 +97,28 @@ function createOrientedPng(orientation, cornersByColor) {
   return insertPngChunk(png, 'eXIf', Buffer.from(tiffData, 'latin1'))
 }
 
-test('after termination at 40 of 100 photos, a retry adds no duplicates', async () => {
-  const jpegs = createJpegs(100)
-  await runImport(await pickSources(jpegs), {
-    onProgress: ({ completedCount }) => completedCount === 40 && services.disk.stopAtWrite(1),
+describe('after termination at 40 of 100 photos', () => {
+  let jpegs
+
+  beforeEach(async () => {
+    jpegs = createJpegs(100)
+    await runImport(await pickSources(jpegs), {
+      onProgress: ({ completedCount }) => completedCount === 40 && services.disk.stopAtWrite(1),
+    })
+    context = await restartStore(services)
   })
-  context = await restartStore(services)
-  expect(getStateRecords(context).photos).toHaveLength(40)
 
-  await runImport(await pickSources(jpegs))
+  test('those 40 are stored', () => {
+    expect(getStateRecords(context).photos).toHaveLength(40)
+  })
 
-  const sourceHashes = getStateRecords(context).photos.map(photo => photo.sourceHash)
-  expect(sourceHashes).toHaveLength(100)
-  expect(new Set(sourceHashes).size).toBe(100)
+  test('a retry adds no duplicates', async () => {
+    await runImport(await pickSources(jpegs))
+
+    const sourceHashes = getStateRecords(context).photos.map(photo => photo.sourceHash)
+    expect(sourceHashes).toHaveLength(100)
+    expect(new Set(sourceHashes).size).toBe(100)
+  })
 })
 
 describe.each([

@@ -65,15 +65,16 @@ describe('settling', () => {
     expect(queryTouchBlocker()).toBeOnTheScreen()
   })
 
-  test('focuses a text field only once it has settled', async () => {
+  test.each([
+    [230, 0],
+    [400, 1],
+  ])('after %i ms, has focused a text field %i times', async (elapsedMs, expectedCount) => {
     renderSheet(<TextField label="Name" value="" maxLength={9} autoFocus />)
     const { focus } = screen.UNSAFE_getByType(TextInput).instance
-    await advanceTime(230)
-    expect(focus).not.toHaveBeenCalled()
 
-    await advanceTime(170)
+    await advanceTime(elapsedMs)
 
-    expect(focus).toHaveBeenCalledTimes(1)
+    expect(focus).toHaveBeenCalledTimes(expectedCount)
   })
 })
 
@@ -101,9 +102,14 @@ describe('pan gesture', () => {
     expect(isSheetPanBlocked()).toBe(true)
   })
 
+  test('does not move the sheet while the calendar is open', () => {
+    openCalendar()
+
+    expect(screen.UNSAFE_getByType(ActionSheet).props.gestureEnabled).toBe(false)
+  })
+
   test('moves the sheet again after the calendar closes', () => {
     openCalendar()
-    expect(screen.UNSAFE_getByType(ActionSheet).props.gestureEnabled).toBe(false)
 
     fireEvent.press(screen.getByRole('button', { name: 'Done' }))
 

@@ -73,16 +73,28 @@ it('reports the bytes copied so far', async () => {
   expect(onProgress).toHaveBeenCalledWith({ completedCount: 2, totalCount: 4 })
 })
 
-it('rejects on Cancel before the copy ends, and then deletes it', async () => {
-  const finishCopy = stallCopy()
-  const controller = new AbortController()
-  const options = { signal: controller.signal, onProgress: () => controller.abort() }
-  await expect(saveDocument(CONTENT_URI, options)).rejects.toThrow(CancellationError)
+describe('on Cancel during the copy', () => {
+  function saveAndCancel() {
+    const controller = new AbortController()
+    const options = { signal: controller.signal, onProgress: () => controller.abort() }
+    return saveDocument(CONTENT_URI, options)
+  }
 
-  finishCopy()
-  await yieldToEventLoop()
+  it('rejects before the copy ends', async () => {
+    stallCopy()
 
-  expect(disk.files.has(COPY_URI)).toBe(false)
+    await expect(saveAndCancel()).rejects.toThrow(CancellationError)
+  })
+
+  it('deletes the copy once it ends', async () => {
+    const finishCopy = stallCopy()
+    await Promise.allSettled([saveAndCancel()])
+
+    finishCopy()
+    await yieldToEventLoop()
+
+    expect(disk.files.has(COPY_URI)).toBe(false)
+  })
 })
 
 it('refuses a document that is larger than the free space', async () => {

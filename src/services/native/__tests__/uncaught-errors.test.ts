@@ -22,11 +22,15 @@ it('logs an unhandled rejection', () => {
   expect(logger.entries).toEqual([{ operationName: 'unhandledRejection', error }])
 })
 
-it('logs a fatal error before the default handler ends the app', async () => {
+it('logs a fatal error before the default handler ends the app', () => {
   ErrorUtils.reportFatalError(error)
+
   expect(logger.entries).toEqual([{ operationName: 'uncaughtException', error }])
   expect(defaultHandler).not.toHaveBeenCalled()
+})
 
+it('passes a fatal error on to the default handler', async () => {
+  ErrorUtils.reportFatalError(error)
   await yieldToEventLoop()
 
   expect(defaultHandler).toHaveBeenCalledWith(error, true)
