@@ -37,9 +37,35 @@ function checkMemberAccess(checker, access) {
   return [`native Skia lacks a method: name=${typeName}.${member.name} location=${location}`]
 }
 
-/** Returns one message per use of a method that Skia's types declare and its C++ does not export. */
+function canBeUndefined(type) {
+  const types = type.isUnion() ? type.types : [type]
+  return types.some(({ flags }) => flags & ts.TypeFlags.Undefined)
+}
+
+/** The C++ counts arguments and tests that a key exists, and then throws on an undefined value. */
+function checkUndefinedArguments(checker, call) {
+  if (!ts.isPropertyAccessExpression(call.expression)) return []
+  if (!isSkiaSymbol(checker.getSymbolAtLocation(call.expression.name))) return []
+  return call.arguments
+    .flatMap(argument =>
+      ts.isObjectLiteralExpression(argument)
+        ? argument.properties.filter(property => !ts.isSpreadAssignment(property))
+        : [argument]
+    )
+    .filter(node => canBeUndefined(checker.getTypeAtLocation(node)))
+    .map(
+      node =>
+        `native Skia can receive undefined: name=${(node.name ?? node).getText()} ` +
+        `location=${formatLocation(node)}`
+    )
+}
+
+/** Returns one message per call that Skia's types and CanvasKit accept, and its C++ does not. */
 export function checkSkiaCalls({ checker, files }) {
-  return files
-    .flatMap(file => findNodes(file, ts.isPropertyAccessExpression))
-    .flatMap(access => checkMemberAccess(checker, access))
+  return files.flatMap(file => [
+    ...findNodes(file, ts.isPropertyAccessExpression).flatMap(access =>
+      checkMemberAccess(checker, access)
+    ),
+    ...findNodes(file, ts.isCallExpression).flatMap(call => checkUndefinedArguments(checker, call)),
+  ])
 }

@@ -10,6 +10,7 @@ const sources = loadSources(
 )
 const removeLocation = message => message.replace(/ location=.*/, '')
 const workletMessages = checkWorklets(sources).map(removeLocation)
+const skiaMessages = checkSkiaCalls(sources).map(removeLocation)
 
 const PLANTED_WORKLET_FAULTS = {
   'an imported function': 'calls a function that is not a worklet: name=importedFunction',
@@ -31,8 +32,21 @@ test('the worklet check accepts worklets, scheduled calls and runOnJS(true) hand
 })
 
 test('the Skia check fails on the methods that C++ lacks, and on no others', () => {
-  assert.deepEqual(checkSkiaCalls(sources).map(removeLocation), [
-    'native Skia lacks a method: name=SkParagraphBuilder.dispose',
-    'native Skia lacks a method: name=SkFont.setEmbeddedBitmaps',
-  ])
+  assert.deepEqual(
+    skiaMessages.filter(message => message.includes('lacks')),
+    [
+      'native Skia lacks a method: name=SkParagraphBuilder.dispose',
+      'native Skia lacks a method: name=SkFont.setEmbeddedBitmaps',
+    ]
+  )
+})
+
+test('the Skia check fails on the arguments that can be undefined, and on no others', () => {
+  assert.deepEqual(
+    skiaMessages.filter(message => message.includes('undefined')),
+    [
+      'native Skia can receive undefined: name=paint',
+      'native Skia can receive undefined: name=maxLines',
+    ]
+  )
 })
