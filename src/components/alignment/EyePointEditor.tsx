@@ -89,6 +89,8 @@ export function EyePointEditor({ photo, label, draft }: EyePointEditorProps): JS
           aria-label={label}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={event => performAction(event.nativeEvent.actionName)}
+          // VoiceOver's double tap sends this event instead of the `activate` action.
+          onAccessibilityTap={placeMissingPoints}
           style={StyleSheet.absoluteFill}
         >
           <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>

@@ -1,4 +1,4 @@
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler'
+import { Gesture, State, type ComposedGesture } from 'react-native-gesture-handler'
 import { useSharedValue, withDelay, withTiming, type SharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
@@ -27,7 +27,7 @@ const MAX_TAP_DURATION_MS = 350
 
 interface ActiveTouch {
   drag: EyeDrag
-  /** Restored when the touch turns out to be the first finger of a pinch. */
+  /** Restored when the touch is cancelled, or is the first finger of a pinch. */
   previousPoints: readonly Point[]
   startPosition: Point
   startTimeMs: number
@@ -116,7 +116,9 @@ export function useEyePointGesture(
       if (distance > MAX_TAP_DISTANCE) activeTouch.set({ ...touch, hasMoved: true })
       showPoints(applyEyeDrag(applyZoom(viewport, zoom.get()), touch.drag, { x, y }), touch.drag)
     })
-    .onFinalize(() => {
+    .onFinalize(({ state }) => {
+      // Android's back swipe starts as a touch, which the system then cancels.
+      if (state === State.CANCELLED) cancelDrag()
       const touch = activeTouch.get()
       if (touch === null) return
       const { drag, startPosition } = touch

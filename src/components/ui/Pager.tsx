@@ -76,6 +76,8 @@ function getAccessibilityProps(props: PagerProps): ViewProps {
     'aria-valuetext': valueText,
     accessibilityActions: actionNames.map(name => ({ name })),
     onAccessibilityAction: performAction,
+    // VoiceOver's double tap sends this event instead of the `activate` action.
+    onAccessibilityTap: onActivate,
   }
 }
 

@@ -37,6 +37,8 @@ export function Slider(props: SliderProps): JSX.Element {
   const { size, onLayout } = useLayoutSize()
   // The end of the range that does not move during a drag, which lets the thumbs cross.
   const anchorRef = useRef<number | undefined>(undefined)
+  // iOS finalizes a tap from the recognizer's reset, when the event has no touch to locate.
+  const draggedRangeRef = useRef<[number, number]>([0, 0])
   const [lowerThumb, upperThumb] = thumbs
 
   const getFraction = (value: number): number => (maxValue === 0 ? 1 : value / maxValue)
@@ -49,7 +51,8 @@ export function Slider(props: SliderProps): JSX.Element {
   }
 
   function updateDrag({ x }: { x: number }): void {
-    onChange(...getRange(getExactValue(x), anchorRef.current))
+    draggedRangeRef.current = getRange(getExactValue(x), anchorRef.current)
+    onChange(...draggedRangeRef.current)
   }
 
   function beginDrag({ x }: { x: number }): void {
@@ -58,8 +61,8 @@ export function Slider(props: SliderProps): JSX.Element {
     updateDrag({ x })
   }
 
-  function endDrag({ x }: { x: number }): void {
-    onChangeEnd?.(...getRange(getExactValue(x), anchorRef.current))
+  function endDrag(): void {
+    onChangeEnd?.(...draggedRangeRef.current)
   }
 
   function stepThumb(index: number, value: number, actionName: string): void {

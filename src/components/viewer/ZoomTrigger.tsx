@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets'
 import { clampValue } from '@/domain/geometry'
 import { motion } from '@/theme/tokens'
 
-import { MAX_TAP_DISTANCE } from './use-zoom-gesture'
+import { MAX_DOUBLE_TAP_DELAY_MS, MAX_DOUBLE_TAP_DISTANCE } from './use-zoom-gesture'
 
 /** A smaller pinch springs back. */
 const MIN_OPENING_SCALE = 1.15
@@ -38,7 +38,8 @@ export function ZoomTrigger({ isEnabled, onZoom, children }: ZoomTriggerProps): 
     .withTestId('print-double-tap')
     .enabled(isEnabled)
     .numberOfTaps(2)
-    .maxDistance(MAX_TAP_DISTANCE)
+    .maxDistance(MAX_DOUBLE_TAP_DISTANCE)
+    .maxDelay(MAX_DOUBLE_TAP_DELAY_MS)
     .onStart(() => scheduleOnRN(onZoom, 1))
 
   // The detector's own view does not scale, or it would change the pinch that it measures.

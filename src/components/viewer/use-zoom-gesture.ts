@@ -9,8 +9,10 @@ import { strings } from '@/i18n/strings'
 import { motion } from '@/theme/tokens'
 
 const DOUBLE_TAP_SCALE = 3
-/** A finger that moves farther than this, in points, is dragging. */
-export const MAX_TAP_DISTANCE = 10
+/** In points, from the first tap to the second. A drag is excluded by the competing pan gesture. */
+export const MAX_DOUBLE_TAP_DISTANCE = 40
+/** Android's double tap timeout. The library's native default is 200 ms. */
+export const MAX_DOUBLE_TAP_DELAY_MS = 300
 /** One screen reader action scales by this factor, or moves by this fraction of the view. */
 const ACTION_SCALE_FACTOR = 1.5
 const ACTION_PAN_FRACTION = 0.2
@@ -69,7 +71,8 @@ export function useZoomGesture(options: ZoomGestureOptions): ZoomGesture {
   const doubleTap = Gesture.Tap()
     .withTestId('zoom-double-tap')
     .numberOfTaps(2)
-    .maxDistance(MAX_TAP_DISTANCE)
+    .maxDistance(MAX_DOUBLE_TAP_DISTANCE)
+    .maxDelay(MAX_DOUBLE_TAP_DELAY_MS)
     .onStart(({ x, y }) => {
       const focus = { x: x - viewLeft, y: y - viewTop }
       const nextZoom =

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { State } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
 import { createFakeServices } from '../../../dev/services.fake'
@@ -88,6 +89,29 @@ test('places no point with the first finger of a pinch', async () => {
 
   await tapEyes()
   expect((await saveEyePoints()).map(({ y }) => y)).toEqual([0.5, 0.5])
+})
+
+test('restores the points when the system cancels the touch', async () => {
+  await tapEyes()
+
+  act(() =>
+    fireGestureHandler(getByGestureTestId('eye-point-editor'), [
+      { state: State.BEGAN, x: 310, y: 200 },
+      { state: State.ACTIVE, x: 310, y: 220 },
+      { state: State.ACTIVE, x: 310, y: 240 },
+      { state: State.CANCELLED, x: 310, y: 240 },
+    ])
+  )
+  await flushAsyncWork(20)
+
+  expect((await saveEyePoints()).map(({ y }) => y)).toEqual([0.5, 0.5])
+})
+
+test("places both points on VoiceOver's double tap", async () => {
+  fireEvent(await screen.findByRole('img', { name: PHOTO_LABEL }), 'accessibilityTap')
+  await flushAsyncWork(20)
+
+  expect(await saveEyePoints()).toHaveLength(2)
 })
 
 test('lets a screen reader place and move the points', async () => {

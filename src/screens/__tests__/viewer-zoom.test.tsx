@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
 import { getPhotoUri } from '@/storage/photo-files'
 
@@ -64,6 +65,22 @@ describe('zoom', () => {
 
     expect(await findWholePhoto()).toBeOnTheScreen()
   })
+
+  test("VoiceOver's double tap opens it", async () => {
+    fireEvent(screen.getByRole('adjustable', { name: /^Day 5,/ }), 'accessibilityTap')
+
+    expect(await findWholePhoto()).toBeOnTheScreen()
+  })
+
+  test.each(['print-double-tap', 'zoom-double-tap'])(
+    '%s accepts a second tap 40 points away and 300 ms later',
+    async testId => {
+      await performGesture('print-double-tap')
+      await findWholePhoto()
+
+      expect(getByGestureTestId(testId).config).toMatchObject({ maxDist: 40, maxDelayMs: 300 })
+    }
+  )
 
   test('a double tap on the whole photo enlarges it', async () => {
     await performGesture('print-double-tap')
