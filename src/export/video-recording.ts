@@ -24,7 +24,7 @@ export interface Recording {
   byteCount: number
 }
 
-/** Android's muxer does not catch a failed write, so a full disk there can end the app. */
+/** Refuses beforehand, because a recorder reports a full disk late and without its cause. */
 export function requireRecordingSpace(files: FileStorage): void {
   const freeByteCount = files.getFreeByteCount()
   if (freeByteCount < REQUIRED_FREE_BYTE_COUNT) {
