@@ -10,7 +10,7 @@ export class InvalidVideoError extends Error {
   override name = 'InvalidVideoError'
 }
 
-/** The app went to the background, where its window cannot be captured. */
+/** The recorded view left the screen, for the background or under another route. */
 export class RecordingInterruptedError extends Error {
   override name = 'RecordingInterruptedError'
 }

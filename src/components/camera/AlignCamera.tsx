@@ -1,3 +1,4 @@
+import { useIsFocused, useNavigationState } from '@react-navigation/native'
 import { useState, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -36,7 +37,12 @@ export function AlignCamera({ catId, retakenPhotoId }: AlignCameraProps): JSX.El
   const [opacity, setOpacity] = useState(useAppState(state => state.settings.overlayOpacity))
   const [isOverlayHidden, setIsOverlayHidden] = useState(false)
   const [isTorchRequested, setIsTorchRequested] = useState(false)
-  const session = useCameraSession()
+  const isFocused = useIsFocused()
+  // A pressed reminder can open one cat's camera above another's.
+  const coversOtherCamera = useNavigationState(
+    ({ routes }) => routes.filter(route => route.name === 'Camera').length > 1
+  )
+  const session = useCameraSession({ isFocused, coversOtherCamera })
   const zoom = useCameraZoom(session.facing, overlayPhoto?.cameraZoom ?? 0)
   const stage = useLayoutSize()
   const controls = useLayoutSize()

@@ -23,10 +23,21 @@ interface CameraSession extends SessionState {
   onError: (error: Error) => void
 }
 
+interface CameraRoute {
+  /** A covered preview stops, because Android never binds its camera again after another one. */
+  isFocused: boolean
+  /** That route's preview is being destroyed, so this one waits as after a restart. */
+  coversOtherCamera: boolean
+}
+
 /** Tracks the life cycle of the preview, which reports readiness once for each mount. */
-export function useCameraSession(): CameraSession {
+export function useCameraSession({ isFocused, coversOtherCamera }: CameraRoute): CameraSession {
   const { logger } = useServices()
-  const [state, setState] = useState<SessionState>({ facing: 'back', status: 'starting' })
+  const [state, setState] = useState<SessionState>({
+    facing: 'back',
+    status: coversOtherCamera ? 'stopping' : 'starting',
+  })
+  if (!isFocused && state.status !== 'stopping') setState({ ...state, status: 'stopping' })
 
   function onError(error: Error): void {
     logger.logError('startCamera', error)
@@ -38,10 +49,10 @@ export function useCameraSession(): CameraSession {
   )
 
   useEffect(() => {
-    if (state.status !== 'stopping') return undefined
+    if (state.status !== 'stopping' || !isFocused) return undefined
     const timer = setTimeout(() => setState({ ...state, status: 'starting' }), REMOUNT_DELAY_MS)
     return () => clearTimeout(timer)
-  }, [state])
+  }, [state, isFocused])
 
   useEffect(() => {
     if (state.status !== 'starting') return undefined

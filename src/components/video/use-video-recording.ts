@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useRef, useState, type Ref } from 'react'
 
 import { RecordingInterruptedError } from '@/domain/video-errors'
@@ -21,12 +22,13 @@ interface VideoRecording {
   progress: VideoProgress
 }
 
-/** Records `content` from the mount on. Unmounting cancels it, and so does the background. */
+/** Records `content` from the mount on. Unmounting, the background and a blur cancel it. */
 export function useVideoRecording(
   content: VideoContent,
   { onFinish, onError }: RecordingCallbacks
 ): VideoRecording {
   const services = useServices()
+  const navigation = useNavigation()
   const sources = useVideoSources()
   const { suspendToasts } = useOverlays()
   const recorderRef = useRef<RecorderHandle>(null)
@@ -50,21 +52,26 @@ export function useVideoRecording(
     if (!recorder) throw new Error('recorder view not mounted: recorderRef.current=null')
     const controller = new AbortController()
     const { signal } = controller
-    const unsubscribe = services.device.subscribeToForeground(isForeground => {
-      if (isForeground) return
+    const interruptRecording = (reason: 'background' | 'blur'): void => {
       controller.abort()
-      reportError(new RecordingInterruptedError('recording interrupted: isForeground=false'))
+      reportError(new RecordingInterruptedError(`recording interrupted: reason=${reason}`))
+    }
+    const unsubscribeFromForeground = services.device.subscribeToForeground(isForeground => {
+      if (!isForeground) interruptRecording('background')
     })
+    // A pressed reminder opens a route above this one, and iOS would record blank frames.
+    const unsubscribeFromBlur = navigation.addListener('blur', () => interruptRecording('blur'))
     createVideoFile({ services, sources, recorder }, content, { signal, onProgress: setProgress })
       .then(file => (signal.aborted ? discardFile(services, file.uri) : reportFile(file)))
       .catch((error: unknown) => {
         if (!signal.aborted) reportError(error)
       })
     return () => {
-      unsubscribe()
+      unsubscribeFromForeground()
+      unsubscribeFromBlur()
       controller.abort()
     }
-  }, [services, sources, content])
+  }, [services, navigation, sources, content])
 
   return { recorderRef, progress }
 }

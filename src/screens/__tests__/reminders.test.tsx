@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 
 import { createReminder } from '@/domain/reminders'
 
@@ -124,6 +124,19 @@ describe('a pressed notification', () => {
     await pressControl('Back')
 
     expect(await screen.findByRole('heading', { name: 'Your cats' })).toBeOnTheScreen()
+  })
+
+  test('leaves a working camera under another cat’s', async () => {
+    const { cat } = await seedCat(services)
+    const other = await seedCat(services, { name: 'Yuzu' })
+    await renderApp(services)
+    await pressNotification(cat.id)
+    await pressNotification(other.cat.id)
+
+    await pressControl('Close')
+    await pressControl('Back')
+
+    await waitFor(() => expect(services.camera.activeFacing).toBe('back'))
   })
 
   test('of a deleted cat opens the cat list', async () => {

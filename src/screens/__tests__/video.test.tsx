@@ -229,6 +229,16 @@ describe('with four photos', () => {
     await waitFor(() => expect(listVideoFiles(services)).toEqual([]))
   })
 
+  test('stops when a pressed reminder covers the recording', async () => {
+    await startHeldRecording()
+    await act(async () => services.notifications.press(cat.id))
+
+    await pressControl('Close')
+    await pressControl('Back')
+
+    expect(await screen.findByText('The video was interrupted')).toBeOnTheScreen()
+  })
+
   test.each([
     ['Not enough storage', () => (services.disk.freeByteCount = 0)],
     ['This phone couldn’t record it', () => (services.videoRecorder.maxWidth = 480)],

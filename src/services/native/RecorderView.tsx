@@ -4,7 +4,7 @@ import { RecordingView, useViewRecorder } from 'react-native-view-recorder'
 import { runOnUIAsync } from 'react-native-worklets'
 
 import { FrameSizeRejectedError } from '@/domain/video-errors'
-import { waitMilliseconds } from '@/utils/async'
+import { throwIfCancelled, waitMilliseconds } from '@/utils/async'
 
 import { getErrorCode } from '../error-code'
 import type { DrawFrame, RecorderViewProps, RecordingRequest } from '../video-recorder'
@@ -19,7 +19,10 @@ interface ShownFrame {
   onCommit: () => void
 }
 
-/** Skia signals no presentation. It draws on the UI thread, and the window then needs two frames. */
+/**
+ * Skia signals no presentation. It draws on the UI thread, whose tasks run in order, so the draw
+ * precedes this worklet however busy that thread is. The window then needs two frames.
+ */
 async function waitForPresentation(): Promise<void> {
   await runOnUIAsync(() => {
     'worklet'
@@ -57,7 +60,7 @@ export const RecorderView = memo(function RecorderView(props: RecorderViewProps)
 
   async function recordVideo(request: RecordingRequest): Promise<void> {
     const { frameSize, signal } = request
-    // An unmounted view commits nothing, and the library checks `signal` only between frames.
+    // An unmounted view commits nothing, and Android runs no animation frame in the background.
     const cancellation = new Promise(resolve => signal.addEventListener('abort', resolve))
     await waitMilliseconds(SURFACE_CREATION_MS)
     try {
@@ -71,8 +74,9 @@ export const RecorderView = memo(function RecorderView(props: RecorderViewProps)
         signal,
         async onFrame({ frameIndex }) {
           const drawFrame = await request.loadFrame(frameIndex)
-          await Promise.race([showFrame(drawFrame), cancellation])
-          await waitForPresentation()
+          await Promise.race([showFrame(drawFrame).then(waitForPresentation), cancellation])
+          // The library checks `signal` only between frames, and would capture this one.
+          throwIfCancelled(signal)
         },
       })
     } catch (cause) {

@@ -9,10 +9,16 @@ jest.useFakeTimers()
 
 const advanceTime = durationMs => act(() => jest.advanceTimersByTime(durationMs))
 
-function renderSession() {
+const ONLY_CAMERA = { isFocused: true, coversOtherCamera: false }
+
+function renderSessionHook(initialProps) {
   const context = { services: createFakeServices() }
   const wrapper = ({ children }) => <AppReactContext value={context}>{children}</AppReactContext>
-  return renderHook(useCameraSession, { wrapper }).result
+  return renderHook(useCameraSession, { wrapper, initialProps })
+}
+
+function renderSession(route = ONLY_CAMERA) {
+  return renderSessionHook(route).result
 }
 
 test('mounts no preview for several frames after a restart', () => {
@@ -47,4 +53,27 @@ test('stays ready past the timeout', () => {
   advanceTime(10_000)
 
   expect(session.current.status).toBe('ready')
+})
+
+test('mounts no preview for several frames above another camera', () => {
+  const session = renderSession({ ...ONLY_CAMERA, coversOtherCamera: true })
+  advanceTime(100)
+
+  expect(session.current.status).toBe('stopping')
+})
+
+test('mounts no preview while its route is covered', () => {
+  const { result, rerender } = renderSessionHook(ONLY_CAMERA)
+  rerender({ ...ONLY_CAMERA, isFocused: false })
+  advanceTime(20_000)
+
+  expect(result.current.status).toBe('stopping')
+})
+
+test('starts again when its route is uncovered', () => {
+  const { result, rerender } = renderSessionHook({ ...ONLY_CAMERA, isFocused: false })
+  rerender(ONLY_CAMERA)
+  advanceTime(120)
+
+  expect(result.current.status).toBe('starting')
 })

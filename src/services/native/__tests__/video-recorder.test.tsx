@@ -3,6 +3,7 @@ import { render, screen } from '@testing-library/react-native'
 import { createRef } from 'react'
 import { NativeModules, Platform, TurboModuleRegistry } from 'react-native'
 
+import { CancellationError } from '@/domain/errors'
 import { FrameSizeRejectedError } from '@/domain/video-errors'
 
 const nativeModule = {
@@ -117,6 +118,7 @@ test.each([
   ['startSession', 'writer_error'],
   ['captureFrame', 'PIXEL_COPY_FAILED'],
   ['captureFrame', 'NO_ACTIVITY'],
+  ['captureFrame', 'ENCODER_FAILED'],
   ['captureFrame', 'append_error'],
   ['finishSession', 'FINISH_SESSION_ERROR'],
   ['finishSession', 'finish_error'],
@@ -136,5 +138,29 @@ test('ends the session when the view unmounts before a frame is committed', asyn
   }
 
   await expect(recordVideo({ loadFrame, signal: controller.signal })).rejects.toThrow('aborted')
+  expect(nativeModule.cancelSession).toHaveBeenCalledTimes(1)
+})
+
+test('captures no frame after the signal is aborted', async () => {
+  const controller = new AbortController()
+  async function loadFrame() {
+    controller.abort()
+    return () => undefined
+  }
+
+  await expect(recordVideo({ loadFrame, signal: controller.signal })).rejects.toThrow()
+  expect(nativeModule.captureFrame).not.toHaveBeenCalled()
+})
+
+test('ends the session while the background suspends animation frames', async () => {
+  const controller = new AbortController()
+  async function loadFrame() {
+    jest.spyOn(globalThis, 'requestAnimationFrame').mockImplementation(() => controller.abort())
+    return () => undefined
+  }
+
+  await expect(recordVideo({ loadFrame, signal: controller.signal })).rejects.toThrow(
+    CancellationError
+  )
   expect(nativeModule.cancelSession).toHaveBeenCalledTimes(1)
 })
