@@ -5,6 +5,7 @@ import { getCatPhotos, getCats, type Library } from './library'
 import {
   DEFAULT_SETTINGS,
   preferencesSchema,
+  type Photo,
   type Preferences,
   type RestoreProgress,
   type Settings,
@@ -35,9 +36,22 @@ export function listMissingPartNumbers(progress: RestoreProgress): number[] {
   )
 }
 
+/** One of several parts lists only its own photos, so there it is only the cats that are compared. */
+function listUncoveredPhotos(library: Library, manifest: BackupManifest): Photo[] {
+  const contentHashes = new Set(manifest.files.map(file => file.contentHash))
+  return getCats(library).flatMap(cat => {
+    const photos = getCatPhotos(library, cat.id)
+    const hasCat = manifest.cats.some(({ id }) => id === cat.id || cat.mergedCatIds.includes(id))
+    if (!hasCat) return photos
+    return manifest.partCount > 1
+      ? []
+      : photos.filter(photo => !contentHashes.has(photo.contentHash))
+  })
+}
+
 /**
  * Returns `lastBackupAt` once a whole backup is restored: the backup's time, unless the phone has
- * a later one, or has earlier photos of a cat that the backup lacks.
+ * a later one, or has an earlier photo that the backup lacks.
  */
 export function getRestoredBackupTime(
   library: Library,
@@ -48,9 +62,9 @@ export function getRestoredBackupTime(
   const isBefore = (first: string, second: string): boolean =>
     Date.parse(first) < Date.parse(second)
   const backupAt = isBefore(now, manifest.createdAt) ? now : manifest.createdAt
-  const hasUncoveredPhoto = getCats(library)
-    .filter(cat => !manifest.cats.some(({ id }) => id === cat.id || cat.mergedCatIds.includes(id)))
-    .some(cat => getCatPhotos(library, cat.id).some(photo => isBefore(photo.createdAt, backupAt)))
+  const hasUncoveredPhoto = listUncoveredPhotos(library, manifest).some(photo =>
+    isBefore(photo.createdAt, backupAt)
+  )
   const isLatest = lastBackupAt === null || isBefore(lastBackupAt, backupAt)
   return isLatest && !hasUncoveredPhoto ? backupAt : lastBackupAt
 }

@@ -15,7 +15,7 @@ import { useProgressTask } from '../ui/use-progress-task'
 
 const TASK_APPEARANCE = { icon: 'archive-arrow-up-outline', unit: 'photo' } as const
 
-/** Writes and saves each part in turn, and records the backup once all of them are saved. */
+/** Writes and saves each part in turn, and records a complete backup once all are saved. */
 export function useBackup(): AsyncAction<[]> {
   const context = useAppContext()
   const { showToast } = useOverlays()
@@ -46,10 +46,6 @@ export function useBackup(): AsyncAction<[]> {
       const isSaved = await saveArchive({ uri, manifest, ...omissions })
       if (!isSaved) return { ...backupStrings.unfinished, tone: 'info' }
     }
-    // The archives are saved, so a failure to store the date must not read as a failed backup.
-    await updateSettings(context, { lastBackupAt: createdAt }).catch(
-      createErrorLogger(context.services.logger, 'storeLastBackupAt')
-    )
     const { skippedNames, unreadableRecordCount } = omissions
     if (skippedNames.length + unreadableRecordCount > 0) {
       return {
@@ -57,6 +53,10 @@ export function useBackup(): AsyncAction<[]> {
         tone: 'error',
       }
     }
+    // The archives are saved, so a failure to store the date must not read as a failed backup.
+    await updateSettings(context, { lastBackupAt: createdAt }).catch(
+      createErrorLogger(context.services.logger, 'storeLastBackupAt')
+    )
     context.services.haptics.play('success')
     return { message: backupStrings.saved }
   }

@@ -101,7 +101,7 @@ export const backup = {
       ]
       return {
         message: 'Your backup is incomplete',
-        detail: `It lacks ${formatList(omissions)}. Keep your older backups too.`,
+        detail: `It lacks ${formatList(omissions)}, so it doesn’t count as your last backup. Keep your older ones too.`,
       }
     },
     tooLarge: {

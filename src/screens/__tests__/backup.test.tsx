@@ -117,6 +117,19 @@ describe('backing up', () => {
     expect(await screen.findByText('• Miso/2025-03-02 Day 2.jpg')).toBeOnTheScreen()
   })
 
+  test('an incomplete backup keeps the date of the last complete one', async () => {
+    const lastBackupAt = '2025-02-04T12:00:00.000Z'
+    await writeRecords(services.records, { settings: { ...DEFAULT_SETTINGS, lastBackupAt } })
+    await services.files.deleteFile(getPhotoUri(services.files, library.photos[0].id))
+    services.directoryPicker.queuedResults.push('writable')
+    await startBackup()
+
+    await pressControl('Save to a folder')
+
+    await screen.findByText('Your backup is incomplete')
+    expect(await readLastBackupAt()).toBe(lastBackupAt)
+  })
+
   test('a failed last write shows an error and leaves no file', async () => {
     await renderApp(services)
     await pressControl('Settings')

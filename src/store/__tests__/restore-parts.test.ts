@@ -1,4 +1,5 @@
 import { getBookPhotos } from '@/domain/book'
+import { getPhotoUri } from '@/storage/photo-files'
 
 import {
   createArchive,
@@ -64,6 +65,15 @@ describe('the last backup', () => {
     await restoreArchive(target, (await createThreeParts())[0])
 
     expect(getLastBackupAt(target)).toBeNull()
+  })
+
+  test('is not set by a backup that left out a missing photo', async () => {
+    const { context, services, otherPhoto } = library
+    await services.files.deleteFile(getPhotoUri(services.files, otherPhoto.id))
+
+    await restoreArchive(context, await createArchive(context))
+
+    expect(getLastBackupAt(context)).toBeNull()
   })
 
   test('is not set by a backup that lacks one of the phone’s cats', async () => {
