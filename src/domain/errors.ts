@@ -25,6 +25,18 @@ export class RecordNotFoundError extends Error {
   override name = 'RecordNotFoundError'
 }
 
+/** Stored values fail their schema. `recordType` is a name in the source, never the user's text. */
+export class UnreadableRecordsError extends Error {
+  override name = 'UnreadableRecordsError'
+
+  constructor(
+    readonly recordType: string,
+    readonly recordCount: number
+  ) {
+    super(`unreadable records: recordType=${recordType} recordCount=${recordCount}`)
+  }
+}
+
 /** A native call did not settle in time. */
 export class TimeoutError extends Error {
   override name = 'TimeoutError'

@@ -1,4 +1,4 @@
-import { InvalidBackupError } from '@/domain/errors'
+import { InvalidBackupError, UnreadableRecordsError } from '@/domain/errors'
 
 import { getErrorCode } from './error-code'
 
@@ -6,8 +6,9 @@ const MAX_CAUSE_DEPTH = 4
 const MAX_FRAME_COUNT = 8
 
 const ERROR_NAME_PATTERN = /^[A-Za-z]{0,60}(Error|Exception)$/
-/** The codes of Expo modules and POSIX (`ERR_WRITE_IMAGE`, `ENOSPC`) and of expo-iap. */
-const ERROR_CODE_PATTERN = /^(E[A-Z0-9_]{2,60}|[a-z]{2,20}(-[a-z]{2,20}){1,4})$/
+/** Matches `ENOSPC`, `ERR_WRITE_IMAGE`, `PIXEL_COPY_FAILED`, `writer_failed` and `user-cancelled`. */
+const ERROR_CODE_PATTERN =
+  /^(E[A-Z0-9_]{2,60}|[A-Z]{2,20}(_[A-Z]{2,20}){1,4}|[a-z]{2,20}([-_][a-z]{2,20}){1,4})$/
 /** Captures a frame's function name and `line:column`, and skips the bundle's path. */
 const FRAME_PATTERN = /^\s+at (?:([\w$.]{1,60}) )?.*:(\d+:\d+)\)?$/
 
@@ -50,6 +51,9 @@ function formatSummary(error: Error): string {
     ERROR_NAME_PATTERN.test(error.name) ? error.name : 'Error',
     ...(ERROR_CODE_PATTERN.test(code) ? [`code=${code}`] : []),
     ...(error instanceof InvalidBackupError ? [`reason=${error.reason}`] : []),
+    ...(error instanceof UnreadableRecordsError
+      ? [`recordType=${error.recordType}`, `recordCount=${error.recordCount}`]
+      : []),
     ...categories,
   ].join(' ')
 }

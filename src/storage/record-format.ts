@@ -59,6 +59,10 @@ export interface KeyedRecord {
   schema: z.ZodType
 }
 
+export function getKeyPrefix(key: string): string {
+  return key.split(':', 1)[0] ?? key
+}
+
 export function getDeletionKey({ id }: Deletion): string {
   return `${DELETION_KEY_PREFIX}:${id}`
 }
@@ -96,7 +100,7 @@ function parseJson(value: string): unknown {
 
 /** Migrates and validates `entries`. Throws `NewerVersionError` when a later release wrote them. */
 export function parseRecords(entries: readonly RecordEntry[]): ParsedRecords {
-  const entriesByPrefix = groupByKey(entries, ([key]) => key.split(':', 1)[0] ?? key)
+  const entriesByPrefix = groupByKey(entries, ([key]) => getKeyPrefix(key))
   const listEntries = (keyPrefix: string): RecordEntry[] => entriesByPrefix.get(keyPrefix) ?? []
   const readNumber = (key: string): number => Number(listEntries(key)[0]?.[1]) || 0
 

@@ -1,4 +1,5 @@
 import { parseManifestHeader, type BackupManifest } from '@/domain/backup-manifest'
+import { UnreadableRecordsError } from '@/domain/errors'
 import { migrateRecords } from '@/domain/record-migration'
 import { createRecordSet, RECORD_DEFINITIONS, type RecordSet } from '@/domain/record-types'
 import { settingsSchema, type Settings } from '@/domain/schemas'
@@ -84,13 +85,22 @@ export async function writeSnapshot(
 }
 
 /** Returns the snapshot's valid records. Rejects with `InvalidBackupError` or `NewerVersionError`. */
-export async function readSnapshot(files: FileStorage, uri: string): Promise<Snapshot> {
+export async function readSnapshot(
+  { files, logger }: Pick<Services, 'files' | 'logger'>,
+  uri: string
+): Promise<Snapshot> {
   const header = parseManifestHeader(await files.readBytes(uri))
   const json = migrateRecords(header, header.formatVersion)
   const records = createRecordSet(type => {
     const list = json[type]
-    const { schema } = RECORD_DEFINITIONS[type]
-    return Array.isArray(list) ? list.flatMap(value => schema.safeParse(value).data ?? []) : []
+    if (!Array.isArray(list)) return []
+    const { schema, keyPrefix } = RECORD_DEFINITIONS[type]
+    const validRecords = list.flatMap(value => schema.safeParse(value).data ?? [])
+    const invalidCount = list.length - validRecords.length
+    if (invalidCount > 0) {
+      logger.logError('parseSnapshotRecords', new UnreadableRecordsError(keyPrefix, invalidCount))
+    }
+    return validRecords
   })
   return { records, settings: settingsSchema.safeParse(json.preferences).data ?? null }
 }

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla'
 
+import { UnreadableRecordsError } from '@/domain/errors'
 import {
   countRecords,
   EMPTY_LIBRARY,
@@ -7,6 +8,7 @@ import {
   putRecords,
   removeRecords,
 } from '@/domain/library'
+import { groupByKey } from '@/domain/record-lists'
 import { diffRecords, listChangedRecords } from '@/domain/record-merge'
 import {
   countByType,
@@ -21,7 +23,7 @@ import type { Services } from '@/services'
 import { createErrorLogger } from '@/services/logger'
 import { deleteExpiredCacheFiles } from '@/storage/cache-files'
 import { finishPhotoReplacements } from '@/storage/photo-files'
-import type { ParsedRecords } from '@/storage/record-format'
+import { getKeyPrefix, type ParsedRecords } from '@/storage/record-format'
 import { readRecords } from '@/storage/records'
 import { createSerialQueue, yieldToEventLoop } from '@/utils/async'
 
@@ -62,6 +64,9 @@ function createState(stored: ParsedRecords, records: RecordSet): LoadedState {
 /** Reads the snapshots only when storage is reset, unmigrated, damaged or short of records. */
 async function loadState(services: Services): Promise<LoadedState> {
   const stored = await readRecords(services.records)
+  for (const [keyPrefix, keys] of groupByKey(stored.unreadableKeys, getKeyPrefix)) {
+    services.logger.logError('parseRecords', new UnreadableRecordsError(keyPrefix, keys.length))
+  }
   const loaded = createState(stored, stored.records)
   const isHealthy =
     stored.isCurrentVersion &&

@@ -25,7 +25,7 @@ export async function mergeSnapshots(services: Services, stored: StoredRecords):
   let { settings } = stored
   for (const uri of listSnapshotUris(services.files)) {
     try {
-      const snapshot = await readSnapshot(services.files, uri)
+      const snapshot = await readSnapshot(services, uri)
       records = mergeRecords(records, restartRetention(snapshot.records, now)).records
       settings ??= snapshot.settings
     } catch (error) {

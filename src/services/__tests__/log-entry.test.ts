@@ -27,6 +27,13 @@ test('keeps the function names and positions of a Hermes stack, without its path
   expect(formatError(error)).toContain('  TypeError\n    at drawPrint (1:48213)\n')
 })
 
+test.each(['ENOSPC', 'PIXEL_COPY_FAILED', 'writer_failed', 'user-cancelled'])(
+  'keeps the native code %s',
+  code => {
+    expect(formatError(Object.assign(new Error('failed'), { code }))).toContain(`code=${code}\n`)
+  }
+)
+
 test('ends a chain of causes that is a cycle', () => {
   const error = new Error('failed')
   error.cause = error

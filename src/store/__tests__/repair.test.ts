@@ -183,3 +183,35 @@ test('a healthy launch reads no snapshot', async () => {
 
   expect(readBytes).not.toHaveBeenCalled()
 })
+
+describe('the log', () => {
+  test('counts the unreadable records of each type', async () => {
+    for (const { id } of library.photos) services.records.values.set(`photo:${id}`, '{')
+
+    await restartStore(services)
+
+    expect(await services.logger.readLog()).toContain(
+      'parseRecords\n  UnreadableRecordsError recordType=photo recordCount=2\n'
+    )
+  })
+
+  test('holds no text of an unreadable record', async () => {
+    services.records.values.set('cat:Miso', '{"name":"Miso"}')
+
+    await restartStore(services)
+
+    expect(await services.logger.readLog()).not.toContain('Miso')
+  })
+
+  test('counts the unreadable records of a snapshot', async () => {
+    const [uri] = listSnapshotUris(services.files)
+    const manifest = JSON.parse(strFromU8(services.files.getBytes(uri)))
+    services.files.setBytes(uri, strToU8(JSON.stringify({ ...manifest, logs: [{}] })))
+
+    await restartAfterReset()
+
+    expect(await services.logger.readLog()).toContain(
+      'parseSnapshotRecords\n  UnreadableRecordsError recordType=log recordCount=1\n'
+    )
+  })
+})
