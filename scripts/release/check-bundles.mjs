@@ -1,37 +1,13 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
-import { tmpdir } from 'node:os'
-import { join } from 'node:path'
+import { readFileSync } from 'node:fs'
 
-import { runExpo } from './run-expo.mjs'
+import { listBundleSources } from './bundle-sources.mjs'
+import { createNoticesJson, NOTICES_PATH } from './license-notices.mjs'
 
-const PLATFORMS = ['ios', 'android']
 const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|testing|e2e|bench)\/|^\/src\/.*__tests__\//
 /** Also proves that source paths have the form that `FORBIDDEN_SOURCE_PATTERN` expects. */
 const REQUIRED_SOURCES = ['/index.ts', '/src/App.tsx', '/src/services/native/billing.ts']
 
-function exportBundles(outputDirectory) {
-  const platformArguments = PLATFORMS.flatMap(platform => ['--platform', platform])
-  // The Hermes compiler is not published for Linux on Arm.
-  const bytecodeArguments = process.arch === 'arm64' ? ['--no-bytecode'] : []
-  runExpo([
-    'export',
-    '--source-maps',
-    '--output-dir',
-    outputDirectory,
-    ...platformArguments,
-    ...bytecodeArguments,
-  ])
-}
-
-function readSourcePaths(outputDirectory, platform) {
-  const bundleDirectory = join(outputDirectory, '_expo', 'static', 'js', platform)
-  return readdirSync(bundleDirectory)
-    .filter(fileName => fileName.endsWith('.map'))
-    .flatMap(fileName => JSON.parse(readFileSync(join(bundleDirectory, fileName), 'utf8')).sources)
-}
-
-function checkBundle(outputDirectory, platform) {
-  const sourcePaths = readSourcePaths(outputDirectory, platform)
+function checkBundle({ platform, sourcePaths }) {
   console.log(`${platform} bundle: ${sourcePaths.length} modules`)
   const forbiddenPaths = sourcePaths.filter(path => FORBIDDEN_SOURCE_PATTERN.test(path))
   const missingPaths = REQUIRED_SOURCES.filter(path => !sourcePaths.includes(path))
@@ -41,13 +17,14 @@ function checkBundle(outputDirectory, platform) {
   ]
 }
 
-/** Exports the release bundles to a temporary directory, and returns one message per violation. */
+function checkLicenseNotices(bundles) {
+  return readFileSync(NOTICES_PATH, 'utf8') === createNoticesJson(bundles)
+    ? []
+    : [`license notices differ from the bundles; run \`npm run licenses\`: path=${NOTICES_PATH}`]
+}
+
+/** Exports the release bundles, and returns one message per violation. */
 export function checkBundles() {
-  const outputDirectory = mkdtempSync(join(tmpdir(), 'purrlapse-release-'))
-  try {
-    exportBundles(outputDirectory)
-    return PLATFORMS.flatMap(platform => checkBundle(outputDirectory, platform))
-  } finally {
-    rmSync(outputDirectory, { recursive: true, force: true })
-  }
+  const bundles = listBundleSources()
+  return [...bundles.flatMap(checkBundle), ...checkLicenseNotices(bundles)]
 }

@@ -10,10 +10,10 @@ import { formatWeight, formatWeightTrend } from '@/i18n/entry-captions'
 import { formatShortDate } from '@/i18n/formats'
 import { strings } from '@/i18n/strings'
 import { setViewPreferences } from '@/store/settings-actions'
-import { useTheme } from '@/theme/ThemeProvider'
-import { radii, sizes, spacing } from '@/theme/tokens'
+import { sizes, spacing } from '@/theme/tokens'
 
 import { AppText } from '../ui/AppText'
+import { ListGroupCell } from '../ui/ListGroupCell'
 import { ListRow } from '../ui/ListRow'
 import { SegmentedControl } from '../ui/SegmentedControl'
 
@@ -39,7 +39,6 @@ interface WeightListProps {
 /** Every point of the chart as text. */
 export function WeightList({ weights, onEdit, children }: WeightListProps): JSX.Element {
   const context = useAppContext()
-  const { surface, outline } = useTheme()
   const insets = useSafeAreaInsets()
   const system = useWeightSystem()
   const growthStrings = strings.journal.growth
@@ -56,9 +55,8 @@ export function WeightList({ weights, onEdit, children }: WeightListProps): JSX.
   )
 
   function renderRow({ weight, previousWeight, isLatest }: WeightRow): JSX.Element {
-    const colors = { backgroundColor: surface, borderColor: outline }
     return (
-      <View style={[styles.row, colors, isLatest && styles.top, !previousWeight && styles.bottom]}>
+      <ListGroupCell isFirst={isLatest} isLast={!previousWeight}>
         <ListRow
           title={formatWeight(weight, system)}
           value={formatShortDate(weight.occurredAt)}
@@ -66,7 +64,7 @@ export function WeightList({ weights, onEdit, children }: WeightListProps): JSX.
           hasChevron={false}
           onPress={() => onEdit(weight)}
         />
-      </View>
+      </ListGroupCell>
     )
   }
 
@@ -107,7 +105,4 @@ const styles = StyleSheet.create({
   header: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   systems: { width: WEIGHT_SYSTEMS.length * sizes.control + 2 * spacing.xs },
-  row: { marginHorizontal: spacing.lg, borderWidth: 1, borderTopWidth: 0 },
-  top: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  bottom: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
 })

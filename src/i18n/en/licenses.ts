@@ -1,5 +1,6 @@
 export const licenses = {
   title: 'Licenses',
+  librariesHeading: 'Libraries and fonts',
   groups: [
     {
       heading: 'Finding your cat’s eyes',
@@ -20,22 +21,8 @@ export const licenses = {
       ],
     },
     {
-      heading: 'Fonts and icons',
-      credits: [
-        {
-          title: 'Caveat',
-          detail: 'Copyright 2014 The Caveat Project Authors\nSIL Open Font License 1.1',
-        },
-        {
-          title: 'Inter',
-          detail: 'Copyright 2020 The Inter Project Authors\nSIL Open Font License 1.1',
-        },
-        { title: 'Material Design Icons', detail: 'Pictogrammers\nApache License 2.0' },
-        {
-          title: 'React Native Vector Icons',
-          detail: 'Copyright 2015 Joel Arvidsson\nMIT License',
-        },
-      ],
+      heading: 'Icons',
+      credits: [{ title: 'Material Design Icons', detail: 'By Pictogrammers\nApache License 2.0' }],
     },
   ],
 }

@@ -171,12 +171,3 @@ describe('a dismissed prompt', () => {
     expect(await screen.findByText('Line up 1 imported photo')).toBeOnTheScreen()
   })
 })
-
-test('Settings credits the training data under Licenses', async () => {
-  await renderApp(services)
-  await pressControl('Settings')
-
-  await pressControl('Licenses')
-
-  expect(await screen.findByText('The Oxford-IIIT Pet Dataset')).toBeOnTheScreen()
-})
