@@ -15,9 +15,11 @@ import { createCatInput, normalizeCatInput, validateCatInput } from '@/domain/ca
 import { getCat } from '@/domain/library'
 import { useAppContext } from '@/hooks/use-app-context'
 import { useAsyncAction } from '@/hooks/use-async-action'
+import { useScrollOverflow } from '@/hooks/use-scroll-overflow'
 import { strings } from '@/i18n/strings'
 import type { RootScreenProps } from '@/navigation/types'
 import { addCat, updateCat } from '@/store/cat-actions'
+import { useTheme } from '@/theme/ThemeProvider'
 import { spacing } from '@/theme/tokens'
 
 const PRINT_WIDTH = 112
@@ -32,6 +34,8 @@ export function CatFormScreen({ navigation, route }: RootScreenProps<'CatForm'>)
   const normalizedInput = normalizeCatInput(input)
   const errors = validateCatInput(normalizedInput, cat, context.services.clock.getCurrentTime())
   const scrollRef = useRef<ScrollView>(null)
+  const { outline } = useTheme()
+  const { isOverflowing, scrollProps } = useScrollOverflow()
   const confirmAndDeleteCat = useCatDeletion()
   const disableDiscardGuard = useDiscardGuard(!isEqual(input, initialInput))
 
@@ -69,6 +73,7 @@ export function CatFormScreen({ navigation, route }: RootScreenProps<'CatForm'>)
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         <ScrollView
           ref={scrollRef}
+          {...scrollProps}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
@@ -97,7 +102,9 @@ export function CatFormScreen({ navigation, route }: RootScreenProps<'CatForm'>)
             />
           )}
         </ScrollView>
-        <ToastAnchor style={styles.save}>
+        <ToastAnchor
+          style={[styles.save, { borderColor: isOverflowing ? outline : 'transparent' }]}
+        >
           <Button label={strings.common.save} isBusy={save.isRunning} onPress={save.run} />
         </ToastAnchor>
       </KeyboardAvoidingView>
@@ -109,5 +116,5 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.lg + 4, padding: spacing.lg },
   print: { alignItems: 'center', paddingBottom: spacing.xs },
-  save: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+  save: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderTopWidth: 1 },
 })

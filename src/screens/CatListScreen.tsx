@@ -65,12 +65,8 @@ export function CatListScreen({ navigation }: RootScreenProps<'CatList'>): JSX.E
       </View>
       {cats.length === 0 ? (
         <EmptyState
-          illustration={
-            <>
-              {banners}
-              <MascotPrints />
-            </>
-          }
+          header={banners}
+          illustration={<MascotPrints />}
           {...strings.cats.empty}
           action={{ label: strings.cats.add, icon: 'plus', onPress: openCatForm }}
         >

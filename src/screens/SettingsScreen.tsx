@@ -1,5 +1,6 @@
 import type { JSX } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { AutoAlignmentRow } from '@/components/alignment/AutoAlignmentRow'
 import { BackupSettings } from '@/components/backup/BackupSettings'
@@ -17,10 +18,11 @@ import { spacing } from '@/theme/tokens'
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): JSX.Element {
   const { device } = useServices()
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg
   return (
-    <Screen>
+    <Screen isBottomInsetHandled>
       <ScreenHeader title={strings.settings.title} />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
         <UnlockCard />
         <BackupSettings />
         <ListGroup heading={strings.settings.photosHeading}>
@@ -57,5 +59,5 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): JSX
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg + 4, padding: spacing.lg, paddingTop: spacing.sm },
+  content: { gap: spacing.lg + 4, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 })

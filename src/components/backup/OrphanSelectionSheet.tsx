@@ -6,7 +6,7 @@ import type { Photo } from '@/domain/schemas'
 import { getCalendarDate } from '@/domain/timestamps'
 import type { CloseSheet } from '@/hooks/use-overlays'
 import { strings } from '@/i18n/strings'
-import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, MAX_HEADING_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { PhotoGrid } from '../photos/PhotoGrid'
 import { AppText } from '../ui/AppText'
@@ -29,7 +29,7 @@ export function OrphanSelectionSheet({ photos, close }: OrphanSelectionSheetProp
 
   const header = (
     <View style={styles.header}>
-      <AppText role="heading" variant="title">
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}>
         {orphanStrings.title}
       </AppText>
       <AppText variant="detail" color="onSurfaceVariant">

@@ -51,9 +51,13 @@ export function useRestore(): AsyncAction<[]> {
 
   function showFailure(failure: FailureText): Promise<void> {
     return showSheet(close => (
-      <SheetContent icon="alert-outline" {...failure}>
-        <Button variant="secondary" label={strings.common.close} onPress={() => close()} />
-      </SheetContent>
+      <SheetContent
+        icon="alert-outline"
+        {...failure}
+        actions={
+          <Button variant="secondary" label={strings.common.close} onPress={() => close()} />
+        }
+      />
     ))
   }
 

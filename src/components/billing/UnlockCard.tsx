@@ -52,7 +52,7 @@ export function UnlockCard(): JSX.Element {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card, boxShadow: shadows.card },
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  status: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   text: { flex: 1 },
   actions: { gap: spacing.xs, marginBottom: -spacing.sm },
 })

@@ -1,5 +1,5 @@
 import type { JSX } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import { strings } from '@/i18n/strings'
 import { useTheme } from '@/theme/ThemeProvider'
@@ -10,6 +10,9 @@ import { Icon } from '../ui/Icon'
 import { IconButton } from '../ui/IconButton'
 import { ScalingPressable } from '../ui/ScalingPressable'
 
+/** The window width, at a font scale of 1, below which the label would squeeze the card's text. */
+const MIN_WIDTH_FOR_LABEL = 260
+
 interface CameraButtonProps {
   catName: string
   isDue: boolean
@@ -19,9 +22,14 @@ interface CameraButtonProps {
 export function CameraButton({ catName, isDue, onPress }: CameraButtonProps): JSX.Element {
   const { primary } = useTheme()
   const { formatCameraLabel, formatPhotoDueLabel, photoDue } = strings.cats
+  const { width, fontScale } = useWindowDimensions()
   if (!isDue) {
     const label = formatCameraLabel(catName)
     return <IconButton variant="tonal" icon="camera-outline" label={label} onPress={onPress} />
+  }
+  if (width / fontScale < MIN_WIDTH_FOR_LABEL) {
+    const label = formatPhotoDueLabel(catName)
+    return <IconButton variant="primary" icon="camera" label={label} onPress={onPress} />
   }
   return (
     <ScalingPressable

@@ -4,7 +4,14 @@ import { StyleSheet, View } from 'react-native'
 import { useLayoutSize } from '@/hooks/use-layout-size'
 import { useCatTimeline } from '@/hooks/use-records'
 import { useTheme } from '@/theme/ThemeProvider'
-import { MAX_BAR_FONT_SCALE, radii, shadows, sizes, spacing } from '@/theme/tokens'
+import {
+  MAX_BAR_FONT_SCALE,
+  MAX_HEADING_FONT_SCALE,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '@/theme/tokens'
 
 import { CameraButton } from './CameraButton'
 import { PrintFan } from './PrintFan'
@@ -43,7 +50,12 @@ export const CatCard = memo(function CatCard(props: CatCardProps): JSX.Element {
         </View>
         <View style={[styles.footer, { marginRight: buttonWidth + spacing.sm }]}>
           <View style={styles.titleLine}>
-            <AppText variant="title" numberOfLines={2} style={styles.name}>
+            <AppText
+              variant="title"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+              style={styles.name}
+            >
               {timeline.cat.name}
             </AppText>
             {dayCaption !== null && (

@@ -8,7 +8,6 @@ import type { Photo } from '@/domain/schemas'
 import { getCalendarDate } from '@/domain/timestamps'
 import { useAppState } from '@/hooks/use-app-context'
 import { useToday } from '@/hooks/use-today'
-import { joinDetails } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
 import { spacing } from '@/theme/tokens'
 
@@ -42,11 +41,12 @@ export function DeletedPhotoGrid({
 
   function renderTile(photo: Photo): JSX.Element {
     const cat = catsById.get(photo.catId)
+    const daysLeft = formatDaysLeft(getRemainingDayCount(photo, today))
     return (
       <PhotoTile
         photo={photo}
         dayOneDate={cat?.dayOneDate ?? getCalendarDate(photo.takenAt)}
-        detail={joinDetails(cat?.name ?? null, formatDaysLeft(getRemainingDayCount(photo, today)))}
+        details={cat ? [cat.name, daysLeft] : [daysLeft]}
         isChecked={selectedIds.has(photo.id)}
         onPress={onPress}
       />

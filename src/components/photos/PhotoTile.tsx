@@ -5,7 +5,7 @@ import type { Photo } from '@/domain/schemas'
 import { formatPhotoDay, formatPrintLabel, joinDetails } from '@/i18n/captions'
 import { paperColors } from '@/theme/colors'
 import { useTheme } from '@/theme/ThemeProvider'
-import { radii, spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, radii, spacing } from '@/theme/tokens'
 
 import { FavoriteBadge } from './FavoriteBadge'
 import { getPhotoPressProps, type PhotoPressHandlers } from './photo-press-props'
@@ -23,19 +23,19 @@ interface PhotoTileProps extends PhotoPressHandlers {
   dayOneDate: string
   /** Makes the tile a checkbox. */
   isChecked?: boolean
-  /** A line under the print. */
-  detail?: string
+  /** Short lines under the print. */
+  details?: readonly string[]
 }
 
 /** One cell of a grid that spans the window. */
 export const PhotoTile = memo(function PhotoTile(props: PhotoTileProps): JSX.Element {
-  const { photo, dayOneDate, isChecked, detail } = props
+  const { photo, dayOneDate, isChecked, details = [] } = props
   const { primary } = useTheme()
   const cellWidth = (useWindowDimensions().width - 2 * GRID_PADDING) / GRID_COLUMN_COUNT
   return (
     <ScalingPressable
       role={isChecked === undefined ? 'button' : 'checkbox'}
-      aria-label={joinDetails(formatPrintLabel(dayOneDate, photo), detail ?? null)}
+      aria-label={joinDetails(formatPrintLabel(dayOneDate, photo), ...details)}
       aria-checked={isChecked}
       {...getPhotoPressProps(photo, props)}
       style={styles.tile}
@@ -51,11 +51,19 @@ export const PhotoTile = memo(function PhotoTile(props: PhotoTileProps): JSX.Ele
           style={isChecked === undefined ? styles.badge : styles.badgeBesideTick}
         />
       )}
-      {detail !== undefined && (
-        <AppText variant="caption" color="onSurfaceVariant" isCentered style={styles.detail}>
+      {details.map((detail, index) => (
+        <AppText
+          key={index}
+          variant="caption"
+          color="onSurfaceVariant"
+          isCentered
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={index === 0 && styles.firstDetail}
+        >
           {detail}
         </AppText>
-      )}
+      ))}
       {isChecked !== undefined && (
         <View style={[styles.tick, isChecked && [styles.checked, { backgroundColor: primary }]]}>
           {isChecked && <Icon name="check-bold" size={15} color="onPrimary" />}
@@ -69,7 +77,7 @@ const styles = StyleSheet.create({
   tile: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md - 2 },
   badge: { top: 4, right: 2 },
   badgeBesideTick: { top: 4, left: 2 },
-  detail: { marginTop: spacing.xs + 2, marginHorizontal: -spacing.xs },
+  firstDetail: { marginTop: spacing.xs + 2 },
   tick: {
     position: 'absolute',
     top: 3,

@@ -39,9 +39,7 @@ export function SearchField({ query, onChange, onSubmit }: SearchFieldProps): JS
         onFocusChange={setIsFocused}
         style={styles.input}
       />
-      {query !== '' && (
-        <IconButton icon="close-circle" label={clearSearch} onPress={() => onChange('')} />
-      )}
+      {query !== '' && <IconButton icon="close" label={clearSearch} onPress={() => onChange('')} />}
     </FieldFrame>
   )
 }

@@ -67,7 +67,7 @@ export function DateField({
           {!(value && onClear) && <Icon name="chevron-down" color="onSurfaceVariant" />}
         </ScalingPressable>
         {value && onClear && (
-          <IconButton icon="close-circle" label={strings.common.clearDate} onPress={onClear} />
+          <IconButton icon="close" label={strings.common.clearDate} onPress={onClear} />
         )}
       </FieldFrame>
       {openedAt && (
@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    paddingVertical: spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },

@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.control - 2,
+    paddingVertical: spacing.sm,
     paddingLeft: spacing.lg,
     fontSize: typography.body.fontSize,
   },

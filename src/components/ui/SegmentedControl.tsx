@@ -19,13 +19,14 @@ export function SegmentedControl<T>(props: SegmentedControlProps<T>): JSX.Elemen
   const { label, options, value, onChange } = props
   const theme = useTheme()
   const { haptics } = useServices()
+  const hasSelection = options.some(option => option.value === value)
   return (
     <View
       role="radiogroup"
       aria-label={label}
       style={[styles.control, { backgroundColor: theme.surfaceVariant }]}
     >
-      {options.map(option => {
+      {options.map((option, index) => {
         const isSelected = option.value === value
         return (
           <ScalingPressable
@@ -40,6 +41,9 @@ export function SegmentedControl<T>(props: SegmentedControlProps<T>): JSX.Elemen
           >
             {isSelected && (
               <View style={[styles.indicator, { backgroundColor: theme.surfaceSelected }]} />
+            )}
+            {!hasSelection && index > 0 && (
+              <View style={[styles.divider, { backgroundColor: theme.outline }]} />
             )}
             <AppText
               variant="detailStrong"
@@ -59,6 +63,7 @@ export function SegmentedControl<T>(props: SegmentedControlProps<T>): JSX.Elemen
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderRadius: radii.control },
   segment: { flex: 1, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  divider: { position: 'absolute', top: spacing.sm, bottom: spacing.sm, left: 0, width: 1 },
   indicator: {
     position: 'absolute',
     top: spacing.xs,

@@ -1,8 +1,8 @@
-import { useState, type JSX, type ReactNode } from 'react'
+import type { JSX, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { ScrollView } from 'react-native-actions-sheet'
 
-import { useLayoutSize } from '@/hooks/use-layout-size'
+import { useScrollOverflow } from '@/hooks/use-scroll-overflow'
 import { useTheme } from '@/theme/ThemeProvider'
 import { MAX_HEADING_FONT_SCALE, spacing } from '@/theme/tokens'
 
@@ -22,15 +22,12 @@ interface SheetContentProps {
 export function SheetContent(props: SheetContentProps): JSX.Element {
   const { title, message, icon, actions, children } = props
   const { outline } = useTheme()
-  const viewport = useLayoutSize()
-  const [contentHeight, setContentHeight] = useState(0)
-  const isOverflowing = Math.round(contentHeight - viewport.size.height) > 1
+  const { isOverflowing, scrollProps } = useScrollOverflow()
   return (
     <>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        onLayout={viewport.onLayout}
-        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        {...scrollProps}
         contentContainerStyle={[styles.content, actions !== undefined && styles.aboveActions]}
       >
         {title !== undefined && (

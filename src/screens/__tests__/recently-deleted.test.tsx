@@ -94,7 +94,7 @@ describe('Recently deleted', () => {
   })
 
   test('says whose photo it is, and how long it stays', async () => {
-    expect(await screen.findByText('Miso · 29 days left')).toBeOnTheScreen()
+    expect(await screen.findByRole('checkbox', { name: /Miso · 29 days left$/ })).toBeOnTheScreen()
   })
 
   test('puts a photo back', async () => {
