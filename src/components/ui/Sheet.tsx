@@ -9,7 +9,7 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet, View } from 'react-native'
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet'
 
 import { useRequiredContext } from '@/hooks/use-app-context'
@@ -67,6 +67,9 @@ export function Sheet(props: SheetProps): JSX.Element {
   const [content] = useState(() =>
     renderContent(result => setOutcome(first => first ?? { result }))
   )
+
+  // The library avoids only a keyboard that appears after it has mounted.
+  useEffect(() => Keyboard.dismiss(), [])
 
   useEffect(() => {
     if (outcome) sheetRef.current?.hide()

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
-import { Modal, Text, TextInput } from 'react-native'
+import { Keyboard, Modal, Text, TextInput } from 'react-native'
 import ActionSheet from 'react-native-actions-sheet'
 import { GestureDetector } from 'react-native-gesture-handler'
 
@@ -40,6 +40,14 @@ function isSheetPanBlocked() {
     .map(detector => detector.props.gesture)
   return innerGestures.some(({ config }) => config.blocksHandlers?.includes(sheetPan.config.ref))
 }
+
+test('dismisses a keyboard that was open before it', () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss')
+
+  renderSheet(<Text>Content</Text>)
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1)
+})
 
 describe('settling', () => {
   test('blocks touches 230 ms after it opens', async () => {
