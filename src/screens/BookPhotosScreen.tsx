@@ -82,6 +82,7 @@ export function BookPhotosScreen({
         <View style={styles.notice}>
           <Banner
             icon="information-outline"
+            isAnnounced
             message={choiceStrings.formatLimit(MAX_BOOK_PHOTO_COUNT)}
             action={{
               label: choiceStrings.formatSpread(MAX_BOOK_PHOTO_COUNT),

@@ -73,6 +73,7 @@ export function BackupReadySheet(props: BackupReadySheetProps): JSX.Element {
       {failedMethod !== null && (
         <Banner
           icon="alert-outline"
+          isAnnounced
           {...(failedMethod === 'directory' ? backupStrings.copyFailed : backupStrings.shareFailed)}
         />
       )}

@@ -15,6 +15,7 @@ import { Banner } from '../ui/Banner'
 import { Button } from '../ui/Button'
 import { IconBadge } from '../ui/Icon'
 import { SheetContent } from '../ui/SheetContent'
+import { useAnnouncement } from '../ui/use-announcement'
 
 /** The window height, at a font scale of 1, below which the artwork would displace a benefit. */
 const MIN_HEIGHT_FOR_ARTWORK = 660
@@ -33,6 +34,7 @@ interface UnlockSheetProps {
 export function UnlockSheet({ reason, close }: UnlockSheetProps): JSX.Element {
   const hasUnlock = useAppState(isUnlocked)
   const flow = usePurchaseFlow()
+  useAnnouncement(hasUnlock ? strings.unlock.unlockedTitle : null)
   const { height, fontScale } = useWindowDimensions()
   return (
     <SheetContent
@@ -50,7 +52,7 @@ export function UnlockSheet({ reason, close }: UnlockSheetProps): JSX.Element {
         </AppText>
       )}
       {height / fontScale >= MIN_HEIGHT_FOR_ARTWORK && <UnlockArtwork />}
-      <View aria-live="polite" style={styles.heading}>
+      <View style={styles.heading}>
         <AppText
           role="heading"
           variant="headline"
@@ -112,6 +114,7 @@ function PurchaseActions({ flow }: { flow: PurchaseFlow }): JSX.Element {
       {isPending && (
         <Banner
           icon="clock-outline"
+          isAnnounced
           title={strings.unlock.pending.message}
           message={strings.unlock.pending.detail}
           action={{
@@ -123,6 +126,7 @@ function PurchaseActions({ flow }: { flow: PurchaseFlow }): JSX.Element {
       {!isPending && flow.notice && (
         <Banner
           icon="information-outline"
+          isAnnounced
           title={flow.notice.message}
           message={flow.notice.detail}
         />

@@ -26,7 +26,7 @@ import { strings } from '@/i18n/strings'
 
 import { MilestoneField } from './MilestoneField'
 import { WeightField } from './WeightField'
-import { AppText } from '../ui/AppText'
+import { AlertText } from '../ui/AlertText'
 import { Button } from '../ui/Button'
 import { DateField } from '../ui/DateField'
 import { SaveActions } from '../ui/SaveActions'
@@ -117,9 +117,7 @@ export function EntryForm(props: EntryFormProps): JSX.Element {
   const actions = (
     <>
       {isEdited && isDismissalRefused && (
-        <AppText role="alert" variant="detail" color="onSurfaceVariant">
-          {strings.common.saveOrCancel}
-        </AppText>
+        <AlertText color="onSurfaceVariant">{strings.common.saveOrCancel}</AlertText>
       )}
       <SaveActions
         isBusy={save.isRunning}

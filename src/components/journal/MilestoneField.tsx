@@ -8,7 +8,7 @@ import { strings } from '@/i18n/strings'
 import { MILESTONE_ICONS } from '@/theme/entry-icons'
 import { spacing } from '@/theme/tokens'
 
-import { AppText } from '../ui/AppText'
+import { AlertText } from '../ui/AlertText'
 import { Chip } from '../ui/Chip'
 import { ListGroup } from '../ui/ListGroup'
 import { ListRow } from '../ui/ListRow'
@@ -30,11 +30,7 @@ export function MilestoneField(props: MilestoneFieldProps): JSX.Element {
   if (draft.milestoneType === null) {
     return (
       <>
-        {isMissing && (
-          <AppText role="alert" variant="detail" color="error">
-            {milestoneStrings.required}
-          </AppText>
-        )}
+        {isMissing && <AlertText color="error">{milestoneStrings.required}</AlertText>}
         <View style={styles.chips}>
           {availableTypes.map(milestoneType => (
             <Chip

@@ -15,7 +15,7 @@ import { CATEGORY_ICONS } from './FilterBar'
 import { MonthPicker } from './MonthPicker'
 import { SearchField } from './SearchField'
 import { useTimelineMonths } from './use-timeline-months'
-import { AppText } from '../ui/AppText'
+import { AlertText } from '../ui/AlertText'
 import { Button } from '../ui/Button'
 import { Chip } from '../ui/Chip'
 import { SheetContent } from '../ui/SheetContent'
@@ -64,15 +64,9 @@ export function FinderSheet(props: FinderSheetProps): JSX.Element {
         ))}
       </View>
       {matchCount === 0 && (
-        <AppText
-          role="alert"
-          variant="detail"
-          color="onSurfaceVariant"
-          isCentered
-          style={styles.noMatches}
-        >
+        <AlertText color="onSurfaceVariant" isCentered style={styles.noMatches}>
           {getNoMatchMessage(appliedFilter)}
-        </AppText>
+        </AlertText>
       )}
       {matchCount > 0 && isFilterActive(appliedFilter) && (
         <Button label={finderStrings.formatShowMatches(matchCount)} onPress={onDone} />

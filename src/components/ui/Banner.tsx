@@ -9,6 +9,7 @@ import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
 import { IconButton } from './IconButton'
 import { ScalingPressable } from './ScalingPressable'
+import { useAnnouncement } from './use-announcement'
 
 /** The action moves below the text when the text would be narrower than this, at a font scale of 1. */
 const MIN_TEXT_WIDTH = 190
@@ -19,13 +20,17 @@ interface BannerProps {
   message?: string
   action?: { label: string; onPress: () => void }
   onDismiss?: () => void
+  /** Has screen readers speak a banner that appears as the result of an action. */
+  isAnnounced?: boolean
 }
 
-export function Banner({ icon, title, message, action, onDismiss }: BannerProps): JSX.Element {
+export function Banner(props: BannerProps): JSX.Element {
+  const { icon, title, message, action, onDismiss, isAnnounced = false } = props
   const { warningContainer } = useTheme()
   const { fontScale } = useWindowDimensions()
+  useAnnouncement(isAnnounced ? [title, message].join(' ').trim() : null)
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: warningContainer }]}>
+    <View style={[styles.banner, { backgroundColor: warningContainer }]}>
       <Icon name={icon} />
       <View style={styles.content}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>

@@ -1,10 +1,11 @@
-import { useEffect, type JSX, type ReactNode } from 'react'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import type { JSX, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { strings } from '@/i18n/strings'
 import { useTheme } from '@/theme/ThemeProvider'
 import { radii, sizes, spacing } from '@/theme/tokens'
 
+import { AlertText } from './AlertText'
 import { AppText } from './AppText'
 
 export interface FieldProps {
@@ -33,11 +34,6 @@ export function FieldFrame(props: FieldFrameProps): JSX.Element {
     boxShadow: isEmphasized ? `0 0 0 1px ${accentColor}` : undefined,
   }
 
-  // iOS has no live regions, and Android's `Text` ignores `aria-live`.
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error)
-  }, [error])
-
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -52,9 +48,7 @@ export function FieldFrame(props: FieldFrameProps): JSX.Element {
       )}
       <View style={[styles.outline, outline]}>{children}</View>
       {error ? (
-        <AppText role="alert" variant="detail" color="error">
-          {error}
-        </AppText>
+        <AlertText color="error">{error}</AlertText>
       ) : (
         hint !== undefined && (
           <AppText variant="detail" color="onSurfaceVariant">

@@ -7,7 +7,7 @@ import { useOverlays, type CloseSheet } from '@/hooks/use-overlays'
 import { strings } from '@/i18n/strings'
 import { useTheme } from '@/theme/ThemeProvider'
 
-import { AppText } from './AppText'
+import { AlertText } from './AlertText'
 import { SaveActions } from './SaveActions'
 import { useDismissHandler } from './Sheet'
 import { SheetContent } from './SheetContent'
@@ -60,9 +60,9 @@ function DatePromptContent(props: DatePrompt & { close: CloseSheet<string> }): J
       actions={
         <>
           {(dateError || isDismissalRefused) && (
-            <AppText role="alert" variant="detail" color={dateError ? 'error' : 'onSurfaceVariant'}>
+            <AlertText color={dateError ? 'error' : 'onSurfaceVariant'}>
               {dateError ? strings.common.dateErrors[dateError] : strings.common.saveOrCancel}
-            </AppText>
+            </AlertText>
           )}
           {datePicker.isInline && (
             <SaveActions
