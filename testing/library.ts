@@ -130,7 +130,7 @@ export function getStateRecords(context) {
 
 /** Resolves once the queued transactions, such as the removal after a deletion, have settled. */
 export function waitForTransactions(context) {
-  return context.writeQueue.run(async () => undefined)
+  return context.writeQueue.add(async () => undefined)
 }
 
 /** Starts the store as a new process does, and lets it finish its pending deletions. */

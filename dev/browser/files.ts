@@ -110,7 +110,7 @@ export class BrowserFileStorage extends VirtualFileStorage<BlobFile> {
 
   async move(sourceUri: string, destinationUri: string): Promise<void> {
     this.renameFile(sourceUri, destinationUri)
-    await this.writeQueue.run(() => this.persistPaths([sourceUri, destinationUri].map(getFilePath)))
+    await this.writeQueue.add(() => this.persistPaths([sourceUri, destinationUri].map(getFilePath)))
   }
 
   /** Creates files that share the contents of existing files. */
@@ -124,12 +124,12 @@ export class BrowserFileStorage extends VirtualFileStorage<BlobFile> {
       )
       return path
     })
-    await this.writeQueue.run(() => this.persistPaths(paths))
+    await this.writeQueue.add(() => this.persistPaths(paths))
   }
 
   protected async deletePaths(paths: string[]): Promise<void> {
     for (const path of paths) this.filesByPath.delete(path)
-    await this.writeQueue.run(() => this.persistPaths(paths))
+    await this.writeQueue.add(() => this.persistPaths(paths))
   }
 
   private createFile(uri: string): BlobFile {
@@ -139,7 +139,7 @@ export class BrowserFileStorage extends VirtualFileStorage<BlobFile> {
   }
 
   private persistFile(uri: string, file: BlobFile): Promise<void> {
-    return this.writeQueue.run(async () => {
+    return this.writeQueue.add(async () => {
       await set(file.blobId, file.getBlob(), this.blobStore)
       await this.persistPaths([getFilePath(uri)])
     })

@@ -35,7 +35,7 @@ export function createImageUriCache(maxCharacterCount: number): ImageUriCache {
     loadUri(key, render, signal) {
       const cachedUri = urisByKey.get(key)
       if (cachedUri !== undefined) return Promise.resolve(cachedUri)
-      return queue.run(async () => {
+      return queue.add(async () => {
         throwIfCancelled(signal)
         await yieldToEventLoop()
         throwIfCancelled(signal)

@@ -1,5 +1,4 @@
 import { LRUCache } from 'lru-cache'
-import PQueue from 'p-queue'
 
 import { StorageFullError, UnreadableImageError } from '@/domain/errors'
 import type { Photo } from '@/domain/schemas'
@@ -7,7 +6,7 @@ import type { Services } from '@/services'
 import { createErrorLogger } from '@/services/logger'
 import { discardFile, moveJpegFile } from '@/storage/file-writes'
 import { getPhotoUri } from '@/storage/photo-files'
-import { throwIfCancelled, yieldToEventLoop } from '@/utils/async'
+import { createSerialQueue, throwIfCancelled, yieldToEventLoop } from '@/utils/async'
 
 import {
   deleteLegacyRenditions,
@@ -43,7 +42,7 @@ export function createRenditionCache(
 ): RenditionCache {
   const { files, images, logger } = services
   // One build at a time bounds memory, and keeps a deletion from racing with a build.
-  const fileQueue = new PQueue({ concurrency: 1 })
+  const fileQueue = createSerialQueue()
   const byteCountsByUri = new LRUCache<string, number>({
     maxSize: maxByteCount,
     sizeCalculation: byteCount => Math.max(byteCount, 1),

@@ -31,11 +31,18 @@ export function createFileLogger(files: FileStorage, clock: Clock): Logger {
     await writer.write(new TextEncoder().encode(text)).finally(() => writer.close())
   }
 
-  /** A burst of entries costs one write. */
-  async function flushEntries(): Promise<string> {
-    log ??= await readStoredLog().catch((error: unknown) =>
-      formatLogEntry(clock.getCurrentTime(), 'readStoredLog', error)
+  async function loadLog(): Promise<string> {
+    return (
+      log ??
+      readStoredLog().catch((error: unknown) =>
+        formatLogEntry(clock.getCurrentTime(), 'readStoredLog', error)
+      )
     )
+  }
+
+  /** It writes only after an `await`, so a synchronous burst of entries costs one write. */
+  async function flushEntries(): Promise<string> {
+    log = await loadLog()
     if (pendingEntries === '') return log
     log = trimLog(log + pendingEntries)
     pendingEntries = ''
@@ -50,8 +57,8 @@ export function createFileLogger(files: FileStorage, clock: Clock): Logger {
   return {
     logError(operationName, error) {
       pendingEntries += formatLogEntry(clock.getCurrentTime(), operationName, error)
-      void queue.run(flushEntries)
+      void queue.add(flushEntries)
     },
-    readLog: () => queue.run(flushEntries),
+    readLog: () => queue.add(flushEntries),
   }
 }

@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal'
+import type PQueue from 'p-queue'
 import type { StoreApi } from 'zustand/vanilla'
 
 import type { Deletion } from '@/domain/deletion'
@@ -10,7 +11,6 @@ import type { RenditionCache } from '@/rendering/rendition-cache'
 import type { Services } from '@/services'
 import type { FontSet } from '@/services/fonts'
 import type { NotificationPermission } from '@/services/notifications'
-import type { SerialQueue } from '@/utils/async'
 
 export interface AppState {
   library: Library
@@ -33,9 +33,9 @@ export interface AppContext {
   store: StoreApi<AppState>
   renditions: RenditionCache
   /** Used only through `runTransaction`. */
-  writeQueue: SerialQueue
+  writeQueue: PQueue
   /** Runs one eye detection at a time. */
-  detectionQueue: SerialQueue
+  detectionQueue: PQueue
   /** Deletions that are committed, but whose records or files are not all removed yet. */
   unfinishedDeletions: UnfinishedDeletion[]
 }

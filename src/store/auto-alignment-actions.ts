@@ -74,7 +74,7 @@ async function detectFace(
 /** Does nothing when another task, or the owner, has taken the photo out of the queue. */
 function alignQueuedPhoto(context: AppContext, photo: Photo, signal: AbortSignal): Promise<void> {
   const selection = getSelection(photo)
-  return context.detectionQueue.run(async () => {
+  return context.detectionQueue.add(async () => {
     throwIfCancelled(signal)
     if (!listPhotos(context.store.getState(), selection).some(isQueued)) return
     const face = await detectFace(context, photo, signal)
@@ -157,6 +157,6 @@ async function applyCaptureCorrection(context: AppContext, photo: Photo): Promis
 export function startCaptureCorrection(context: AppContext, photo: Photo): void {
   if (!context.store.getState().settings.isAutoAlignmentEnabled) return
   context.detectionQueue
-    .run(() => applyCaptureCorrection(context, photo))
+    .add(() => applyCaptureCorrection(context, photo))
     .catch(createErrorLogger(context.services.logger, 'applyCaptureCorrection'))
 }

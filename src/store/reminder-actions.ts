@@ -62,7 +62,7 @@ export function startReminderSync(context: AppContext): () => void {
 
   function syncSchedule(): void {
     queue
-      .run(async () => {
+      .add(async () => {
         const input = getScheduleInput(context)
         if (input.permission === null || isEqual(input, appliedInput)) return
         appliedInput = null
@@ -74,7 +74,7 @@ export function startReminderSync(context: AppContext): () => void {
 
   function refreshSchedule(): void {
     queue
-      .run(async () => {
+      .add(async () => {
         const notificationPermission = await notifications.getPermission()
         appliedInput = null
         context.store.setState({ notificationPermission })

@@ -18,7 +18,7 @@ export function runTransaction<T>(
   context: AppContext,
   task: (state: AppState) => Promise<T>
 ): Promise<T> {
-  return context.writeQueue.run(() => task(context.store.getState()))
+  return context.writeQueue.add(() => task(context.store.getState()))
 }
 
 function listStoredRecords({ store, unfinishedDeletions }: AppContext): StoredRecords {

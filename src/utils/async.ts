@@ -1,3 +1,5 @@
+import PQueue from 'p-queue'
+
 import { CancellationError, TimeoutError } from '@/domain/errors'
 
 export interface Progress {
@@ -11,21 +13,9 @@ export interface TaskOptions {
   onProgress: (progress: Progress) => void
 }
 
-export interface SerialQueue {
-  /** Runs `task` after all earlier tasks settle. Awaiting `run` inside a task deadlocks. */
-  run<T>(task: () => Promise<T>): Promise<T>
-}
-
-export function createSerialQueue(): SerialQueue {
-  let lastTask: Promise<unknown> = Promise.resolve()
-  return {
-    run(task) {
-      const result = lastTask.then(task)
-      // The caller receives the rejection through `result`.
-      lastTask = result.catch(() => undefined)
-      return result
-    },
-  }
+/** An idle queue starts a task before `add` returns. Awaiting `add` inside a task deadlocks. */
+export function createSerialQueue(): PQueue {
+  return new PQueue({ concurrency: 1 })
 }
 
 export function waitMilliseconds(durationMs: number): Promise<void> {

@@ -42,7 +42,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): JSX.Elem
 
   const showSheet = useCallback(
     <T,>(renderContent: (close: CloseSheet<T>) => ReactNode, options?: SheetOptions) =>
-      sheetQueue.run(async () => {
+      sheetQueue.add(async () => {
         setToast(null)
         const result = await new Promise(onClosed =>
           setSheet({ ...options, renderContent, onClosed })

@@ -28,6 +28,16 @@ test('appends to the entries of the previous launch', async () => {
   expect(await logger.readLog()).toMatch(/firstOperation[^]*secondOperation/)
 })
 
+test('writes a burst of entries once', async () => {
+  await logger.readLog()
+  const openWriter = jest.spyOn(services.files, 'openWriter')
+  logger.logError('firstOperation', new Error('failed'))
+  logger.logError('secondOperation', new Error('failed'))
+  await logger.readLog()
+
+  expect(openWriter).toHaveBeenCalledTimes(1)
+})
+
 test('keeps its file within 200 KB', async () => {
   await logPastSizeLimit()
   const { byteCount } = services.files.getInfo(`${services.files.documentDirectoryUri}errors.log`)

@@ -98,7 +98,7 @@ export function createImageProcessor(): ImageProcessor {
   const queue = createSerialQueue()
   // On iOS, `Image.loadAsync` copies each source to a disk cache that has no size limit.
   const runConversion = (convert: () => Promise<ImageFile>): Promise<ImageFile> =>
-    queue.run(() => convert().finally(() => Image.clearDiskCache()))
+    queue.add(() => convert().finally(() => Image.clearDiskCache()))
   return {
     cropToSquare: (sourceUri, maxSize) => runConversion(() => cropToSquare(sourceUri, maxSize)),
     resizeToFit: (sourceUri, maxSize) => runConversion(() => resizeToFit(sourceUri, maxSize)),

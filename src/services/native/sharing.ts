@@ -8,6 +8,6 @@ export function createSharing(): Sharing {
   // Android rejects a call while another share sheet is open.
   const queue = createSerialQueue()
   return {
-    shareFile: (uri, mimeType) => queue.run(() => shareAsync(uri, { mimeType })),
+    shareFile: (uri, mimeType) => queue.add(() => shareAsync(uri, { mimeType })),
   }
 }

@@ -41,7 +41,7 @@ function alignAll(options = {}) {
 }
 
 async function readPhotos() {
-  await context.detectionQueue.run(async () => undefined)
+  await context.detectionQueue.add(async () => undefined)
   return (await readStoredRecords(services)).photos
 }
 
