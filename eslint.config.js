@@ -41,6 +41,13 @@ const COMPUTED_OPERATION_NAME_SELECTOR =
   "CallExpression[callee.name='createErrorLogger'] > .arguments:nth-child(2))" +
   ":not(Literal, Identifier[name='operationName'])"
 
+/** A control that used one of these would do nothing on the other platform. */
+const SINGLE_PLATFORM_IMPORTS = {
+  name: 'react-native',
+  importNames: ['ActionSheetIOS', 'PermissionsAndroid', 'Settings', 'ToastAndroid'],
+  message: 'This API exists on one platform only; add a service with an adapter for each.',
+}
+
 function restrictImports(directory, forbiddenDirectories, extraPatterns = []) {
   const patterns = [
     {
@@ -55,7 +62,7 @@ function restrictImports(directory, forbiddenDirectories, extraPatterns = []) {
   return {
     files: [directory === '' ? 'src/*' : `src/${directory}/**`],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns }] },
+    rules: { 'no-restricted-imports': ['error', { paths: [SINGLE_PLATFORM_IMPORTS], patterns }] },
   }
 }
 
