@@ -8,6 +8,7 @@ const TOLERANCE = 1
 
 interface ScrollOverflow {
   isOverflowing: boolean
+  viewportHeight: number
   scrollProps: Pick<ScrollViewProps, 'onLayout' | 'onContentSizeChange'>
 }
 
@@ -17,6 +18,7 @@ export function useScrollOverflow(): ScrollOverflow {
   const [contentHeight, setContentHeight] = useState(0)
   return {
     isOverflowing: contentHeight > size.height + TOLERANCE,
+    viewportHeight: size.height,
     scrollProps: { onLayout, onContentSizeChange: (_width, height) => setContentHeight(height) },
   }
 }

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal'
-import { useRef, useState, type JSX } from 'react'
+import { useState, type JSX } from 'react'
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 
 import { CatFields } from '@/components/cats/CatFields'
@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/Screen'
 import { ScreenHeader } from '@/components/ui/ScreenHeader'
 import { ToastAnchor } from '@/components/ui/ToastAnchor'
 import { useDiscardGuard } from '@/components/ui/use-discard-guard'
+import { useFocusedInputScroll } from '@/components/ui/use-focused-input-scroll'
 import { createCatInput, normalizeCatInput, validateCatInput } from '@/domain/cat-input'
 import { getCat } from '@/domain/library'
 import { useAppContext } from '@/hooks/use-app-context'
@@ -33,9 +34,9 @@ export function CatFormScreen({ navigation, route }: RootScreenProps<'CatForm'>)
   const [isSubmitted, setIsSubmitted] = useState(false)
   const normalizedInput = normalizeCatInput(input)
   const errors = validateCatInput(normalizedInput, cat, context.services.clock.getCurrentTime())
-  const scrollRef = useRef<ScrollView>(null)
   const { outline } = useTheme()
-  const { isOverflowing, scrollProps } = useScrollOverflow()
+  const { isOverflowing, viewportHeight, scrollProps } = useScrollOverflow()
+  const scrollRefs = useFocusedInputScroll(viewportHeight)
   const confirmAndDeleteCat = useCatDeletion()
   const disableDiscardGuard = useDiscardGuard(!isEqual(input, initialInput))
 
@@ -44,7 +45,7 @@ export function CatFormScreen({ navigation, route }: RootScreenProps<'CatForm'>)
     if (!navigation.isFocused()) return
     if (Object.values(errors).some(Boolean)) {
       // The fields that can be invalid are the first ones.
-      scrollRef.current?.scrollTo({ y: 0 })
+      scrollRefs.ref.current?.scrollTo({ y: 0 })
       return
     }
     if (cat) {
@@ -72,7 +73,7 @@ export function CatFormScreen({ navigation, route }: RootScreenProps<'CatForm'>)
       />
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         <ScrollView
-          ref={scrollRef}
+          {...scrollRefs}
           {...scrollProps}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

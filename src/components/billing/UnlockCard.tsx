@@ -1,4 +1,4 @@
-import type { JSX } from 'react'
+import { useState, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useAppState } from '@/hooks/use-app-context'
@@ -13,17 +13,20 @@ import { useUnlockSheet } from './use-unlock-sheet'
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
 import { IconBadge } from '../ui/Icon'
+import { useAnnouncement } from '../ui/use-announcement'
 
 export function UnlockCard(): JSX.Element {
   const { surface } = useTheme()
   const hasUnlock = useAppState(isUnlocked)
   const openUnlockSheet = useAsyncAction(useUnlockSheet())
   const restore = usePurchaseRestore()
+  const [hadUnlockAtMount] = useState(hasUnlock)
+  useAnnouncement(hasUnlock && !hadUnlockAtMount ? strings.unlock.unlockedTitle : null)
   return (
     <View style={[styles.card, { backgroundColor: surface }]}>
       <View style={styles.status}>
         <IconBadge name={hasUnlock ? 'check-decagram-outline' : 'lock-open-variant-outline'} />
-        <View aria-live="polite" style={styles.text}>
+        <View style={styles.text}>
           <AppText variant="bodyStrong">
             {hasUnlock ? strings.unlock.unlockedTitle : strings.unlock.freeTitle}
           </AppText>

@@ -8,6 +8,7 @@ import { MAX_HEADING_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { AppText } from './AppText'
 import { IconBadge, type IconName } from './Icon'
+import { useFocusedInputScroll } from './use-focused-input-scroll'
 
 interface SheetContentProps {
   title?: string
@@ -22,11 +23,13 @@ interface SheetContentProps {
 export function SheetContent(props: SheetContentProps): JSX.Element {
   const { title, message, icon, actions, children } = props
   const { outline } = useTheme()
-  const { isOverflowing, scrollProps } = useScrollOverflow()
+  const { isOverflowing, viewportHeight, scrollProps } = useScrollOverflow()
+  const scrollRefs = useFocusedInputScroll(viewportHeight)
   return (
     <>
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        {...scrollRefs}
         {...scrollProps}
         contentContainerStyle={[styles.content, actions !== undefined && styles.aboveActions]}
       >
