@@ -19,7 +19,7 @@ import {
 } from './library'
 import { createFakeServices } from '../dev/services.fake'
 
-/** Leaves room for one photo of the test library in each part. */
+/** Leaves free space for one photo of the test library in each part. */
 export const ONE_PHOTO_FREE_BYTE_COUNT = 13_000
 
 export function createTaskOptions(overrides = {}) {

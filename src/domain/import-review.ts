@@ -5,7 +5,7 @@ import { getCalendarDate, getEpochDay, isFutureDay } from './timestamps'
 
 export const MAX_IMPORT_COUNT = 100
 
-/** What reading a picked file revealed. `thumbnailUri` is null when the disk has no room for it. */
+/** What reading a picked file revealed. `thumbnailUri` is null when the disk is full. */
 export type Inspection =
   | { isReadable: true; sourceHash: string; thumbnailUri: string | null }
   | { isReadable: false; reason: 'unreadable' | 'oversized' }

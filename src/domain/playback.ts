@@ -73,7 +73,7 @@ function displayTargetIfReady(state: PlaybackState): PlaybackState {
   }
 }
 
-/** A drag outruns decoding, so each load finishes before the slider's latest value is requested. */
+/** A drag is faster than decoding, so each load finishes before the slider's latest value is requested. */
 function applyScrubIndex(state: PlaybackState): PlaybackState {
   if (state.scrubIndex === null || !isTargetDisplayed(state)) return state
   return displayTargetIfReady({ ...state, targetIndex: state.scrubIndex })

@@ -28,7 +28,7 @@ export function getPresetRange(preset: RangePreset, today: string): DayRange {
   return { startDay: getEpochDay(today) - PRESET_DAY_COUNTS[preset] + 1, endDay: Infinity }
 }
 
-/** Takes two `YYYY-MM-DD` dates in either order. A range that ends today goes on following it. */
+/** Takes two `YYYY-MM-DD` dates in either order. A range that ends today has no end. */
 export function createExactRange(firstDate: string, secondDate: string, today: string): DayRange {
   const days = [getEpochDay(firstDate), getEpochDay(secondDate)]
   const endDay = Math.max(...days)

@@ -11,7 +11,7 @@ export interface ShapeIndex {
   cells: Int32Array
 }
 
-/** Where a new log goes. */
+/** The position of a new log. */
 export interface LogTarget extends Point {
   /** It wins over the shape under the point, which can be a smaller one that covers it. */
   shapeId?: string

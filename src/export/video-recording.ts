@@ -9,7 +9,7 @@ import { throwIfCancelled } from '@/utils/async'
 
 export const MAX_VIDEO_BYTE_COUNT = 25_000_000
 
-/** Leaves room for an encoder that exceeds its bitrate. */
+/** Leaves a margin for an encoder that exceeds its bitrate. */
 const TARGET_BYTE_COUNT = 18_000_000
 const MAX_BITS_PER_SECOND = 8_000_000
 /** The recording, its verified copy, and a margin. */

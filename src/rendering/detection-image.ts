@@ -60,7 +60,7 @@ async function loadCompleteJpeg(files: FileStorage, uri: string): Promise<SkImag
 
 /**
  * Reduces the image at `uri` for `detectEyes`. The platform's decoder, whose filter is unspecified,
- * goes to twice the size off the JavaScript thread. Halving that bilinearly is area averaging.
+ * scales to twice the size off the JavaScript thread. Halving that bilinearly is area averaging.
  */
 export async function loadDetectionImage(
   services: Pick<Services, 'files' | 'images' | 'logger'>,

@@ -38,7 +38,7 @@ const LABEL_STYLE: TextOptions = {
   color: paperColors.ink,
   align: 'center',
 }
-/** Sketched lines stray outside their shape by less than this many canvas units. */
+/** Sketched lines extend outside their shape by less than this many canvas units. */
 const SKETCH_MARGIN = 20
 /** The longer side of a stamp in the palette, in canvas units. It sets the weight of the lines. */
 const STAMP_ICON_SIZE = 150

@@ -106,7 +106,7 @@ async function isComplete(reader: FileReader, { type }: ImageHeader): Promise<bo
 
 /**
  * Checks a picked file without decoding it, and rejects with `UnreadableImageError` when it is
- * oversized or truncated. Resolves with null for a format that only the platform's decoder knows.
+ * oversized or truncated. Resolves with null for a format that only the platform's decoder reads.
  */
 export function validatePickedImage(files: FileStorage, uri: string): Promise<ImageHeader | null> {
   return readImageFile(files, uri, async reader => {

@@ -26,7 +26,7 @@ import { ViewportImage } from './ViewportImage'
 
 const ZOOM_STEP = 2
 const ACCESSIBILITY_ACTIONS = [
-  { name: 'activate', label: strings.alignment.placeRings },
+  { name: 'activate', label: strings.alignment.addRings },
   { name: 'zoomIn', label: strings.alignment.zoomIn },
   { name: 'zoomOut', label: strings.alignment.zoomOut },
 ]
@@ -57,7 +57,7 @@ export function EyePointEditor({ photo, label, draft }: EyePointEditorProps): JS
   })
 
   /** Gives a screen reader's user two points to move, keeping any that exist. */
-  function placeMissingPoints(): void {
+  function addDefaultPoints(): void {
     const defaultPoints = EYE_TARGETS.map(({ x, y }) =>
       getEyePoint(applyZoom(viewport, zoom.get()), { x: x * size.width, y: y * size.height })
     )
@@ -72,7 +72,7 @@ export function EyePointEditor({ photo, label, draft }: EyePointEditorProps): JS
   }
 
   function performAction(actionName: string): void {
-    if (actionName === 'activate') placeMissingPoints()
+    if (actionName === 'activate') addDefaultPoints()
     else zoomAtFirstPoint(actionName === 'zoomIn' ? ZOOM_STEP : 1 / ZOOM_STEP)
   }
 
@@ -90,7 +90,7 @@ export function EyePointEditor({ photo, label, draft }: EyePointEditorProps): JS
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={event => performAction(event.nativeEvent.actionName)}
           // VoiceOver's double tap sends this event instead of the `activate` action.
-          onAccessibilityTap={placeMissingPoints}
+          onAccessibilityTap={addDefaultPoints}
           style={StyleSheet.absoluteFill}
         >
           <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>

@@ -41,7 +41,7 @@ export function BackupReadySheet(props: BackupReadySheetProps): JSX.Element {
     strings.backup.formatSize(files.getInfo(archive.uri)?.byteCount ?? 0)
   )
 
-  // A stray tap on the backdrop would discard an archive that took minutes to write.
+  // An accidental tap on the backdrop would discard an archive that took minutes to write.
   useDismissHandler(source => {
     if (source === 'back') close()
   })

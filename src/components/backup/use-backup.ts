@@ -26,7 +26,9 @@ export function useBackup(): AsyncAction<[]> {
   function createArchivePart(manifest: BackupManifest): Promise<string> {
     const { partNumber, partCount } = manifest
     const title =
-      partCount > 1 ? backupStrings.formatPackingPart(partNumber, partCount) : backupStrings.packing
+      partCount > 1
+        ? backupStrings.formatArchivingPart(partNumber, partCount)
+        : backupStrings.archiving
     return runProgressTask({ ...TASK_APPEARANCE, title }, options =>
       createBackupArchive(context.services, manifest, options)
     )

@@ -23,7 +23,7 @@ export interface FaceCandidate extends EyePair {
   score: number
 }
 
-/** The size, in pixels, and the rotation at which the detector sees the whole image. */
+/** The size, in pixels, and the rotation of the detector's input, which is the whole image. */
 export interface DetectorInput {
   size: number
   quarterTurns: number

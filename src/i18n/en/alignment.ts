@@ -64,7 +64,7 @@ export const alignment = {
   removed: 'Line-up removed',
   formatAligned: (count: number): string => `${formatCount(count, 'photo')} lined up`,
   preview: 'Preview of the print',
-  placeRings: 'Place both rings',
+  addRings: 'Place both rings',
   formatRingLabel: (ringNumber: number, x: number, y: number): string =>
     `Eye ring ${ringNumber}, ${Math.round(x * 100)}% across, ${Math.round(y * 100)}% down`,
   moves: { left: 'Move left', right: 'Move right', up: 'Move up', down: 'Move down' },

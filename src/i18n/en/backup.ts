@@ -59,8 +59,8 @@ export const backup = {
   create: {
     empty: { message: 'Nothing to back up yet', detail: 'Add a cat and take a photo first.' },
     checking: 'Checking your photos',
-    packing: 'Packing your backup',
-    formatPackingPart: (partNumber: number, partCount: number): string =>
+    archiving: 'Packing your backup',
+    formatArchivingPart: (partNumber: number, partCount: number): string =>
       `Packing part ${partNumber} of ${partCount}`,
     copying: {
       title: 'Saving your backup',

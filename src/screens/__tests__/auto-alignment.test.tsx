@@ -94,7 +94,7 @@ describe('with two faces and a blank photo', () => {
   })
 })
 
-test('offers to line up by hand when no face is found', async () => {
+test('offers manual alignment when no face is found', async () => {
   await seedImports([undefined])
   await renderApp(services)
   await alignFromMenu()
@@ -131,7 +131,7 @@ describe('during the second of three photos', () => {
   })
 })
 
-test('the menu opens Line up by hand once Line up automatically is off', async () => {
+test('the menu opens manual alignment once automatic alignment is off', async () => {
   await seedImports([createKittenFrame()])
   await renderApp(services)
   await pressControl('Settings')

@@ -168,7 +168,7 @@ test('a repair keeps an edit that is later than the snapshot', async () => {
   expect(listCatNames(await restartStore(services))).toEqual(['Mochi', 'Zoë'])
 })
 
-test('a repair does not put back a photo that was deleted after the snapshot', async () => {
+test('a repair does not undelete a photo that was deleted after the snapshot', async () => {
   await deletePhotos(context, [library.otherPhoto.id])
   await waitForTransactions(context)
   services.records.values.set(`room:${library.room.id}`, '{')
