@@ -4,14 +4,14 @@ import { version } from './package.json'
 
 const APPLICATION_ID = 'app.purrlapse'
 /** Each store upload needs a higher value. */
-const BUILD_NUMBER = 2
+const BUILD_NUMBER = 3
 
 const LIGHT_BACKGROUND_COLOR = '#FFF9F0'
 const DARK_BACKGROUND_COLOR = '#0D1117'
 const ICON_BACKGROUND_COLOR = '#FF715B'
 
 const CAMERA_USAGE = 'Purrlapse uses the camera to take photos of your cat.'
-const SAVE_PHOTOS_USAGE = 'Purrlapse adds a photo to your library when you choose to save it there.'
+const SAVE_PHOTOS_USAGE = 'Purrlapse adds the photos and videos that you choose to your library.'
 /** Never requested, but the App Store requires the text of any app that links the Photos API. */
 const READ_PHOTOS_USAGE = 'Purrlapse opens only the photos that you choose to import.'
 
