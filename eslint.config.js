@@ -47,6 +47,18 @@ const SINGLE_PLATFORM_IMPORTS = {
   importNames: ['ActionSheetIOS', 'PermissionsAndroid', 'Settings', 'ToastAndroid'],
   message: 'This API exists on one platform only; add a service with an adapter for each.',
 }
+/** These work in a browser, and not with VoiceOver or TalkBack. */
+const SCREEN_READER_RESTRICTIONS = [
+  {
+    selector:
+      "JSXOpeningElement[name.name=/Text$/] > JSXAttribute[name.name='role'][value.value='alert']",
+    message: 'A phone does not announce this role; use AlertText.',
+  },
+  {
+    selector: "Program:not(:has([name='onAccessibilityTap'])) Literal[value='activate']",
+    message: "VoiceOver's double tap does not send this action; also handle onAccessibilityTap.",
+  },
+]
 
 function restrictImports(directory, forbiddenDirectories, extraPatterns = []) {
   const patterns = [
@@ -117,6 +129,7 @@ module.exports = defineConfig([
         'error',
         { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE },
         { selector: COMPUTED_OPERATION_NAME_SELECTOR, message: 'Pass a literal operationName.' },
+        ...SCREEN_READER_RESTRICTIONS,
       ],
     },
   },

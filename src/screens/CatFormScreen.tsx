@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal'
 import { useState, type JSX } from 'react'
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 
 import { CatFields } from '@/components/cats/CatFields'
 import { CatPortrait } from '@/components/cats/CatPortrait'
@@ -48,6 +48,8 @@ export function CatFormScreen({ navigation, route }: RootScreenProps<'CatForm'>)
       scrollRefs.ref.current?.scrollTo({ y: 0 })
       return
     }
+    // The keyboard would cover the toast of a failed save.
+    Keyboard.dismiss()
     if (cat) {
       await updateCat(context, cat.id, normalizedInput)
       disableDiscardGuard()

@@ -10,5 +10,6 @@ interface AlertTextProps extends ComponentProps<typeof AppText> {
 /** A message that screen readers speak when it appears. On a phone the role alone is silent. */
 export function AlertText(props: AlertTextProps): JSX.Element {
   useAnnouncement(props.children)
+  // eslint-disable-next-line no-restricted-syntax -- The line above announces it.
   return <AppText role="alert" variant="detail" {...props} />
 }

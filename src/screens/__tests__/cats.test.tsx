@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native'
+import { Keyboard } from 'react-native'
 
 import { createFakeServices } from '../../../dev/services.fake'
 import {
@@ -86,6 +87,17 @@ test('keeps the typed name when saving fails', async () => {
 
   expect(await screen.findByText('Not enough storage')).toBeOnTheScreen()
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Miso')
+})
+
+test('dismisses the keyboard, which would cover the toast of a failed save', async () => {
+  await openNewCatForm()
+  await typeText('Name', 'Miso')
+  services.disk.fault = 'full'
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss')
+
+  await pressControl('Save')
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1)
 })
 
 test('asks before discarding a typed name', async () => {
