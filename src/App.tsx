@@ -2,7 +2,7 @@ import type { JSX } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context'
 
 import { ErrorState } from '@/components/ui/ErrorState'
 import { OverlayProvider } from '@/components/ui/OverlayProvider'
@@ -41,7 +41,9 @@ function AppContent({ services }: AppProps): JSX.Element {
         <ErrorBoundary
           onError={createErrorLogger(services.logger, 'renderApp')}
           fallbackRender={({ resetErrorBoundary }) => (
-            <ErrorState {...strings.errors.crash} onRetry={resetErrorBoundary} />
+            <SafeAreaView style={styles.root}>
+              <ErrorState {...strings.errors.crash} onRetry={resetErrorBoundary} />
+            </SafeAreaView>
           )}
         >
           <AppReactContext value={startup.context}>

@@ -52,6 +52,7 @@ export function Toast({ toast, placement, anchors, onHide }: ToastProps): JSX.El
       style={[styles.area, { top: insets.top + TOAST_GAP, bottom: insets.bottom + TOAST_GAP }]}
     >
       <Animated.View
+        testID="toast"
         onLayout={onLayout}
         style={[
           toast.action ? styles.interactive : styles.passive,
