@@ -9,6 +9,7 @@ import { useBookContent } from '@/components/books/use-book-content'
 import { useBookDeletion } from '@/components/books/use-book-deletion'
 import { useBookDraft } from '@/components/books/use-book-draft'
 import { useBookExport } from '@/components/books/use-book-export'
+import { ActionBar } from '@/components/ui/ActionBar'
 import { Button } from '@/components/ui/Button'
 import { IconButton } from '@/components/ui/IconButton'
 import { Screen } from '@/components/ui/Screen'
@@ -16,6 +17,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader'
 import type { BookTheme } from '@/domain/schemas'
 import { useAppContext } from '@/hooks/use-app-context'
 import { useAsyncAction, useErrorReporter } from '@/hooks/use-async-action'
+import { useScrollOverflow } from '@/hooks/use-scroll-overflow'
 import { strings } from '@/i18n/strings'
 import type { RootScreenProps } from '@/navigation/types'
 import { countBookPages } from '@/rendering/book-pages'
@@ -34,6 +36,7 @@ export function BookBuilderScreen({
   const reportError = useErrorReporter()
   const { surfaceVariant } = useTheme()
   const { height } = useWindowDimensions()
+  const { isOverflowing, scrollProps } = useScrollOverflow()
   const { book, isStored, sampledPhotoCount } = useBookDraft(route.params)
   const content = useBookContent(book)
   const [requestedPageIndex, setRequestedPageIndex] = useState(0)
@@ -65,7 +68,7 @@ export function BookBuilderScreen({
           )
         }
       />
-      <ScrollView>
+      <ScrollView {...scrollProps}>
         <View style={[styles.preview, { backgroundColor: surfaceVariant }]}>
           <BookPager
             content={content}
@@ -92,7 +95,7 @@ export function BookBuilderScreen({
           />
         </View>
       </ScrollView>
-      <View style={styles.actions}>
+      <ActionBar direction="row" hasDivider={isOverflowing}>
         <Button
           variant="secondary"
           icon="printer-outline"
@@ -109,7 +112,7 @@ export function BookBuilderScreen({
           onPress={() => bookExport.run('share')}
           style={styles.export}
         />
-      </View>
+      </ActionBar>
     </Screen>
   )
 }
@@ -117,11 +120,6 @@ export function BookBuilderScreen({
 const styles = StyleSheet.create({
   preview: { paddingBottom: spacing.xs },
   form: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  actions: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
+
   export: { flex: 1 },
 })

@@ -1,9 +1,9 @@
 import { useCallback, useState, type JSX } from 'react'
-import { StyleSheet, View } from 'react-native'
 
 import { formatBookSize } from '@/components/books/book-size'
 import { SelectionPresets } from '@/components/books/SelectionPresets'
 import { PhotoGrid } from '@/components/photos/PhotoGrid'
+import { ActionBar } from '@/components/ui/ActionBar'
 import { Banner } from '@/components/ui/Banner'
 import { Screen } from '@/components/ui/Screen'
 import { HeaderTextButton, ScreenHeader } from '@/components/ui/ScreenHeader'
@@ -17,7 +17,6 @@ import { useCatTimeline } from '@/hooks/use-records'
 import { strings } from '@/i18n/strings'
 import type { RootScreenProps } from '@/navigation/types'
 import { saveBook } from '@/store/book-actions'
-import { spacing } from '@/theme/tokens'
 
 function createIdSet(photos: readonly Photo[]): ReadonlySet<string> {
   return new Set(photos.map(photo => photo.id))
@@ -79,7 +78,7 @@ export function BookPhotosScreen({
         onPress={togglePhoto}
       />
       {isOverLimit && (
-        <View style={styles.notice}>
+        <ActionBar hasDivider>
           <Banner
             icon="information-outline"
             isAnnounced
@@ -89,12 +88,8 @@ export function BookPhotosScreen({
               onPress: sampleSelection,
             }}
           />
-        </View>
+        </ActionBar>
       )}
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-})

@@ -1,8 +1,9 @@
 import { useState, type JSX } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { BookPager, formatCurrentPage } from '@/components/books/BookPager'
 import { useBookContent } from '@/components/books/use-book-content'
+import { ActionBar } from '@/components/ui/ActionBar'
 import { AppText } from '@/components/ui/AppText'
 import { IconButton } from '@/components/ui/IconButton'
 import { MeasuredView } from '@/components/ui/MeasuredView'
@@ -13,7 +14,7 @@ import { strings } from '@/i18n/strings'
 import type { RootScreenProps } from '@/navigation/types'
 import { PAGE_SIZE } from '@/rendering/book-layout'
 import { countBookPages } from '@/rendering/book-pages'
-import { spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
 function fitPageWidth({ width, height }: Size): number {
   const widthAtFullHeight = ((height - 2 * spacing.md) * PAGE_SIZE.width) / PAGE_SIZE.height
@@ -39,7 +40,7 @@ export function BookPreviewScreen({ route }: RootScreenProps<'BookPreview'>): JS
           />
         )}
       </MeasuredView>
-      <View style={styles.controls}>
+      <ActionBar direction="row">
         <IconButton
           icon="chevron-left"
           variant="tonal"
@@ -47,7 +48,13 @@ export function BookPreviewScreen({ route }: RootScreenProps<'BookPreview'>): JS
           isDisabled={pageIndex === 0}
           onPress={() => setPageIndex(pageIndex - 1)}
         />
-        <AppText variant="detail" color="onSurfaceVariant" isCentered style={styles.position}>
+        <AppText
+          variant="detail"
+          color="onSurfaceVariant"
+          isCentered
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.position}
+        >
           {formatCurrentPage({ content, pageIndex })}
         </AppText>
         <IconButton
@@ -57,20 +64,12 @@ export function BookPreviewScreen({ route }: RootScreenProps<'BookPreview'>): JS
           isDisabled={pageIndex === countBookPages(content) - 1}
           onPress={() => setPageIndex(pageIndex + 1)}
         />
-      </View>
+      </ActionBar>
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
   pages: { justifyContent: 'center' },
-  position: { flexShrink: 1 },
-  controls: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
+  position: { flex: 1 },
 })

@@ -1,6 +1,7 @@
 import { useState, type JSX } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
+import { ActionBar } from '@/components/ui/ActionBar'
 import { AppText } from '@/components/ui/AppText'
 import { Button } from '@/components/ui/Button'
 import { IconButton } from '@/components/ui/IconButton'
@@ -79,7 +80,7 @@ export function PhotoCropScreen({ navigation, route }: RootScreenProps<'PhotoCro
       >
         {photo.alignment ? cropStrings.alignedHint : cropStrings.hint}
       </AppText>
-      <View style={styles.actions}>
+      <ActionBar direction="row">
         <IconButton
           {...buttonProps}
           icon="rotate-right"
@@ -91,27 +92,20 @@ export function PhotoCropScreen({ navigation, route }: RootScreenProps<'PhotoCro
           label={cropStrings.reset}
           maxFontScale={MAX_BAR_FONT_SCALE}
           onPress={resetCrop}
-          style={styles.button}
         />
         <Button
           label={strings.common.save}
           maxFontScale={MAX_BAR_FONT_SCALE}
           isBusy={saveCrop.isRunning}
           onPress={saveCrop.run}
-          style={styles.button}
+          style={styles.save}
         />
-      </View>
+      </ActionBar>
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  hint: { padding: spacing.lg },
-  actions: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
-  },
-  button: { flex: 1 },
+  hint: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  save: { flex: 1 },
 })

@@ -1,18 +1,19 @@
 import type { JSX } from 'react'
-import { StyleSheet, View } from 'react-native'
 
 import { ReviewList } from '@/components/import/ReviewList'
 import { useImportReview } from '@/components/import/use-import-review'
 import { useImportTask } from '@/components/import/use-import-task'
+import { ActionBar } from '@/components/ui/ActionBar'
 import { Button, type ButtonProps } from '@/components/ui/Button'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenHeader } from '@/components/ui/ScreenHeader'
 import { useDiscardGuard } from '@/components/ui/use-discard-guard'
 import { listImportSources } from '@/domain/import-review'
 import { useAppState } from '@/hooks/use-app-context'
+import { useScrollOverflow } from '@/hooks/use-scroll-overflow'
 import { strings } from '@/i18n/strings'
 import type { RootScreenProps } from '@/navigation/types'
-import { spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE } from '@/theme/tokens'
 
 export function PhotoImportScreen(props: RootScreenProps<'PhotoImport'>): JSX.Element {
   const { navigation, route } = props
@@ -20,6 +21,7 @@ export function PhotoImportScreen(props: RootScreenProps<'PhotoImport'>): JSX.El
   const review = useImportReview(catId, pickedPhotos)
   const isAlignmentAutomatic = useAppState(state => state.settings.isAutoAlignmentEnabled)
   const disableDiscardGuard = useDiscardGuard(review.hasEditedDates)
+  const { isOverflowing, scrollProps } = useScrollOverflow()
 
   function leaveScreen(): void {
     if (navigation.isFocused()) navigation.goBack()
@@ -51,14 +53,10 @@ export function PhotoImportScreen(props: RootScreenProps<'PhotoImport'>): JSX.El
   return (
     <Screen>
       <ScreenHeader leading="cancel" title={strings.photoImport.title} />
-      <ReviewList review={review} />
-      <View style={styles.footer}>
-        <Button {...getButtonProps()} />
-      </View>
+      <ReviewList review={review} {...scrollProps} />
+      <ActionBar hasDivider={isOverflowing}>
+        <Button {...getButtonProps()} maxFontScale={MAX_BAR_FONT_SCALE} />
+      </ActionBar>
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-})

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal'
 import { useEffect, useMemo, useState, type JSX } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { EditorCanvas } from '@/components/rooms/EditorCanvas'
 import { EditorToolbar } from '@/components/rooms/EditorToolbar'
@@ -41,7 +42,7 @@ export function RoomEditorScreen(props: RoomEditorProps): JSX.Element {
   const { catId, roomId } = props.route.params
   const storedDraft = useStoredDraft(roomId ?? catId)
   return (
-    <Screen>
+    <Screen isBottomInsetHandled>
       {storedDraft === undefined ? (
         <ScreenHeader leading="close" />
       ) : (
@@ -79,6 +80,7 @@ function RoomEditorForm(props: RoomEditorProps & { storedDraft: RoomContent | nu
   const disableDiscardGuard = useDiscardGuard(edits !== null, deleteDraft)
   const createRoom = useRoomCreation(catId)
   const confirmAndDeleteRoom = useRoomDeletion()
+  const insets = useSafeAreaInsets()
   const { size, onLayout } = useLayoutSize()
   const maxCanvasSide = useWindowDimensions().height * MAX_CANVAS_HEIGHT_RATIO
   const canvasSide = Math.floor(Math.min(size.width - 2 * spacing.lg, maxCanvasSide))
@@ -115,7 +117,7 @@ function RoomEditorForm(props: RoomEditorProps & { storedDraft: RoomContent | nu
       <ScrollView
         onLayout={onLayout}
         style={styles.scrollView}
-        contentContainerStyle={styles.tools}
+        contentContainerStyle={[styles.tools, { paddingBottom: insets.bottom + spacing.sm }]}
       >
         <EditorToolbar editor={editor} />
         <SegmentedControl
@@ -139,5 +141,5 @@ function RoomEditorForm(props: RoomEditorProps & { storedDraft: RoomContent | nu
 
 const styles = StyleSheet.create({
   scrollView: { marginTop: spacing.xs },
-  tools: { gap: spacing.sm + 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  tools: { gap: spacing.sm + 2, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 })

@@ -44,15 +44,13 @@ export function RoomListScreen({ navigation, route }: CatTabScreenProps<'Map'>):
   if (rooms.length === 0) {
     const { title, formatMessage, action } = strings.rooms.empty
     return (
-      <View style={styles.screen}>
-        {draftBanners}
-        <EmptyState
-          illustration={<RoomIllustration />}
-          title={title}
-          message={formatMessage(cat.name)}
-          action={{ label: action, icon: 'plus', onPress: startRoom }}
-        />
-      </View>
+      <EmptyState
+        header={drafts.length > 0 && <View style={styles.banners}>{draftBanners}</View>}
+        illustration={<RoomIllustration />}
+        title={title}
+        message={formatMessage(cat.name)}
+        action={{ label: action, icon: 'plus', onPress: startRoom }}
+      />
     )
   }
 
@@ -77,6 +75,7 @@ export function RoomListScreen({ navigation, route }: CatTabScreenProps<'Map'>):
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  banners: { alignSelf: 'stretch' },
   content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 })

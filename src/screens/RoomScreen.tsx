@@ -1,4 +1,5 @@
-import { useMemo, useState, type JSX } from 'react'
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useMemo, useState, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { DateRangeBar } from '@/components/rooms/DateRangeBar'
@@ -20,6 +21,7 @@ import { UNBOUNDED_RANGE } from '@/domain/roam-days'
 import { listLogsNear } from '@/domain/roam-dots'
 import { ROOM_CANVAS_SIZE } from '@/domain/schemas'
 import { useLayoutSize } from '@/hooks/use-layout-size'
+import { useOverlays } from '@/hooks/use-overlays'
 import { useCat, useRetainedRecord } from '@/hooks/use-records'
 import { useToday } from '@/hooks/use-today'
 import { createShapeNames } from '@/i18n/room-names'
@@ -40,6 +42,7 @@ export function RoomScreen({ navigation, route }: RootScreenProps<'Room'>): JSX.
   const cat = useCat(catId)
   const room = useRetainedRecord(library => getRoom(library, roomId), `roomId=${roomId}`)
   const today = useToday()
+  const { raiseToasts } = useOverlays()
   const [view, setView] = useState<'logs' | 'spots'>('logs')
   const filter = useLogFilter(room, today)
   const { filteredLogs } = filter
@@ -61,6 +64,11 @@ export function RoomScreen({ navigation, route }: RootScreenProps<'Room'>): JSX.
   // The edit button is where the editor's Save button was.
   const openEditor = usePressDelay(savedAt, () =>
     navigation.navigate('RoomEditor', { catId, roomId })
+  )
+
+  // At the bottom, the Undo toast of one spot would cover the add button of another.
+  useFocusEffect(
+    useCallback(() => (view === 'spots' ? raiseToasts() : undefined), [raiseToasts, view])
   )
 
   const header = (

@@ -1,10 +1,11 @@
 import type { JSX } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { strings } from '@/i18n/strings'
 import { MAX_BAR_FONT_SCALE, sizes, spacing } from '@/theme/tokens'
 
 import type { AlignmentDraft } from './use-alignment-draft'
+import { ActionBar } from '../ui/ActionBar'
 import { Button } from '../ui/Button'
 import { IconButton } from '../ui/IconButton'
 
@@ -25,7 +26,7 @@ function getSaveLabel({ status }: AlignmentDraft, hasNextPhoto: boolean): string
 export function AlignmentActions(props: AlignmentActionsProps): JSX.Element {
   const { draft, hasNextPhoto, isLocked, isSaving, onSave } = props
   return (
-    <View style={styles.actions}>
+    <ActionBar direction="row">
       <IconButton
         icon="rotate-right"
         label={strings.alignment.rotate}
@@ -48,17 +49,10 @@ export function AlignmentActions(props: AlignmentActionsProps): JSX.Element {
         onPress={onSave}
         style={styles.save}
       />
-    </View>
+    </ActionBar>
   )
 }
 
 const styles = StyleSheet.create({
-  actions: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
-  },
   save: { flex: 1, paddingHorizontal: spacing.xs },
 })

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg + 4,
     paddingRight: spacing.md,
     paddingTop: spacing.md,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.sm,
   },
   details: { flex: 1 },
   hintFrame: { paddingBottom: spacing.sm },

@@ -5,12 +5,14 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { isAwaitingAlignment } from '@/domain/auto-alignment'
 import type { Photo } from '@/domain/schemas'
 import { useCatTimeline } from '@/hooks/use-records'
+import { useScrollOverflow } from '@/hooks/use-scroll-overflow'
 import { strings } from '@/i18n/strings'
 import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { PrintStrip } from './PrintStrip'
 import { ResultPlayer } from './ResultPlayer'
 import { MascotPrints } from '../cats/MascotPrints'
+import { ActionBar } from '../ui/ActionBar'
 import { Button } from '../ui/Button'
 import { ScreenHeader } from '../ui/ScreenHeader'
 
@@ -27,6 +29,7 @@ interface AlignmentResultProps {
 export function AlignmentResult({ catId, photos }: AlignmentResultProps): JSX.Element {
   const navigation = useNavigation()
   const { dayOneDate, photos: catPhotos } = useCatTimeline(catId)
+  const { isOverflowing, scrollProps } = useScrollOverflow()
   const finishedPhotos = photos.filter(photo => !isAwaitingAlignment(photo))
   const unsurePhotos = photos.filter(photo => photo.alignmentStatus === 'unsure')
   const alignedCount = photos.filter(photo => photo.alignment !== null).length
@@ -58,7 +61,7 @@ export function AlignmentResult({ catId, photos }: AlignmentResultProps): JSX.El
         title={alignedCount > 0 ? resultStrings.title : resultStrings.emptyTitle}
         subtitle={resultStrings.formatCounts(alignedCount, photos.length)}
       />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView {...scrollProps} contentContainerStyle={styles.content}>
         <View style={styles.stage}>
           {hasResult ? (
             <ResultPlayer
@@ -90,7 +93,7 @@ export function AlignmentResult({ catId, photos }: AlignmentResultProps): JSX.El
           />
         )}
       </ScrollView>
-      <View style={styles.actions}>
+      <ActionBar direction="row" hasDivider={isOverflowing}>
         <Button
           variant="secondary"
           label={strings.common.done}
@@ -104,7 +107,7 @@ export function AlignmentResult({ catId, photos }: AlignmentResultProps): JSX.El
           onPress={hasResult ? openVideo : () => openAlignment(photos)}
           style={styles.mainAction}
         />
-      </View>
+      </ActionBar>
     </>
   )
 }
@@ -113,11 +116,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.sm },
   stage: { flex: 1, minHeight: MIN_STAGE_HEIGHT, justifyContent: 'center' },
   illustration: { alignItems: 'center' },
-  actions: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
+
   mainAction: { flex: 1, paddingHorizontal: spacing.sm },
 })

@@ -52,6 +52,10 @@ export function ResultPlayer({ photos, dayOneDate }: ResultPlayerProps): JSX.Ele
 
 const styles = StyleSheet.create({
   // The padding leaves room for the control, and for the corners of the stack.
-  player: { flex: 1, paddingHorizontal: sizes.touchTarget, paddingVertical: spacing.xs },
-  control: { position: 'absolute', right: spacing.xs, bottom: spacing.md },
+  player: {
+    flex: 1,
+    paddingHorizontal: sizes.touchTarget + spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  control: { position: 'absolute', right: spacing.lg, bottom: spacing.md },
 })

@@ -37,7 +37,7 @@ export const BookCard = memo(function BookCard(props: BookCardProps): JSX.Elemen
         width={Math.floor(cellWidth) - 2 * spacing.sm}
       />
       <View>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {book.title}
         </AppText>
         <AppText

@@ -1,17 +1,15 @@
 import type { JSX } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { strings } from '@/i18n/strings'
 import type { CoverPage } from '@/rendering/book-pages'
 
 import { BookCover } from './BookCover'
 
-const MAX_WIDTH = 172
-const WIDTH_TO_WINDOW_HEIGHT_RATIO = 0.2
+const WIDTH = 172
 
 /** The illustration of the empty Books tab: a cover with the mascot and the cat's name. */
 export function SampleBook({ catName }: { catName: string }): JSX.Element {
-  const { height } = useWindowDimensions()
   const page: CoverPage = {
     kind: 'cover',
     title: strings.books.empty.sampleTitle,
@@ -23,10 +21,7 @@ export function SampleBook({ catName }: { catName: string }): JSX.Element {
   }
   return (
     <View style={styles.tilted}>
-      <BookCover
-        page={page}
-        width={Math.round(Math.min(MAX_WIDTH, height * WIDTH_TO_WINDOW_HEIGHT_RATIO))}
-      />
+      <BookCover page={page} width={WIDTH} />
     </View>
   )
 }

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState, type JSX } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import {
   COMPARISON_SHAPES,
@@ -18,10 +18,11 @@ import type { CatTimeline } from '@/hooks/use-records'
 import { strings } from '@/i18n/strings'
 import type { ComparisonImage } from '@/rendering/comparison'
 import { isUnlocked } from '@/store/app-context'
-import { spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { ComparisonStage } from './ComparisonStage'
 import { usePhotoChooser } from '../photos/use-photo-chooser'
+import { ActionBar } from '../ui/ActionBar'
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
 import { MeasuredView } from '../ui/MeasuredView'
@@ -97,15 +98,15 @@ export function ComparisonEditor({ timeline, pair, onChange }: ComparisonEditorP
           />
         )}
       </MeasuredView>
-      <View style={styles.footer}>
-        {hasUnreadablePhoto && (
-          <AppText variant="detail" color="error" isCentered>
-            {strings.comparison.missingHint}
-          </AppText>
-        )}
-        {!hasUnreadablePhoto && hasAlternatives && (
-          <AppText variant="detail" color="onSurfaceVariant" isCentered>
-            {strings.comparison.hint}
+      <ActionBar>
+        {(hasUnreadablePhoto || hasAlternatives) && (
+          <AppText
+            variant="detail"
+            color={hasUnreadablePhoto ? 'error' : 'onSurfaceVariant'}
+            isCentered
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {hasUnreadablePhoto ? strings.comparison.missingHint : strings.comparison.hint}
           </AppText>
         )}
         <SegmentedControl
@@ -117,11 +118,12 @@ export function ComparisonEditor({ timeline, pair, onChange }: ComparisonEditorP
         <Button
           icon="export-variant"
           label={strings.common.share}
+          maxFontScale={MAX_BAR_FONT_SCALE}
           isDisabled={hasUnreadablePhoto}
           isBusy={share.isRunning}
           onPress={share.run}
         />
-      </View>
+      </ActionBar>
     </>
   )
 }
@@ -131,7 +133,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     marginHorizontal: spacing.lg,
-    marginVertical: spacing.sm,
+    marginVertical: spacing.xs,
   },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 })

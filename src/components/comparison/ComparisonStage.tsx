@@ -11,7 +11,7 @@ import { COMPARISON_LAYOUTS, drawComparison, type ComparisonOptions } from '@/re
 import type { PrintPlacement } from '@/rendering/placed-print'
 import { getPrintLayout } from '@/rendering/print-layout'
 import { paperColors } from '@/theme/colors'
-import { radii } from '@/theme/tokens'
+import { radii, shadows } from '@/theme/tokens'
 
 import { SkiaPicture } from '../ui/SkiaPicture'
 
@@ -79,6 +79,6 @@ export function ComparisonStage(props: ComparisonStageProps): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  picture: { borderRadius: radii.card, overflow: 'hidden' },
+  picture: { borderRadius: radii.card, overflow: 'hidden', boxShadow: shadows.print },
   pressed: { backgroundColor: paperColors.paper, opacity: 0.3 },
 })

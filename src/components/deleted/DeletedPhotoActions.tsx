@@ -7,10 +7,10 @@ import { useAsyncAction } from '@/hooks/use-async-action'
 import { useOverlays } from '@/hooks/use-overlays'
 import { strings } from '@/i18n/strings'
 import { purgeDeletedPhotos, undeletePhotos } from '@/store/deleted-photo-actions'
-import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE } from '@/theme/tokens'
 
+import { ActionBar } from '../ui/ActionBar'
 import { Button } from '../ui/Button'
-import { ToastAnchor } from '../ui/ToastAnchor'
 import { useConfirmation } from '../ui/use-confirmation'
 
 export function DeletedPhotoActions({ photos }: { photos: readonly Photo[] }): JSX.Element {
@@ -39,7 +39,7 @@ export function DeletedPhotoActions({ photos }: { photos: readonly Photo[] }): J
 
   const buttonProps = { isDisabled: photos.length === 0, maxFontScale: MAX_BAR_FONT_SCALE }
   return (
-    <ToastAnchor style={styles.actions}>
+    <ActionBar direction="row">
       <Button
         variant="destructiveSecondary"
         label={deletedStrings.purge}
@@ -54,16 +54,10 @@ export function DeletedPhotoActions({ photos }: { photos: readonly Photo[] }): J
         style={styles.main}
         {...buttonProps}
       />
-    </ToastAnchor>
+    </ActionBar>
   )
 }
 
 const styles = StyleSheet.create({
-  actions: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
   main: { flex: 1 },
 })

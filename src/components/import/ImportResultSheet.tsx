@@ -47,14 +47,18 @@ export function ImportResultSheet(props: ImportResultSheetProps): JSX.Element {
       icon={hasPhotos ? 'check' : 'alert-circle-outline'}
       title={formatImported(importedCount)}
       message={hasPhotos && !isAlignmentAutomatic ? result.message : undefined}
+      actions={
+        <>
+          {hasPhotos && <Button label={result.align} onPress={() => close(true)} />}
+          <Button
+            variant="secondary"
+            label={hasPhotos ? result.later : strings.common.close}
+            onPress={() => close(false)}
+          />
+        </>
+      }
     >
       {unreadableNames.length > 0 && <UnreadableNames names={unreadableNames} />}
-      {hasPhotos && <Button label={result.align} onPress={() => close(true)} />}
-      <Button
-        variant="secondary"
-        label={hasPhotos ? result.later : strings.common.close}
-        onPress={() => close(false)}
-      />
     </SheetContent>
   )
 }

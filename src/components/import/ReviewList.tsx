@@ -1,24 +1,27 @@
 import { FlashList } from '@shopify/flash-list'
 import type { JSX } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, type ScrollViewProps } from 'react-native'
 
 import type { ReviewItem } from '@/domain/import-review'
 import { getCalendarDate } from '@/domain/timestamps'
 import { useAsyncAction } from '@/hooks/use-async-action'
 import { strings } from '@/i18n/strings'
-import { useTheme } from '@/theme/ThemeProvider'
-import { radii, spacing } from '@/theme/tokens'
+import { spacing } from '@/theme/tokens'
 
 import { ReviewRow } from './ReviewRow'
 import type { ImportReview } from './use-import-review'
 import { AppText } from '../ui/AppText'
 import { Banner } from '../ui/Banner'
+import { ListGroupCell } from '../ui/ListGroupCell'
 import { useDatePrompt } from '../ui/use-date-prompt'
 
-export function ReviewList({ review }: { review: ImportReview }): JSX.Element {
+interface ReviewListProps extends Pick<ScrollViewProps, 'onLayout' | 'onContentSizeChange'> {
+  review: ImportReview
+}
+
+export function ReviewList({ review, ...scrollProps }: ReviewListProps): JSX.Element {
   const { items, undatedItems, hasNewItems, dayOneDate, setCalendarDate } = review
   const earlyItems = undatedItems.filter(item => item.status === 'dateTooEarly')
-  const { surface, outline } = useTheme()
   const requestDate = useDatePrompt()
   const importStrings = strings.photoImport
 
@@ -66,24 +69,18 @@ export function ReviewList({ review }: { review: ImportReview }): JSX.Element {
 
   return (
     <FlashList
+      {...scrollProps}
       data={items}
       keyExtractor={item => item.uri}
       renderItem={({ item, index }) => (
-        <View
-          style={[
-            styles.cell,
-            { backgroundColor: surface, borderColor: outline },
-            index === 0 && styles.firstCell,
-            index === items.length - 1 && styles.lastCell,
-          ]}
-        >
+        <ListGroupCell isFirst={index === 0} isLast={index === items.length - 1}>
           <ReviewRow
             item={item}
             dayOneDate={dayOneDate}
             onEditDate={editDate.run}
             onToggle={review.toggleExclusion}
           />
-        </View>
+        </ListGroupCell>
       )}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -93,13 +90,6 @@ export function ReviewList({ review }: { review: ImportReview }): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  header: { gap: spacing.md, paddingBottom: spacing.md },
-  cell: { borderLeftWidth: 1, borderRightWidth: 1, borderBottomWidth: 1 },
-  firstCell: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastCell: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  content: { paddingBottom: spacing.sm },
+  header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 })

@@ -8,8 +8,9 @@ import { formatPhotoDay } from '@/i18n/captions'
 import { formatLongDate } from '@/i18n/formats'
 import { strings } from '@/i18n/strings'
 import { useTheme } from '@/theme/ThemeProvider'
-import { sizes, spacing } from '@/theme/tokens'
+import { MAX_HEADING_FONT_SCALE, sizes, spacing } from '@/theme/tokens'
 
+import { CheckMark } from '../photos/CheckMark'
 import { AppText, type ThemeColor } from '../ui/AppText'
 import { Icon } from '../ui/Icon'
 import { ScalingPressable } from '../ui/ScalingPressable'
@@ -91,14 +92,23 @@ export function ReviewRow({ item, dayOneDate, onEditDate, onToggle }: ReviewRowP
     <>
       <Thumbnail item={item} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={titleColor} numberOfLines={3}>
+        <AppText
+          variant="bodyStrong"
+          color={titleColor}
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+        >
           {title}
         </AppText>
-        <AppText variant="detail" color="onSurfaceVariant">
+        <AppText
+          variant="detail"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+        >
           {detail}
         </AppText>
         {suggestion !== undefined && (
-          <AppText variant="caption" color="link">
+          <AppText variant="caption" color="link" maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}>
             {suggestion}
           </AppText>
         )}
@@ -128,11 +138,7 @@ export function ReviewRow({ item, dayOneDate, onEditDate, onToggle }: ReviewRowP
         onPress={() => onToggle(item)}
         style={styles.checkbox}
       >
-        <Icon
-          name={item.isExcluded ? 'checkbox-blank-circle-outline' : 'check-circle'}
-          size={26}
-          color={item.isExcluded ? 'onSurfaceVariant' : 'link'}
-        />
+        <CheckMark isChecked={!item.isExcluded} />
       </ScalingPressable>
     </View>
   )

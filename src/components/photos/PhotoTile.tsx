@@ -1,17 +1,16 @@
 import { memo, type JSX } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import type { Photo } from '@/domain/schemas'
 import { formatPhotoDay, formatPrintLabel, joinDetails } from '@/i18n/captions'
 import { paperColors } from '@/theme/colors'
-import { useTheme } from '@/theme/ThemeProvider'
-import { MAX_BAR_FONT_SCALE, radii, spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
+import { CheckMark } from './CheckMark'
 import { FavoriteBadge } from './FavoriteBadge'
 import { getPhotoPressProps, type PhotoPressHandlers } from './photo-press-props'
 import { SmallPrint } from './SmallPrint'
 import { AppText } from '../ui/AppText'
-import { Icon } from '../ui/Icon'
 import { ScalingPressable } from '../ui/ScalingPressable'
 
 export const GRID_COLUMN_COUNT = 3
@@ -30,7 +29,7 @@ interface PhotoTileProps extends PhotoPressHandlers {
 /** One cell of a grid that spans the window. */
 export const PhotoTile = memo(function PhotoTile(props: PhotoTileProps): JSX.Element {
   const { photo, dayOneDate, isChecked, details = [] } = props
-  const { primary } = useTheme()
+
   const cellWidth = (useWindowDimensions().width - 2 * GRID_PADDING) / GRID_COLUMN_COUNT
   return (
     <ScalingPressable
@@ -48,7 +47,7 @@ export const PhotoTile = memo(function PhotoTile(props: PhotoTileProps): JSX.Ele
       {photo.isFavorite && (
         <FavoriteBadge
           size={24}
-          style={isChecked === undefined ? styles.badge : styles.badgeBesideTick}
+          style={isChecked === undefined ? styles.badge : styles.badgeBesideCheckMark}
         />
       )}
       {details.map((detail, index) => (
@@ -64,11 +63,7 @@ export const PhotoTile = memo(function PhotoTile(props: PhotoTileProps): JSX.Ele
           {detail}
         </AppText>
       ))}
-      {isChecked !== undefined && (
-        <View style={[styles.tick, isChecked && [styles.checked, { backgroundColor: primary }]]}>
-          {isChecked && <Icon name="check-bold" size={15} color="onPrimary" />}
-        </View>
-      )}
+      {isChecked !== undefined && <CheckMark isChecked={isChecked} style={styles.checkMark} />}
     </ScalingPressable>
   )
 })
@@ -76,20 +71,7 @@ export const PhotoTile = memo(function PhotoTile(props: PhotoTileProps): JSX.Ele
 const styles = StyleSheet.create({
   tile: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md - 2 },
   badge: { top: 4, right: 2 },
-  badgeBesideTick: { top: 4, left: 2 },
+  badgeBesideCheckMark: { top: 4, left: 2 },
   firstDetail: { marginTop: spacing.xs + 2 },
-  tick: {
-    position: 'absolute',
-    top: 3,
-    right: 2,
-    width: 26,
-    height: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderRadius: radii.pill,
-    borderColor: '#948C82',
-    backgroundColor: paperColors.white,
-  },
-  checked: { borderColor: paperColors.white },
+  checkMark: { position: 'absolute', top: 3, right: 2, backgroundColor: paperColors.white },
 })

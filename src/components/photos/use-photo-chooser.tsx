@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import type { Photo } from '@/domain/schemas'
 import { useOverlays, type CloseSheet } from '@/hooks/use-overlays'
-import { spacing } from '@/theme/tokens'
+import { MAX_HEADING_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { PhotoGrid } from './PhotoGrid'
 import { AppText } from '../ui/AppText'
@@ -27,7 +27,12 @@ function PhotoChooser(props: PhotoChoice & { close: CloseSheet<Photo> }): JSX.El
   const { title, photos, dayOneDate, currentPhotoId, close } = props
   return (
     <View style={{ height: useWindowDimensions().height * 0.72 }}>
-      <AppText role="heading" variant="title" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <PhotoGrid

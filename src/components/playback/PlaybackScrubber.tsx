@@ -8,7 +8,7 @@ import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import type { Playback } from './use-playback'
 import { AppText } from '../ui/AppText'
-import { Slider, SLIDER_THUMB_SIZE } from '../ui/Slider'
+import { Slider } from '../ui/Slider'
 
 /** A screen reader crosses any number of photos in at most this many steps. */
 const MAX_ACCESSIBILITY_STEP_COUNT = 50
@@ -57,10 +57,9 @@ export function PlaybackScrubber(props: PlaybackScrubberProps): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  scrubber: { paddingHorizontal: spacing.xl - SLIDER_THUMB_SIZE / 2 },
+  scrubber: { paddingHorizontal: spacing.lg },
   labels: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    paddingHorizontal: SLIDER_THUMB_SIZE / 2,
   },
 })

@@ -142,7 +142,7 @@ export function DateRangeBar({ filter, today }: DateRangeBarProps): JSX.Element 
 }
 
 const styles = StyleSheet.create({
-  bottomBar: { paddingTop: 0 },
+  bottomBar: { paddingTop: spacing.xs },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -163,7 +163,6 @@ const styles = StyleSheet.create({
     height: HISTOGRAM_HEIGHT,
     flexDirection: 'row',
     alignItems: 'flex-end',
-    marginTop: -spacing.xs,
     pointerEvents: 'none',
     // The bars stand on the track, inside the slider's touch target.
     marginBottom: -spacing.lg,

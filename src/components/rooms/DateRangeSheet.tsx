@@ -52,7 +52,15 @@ export function DateRangeSheet({ range, span, onSelect }: DateRangeSheetProps): 
   }
 
   return (
-    <SheetContent title={rangeStrings.title}>
+    <SheetContent
+      title={rangeStrings.title}
+      actions={
+        <Button
+          label={rangeStrings.apply}
+          onPress={() => onSelect(createExactRange(startDate, endDate, today))}
+        />
+      }
+    >
       <View style={styles.presets}>
         {RANGE_PRESETS.map(preset => (
           <Chip
@@ -65,10 +73,6 @@ export function DateRangeSheet({ range, span, onSelect }: DateRangeSheetProps): 
       </View>
       {renderDateField(rangeStrings.start, startDate, setStartDate)}
       {renderDateField(rangeStrings.end, endDate, setEndDate)}
-      <Button
-        label={rangeStrings.apply}
-        onPress={() => onSelect(createExactRange(startDate, endDate, today))}
-      />
     </SheetContent>
   )
 }

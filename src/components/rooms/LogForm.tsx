@@ -13,6 +13,7 @@ import type { LogInput } from '@/store/log-actions'
 
 import { Button } from '../ui/Button'
 import { DateField } from '../ui/DateField'
+import { SaveActions } from '../ui/SaveActions'
 import { useDismissHandler } from '../ui/Sheet'
 import { SheetContent } from '../ui/SheetContent'
 import { TextField } from '../ui/TextField'
@@ -62,8 +63,17 @@ export function LogForm(props: LogFormProps): JSX.Element {
     close()
   })
 
+  const saveActions = (
+    <SaveActions
+      saveLabel={saveLabel}
+      isBusy={save.isRunning}
+      onSave={save.run}
+      onCancel={() => close()}
+    />
+  )
+
   return (
-    <SheetContent title={title} message={shapeTitle}>
+    <SheetContent title={title} message={shapeTitle} actions={isEdited ? saveActions : undefined}>
       <TextField
         label={strings.rooms.log.note}
         isLabelHidden
@@ -84,11 +94,11 @@ export function LogForm(props: LogFormProps): JSX.Element {
         error={timeError}
         onChange={date => setLoggedAt(createTimestamp(date))}
       />
-      <Button label={saveLabel} isBusy={save.isRunning} onPress={() => save.run()} />
-      {isEdited ? (
-        <Button variant="text" label={strings.common.cancel} onPress={() => close()} />
-      ) : (
-        children
+      {!isEdited && (
+        <>
+          <Button label={saveLabel} isBusy={save.isRunning} onPress={save.run} />
+          {children}
+        </>
       )}
     </SheetContent>
   )

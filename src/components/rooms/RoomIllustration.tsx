@@ -1,5 +1,5 @@
 import type { JSX } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import type { Bounds } from '@/domain/room-bounds'
 import { createRectShape, createStampShape } from '@/domain/room-shapes'
@@ -8,7 +8,7 @@ import type { Shape, StampType } from '@/domain/schemas'
 import { RoomImage } from './RoomImage'
 import { RoomPaper } from './RoomPaper'
 
-const MAX_SIDE = 240
+const SIDE = 240
 
 function createStamp(stampType: StampType, bounds: Bounds): Shape {
   return { ...createStampShape(stampType, stampType, []), ...bounds }
@@ -27,11 +27,10 @@ const PAW_POINT = { x: 490, y: 420 }
 
 /** The illustration of the empty Map tab. */
 export function RoomIllustration(): JSX.Element {
-  const side = Math.round(Math.min(MAX_SIDE, useWindowDimensions().height * 0.27))
   return (
     <View style={styles.tilt}>
-      <RoomPaper side={side}>
-        <RoomImage room={ROOM} side={side} pawPoint={PAW_POINT} />
+      <RoomPaper side={SIDE}>
+        <RoomImage room={ROOM} side={SIDE} pawPoint={PAW_POINT} />
       </RoomPaper>
     </View>
   )

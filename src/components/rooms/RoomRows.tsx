@@ -1,18 +1,18 @@
 import { FlashList } from '@shopify/flash-list'
 import { useMemo, useState, type JSX, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { createLogRows, type LogRow } from '@/domain/roam-rows'
 import type { RoamLog } from '@/domain/schemas'
 import { formatTime } from '@/i18n/formats'
 import { formatRelativeDay } from '@/i18n/room-captions'
 import { getLogTitle, type NamesById } from '@/i18n/room-names'
-import { useTheme } from '@/theme/ThemeProvider'
-import { radii, spacing } from '@/theme/tokens'
+import { spacing } from '@/theme/tokens'
 
 import { SpotRow } from './SpotRow'
 import type { TitledSpot } from './use-ranked-spots'
 import { AppText } from '../ui/AppText'
+import { ListGroupCell } from '../ui/ListGroupCell'
 import { ListRow } from '../ui/ListRow'
 
 interface RoomRowsProps {
@@ -48,7 +48,6 @@ function createSpotRows(spots: readonly TitledSpot[], maxRowCount: number): Row[
 /** One list serves both views, so that its header, with the map, stays mounted between them. */
 export function RoomRows(props: RoomRowsProps): JSX.Element {
   const { logs, spots, shapeNames, today, header, emptyState } = props
-  const { surface, outline } = useTheme()
   const [maxRowCount, setMaxRowCount] = useState(PAGE_SIZE)
   const rows = useMemo(
     () => (spots ? createSpotRows(spots, maxRowCount) : createLogRows(logs, maxRowCount)),
@@ -63,10 +62,8 @@ export function RoomRows(props: RoomRowsProps): JSX.Element {
         </AppText>
       )
     }
-    const colors = { backgroundColor: surface, borderColor: outline }
-    const edges = [row.isFirst && styles.firstCell, row.isLast && styles.lastCell]
     return (
-      <View style={[styles.cell, edges, colors]}>
+      <ListGroupCell isFirst={row.isFirst} isLast={row.isLast}>
         {row.type === 'spot' ? (
           <SpotRow spot={row.spot} onPress={props.onSpotPress} onAdd={props.onSpotAdd} />
         ) : (
@@ -79,7 +76,7 @@ export function RoomRows(props: RoomRowsProps): JSX.Element {
             onPress={() => props.onLogPress(row.log)}
           />
         )}
-      </View>
+      </ListGroupCell>
     )
   }
 
@@ -106,11 +103,4 @@ const styles = StyleSheet.create({
   content: { paddingBottom: spacing.lg },
   spotHeader: { paddingBottom: spacing.md },
   heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: 6 },
-  cell: { marginHorizontal: spacing.lg, borderWidth: 1, borderTopWidth: 0 },
-  firstCell: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastCell: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
 })

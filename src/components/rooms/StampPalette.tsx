@@ -1,5 +1,5 @@
 import type { JSX } from 'react'
-import { StyleSheet, Text, View } from 'react-native'
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native'
 
 import { STAMP_TYPES, type StampType } from '@/domain/schemas'
 import { strings } from '@/i18n/strings'
@@ -12,8 +12,12 @@ import { OffscreenImage } from '../ui/OffscreenImage'
 import { ScalingPressable } from '../ui/ScalingPressable'
 
 const ICON_SIZE = { width: 62, height: 48 }
+/** Fits the longest word of a stamp's name at a font scale of 1. */
+const MIN_TILE_WIDTH = 64
 
 export function StampPalette({ onSelect }: { onSelect: (type: StampType) => void }): JSX.Element {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_BAR_FONT_SCALE)
+  const columnStyle = [styles.column, { minWidth: MIN_TILE_WIDTH * fontScale }]
   return (
     <View style={styles.palette}>
       {STAMP_TYPES.map(stampType => (
@@ -21,7 +25,7 @@ export function StampPalette({ onSelect }: { onSelect: (type: StampType) => void
           key={stampType}
           aria-label={strings.rooms.editor.formatAddStamp(strings.rooms.stampNames[stampType])}
           onPress={() => onSelect(stampType)}
-          style={[styles.column, styles.tile]}
+          style={[columnStyle, styles.tile]}
         >
           <OffscreenImage
             {...ICON_SIZE}
@@ -36,14 +40,14 @@ export function StampPalette({ onSelect }: { onSelect: (type: StampType) => void
         </ScalingPressable>
       ))}
       {/* It completes the last row, whose tiles would otherwise be wider. */}
-      <View style={styles.column} />
+      <View style={columnStyle} />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   palette: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  // Four tiles fit a row, and grow to fill it.
+  // Up to four tiles fit a row, and grow to fill it.
   column: { flexBasis: '21%', flexGrow: 1 },
   tile: {
     alignItems: 'center',

@@ -7,6 +7,7 @@ import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 import { Button, type ButtonProps } from './Button'
 
 interface SaveActionsProps extends Pick<ButtonProps, 'isBusy' | 'isDisabled'> {
+  saveLabel?: string
   onSave: () => void
   onCancel: () => void
   /** Replaces Cancel. */
@@ -15,7 +16,7 @@ interface SaveActionsProps extends Pick<ButtonProps, 'isBusy' | 'isDisabled'> {
 
 /** A form's buttons in one row, which leaves its fields the space above the keyboard. */
 export function SaveActions(props: SaveActionsProps): JSX.Element {
-  const { onSave, onCancel, onDelete, ...saveProps } = props
+  const { saveLabel = strings.common.save, onSave, onCancel, onDelete, ...saveProps } = props
   return (
     <View style={styles.row}>
       <Button
@@ -26,7 +27,7 @@ export function SaveActions(props: SaveActionsProps): JSX.Element {
         style={styles.secondary}
       />
       <Button
-        label={strings.common.save}
+        label={saveLabel}
         maxFontScale={MAX_BAR_FONT_SCALE}
         onPress={onSave}
         style={styles.save}
@@ -39,5 +40,5 @@ export function SaveActions(props: SaveActionsProps): JSX.Element {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   secondary: { flexGrow: 1 },
-  save: { flexGrow: 4 },
+  save: { flexGrow: 4, flexShrink: 1 },
 })

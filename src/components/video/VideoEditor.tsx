@@ -7,7 +7,7 @@ import { useAppState } from '@/hooks/use-app-context'
 import type { ErrorMessage } from '@/i18n/error-messages'
 import { strings } from '@/i18n/strings'
 import { formatVideoNote, formatVideoSummary } from '@/i18n/video-captions'
-import { spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { useGifSharing } from './use-gif-sharing'
 import type { VideoDraft } from './use-video-draft'
@@ -127,6 +127,7 @@ export function VideoEditor(props: VideoEditorProps): JSX.Element {
             <Button
               icon="movie-open-outline"
               label={strings.video.make}
+              maxFontScale={MAX_BAR_FONT_SCALE}
               isDisabled={!isRecordable || gifSharing.isRunning}
               onPress={onRecord}
             />

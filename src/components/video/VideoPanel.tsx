@@ -1,8 +1,10 @@
 import type { JSX, ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
-import { spacing } from '@/theme/tokens'
+import { useScrollOverflow } from '@/hooks/use-scroll-overflow'
+import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
+import { ActionBar } from '../ui/ActionBar'
 import { AppText } from '../ui/AppText'
 
 /** Below this height, the preview stops shrinking and the panel scrolls. */
@@ -18,24 +20,39 @@ interface VideoPanelProps {
 }
 
 export function VideoPanel({ stage, note, children, actions }: VideoPanelProps): JSX.Element {
+  const { isOverflowing, scrollProps } = useScrollOverflow()
   return (
     <>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        {...scrollProps}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
         <View style={styles.stage}>{stage}</View>
         {note !== null && (
-          <AppText aria-live="polite" variant="caption" color="onSurfaceVariant" isCentered>
+          <AppText
+            aria-live="polite"
+            variant="caption"
+            color="onSurfaceVariant"
+            isCentered
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {note}
           </AppText>
         )}
         {children}
       </ScrollView>
-      <View style={styles.actions}>{actions}</View>
+      <ActionBar hasDivider={isOverflowing}>{actions}</ActionBar>
     </>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
   stage: { flexGrow: 1, minHeight: MIN_STAGE_HEIGHT },
-  actions: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 })

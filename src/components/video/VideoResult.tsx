@@ -8,6 +8,7 @@ import { useOverlays } from '@/hooks/use-overlays'
 import { strings } from '@/i18n/strings'
 import { formatVideoSummary } from '@/i18n/video-captions'
 import { discardFile } from '@/storage/file-writes'
+import { MAX_BAR_FONT_SCALE } from '@/theme/tokens'
 
 import { VideoPanel } from './VideoPanel'
 import { VideoPreview } from './VideoPreview'
@@ -90,15 +91,26 @@ export function VideoResult(props: VideoResultProps): JSX.Element {
         note={formatResultNote(file, missingCount)}
         actions={
           <>
-            <Button icon="export-variant" label={strings.common.share} onPress={videoSharing.run} />
+            <Button
+              icon="export-variant"
+              label={strings.common.share}
+              maxFontScale={MAX_BAR_FONT_SCALE}
+              onPress={videoSharing.run}
+            />
             <Button
               variant="secondary"
               icon="download"
               label={readyStrings.save}
+              maxFontScale={MAX_BAR_FONT_SCALE}
               isBusy={gallerySaving.isRunning}
               onPress={gallerySaving.run}
             />
-            <Button variant="text" label={readyStrings.change} onPress={onChange} />
+            <Button
+              variant="text"
+              label={readyStrings.change}
+              maxFontScale={MAX_BAR_FONT_SCALE}
+              onPress={onChange}
+            />
           </>
         }
       />

@@ -7,7 +7,7 @@ export const photoImport = {
     message: 'Those photos couldn’t be opened',
     detail: 'Check that they’re downloaded and this phone has free space, then try again.',
   },
-  hint: 'Dates come from your photos. Tap one to change it, or untick a photo to leave it out.',
+  hint: 'Dates come from your photos. Tap one to change it, or uncheck a photo to leave it out.',
   nothingNew: 'There’s nothing new to import among these photos.',
   formatUnnamedPhoto: (photoNumber: number): string => `Photo ${photoNumber}`,
   row: {
