@@ -50,6 +50,10 @@ const SINGLE_PLATFORM_IMPORTS = {
 /** These work in a browser, and not with VoiceOver or TalkBack. */
 const SCREEN_READER_RESTRICTIONS = [
   {
+    selector: 'JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]',
+    message: 'iOS has no live regions, and Android flattens a live view; use useAnnouncement.',
+  },
+  {
     selector:
       "JSXOpeningElement[name.name=/Text$/] > JSXAttribute[name.name='role'][value.value='alert']",
     message: 'A phone does not announce this role; use AlertText.',

@@ -7,6 +7,7 @@ import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 import type { AlignmentDraft } from './use-alignment-draft'
 import { AppText } from '../ui/AppText'
 import { Chip } from '../ui/Chip'
+import { useAnnouncement } from '../ui/use-announcement'
 
 const MESSAGE_LINE_COUNT = 3
 /** Reserves the tallest hint's height, because a change would move the photo between two taps. */
@@ -22,6 +23,7 @@ interface AlignmentPanelProps {
 export function AlignmentPanel({ draft, preview }: AlignmentPanelProps): JSX.Element {
   const { title, message } = strings.alignment.hints[draft.status]
   const titleColor = draft.status === 'tooClose' ? 'error' : 'onSurface'
+  useAnnouncement(`${title} ${message}`)
   return (
     <View style={styles.panel}>
       {preview}
@@ -30,7 +32,7 @@ export function AlignmentPanel({ draft, preview }: AlignmentPanelProps): JSX.Ele
           <AppText aria-hidden variant="detail" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {BLANK_HINT}
           </AppText>
-          <View accessible aria-live="polite" style={[StyleSheet.absoluteFill, styles.hint]}>
+          <View accessible style={[StyleSheet.absoluteFill, styles.hint]}>
             <AppText variant="bodyStrong" color={titleColor} numberOfLines={1} {...FITTED_TEXT}>
               {title}
             </AppText>

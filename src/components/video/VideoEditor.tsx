@@ -119,6 +119,7 @@ export function VideoEditor(props: VideoEditorProps): JSX.Element {
             {failure && (
               <Banner
                 icon="alert-circle-outline"
+                isAnnounced
                 title={failure.message}
                 message={failure.detail}
                 onDismiss={onDismissFailure}

@@ -6,6 +6,7 @@ import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { ActionBar } from '../ui/ActionBar'
 import { AppText } from '../ui/AppText'
+import { useAnnouncement } from '../ui/use-announcement'
 
 /** Below this height, the preview stops shrinking and the panel scrolls. */
 const MIN_STAGE_HEIGHT = 160
@@ -19,6 +20,20 @@ interface VideoPanelProps {
   actions: ReactNode
 }
 
+function Note({ text }: { text: string }): JSX.Element {
+  useAnnouncement(text)
+  return (
+    <AppText
+      variant="caption"
+      color="onSurfaceVariant"
+      isCentered
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+    >
+      {text}
+    </AppText>
+  )
+}
+
 export function VideoPanel({ stage, note, children, actions }: VideoPanelProps): JSX.Element {
   const { isOverflowing, scrollProps } = useScrollOverflow()
   return (
@@ -29,17 +44,7 @@ export function VideoPanel({ stage, note, children, actions }: VideoPanelProps):
         contentContainerStyle={styles.content}
       >
         <View style={styles.stage}>{stage}</View>
-        {note !== null && (
-          <AppText
-            aria-live="polite"
-            variant="caption"
-            color="onSurfaceVariant"
-            isCentered
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
-            {note}
-          </AppText>
-        )}
+        {note !== null && <Note text={note} />}
         {children}
       </ScrollView>
       <ActionBar hasDivider={isOverflowing}>{actions}</ActionBar>
