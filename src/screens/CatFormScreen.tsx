@@ -6,10 +6,10 @@ import { CatFields } from '@/components/cats/CatFields'
 import { CatPortrait } from '@/components/cats/CatPortrait'
 import { useCatDeletion } from '@/components/cats/use-cat-deletion'
 import { PrintFrame } from '@/components/photos/PrintFrame'
+import { ActionBar } from '@/components/ui/ActionBar'
 import { Button } from '@/components/ui/Button'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenHeader } from '@/components/ui/ScreenHeader'
-import { ToastAnchor } from '@/components/ui/ToastAnchor'
 import { useDiscardGuard } from '@/components/ui/use-discard-guard'
 import { useFocusedInputScroll } from '@/components/ui/use-focused-input-scroll'
 import { createCatInput, normalizeCatInput, validateCatInput } from '@/domain/cat-input'
@@ -20,8 +20,7 @@ import { useScrollOverflow } from '@/hooks/use-scroll-overflow'
 import { strings } from '@/i18n/strings'
 import type { RootScreenProps } from '@/navigation/types'
 import { addCat, updateCat } from '@/store/cat-actions'
-import { useTheme } from '@/theme/ThemeProvider'
-import { spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
 const PRINT_WIDTH = 112
 
@@ -34,7 +33,6 @@ export function CatFormScreen({ navigation, route }: RootScreenProps<'CatForm'>)
   const [isSubmitted, setIsSubmitted] = useState(false)
   const normalizedInput = normalizeCatInput(input)
   const errors = validateCatInput(normalizedInput, cat, context.services.clock.getCurrentTime())
-  const { outline } = useTheme()
   const { isOverflowing, viewportHeight, scrollProps } = useScrollOverflow()
   const scrollRefs = useFocusedInputScroll(viewportHeight)
   const confirmAndDeleteCat = useCatDeletion()
@@ -105,11 +103,14 @@ export function CatFormScreen({ navigation, route }: RootScreenProps<'CatForm'>)
             />
           )}
         </ScrollView>
-        <ToastAnchor
-          style={[styles.save, { borderColor: isOverflowing ? outline : 'transparent' }]}
-        >
-          <Button label={strings.common.save} isBusy={save.isRunning} onPress={save.run} />
-        </ToastAnchor>
+        <ActionBar hasDivider={isOverflowing}>
+          <Button
+            label={strings.common.save}
+            maxFontScale={MAX_BAR_FONT_SCALE}
+            isBusy={save.isRunning}
+            onPress={save.run}
+          />
+        </ActionBar>
       </KeyboardAvoidingView>
     </Screen>
   )
@@ -119,5 +120,4 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.lg + 4, padding: spacing.lg },
   print: { alignItems: 'center', paddingBottom: spacing.xs },
-  save: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderTopWidth: 1 },
 })

@@ -39,3 +39,6 @@ export const MAX_BAR_FONT_SCALE = 1.3
 
 /** Keeps a heading larger than its message without letting it fill the screen. */
 export const MAX_HEADING_FONT_SCALE = 1.5
+
+/** Caps text that does not scroll, such as a toast's, so that it fits on the smallest screen. */
+export const MAX_PINNED_FONT_SCALE = 1.5

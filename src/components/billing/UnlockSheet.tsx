@@ -5,7 +5,7 @@ import { useAppContext, useAppState } from '@/hooks/use-app-context'
 import { strings } from '@/i18n/strings'
 import { isUnlocked } from '@/store/app-context'
 import { clearPendingPurchase, isAwaitingApproval } from '@/store/purchase-actions'
-import { MAX_HEADING_FONT_SCALE, spacing } from '@/theme/tokens'
+import { MAX_HEADING_FONT_SCALE, MAX_PINNED_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { UnlockArtwork } from './UnlockArtwork'
 import { usePurchaseFlow, type PurchaseFlow } from './use-purchase-flow'
@@ -113,6 +113,7 @@ function PurchaseActions({ flow }: { flow: PurchaseFlow }): JSX.Element {
     <>
       {isPending && (
         <Banner
+          maxFontScale={MAX_PINNED_FONT_SCALE}
           icon="clock-outline"
           isAnnounced
           title={strings.unlock.pending.message}
@@ -125,6 +126,7 @@ function PurchaseActions({ flow }: { flow: PurchaseFlow }): JSX.Element {
       )}
       {!isPending && flow.notice && (
         <Banner
+          maxFontScale={MAX_PINNED_FONT_SCALE}
           icon="information-outline"
           isAnnounced
           title={flow.notice.message}

@@ -52,7 +52,7 @@ export const CatCard = memo(function CatCard(props: CatCardProps): JSX.Element {
           <View style={styles.titleLine}>
             <AppText
               variant="title"
-              numberOfLines={2}
+              numberOfLines={3}
               maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
               style={styles.name}
             >

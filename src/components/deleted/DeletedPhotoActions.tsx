@@ -1,5 +1,5 @@
 import type { JSX } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import type { Photo } from '@/domain/schemas'
 import { useAppContext } from '@/hooks/use-app-context'
@@ -37,6 +37,7 @@ export function DeletedPhotoActions({ photos }: { photos: readonly Photo[] }): J
     showToast({ message: deletedStrings.formatPurgeDone(photos.length) })
   })
 
+  const hasLargeText = useWindowDimensions().fontScale > 1
   const buttonProps = { isDisabled: photos.length === 0, maxFontScale: MAX_BAR_FONT_SCALE }
   return (
     <ActionBar direction="row">
@@ -47,7 +48,7 @@ export function DeletedPhotoActions({ photos }: { photos: readonly Photo[] }): J
         {...buttonProps}
       />
       <Button
-        icon="restore"
+        icon={hasLargeText ? undefined : 'restore'}
         label={deletedStrings.formatUndelete(photos.length)}
         isBusy={undeletion.isRunning}
         onPress={undeletion.run}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { JSX } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { getPhotoPair } from '@/domain/comparison'
 import type { Photo } from '@/domain/schemas'
@@ -15,6 +15,8 @@ import { Icon, IconBadge } from '../ui/Icon'
 import { ScalingPressable } from '../ui/ScalingPressable'
 
 const PRINT_WIDTH = 58
+/** The text moves below the prints when it would be narrower than this, at a font scale of 1. */
+const MIN_TEXT_WIDTH = 96
 
 interface ComparisonCardProps {
   catId: string
@@ -26,6 +28,7 @@ interface ComparisonCardProps {
 export function ComparisonCard({ catId, photos }: ComparisonCardProps): JSX.Element {
   const navigation = useNavigation()
   const { surface } = useTheme()
+  const { fontScale } = useWindowDimensions()
   const pair = getPhotoPair(photos, [])
   const { title, empty } = strings.comparison
   const detail = pair ? formatInterval(pair.earlier.takenAt, pair.later.takenAt) : empty.title
@@ -35,23 +38,25 @@ export function ComparisonCard({ catId, photos }: ComparisonCardProps): JSX.Elem
       onPress={() => navigation.navigate('Comparison', { catId })}
       style={[styles.card, { backgroundColor: surface }]}
     >
-      {pair ? (
-        <View style={styles.prints}>
-          <View style={styles.earlier}>
-            <SmallPrint photo={pair.earlier} title="" width={PRINT_WIDTH} />
+      <View style={styles.content}>
+        {pair ? (
+          <View style={styles.prints}>
+            <View style={styles.earlier}>
+              <SmallPrint photo={pair.earlier} title="" width={PRINT_WIDTH} />
+            </View>
+            <View style={styles.later}>
+              <SmallPrint photo={pair.later} title="" width={PRINT_WIDTH} />
+            </View>
           </View>
-          <View style={styles.later}>
-            <SmallPrint photo={pair.later} title="" width={PRINT_WIDTH} />
-          </View>
+        ) : (
+          <IconBadge name="compare" />
+        )}
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="detail" color="onSurfaceVariant">
+            {detail}
+          </AppText>
         </View>
-      ) : (
-        <IconBadge name="compare" />
-      )}
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="detail" color="onSurfaceVariant">
-          {detail}
-        </AppText>
       </View>
       <Icon name="chevron-right" size={22} color="onSurfaceVariant" />
     </ScalingPressable>
@@ -68,8 +73,15 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     boxShadow: shadows.card,
   },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   prints: { flexDirection: 'row' },
   earlier: { transform: [{ rotate: '-6deg' }] },
   later: { marginLeft: -spacing.md, transform: [{ rotate: '5deg' }] },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 })

@@ -14,7 +14,14 @@ import { strings } from '@/i18n/strings'
 import { drawWeightChart } from '@/rendering/weight-chart'
 import { ENTRY_KIND_ICONS } from '@/theme/entry-icons'
 import { useTheme } from '@/theme/ThemeProvider'
-import { MAX_BAR_FONT_SCALE, radii, shadows, spacing, typography } from '@/theme/tokens'
+import {
+  MAX_BAR_FONT_SCALE,
+  MAX_HEADING_FONT_SCALE,
+  radii,
+  shadows,
+  spacing,
+  typography,
+} from '@/theme/tokens'
 
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
@@ -74,7 +81,12 @@ export function WeightCard({ cat, weights, onAdd }: WeightCardProps): JSX.Elemen
     return (
       <View style={[cardStyle, styles.empty]}>
         <IconBadge name={ENTRY_KIND_ICONS.weight} size={64} />
-        <AppText role="heading" variant="title" isCentered>
+        <AppText
+          role="heading"
+          variant="title"
+          isCentered
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+        >
           {growthStrings.noWeights.title}
         </AppText>
         <AppText color="onSurfaceVariant" isCentered>

@@ -16,7 +16,7 @@ import { ScalingPressable } from '../ui/ScalingPressable'
 
 /** A slip is wide and can be tall, so it tilts less than a print. */
 const TILT_FRACTION = 0.6
-const MAX_HANDWRITING_FONT_SCALE = 1.5
+const MAX_SLIP_FONT_SCALE = 1.5
 
 interface EntrySlipProps {
   entry: JournalEntry
@@ -54,12 +54,14 @@ export function EntrySlip(props: EntrySlipProps): JSX.Element {
         </View>
         <View style={styles.text}>
           <Text
-            maxFontSizeMultiplier={MAX_HANDWRITING_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_SLIP_FONT_SCALE}
             style={[styles.title, entry.kind === 'note' && styles.noteText]}
           >
             {title}
           </Text>
-          <Text style={styles.details}>{details}</Text>
+          <Text maxFontSizeMultiplier={MAX_SLIP_FONT_SCALE} style={styles.details}>
+            {details}
+          </Text>
         </View>
       </View>
     </ScalingPressable>

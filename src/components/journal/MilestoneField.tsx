@@ -61,6 +61,7 @@ export function MilestoneField(props: MilestoneFieldProps): JSX.Element {
           value={draft.title}
           onChangeText={title => onChange({ title })}
           maxLength={MAX_MILESTONE_TITLE_LENGTH}
+          isMultiline
           placeholder={milestoneStrings.titlePlaceholder}
           error={isMissing ? milestoneStrings.titleRequired : null}
           autoFocus={draft.title === ''}

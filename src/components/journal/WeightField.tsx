@@ -30,7 +30,7 @@ function NumberInput({ unit, ...inputProps }: NumberInputProps): JSX.Element {
       maxLength={MAX_NUMBER_LENGTH}
       placeholder="0"
       maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      style={styles.input}
+      style={[styles.input, (unit === 'lb' || unit === 'oz') && styles.inputBesideUnit]}
       {...inputProps}
     />
   )
@@ -105,18 +105,23 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     paddingVertical: spacing.xs,
     paddingRight: spacing.xs,
   },
   numbers: {
-    flexGrow: 1,
-    flexBasis: 110,
+    // Takes the row's free space, so that `units` grows only on a line of its own.
+    flexGrow: 1000,
+    flexBasis: 102,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: spacing.md,
+    paddingRight: spacing.xs,
   },
-  twoNumbers: { flexBasis: 196 },
+  twoNumbers: { flexBasis: 188 },
   input: { fontSize: typography.headline.fontSize, fontWeight: typography.display.fontWeight },
-  units: { width: WEIGHT_FIELD_UNITS.length * sizes.touchTarget + 2 * spacing.xs },
+  inputBesideUnit: { textAlign: 'right', paddingLeft: spacing.sm, paddingRight: spacing.sm },
+  units: {
+    flexGrow: 1,
+    flexBasis: WEIGHT_FIELD_UNITS.length * sizes.touchTarget + 2 * spacing.xs,
+    marginLeft: spacing.sm,
+  },
 })

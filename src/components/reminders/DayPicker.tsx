@@ -1,6 +1,7 @@
 import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { useLayoutSize } from '@/hooks/use-layout-size'
 import { useTheme } from '@/theme/ThemeProvider'
 import { MAX_BAR_FONT_SCALE, radii, sizes } from '@/theme/tokens'
 
@@ -20,11 +21,13 @@ interface DayPickerProps {
   onChange: (value: number) => void
 }
 
-/** A grid of days with seven columns, or fewer where they would be too narrow to press. */
+/** A grid of days with seven columns, or four where seven would be too narrow to press. */
 export function DayPicker({ label, options, value, onChange }: DayPickerProps): JSX.Element {
   const { primary } = useTheme()
+  const { size, onLayout } = useLayoutSize()
+  const dayWidth = size.width >= 7 * sizes.touchTarget ? '14.28%' : '25%'
   return (
-    <View style={styles.field}>
+    <View onLayout={onLayout} style={styles.field}>
       <AppText variant="detailStrong">{label}</AppText>
       <View role="radiogroup" aria-label={label} style={styles.grid}>
         {options.map(option => {
@@ -36,7 +39,7 @@ export function DayPicker({ label, options, value, onChange }: DayPickerProps): 
               aria-label={option.accessibilityLabel}
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.day, isSelected && { backgroundColor: primary }]}
+              style={[styles.day, { width: dayWidth }, isSelected && { backgroundColor: primary }]}
             >
               <AppText
                 variant="detailStrong"
@@ -58,8 +61,6 @@ const styles = StyleSheet.create({
   field: { gap: 6 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   day: {
-    width: '14.28%',
-    minWidth: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -22,24 +22,34 @@ interface BannerProps {
   onDismiss?: () => void
   /** Has screen readers speak a banner that appears as the result of an action. */
   isAnnounced?: boolean
+  maxFontScale?: number
 }
 
 export function Banner(props: BannerProps): JSX.Element {
-  const { icon, title, message, action, onDismiss, isAnnounced = false } = props
+  const { icon, title, message, action, onDismiss, isAnnounced = false, maxFontScale } = props
   const { warningContainer } = useTheme()
   const { fontScale } = useWindowDimensions()
+  const textProps = { maxFontSizeMultiplier: maxFontScale }
   useAnnouncement(isAnnounced ? [title, message].join(' ').trim() : null)
   return (
     <View style={[styles.banner, { backgroundColor: warningContainer }]}>
       <Icon name={icon} />
       <View style={styles.content}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          {title !== undefined && <AppText variant="detailStrong">{title}</AppText>}
-          {message !== undefined && <AppText variant="detail">{message}</AppText>}
+          {title !== undefined && (
+            <AppText variant="detailStrong" {...textProps}>
+              {title}
+            </AppText>
+          )}
+          {message !== undefined && (
+            <AppText variant="detail" {...textProps}>
+              {message}
+            </AppText>
+          )}
         </View>
         {action && (
           <ScalingPressable onPress={action.onPress} style={styles.action}>
-            <AppText variant="detailStrong" style={styles.actionLabel}>
+            <AppText variant="detailStrong" {...textProps} style={styles.actionLabel}>
               {action.label}
             </AppText>
           </ScalingPressable>
@@ -72,7 +82,12 @@ const styles = StyleSheet.create({
   },
   text: { flexGrow: 1, flexShrink: 1, paddingVertical: 2 },
   // The touch targets extend into the banner's padding.
-  action: { minWidth: sizes.touchTarget, marginVertical: -spacing.sm, paddingVertical: spacing.md },
+  action: {
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    marginVertical: -spacing.sm,
+    paddingVertical: spacing.md,
+  },
   dismissal: { marginHorizontal: -spacing.md, marginVertical: -(spacing.md - 2) },
   actionLabel: { textDecorationLine: 'underline' },
 })

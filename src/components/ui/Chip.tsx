@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     alignSelf: 'flex-start',
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   pill: {
     flexDirection: 'row',

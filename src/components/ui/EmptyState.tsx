@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
   },
   frame: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
   illustration: { position: 'absolute' },
-  text: { alignSelf: 'stretch', gap: spacing.sm, paddingHorizontal: spacing.xxl },
-  actions: { alignSelf: 'stretch', gap: spacing.sm, paddingHorizontal: spacing.xxl },
+  text: { alignSelf: 'stretch', gap: spacing.sm, paddingHorizontal: spacing.xl },
+  actions: { alignSelf: 'stretch', gap: spacing.sm, paddingHorizontal: spacing.xl },
 })

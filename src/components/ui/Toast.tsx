@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useLayoutSize } from '@/hooks/use-layout-size'
 import type { ToastMessage } from '@/hooks/use-overlays'
 import { ThemeProvider, useTheme } from '@/theme/ThemeProvider'
-import { MAX_BAR_FONT_SCALE, motion, radii, shadows, sizes, spacing } from '@/theme/tokens'
+import { MAX_PINNED_FONT_SCALE, motion, radii, shadows, sizes, spacing } from '@/theme/tokens'
 
 import { AppText } from './AppText'
 import { Button } from './Button'
@@ -79,14 +79,20 @@ function ToastContent({ toast, onHide }: Pick<ToastProps, 'toast' | 'onHide'>): 
     >
       <Icon name={TONE_ICONS[tone]} size={22} color="link" />
       <View style={styles.text}>
-        <AppText variant="detailStrong">{message}</AppText>
-        {detail !== undefined && <AppText variant="detail">{detail}</AppText>}
+        <AppText variant="detailStrong" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+          {message}
+        </AppText>
+        {detail !== undefined && (
+          <AppText variant="detail" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+            {detail}
+          </AppText>
+        )}
       </View>
       {action && (
         <Button
           variant="text"
           label={action.label}
-          maxFontScale={MAX_BAR_FONT_SCALE}
+          maxFontScale={MAX_PINNED_FONT_SCALE}
           onPress={() => {
             onHide()
             action.onPress()
