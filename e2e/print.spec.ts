@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test'
 
 import { readAlignment } from './support/aligned-photos'
-import { getButton } from './support/controls'
+import { getButton, openCat, pinchOut, pressButton } from './support/controls'
+import { readStoredPhotos, seedCat } from './support/library'
 import { waitUntilSettled } from './support/page-scripts'
 import { listPhotoPaths } from './support/photos'
 import { expect, test } from './support/test'
@@ -47,61 +48,48 @@ async function getScreenDifference(page: Page, sharedBytes: Buffer): Promise<num
   ])
 }
 
-/** Spreads two fingers from 60 points apart to `scale` times that. */
-async function pinchScreen(page: Page, scale: number) {
-  const devTools = await page.context().newCDPSession(page)
-  const getTouchPoints = (distance: number) =>
-    [-1, 1].map((side, id) => ({ id, x: 195 + (side * distance) / 2, y: 380 }))
-  await devTools.send('Input.dispatchTouchEvent', {
-    type: 'touchStart',
-    touchPoints: getTouchPoints(60),
-  })
-  for (let step = 1; step <= 12; step++) {
-    const touchPoints = getTouchPoints(60 * (1 + ((scale - 1) * step) / 12))
-    await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints })
-  }
-  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
+/** Waits for the screen's transition, so that the fingers land on the photo. */
+async function pinchPhoto(page: Page, scale: number) {
+  await page.evaluate(waitUntilSettled)
+  await pinchOut(page, { x: 195, y: 380 }, 60, scale)
 }
 
 test.beforeEach(async ({ app, page }) => {
   const alignment = CLOSE_UP_PATH ? readAlignment(CLOSE_UP_PATH) : CLOSE_UP_ALIGNMENT
-  const cat = {
-    name: 'Miso',
-    startDate: '2026-03-01',
-    photos: [{ takenAt: '2026-06-30', alignment }],
-  }
-  await app.setTime('2027-01-10T09:41')
-  await app.seedLibrary({ cats: [cat] }, CLOSE_UP_PATH ? [CLOSE_UP_PATH] : [])
-  await getButton(page, /^Miso,/).click()
-  await getButton(page, /^Day 122,/).click()
+  const photos = [{ takenAt: '2026-06-30', alignment }]
+  await seedCat(app, { photos }, CLOSE_UP_PATH ? [CLOSE_UP_PATH] : [])
+  await openCat(page)
+  await pressButton(page, /^Day 122,/)
 })
 
-test('shares a captioned close-up as the screen shows it', async ({ app, page }) => {
+test('journey: captions a close-up, and shares it as it is shown', async ({ app, page }) => {
   await page.getByRole('switch', { name: 'Favorite' }).click()
-  await getButton(page, 'Caption').click()
+  await pressButton(page, 'Caption')
   await page.getByRole('textbox').fill('Discovered the top of the fridge, and refused to come down')
   await app.saveScreen('viewer-caption')
-  await getButton(page, 'Save').click()
+
+  await pressButton(page, 'Save')
   await app.saveScreen('viewer')
 
-  const print = await app.captureDownload(() => getButton(page, 'Share print').click(), 'print.jpg')
-
+  const print = await app.captureDownload(() => pressButton(page, 'Share print'), 'print.jpg')
   expect(await getScreenDifference(page, print.bytes)).toBeLessThan(8)
 })
 
-test('zooms into the whole photo, and crops it', async ({ app, page }) => {
-  await page.evaluate(waitUntilSettled)
-  await pinchScreen(page, 3)
-  await page.getByRole('slider', { name: 'Whole photo' }).waitFor()
-  await app.saveScreen('viewer-zoom')
-  await getButton(page, 'Close').click()
-  await getButton(page, 'Crop').click()
-  await page.evaluate(waitUntilSettled)
-  await pinchScreen(page, 2.5)
-  await app.saveScreen('viewer-crop')
-  await getButton(page, 'Save').click()
-  await getButton(page, 'Share print').waitFor()
+test('opens the whole photo on a pinch', async ({ app, page }) => {
+  await pinchPhoto(page, 3)
 
-  const records = Object.values(await app.readRecords()).map(json => JSON.parse(json))
-  expect(records.find(record => record?.crop).crop.zoom).toBeGreaterThan(1.3)
+  await expect(page.getByRole('slider', { name: 'Whole photo' })).toBeVisible()
+  await app.saveScreen('viewer-zoom')
+})
+
+test('stores the zoom of a pinch as the crop', async ({ app, page }) => {
+  await pressButton(page, 'Crop')
+  await pinchPhoto(page, 2.5)
+  await app.saveScreen('viewer-crop')
+
+  await pressButton(page, 'Save')
+
+  await getButton(page, 'Share print').waitFor()
+  const [photo] = await readStoredPhotos(app)
+  expect(photo.crop.zoom).toBeGreaterThan(1.3)
 })

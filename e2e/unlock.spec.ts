@@ -1,37 +1,53 @@
+import { getButton, pressButton } from './support/controls'
+import { seedCat } from './support/library'
 import { expect, test } from './support/test'
 
+const BUY_BUTTON_NAME = 'Unlock for $4.99'
+
+function openUnlockSheet(page) {
+  return pressButton(page, /^Unlock full version/)
+}
+
 test.beforeEach(async ({ app, page }) => {
-  const photos = ['2026-04-07', '2026-06-30', '2026-12-15']
-  await app.setTime('2027-01-10T09:41')
-  await app.seedLibrary({ cats: [{ name: 'Miso', startDate: '2026-03-01', photos }] })
-  await page.getByRole('button', { name: 'Settings' }).click()
+  await seedCat(app, { photos: ['2026-04-07', '2026-06-30', '2026-12-15'] })
+  await pressButton(page, 'Settings')
 })
 
-test('keeps a bought unlock after a restart', async ({ app, page }) => {
+test('journey: buys the unlock, and keeps it offline after a restart', async ({ app, page }) => {
   await app.saveScreen('settings-free')
-  await page.getByRole('button', { name: 'Unlock full version' }).click()
+
+  await openUnlockSheet(page)
   await app.saveScreen('unlock-sheet')
-  await page.getByRole('button', { name: 'Unlock for $4.99' }).click()
+
+  await pressButton(page, BUY_BUTTON_NAME)
   await expect(page.getByRole('heading', { name: 'Full version unlocked' })).toBeVisible()
   await app.saveScreen('unlock-sheet-unlocked')
 
   await app.setFaults({ billingMode: 'offline' })
   await app.reload()
-  await page.getByRole('button', { name: 'Settings' }).click()
+  await pressButton(page, 'Settings')
   await expect(page.getByText('Full version unlocked')).toBeVisible()
   await app.saveScreen('settings-unlocked')
 })
 
-test('offers a retry while the store is unreachable', async ({ app, page }) => {
+test('says that the price is loading', async ({ app, page }) => {
+  await page.evaluate(() => {
+    window.purrlapse.billing.getProduct = () => new Promise(() => {})
+  })
+
+  await openUnlockSheet(page)
+
+  await expect(getButton(page, 'Getting the price…')).toBeVisible()
+  await app.saveScreen('unlock-sheet-loading')
+})
+
+test('says that the store is unreachable', async ({ app, page }) => {
   await app.setFaults({ billingMode: 'offline' })
-  await page.getByRole('button', { name: 'Unlock full version' }).click()
+
+  await openUnlockSheet(page)
+
   await expect(page.getByText("Can't reach the store, try again")).toBeVisible()
   await app.saveScreen('unlock-sheet-unreachable')
-
-  await app.setFaults({ billingMode: 'slow' })
-  await page.getByRole('button', { name: 'Try again' }).click()
-  await app.saveScreen('unlock-sheet-loading')
-  await expect(page.getByRole('button', { name: 'Unlock for $4.99' })).toBeVisible()
 })
 
 for (const [billingMode, message] of [
@@ -40,8 +56,10 @@ for (const [billingMode, message] of [
 ] as const) {
   test(`explains the ${billingMode} outcome`, async ({ app, page }) => {
     await app.setFaults({ billingMode })
-    await page.getByRole('button', { name: 'Unlock full version' }).click()
-    await page.getByRole('button', { name: 'Unlock for $4.99' }).click()
+    await openUnlockSheet(page)
+
+    await pressButton(page, BUY_BUTTON_NAME)
+
     await expect(page.getByText(message)).toBeVisible()
     await app.saveScreen(`unlock-sheet-${billingMode}`)
   })

@@ -2,13 +2,12 @@ import { createVideoTimeline, getVideoFrame } from '@/domain/video-timeline'
 import { getPrintLayout } from '@/rendering/print-layout'
 import { VIDEO_LAYOUTS } from '@/rendering/video-layout'
 
-import { readAlignment } from './support/aligned-photos'
-import { getButton } from './support/controls'
+import { chooseCatMenuItem, getButton, pressButton } from './support/controls'
+import { createGrowthPhotos, LONGEST_NAME, seedCat } from './support/library'
 import { listPhotoPaths } from './support/photos'
 import { expect, test } from './support/test'
 import { getFrameDistance, probeVideo, readFrames, renderAlignedPhoto } from './support/video'
 
-const LONGEST_NAME = 'Sir Whiskers Montgomery Fluffington XVII'
 /** Without `PHOTO_DIRECTORY`, this many drawn kittens fill 15 seconds. */
 const DRAWN_PHOTO_COUNT = 16
 const RECORDING_TIMEOUT_MS = 600_000
@@ -16,20 +15,15 @@ const SAMPLE_SIZE = { width: 32, height: 32 }
 
 async function seedGrowth(app, name) {
   const photoPaths = listPhotoPaths()
-  const photos = Array.from({ length: photoPaths.length || DRAWN_PHOTO_COUNT }, (_, index) => ({
-    takenAt: new Date(Date.UTC(2026, 3, 7 + index * 12, 12)).toISOString(),
-    alignment: photoPaths[index] ? readAlignment(photoPaths[index]) : null,
-    isFavorite: index % 8 === 0,
-  }))
-  const cat = { name, startDate: '2026-03-01', startDateType: 'birth', photos }
-  return (await app.seedLibrary({ cats: [cat] })).photos
+  const photos = createGrowthPhotos(photoPaths.length || DRAWN_PHOTO_COUNT, 12, photoPaths).map(
+    (photo, index) => ({ ...photo, isFavorite: index % 8 === 0 })
+  )
+  return (await seedCat(app, { name, startDateType: 'birth', photos })).photos
 }
 
-async function openVideo(page, name) {
-  await page.getByRole('button', { name: new RegExp(`^${name},`) }).click()
-  await getButton(page, `More for ${name}`).click()
-  await getButton(page, 'Growth video').click()
-  await getButton(page, 'Close').waitFor()
+async function openPausedVideo(page, catName) {
+  await chooseCatMenuItem(page, /^Growth video/, catName)
+  await pressButton(page, 'Pause the preview')
 }
 
 function readPhotoFrames(filePath) {
@@ -48,20 +42,18 @@ function listRepeatedFrameIndexes(filePath, frameCount) {
   )
 }
 
-test.beforeEach(({ app }) => app.setTime('2027-01-10T09:41'))
-
-test('exports a 15 s Story of the lined-up photos', async ({ app, page }) => {
+test('journey: exports a 15 s Story of the lined-up photos', async ({ app, page }) => {
   test.slow()
   const photos = await seedGrowth(app, 'Miso')
-  await openVideo(page, 'Miso')
-  await getButton(page, 'Pause the preview').click()
+  await openPausedVideo(page, 'Miso')
   await app.saveScreen('video')
 
-  await getButton(page, 'Make video').click()
+  await pressButton(page, 'Make video')
   await page.getByText('Your video is ready').waitFor({ timeout: RECORDING_TIMEOUT_MS })
-  await getButton(page, 'Pause the preview').click()
+  await pressButton(page, 'Pause the preview')
   await app.saveScreen('video-ready')
-  const video = await app.captureDownload(() => getButton(page, 'Share').click(), 'growth.mp4')
+
+  const video = await app.captureDownload(() => pressButton(page, 'Share'), 'growth.mp4')
 
   await test.step('is an H.264 file of the right size and length, without metadata', () => {
     const { streams, format } = probeVideo(video.path)
@@ -102,15 +94,15 @@ test('exports a 15 s Story of the lined-up photos', async ({ app, page }) => {
 
 test('cancels a square video of the longest name without leaving a file', async ({ app, page }) => {
   await seedGrowth(app, LONGEST_NAME)
-  await openVideo(page, LONGEST_NAME)
-  await getButton(page, 'Pause the preview').click()
-  for (const name of ['Full frame', 'Square', '30 s'])
+  await openPausedVideo(page, LONGEST_NAME)
+  for (const name of ['Full frame', 'Square', '30 s']) {
     await page.getByRole('radio', { name }).click()
+  }
   await app.saveScreen('video-square')
-  await getButton(page, 'Make video').click()
+  await pressButton(page, 'Make video')
   await page.getByText(/of \d+ frames/).waitFor()
 
-  await getButton(page, 'Cancel').click()
+  await pressButton(page, 'Cancel')
 
   await expect(getButton(page, 'Make video')).toBeEnabled()
   await expect

@@ -13,6 +13,14 @@ interface DownloadedFile {
   bytes: Buffer
 }
 
+function countSeedPhotos({ cats = [] }: LibrarySeed): number {
+  return cats.reduce(
+    (count, { photos = [], generatedPhotoCount = 0 }) =>
+      count + photos.length + generatedPhotoCount,
+    0
+  )
+}
+
 /** Controls the dev entry through `window.purrlapse`. Each method opens the app if needed. */
 export class AppDriver {
   constructor(
@@ -65,10 +73,6 @@ export class AppDriver {
     )
   }
 
-  async approvePendingPurchase(): Promise<void> {
-    await this.page.evaluate(() => window.purrlapse.billing.approvePendingPurchase())
-  }
-
   /**
    * Sets the image of the next capture; call it before opening the camera. `photo` is image bytes,
    * a file path, or an index into `PHOTO_DIRECTORY`. Without that variable, an index leaves the
@@ -91,7 +95,9 @@ export class AppDriver {
    */
   async seedLibrary(seed: LibrarySeed, photoPaths = listPhotoPaths()): Promise<SeedResult> {
     await this.open()
-    const imagesBase64 = photoPaths.map(photoPath => readFileSync(photoPath, 'base64'))
+    const imagesBase64 = photoPaths
+      .slice(0, countSeedPhotos(seed))
+      .map(photoPath => readFileSync(photoPath, 'base64'))
     // Playwright's own serialization takes seconds for 30,000 records.
     const resultJson = await this.page.evaluate(
       async ({ seed, imagesBase64 }) =>

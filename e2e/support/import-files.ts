@@ -1,7 +1,11 @@
+import type { Page } from '@playwright/test'
+import { load as loadExifTags } from 'exifreader'
+import { createHash } from 'node:crypto'
 import { readFileSync, writeFileSync } from 'node:fs'
 import piexif from 'piexifjs'
 
 import type { AppDriver } from './app-driver'
+import { pressButton } from './controls'
 import { test } from './test'
 
 /** Splits at every comma, so only the columns before the first quoted field are reliable. */
@@ -43,4 +47,24 @@ export function writeGalleryFile(
   const filePath = test.info().outputPath(fileName)
   writeFileSync(filePath, piexif.insert(exif, jpeg.toString('latin1')), 'latin1')
   return filePath
+}
+
+/** Returns the `sourceHash` that an import gives this file. */
+export function getFileHash(filePath: string): string {
+  return createHash('md5').update(readFileSync(filePath)).digest('hex')
+}
+
+export function listGpsTagNames(bytes: Buffer): string[] {
+  return Object.keys(loadExifTags(bytes)).filter(name => name.startsWith('GPS'))
+}
+
+export function pickPhotos(app: AppDriver, page: Page, filePaths: string[]) {
+  return app.pickFiles(() => pressButton(page, 'Import photos'), filePaths)
+}
+
+/** Gives every undated photo of the review `date`, which is `YYYY-MM-DD`. */
+export async function dateAllPhotos(page: Page, date: string) {
+  await pressButton(page, 'Date them all')
+  await page.getByLabel('Choose a date', { exact: true }).fill(date)
+  await pressButton(page, 'Save')
 }

@@ -33,7 +33,6 @@ async function saveScreenshot(page: Page, fileName: string) {
 }
 
 async function listSeriousViolations(page: Page): Promise<string[]> {
-  await page.evaluate(waitUntilSettled)
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
     .analyze()
@@ -45,7 +44,10 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 async function checkAccessibility(page: Page, description: string) {
   let violations = await listSeriousViolations(page)
   // A toast that fades out during the scan has low contrast, so a finding must repeat.
-  if (violations.length > 0) violations = await listSeriousViolations(page)
+  if (violations.length > 0) {
+    await page.evaluate(waitUntilSettled)
+    violations = await listSeriousViolations(page)
+  }
   expect.soft(violations, `axe violations: ${description}`).toEqual([])
 }
 
@@ -68,6 +70,7 @@ export async function saveScreen(page: Page, devTools: CDPSession, name: string)
   await saveScreenshot(page, `${name}-dark`)
   await checkAccessibility(page, `${name}-dark`)
   await page.emulateMedia({ colorScheme: 'light' })
+  await page.evaluate(waitUntilSettled)
   await checkAccessibility(page, `${name}-light`)
   if (process.env.SCREEN_VARIANTS === '1') await saveVariants(page, devTools, name)
 }
