@@ -1,26 +1,22 @@
-import { useCallback, useState, type JSX } from 'react'
+import { useState, type JSX } from 'react'
 
 import { formatBookSize } from '@/components/books/book-size'
 import { SelectionPresets } from '@/components/books/SelectionPresets'
 import { PhotoGrid } from '@/components/photos/PhotoGrid'
+import { usePhotoSelection } from '@/components/selection/use-photo-selection'
 import { ActionBar } from '@/components/ui/ActionBar'
 import { Banner } from '@/components/ui/Banner'
 import { Screen } from '@/components/ui/Screen'
 import { HeaderTextButton, ScreenHeader } from '@/components/ui/ScreenHeader'
 import { useDiscardGuard } from '@/components/ui/use-discard-guard'
 import { MAX_BOOK_PHOTO_COUNT } from '@/domain/book'
-import { filterByIds, sampleEvenly, toggleId } from '@/domain/record-lists'
-import type { Photo } from '@/domain/schemas'
+import { filterByIds, sampleEvenly } from '@/domain/record-lists'
 import { useAppContext } from '@/hooks/use-app-context'
 import { useAsyncAction } from '@/hooks/use-async-action'
 import { useCatTimeline } from '@/hooks/use-records'
 import { strings } from '@/i18n/strings'
 import type { RootScreenProps } from '@/navigation/types'
 import { saveBook } from '@/store/book-actions'
-
-function createIdSet(photos: readonly Photo[]): ReadonlySet<string> {
-  return new Set(photos.map(photo => photo.id))
-}
 
 function formatSelectionSize(photoCount: number, hasClosingPage: boolean): string {
   if (photoCount === 0) return strings.books.photoChoice.required
@@ -35,22 +31,21 @@ export function BookPhotosScreen({
   const { book } = route.params
   const context = useAppContext()
   const { photos, dayOneDate } = useCatTimeline(book.catId)
-  const [initialIds] = useState(() => createIdSet(filterByIds(photos, book.photoIds)))
-  const [selectedIds, setSelectedIds] = useState(initialIds)
+  const [initialIds] = useState(() => filterByIds(photos, book.photoIds).map(photo => photo.id))
+  const { selectedIds, selectedPhotos, togglePhoto, selectPhotos } = usePhotoSelection(
+    photos,
+    initialIds
+  )
   const isChanged =
-    selectedIds.size !== initialIds.size || [...initialIds].some(id => !selectedIds.has(id))
+    selectedIds.size !== initialIds.length || initialIds.some(id => !selectedIds.has(id))
   const isOverLimit = selectedIds.size > MAX_BOOK_PHOTO_COUNT
   const disableDiscardGuard = useDiscardGuard(isChanged)
   const choiceStrings = strings.books.photoChoice
 
-  const togglePhoto = useCallback(({ id }: Photo) => {
-    setSelectedIds(ids => toggleId(ids, id))
-  }, [])
-  const selectPhotos = (chosen: readonly Photo[]): void => setSelectedIds(createIdSet(chosen))
   const sampleSelection = (): void =>
-    selectPhotos(sampleEvenly(filterByIds(photos, selectedIds), MAX_BOOK_PHOTO_COUNT))
+    selectPhotos(sampleEvenly(selectedPhotos, MAX_BOOK_PHOTO_COUNT))
   const submission = useAsyncAction(async () => {
-    const photoIds = filterByIds(photos, selectedIds).map(photo => photo.id)
+    const photoIds = selectedPhotos.map(photo => photo.id)
     await saveBook(context, book, isChanged ? { photoIds } : {})
     disableDiscardGuard()
     if (navigation.isFocused()) navigation.goBack()

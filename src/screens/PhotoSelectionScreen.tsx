@@ -12,7 +12,7 @@ import type { RootScreenProps } from '@/navigation/types'
 export function PhotoSelectionScreen({ route }: RootScreenProps<'PhotoSelection'>): JSX.Element {
   const { catId, initialPhotoId } = route.params
   const { cat, photos, dayOneDate } = useCatTimeline(catId)
-  const selection = usePhotoSelection(photos, initialPhotoId)
+  const selection = usePhotoSelection(photos, initialPhotoId ? [initialPhotoId] : [])
   const { formatTitle, all, none } = strings.selection
 
   return (

@@ -1,7 +1,6 @@
-import { useCallback, useState, type JSX } from 'react'
+import type { JSX } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { filterByIds, toggleId } from '@/domain/record-lists'
 import type { Photo } from '@/domain/schemas'
 import { getCalendarDate } from '@/domain/timestamps'
 import type { CloseSheet } from '@/hooks/use-overlays'
@@ -9,6 +8,7 @@ import { strings } from '@/i18n/strings'
 import { MAX_BAR_FONT_SCALE, MAX_HEADING_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { PhotoGrid } from '../photos/PhotoGrid'
+import { usePhotoSelection } from '../selection/use-photo-selection'
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
 
@@ -20,12 +20,10 @@ interface OrphanSelectionSheetProps {
 
 export function OrphanSelectionSheet({ photos, close }: OrphanSelectionSheetProps): JSX.Element {
   const orphanStrings = strings.backup.orphans
-  const getAllIds = (): Set<string> => new Set(photos.map(photo => photo.id))
-  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(getAllIds)
-  const isAllSelected = selectedIds.size === photos.length
-  const togglePhoto = useCallback(({ id }: Photo) => {
-    setSelectedIds(ids => toggleId(ids, id))
-  }, [])
+  const { selectedIds, selectedPhotos, isAllSelected, togglePhoto, toggleAll } = usePhotoSelection(
+    photos,
+    photos.map(photo => photo.id)
+  )
 
   const header = (
     <View style={styles.header}>
@@ -51,13 +49,13 @@ export function OrphanSelectionSheet({ photos, close }: OrphanSelectionSheetProp
           label={orphanStrings.formatAdd(selectedIds.size)}
           isDisabled={selectedIds.size === 0}
           maxFontScale={MAX_BAR_FONT_SCALE}
-          onPress={() => close(filterByIds(photos, selectedIds))}
+          onPress={() => close([...selectedPhotos])}
         />
         <Button
           variant="text"
           label={isAllSelected ? orphanStrings.selectNone : orphanStrings.selectAll}
           maxFontScale={MAX_BAR_FONT_SCALE}
-          onPress={() => setSelectedIds(isAllSelected ? new Set() : getAllIds())}
+          onPress={toggleAll}
         />
       </View>
     </View>

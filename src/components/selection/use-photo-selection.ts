@@ -9,16 +9,16 @@ interface PhotoSelection {
   selectedPhotos: readonly Photo[]
   isAllSelected: boolean
   togglePhoto: (photo: Photo) => void
+  /** Replaces the whole selection. */
+  selectPhotos: (photos: readonly Photo[]) => void
   toggleAll: () => void
 }
 
 export function usePhotoSelection(
   photos: readonly Photo[],
-  initialPhotoId?: string
+  initialIds: readonly string[] = []
 ): PhotoSelection {
-  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(
-    () => new Set(initialPhotoId === undefined ? [] : [initialPhotoId])
-  )
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(() => new Set(initialIds))
   const selectedPhotos = useMemo(() => filterByIds(photos, selectedIds), [photos, selectedIds])
   const isAllSelected = selectedPhotos.length === photos.length
 
@@ -26,9 +26,10 @@ export function usePhotoSelection(
     setSelectedIds(ids => toggleId(ids, id))
   }, [])
 
-  function toggleAll(): void {
-    setSelectedIds(new Set(isAllSelected ? [] : photos.map(photo => photo.id)))
+  function selectPhotos(chosenPhotos: readonly Photo[]): void {
+    setSelectedIds(new Set(chosenPhotos.map(photo => photo.id)))
   }
+  const toggleAll = (): void => selectPhotos(isAllSelected ? [] : photos)
 
-  return { selectedIds, selectedPhotos, isAllSelected, togglePhoto, toggleAll }
+  return { selectedIds, selectedPhotos, isAllSelected, togglePhoto, selectPhotos, toggleAll }
 }

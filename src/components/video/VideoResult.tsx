@@ -14,7 +14,7 @@ import { VideoPanel } from './VideoPanel'
 import { VideoPreview } from './VideoPreview'
 import { Button } from '../ui/Button'
 import { ScreenHeader } from '../ui/ScreenHeader'
-import { GalleryDeniedSheet, type GalleryFallback } from '../viewer/GalleryDeniedSheet'
+import { useGalleryFallback } from '../viewer/use-gallery-fallback'
 
 interface VideoResultProps {
   file: VideoFile
@@ -49,8 +49,9 @@ function useFileRetention(uri: string): () => void {
 
 export function VideoResult(props: VideoResultProps): JSX.Element {
   const { file, missingCount, onUnreadablePhoto, onChange } = props
-  const { device, gallery, sharing } = useServices()
-  const { showSheet, showToast } = useOverlays()
+  const { gallery, sharing } = useServices()
+  const { showToast } = useOverlays()
+  const offerFallback = useGalleryFallback()
   const readyStrings = strings.video.ready
   const retainFile = useFileRetention(file.uri)
 
@@ -66,11 +67,9 @@ export function VideoResult(props: VideoResultProps): JSX.Element {
     if (await gallery.requestPermission()) {
       await gallery.saveVideo(file.uri)
       showToast({ message: readyStrings.saved })
-      return
+    } else {
+      await offerFallback(shareFile)
     }
-    const fallback = await showSheet<GalleryFallback>(close => <GalleryDeniedSheet close={close} />)
-    if (fallback === 'share') await shareFile()
-    if (fallback === 'settings') await device.openAppSettings()
   })
 
   return (

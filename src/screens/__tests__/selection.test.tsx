@@ -157,7 +157,7 @@ test('offers a zip of the originals when gallery access is denied', async () => 
 })
 
 test('a deleted photo leaves the selection', () => {
-  const { result, rerender } = renderHook(list => usePhotoSelection(list, photos[0].id), {
+  const { result, rerender } = renderHook(list => usePhotoSelection(list, [photos[0].id]), {
     initialProps: photos,
   })
 

@@ -7,7 +7,7 @@ import { useOverlays, type ToastMessage } from '@/hooks/use-overlays'
 import { getErrorMessage } from '@/i18n/error-messages'
 import { strings } from '@/i18n/strings'
 
-import { GalleryDeniedSheet, type GalleryFallback } from './GalleryDeniedSheet'
+import { useGalleryFallback } from './use-gallery-fallback'
 import { usePhotoSharing } from './use-photo-sharing'
 import { useProgressTask } from '../ui/use-progress-task'
 
@@ -33,15 +33,10 @@ export function useGallerySaving(
   subject: ExportSubject
 ): (photos: readonly Photo[]) => Promise<void> {
   const services = useServices()
-  const { showSheet, showToast } = useOverlays()
+  const { showToast } = useOverlays()
   const runProgressTask = useProgressTask()
   const sharePhotos = usePhotoSharing(subject)
-
-  async function offerFallback(photos: readonly Photo[]): Promise<void> {
-    const fallback = await showSheet<GalleryFallback>(close => <GalleryDeniedSheet close={close} />)
-    if (fallback === 'share') await sharePhotos(photos, 'original')
-    if (fallback === 'settings') await services.device.openAppSettings()
-  }
+  const offerFallback = useGalleryFallback()
 
   async function savePhotos(photos: readonly Photo[]): Promise<void> {
     const result = await runProgressTask(
@@ -52,7 +47,7 @@ export function useGallerySaving(
   }
 
   return async photos => {
-    const isGranted = await services.gallery.requestPermission()
-    await (isGranted ? savePhotos(photos) : offerFallback(photos))
+    if (await services.gallery.requestPermission()) await savePhotos(photos)
+    else await offerFallback(() => sharePhotos(photos, 'original'))
   }
 }
