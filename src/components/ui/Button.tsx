@@ -20,6 +20,9 @@ const VARIANTS = {
 /** Replaces a disabled button's fill, because a faded accent color hides its label. */
 const DISABLED_COLORS = { background: 'outline', foreground: 'onSurface' } as const
 
+/** iOS scales text past 3 times, at which a sheet's pinned buttons would exceed the screen. */
+const DEFAULT_MAX_FONT_SCALE = 2
+
 export interface ButtonProps {
   label: string
   onPress: () => void
@@ -39,7 +42,7 @@ export function Button({
   icon,
   isDisabled = false,
   isBusy = false,
-  maxFontScale,
+  maxFontScale = DEFAULT_MAX_FONT_SCALE,
   style,
 }: ButtonProps): JSX.Element {
   const theme = useTheme()
