@@ -9,6 +9,9 @@ import { AppText } from './AppText'
 import { Button, type ButtonProps } from './Button'
 import { IconButton } from './IconButton'
 
+/** A title and a subtitle fit in it at `MAX_BAR_FONT_SCALE`. */
+export const HEADER_HEIGHT = 56
+
 interface ScreenHeaderProps {
   /** A string, or a control that takes the title's place. */
   title?: ReactNode
@@ -67,7 +70,7 @@ export function ScreenHeader(props: ScreenHeaderProps): JSX.Element {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: sizes.floatingButton,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.sm,

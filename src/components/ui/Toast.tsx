@@ -11,12 +11,10 @@ import { MAX_PINNED_FONT_SCALE, motion, radii, shadows, sizes, spacing } from '@
 import { AppText } from './AppText'
 import { Button } from './Button'
 import { Icon } from './Icon'
+import { HEADER_HEIGHT } from './ScreenHeader'
 import { TOAST_GAP } from './toast-position'
 import type { ToastAnchorEntry } from './ToastAnchor'
 import { useToastOffset } from './use-toast-offset'
-
-/** Clears a header with a subtitle, at its largest text size. */
-const HEADER_OFFSET = 60
 
 const TONE_ICONS = { success: 'check-circle', info: 'information', error: 'alert-circle' } as const
 
@@ -36,7 +34,7 @@ export function Toast({ toast, placement, anchors, onHide }: ToastProps): JSX.El
   const offset = useToastOffset(areaRef, isMeasured ? size.height : sizes.control, anchors)
   const position = {
     top: { top: 0 },
-    belowHeader: { top: HEADER_OFFSET },
+    belowHeader: { top: HEADER_HEIGHT + spacing.xs },
     bottom: { bottom: offset },
   }[placement]
 
