@@ -8,6 +8,7 @@ import { useTheme } from '@/theme/ThemeProvider'
 import { spacing } from '@/theme/tokens'
 import type { Progress } from '@/utils/async'
 
+import { AppText } from './AppText'
 import { Button } from './Button'
 import type { IconName } from './Icon'
 import { ProgressBar } from './ProgressBar'
@@ -69,24 +70,33 @@ export function ProgressSheet(props: ProgressSheetProps): JSX.Element {
           size="large"
           color={theme.primary}
           aria-label={title}
-          style={styles.bar}
+          style={styles.spinner}
         />
       </SheetContent>
     )
   }
   return (
-    <SheetContent title={title} icon={icon} message={formatTaskState(state, unit)}>
+    <SheetContent
+      title={title}
+      icon={icon}
+      actions={
+        <Button
+          variant="secondary"
+          label={strings.common.cancel}
+          isBusy={state.status === 'cancelling'}
+          onPress={onCancel}
+        />
+      }
+    >
       <ProgressBar label={title} fraction={fraction} style={styles.bar} />
-      <Button
-        variant="secondary"
-        label={strings.common.cancel}
-        isBusy={state.status === 'cancelling'}
-        onPress={onCancel}
-      />
+      <AppText variant="detail" color="onSurfaceVariant">
+        {formatTaskState(state, unit)}
+      </AppText>
     </SheetContent>
   )
 }
 
 const styles = StyleSheet.create({
-  bar: { marginBottom: spacing.sm },
+  bar: { marginTop: spacing.xs },
+  spinner: { marginBottom: spacing.sm },
 })
