@@ -1,8 +1,11 @@
 import { getDayNumber } from '@/domain/day-count'
 import type { Photo } from '@/domain/schemas'
+import { getTextLength } from '@/domain/text'
 
 import { formatLongDate, formatShortDate } from './formats'
 import { strings } from './strings'
+
+const MAX_HINT_NAME_LENGTH = 16
 
 export interface PrintCaption {
   title: string
@@ -37,6 +40,11 @@ export function formatPrintLabel(dayOneDate: string, photo: Photo): string {
   const favoriteLabel = photo.isFavorite ? strings.viewer.favorite : null
   const parts = [formatPhotoLabel(dayOneDate, photo.takenAt), photo.caption, favoriteLabel]
   return parts.filter(part => part !== null).join(', ')
+}
+
+/** Returns "your cat" for a `catName` that is too long to read well within a sentence. */
+export function formatHintName(catName: string): string {
+  return getTextLength(catName) > MAX_HINT_NAME_LENGTH ? strings.common.yourCat : catName
 }
 
 /** Joins the parts of a subtitle, skipping absent ones. */

@@ -32,6 +32,8 @@ const SHRINK_FACTOR = 0.88
 const MAX_SHRINK_STEP_COUNT = 14
 /** A word that is still wider than the bounds after this many steps is split across lines. */
 const WHOLE_WORD_STEP_COUNT = 6
+/** The widths that `balanceLines` tries, as fractions of the bounds' width. */
+const BALANCED_WIDTH_FRACTIONS = [0.55, 0.6, 0.65, 0.7, 0.75, 0.8, 0.85, 0.9, 0.95]
 const TEXT_ALIGNS = { left: TextAlign.Left, center: TextAlign.Center, right: TextAlign.Right }
 
 /** Pasted text can hold more line breaks than any font size fits into the bounds. */
@@ -79,6 +81,20 @@ function createParagraph(
   return paragraph
 }
 
+/** Narrows `paragraph` while it keeps its line count and splits no word. Returns its new width. */
+function balanceLines(paragraph: SkParagraph, maxWidth: number): number {
+  const lineCount = paragraph.getLineMetrics().length
+  if (lineCount <= 1) return maxWidth
+  const longestWordWidth = paragraph.getMinIntrinsicWidth()
+  for (const fraction of BALANCED_WIDTH_FRACTIONS) {
+    const width = fraction * maxWidth
+    paragraph.layout(width)
+    if (width > longestWordWidth && paragraph.getLineMetrics().length === lineCount) return width
+  }
+  paragraph.layout(maxWidth)
+  return maxWidth
+}
+
 /** Draws `text` vertically centered in `bounds`, wrapping up to `maxLineCount` lines (default 1). */
 export function drawText(
   canvas: SkCanvas,
@@ -98,6 +114,8 @@ export function drawText(
     const fontSize = options.fontSize * SHRINK_FACTOR ** step
     paragraph = createParagraph(fonts, text, bounds.width, { ...options, fontSize })
   }
-  paragraph.paint(canvas, bounds.x, bounds.y + (bounds.height - paragraph.getHeight()) / 2)
+  const width = options.align === 'center' ? balanceLines(paragraph, bounds.width) : bounds.width
+  const x = bounds.x + (bounds.width - width) / 2
+  paragraph.paint(canvas, x, bounds.y + (bounds.height - paragraph.getHeight()) / 2)
   paragraph.dispose()
 }

@@ -10,6 +10,7 @@ import { getCatBooks } from '@/domain/library'
 import type { Book } from '@/domain/schemas'
 import { useAppState } from '@/hooks/use-app-context'
 import { useCatTimeline } from '@/hooks/use-records'
+import { formatHintName } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
 import type { CatTabScreenProps } from '@/navigation/types'
 import { spacing } from '@/theme/tokens'
@@ -32,11 +33,12 @@ export function BookListScreen({ navigation, route }: CatTabScreenProps<'Books'>
   if (books.length === 0) {
     const { title, formatMessage, formatNoPhotosMessage, action } = strings.books.empty
     const hasPhotos = photos.length > 0
+    const catName = formatHintName(cat.name)
     return (
       <EmptyState
         illustration={<SampleBook catName={cat.name} />}
         title={title}
-        message={hasPhotos ? formatMessage(cat.name) : formatNoPhotosMessage(cat.name)}
+        message={hasPhotos ? formatMessage(catName) : formatNoPhotosMessage(catName)}
         action={
           hasPhotos
             ? { label: action, icon: 'plus', onPress: startBook }

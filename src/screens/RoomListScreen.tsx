@@ -12,6 +12,7 @@ import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui/Float
 import { getCatRooms } from '@/domain/library'
 import { useAppState } from '@/hooks/use-app-context'
 import { useCat } from '@/hooks/use-records'
+import { formatHintName } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
 import type { CatTabScreenProps } from '@/navigation/types'
 import { spacing } from '@/theme/tokens'
@@ -48,7 +49,7 @@ export function RoomListScreen({ navigation, route }: CatTabScreenProps<'Map'>):
         header={drafts.length > 0 && <View style={styles.banners}>{draftBanners}</View>}
         illustration={<RoomIllustration />}
         title={title}
-        message={formatMessage(cat.name)}
+        message={formatMessage(formatHintName(cat.name))}
         action={{ label: action, icon: 'plus', onPress: startRoom }}
       />
     )

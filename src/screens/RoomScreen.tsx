@@ -24,6 +24,7 @@ import { useLayoutSize } from '@/hooks/use-layout-size'
 import { useOverlays } from '@/hooks/use-overlays'
 import { useCat, useRetainedRecord } from '@/hooks/use-records'
 import { useToday } from '@/hooks/use-today'
+import { formatHintName } from '@/i18n/captions'
 import { createShapeNames } from '@/i18n/room-names'
 import { strings } from '@/i18n/strings'
 import type { RootScreenProps } from '@/navigation/types'
@@ -39,7 +40,7 @@ const VIEW_OPTIONS = (['logs', 'spots'] as const).map(value => ({
 export function RoomScreen({ navigation, route }: RootScreenProps<'Room'>): JSX.Element {
   const { catId, roomId, savedAt } = route.params
   const viewStrings = strings.rooms.view
-  const cat = useCat(catId)
+  const catName = formatHintName(useCat(catId).name)
   const room = useRetainedRecord(library => getRoom(library, roomId), `roomId=${roomId}`)
   const today = useToday()
   const { raiseToasts } = useOverlays()
@@ -55,7 +56,7 @@ export function RoomScreen({ navigation, route }: RootScreenProps<'Room'>): JSX.
   const logAtSpot = useSpotLogging(filter)
   const sheets = useLogSheets({
     room,
-    catName: cat.name,
+    catName,
     shapeNames,
     listEarlierLogs: point =>
       listLogsNear(filteredLogs, point, PAW_DOT_SIZE / scale, sizes.touchTarget / 2 / scale),
@@ -104,7 +105,7 @@ export function RoomScreen({ navigation, route }: RootScreenProps<'Room'>): JSX.
     <Screen isBottomInsetHandled={hasLogs}>
       <ScreenHeader
         title={room.name}
-        subtitle={viewStrings.formatSubtitle(cat.name)}
+        subtitle={viewStrings.formatSubtitle(catName)}
         trailing={
           <IconButton icon="pencil-outline" label={viewStrings.edit} onPress={openEditor} />
         }
@@ -118,7 +119,7 @@ export function RoomScreen({ navigation, route }: RootScreenProps<'Room'>): JSX.
           header={header}
           emptyState={
             <EmptyLogList
-              catName={cat.name}
+              catName={catName}
               isFiltered={hasLogs}
               onResetRange={() => filter.setRange(UNBOUNDED_RANGE)}
             />

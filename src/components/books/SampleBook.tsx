@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { strings } from '@/i18n/strings'
 import type { CoverPage } from '@/rendering/book-pages'
+import { spacing } from '@/theme/tokens'
 
 import { BookCover } from './BookCover'
 
@@ -27,5 +28,5 @@ export function SampleBook({ catName }: { catName: string }): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  tilted: { transform: [{ rotate: '-4deg' }] },
+  tilted: { marginVertical: spacing.sm, transform: [{ rotate: '-4deg' }] },
 })

@@ -2,15 +2,12 @@ import type { JSX } from 'react'
 
 import { getDayNumber } from '@/domain/day-count'
 import type { Photo } from '@/domain/schemas'
-import { getTextLength } from '@/domain/text'
 import { useCatTimeline } from '@/hooks/use-records'
+import { formatHintName } from '@/i18n/captions'
 import { strings } from '@/i18n/strings'
 import { MAX_BAR_FONT_SCALE } from '@/theme/tokens'
 
 import { AppText } from '../ui/AppText'
-
-/** A longer name would add lines to the hint, and the header shows it already. */
-const MAX_NAME_LENGTH = 16
 
 interface OverlayHintProps {
   catId: string
@@ -19,8 +16,8 @@ interface OverlayHintProps {
 
 export function OverlayHint({ catId, overlayPhoto }: OverlayHintProps): JSX.Element {
   const { cat, dayOneDate } = useCatTimeline(catId)
-  const { unnamedCat, formatOverlayHint, formatFirstPhotoHint } = strings.camera
-  const name = getTextLength(cat.name) > MAX_NAME_LENGTH ? unnamedCat : cat.name
+  const { formatOverlayHint, formatFirstPhotoHint } = strings.camera
+  const name = formatHintName(cat.name)
   return (
     <AppText
       variant="detail"

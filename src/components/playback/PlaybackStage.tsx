@@ -39,7 +39,12 @@ export function PlaybackStage(props: PlaybackStageProps): JSX.Element {
 
   return (
     <View onLayout={onLayout} style={[styles.stage, !isMeasured && styles.hidden]}>
-      <View accessible role="img" aria-label={formatPhotoLabel(dayOneDate, currentPhoto.takenAt)}>
+      <View
+        accessible
+        role="img"
+        aria-label={formatPhotoLabel(dayOneDate, currentPhoto.takenAt)}
+        style={styles.print}
+      >
         <PrintFrame
           isStacked={isStacked}
           width={width}
@@ -71,6 +76,8 @@ export function PlaybackStage(props: PlaybackStageProps): JSX.Element {
 
 const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  // The print follows the measured stage, so it must not take part in the stage's layout.
+  print: { position: 'absolute' },
   hidden: { opacity: 0 },
   placeholder: { flex: 1, justifyContent: 'center', backgroundColor: paperColors.photoPlaceholder },
 })

@@ -5,7 +5,6 @@ import type { Shape } from '@/domain/schemas'
 import { MAX_SHAPE_LABEL_LENGTH } from '@/domain/text'
 import { useAsyncAction } from '@/hooks/use-async-action'
 import { strings } from '@/i18n/strings'
-import { spacing } from '@/theme/tokens'
 
 import type { RoomEditor } from './use-room-editor'
 import { Chip } from '../ui/Chip'
@@ -56,7 +55,6 @@ export function EditorToolbar({ editor }: { editor: RoomEditor }): JSX.Element {
           onPress={() => shape && dispatch({ type: 'rotate', shapeId: shape.id })}
         />
         <Chip
-          icon="label-outline"
           label={editorStrings.label}
           isDisabled={!shape}
           onPress={() => shape && editLabel.run(shape)}
@@ -74,11 +72,6 @@ export function EditorToolbar({ editor }: { editor: RoomEditor }): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  toolbar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: spacing.sm,
-  },
+  toolbar: { flexDirection: 'row', justifyContent: 'space-between' },
   group: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 })

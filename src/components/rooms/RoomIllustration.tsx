@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import type { Bounds } from '@/domain/room-bounds'
 import { createRectShape, createStampShape } from '@/domain/room-shapes'
 import type { Shape, StampType } from '@/domain/schemas'
+import { spacing } from '@/theme/tokens'
 
 import { RoomImage } from './RoomImage'
 import { RoomPaper } from './RoomPaper'
@@ -37,5 +38,5 @@ export function RoomIllustration(): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  tilt: { transform: [{ rotate: '-3deg' }] },
+  tilt: { marginVertical: spacing.sm, transform: [{ rotate: '-3deg' }] },
 })

@@ -1,5 +1,5 @@
 import type { JSX } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useServices } from '@/hooks/use-app-context'
 import { useTheme } from '@/theme/ThemeProvider'
@@ -19,6 +19,8 @@ export function SegmentedControl<T>(props: SegmentedControlProps<T>): JSX.Elemen
   const { label, options, value, onChange } = props
   const theme = useTheme()
   const { haptics } = useServices()
+  // Enlarged labels need widths that follow their lengths.
+  const flexBasis = useWindowDimensions().fontScale > 1 ? 'auto' : 0
   const hasSelection = options.some(option => option.value === value)
   return (
     <View
@@ -37,7 +39,7 @@ export function SegmentedControl<T>(props: SegmentedControlProps<T>): JSX.Elemen
               haptics.play('selection')
               onChange(option.value)
             }}
-            style={styles.segment}
+            style={[styles.segment, { flexBasis }]}
           >
             {isSelected && (
               <View style={[styles.indicator, { backgroundColor: theme.surfaceSelected }]} />
@@ -62,7 +64,14 @@ export function SegmentedControl<T>(props: SegmentedControlProps<T>): JSX.Elemen
 
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderRadius: radii.control },
-  segment: { flex: 1, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   divider: { position: 'absolute', top: spacing.sm, bottom: spacing.sm, left: 0, width: 1 },
   indicator: {
     position: 'absolute',

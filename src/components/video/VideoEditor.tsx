@@ -36,10 +36,15 @@ function TooFewPhotosNotice({ hasMissingPhotos }: { hasMissingPhotos: boolean })
   return (
     <View style={styles.notice}>
       <Icon name="image-multiple-outline" size={40} color="link" />
-      <AppText variant="title" isCentered>
+      <AppText variant="title" isCentered maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {title}
       </AppText>
-      <AppText variant="detail" color="onSurfaceVariant" isCentered>
+      <AppText
+        variant="detail"
+        color="onSurfaceVariant"
+        isCentered
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {hasMissingPhotos ? missingMessage : filterMessage}
       </AppText>
     </View>
@@ -102,6 +107,17 @@ export function VideoEditor(props: VideoEditorProps): JSX.Element {
         trailing={gifButton}
       />
       <VideoPanel
+        banner={
+          failure && (
+            <Banner
+              icon="alert-circle-outline"
+              isAnnounced
+              title={failure.message}
+              message={failure.detail}
+              onDismiss={onDismissFailure}
+            />
+          )
+        }
         stage={
           isRecordable ? (
             <VideoPreview
@@ -115,24 +131,13 @@ export function VideoEditor(props: VideoEditorProps): JSX.Element {
         }
         note={isRecordable ? formatVideoNote(content, filteredPhotos.length, missingCount) : null}
         actions={
-          <>
-            {failure && (
-              <Banner
-                icon="alert-circle-outline"
-                isAnnounced
-                title={failure.message}
-                message={failure.detail}
-                onDismiss={onDismissFailure}
-              />
-            )}
-            <Button
-              icon="movie-open-outline"
-              label={strings.video.make}
-              maxFontScale={MAX_BAR_FONT_SCALE}
-              isDisabled={!isRecordable || gifSharing.isRunning}
-              onPress={onRecord}
-            />
-          </>
+          <Button
+            icon="movie-open-outline"
+            label={strings.video.make}
+            maxFontScale={MAX_BAR_FONT_SCALE}
+            isDisabled={!isRecordable || gifSharing.isRunning}
+            onPress={onRecord}
+          />
         }
       >
         <VideoOptions draft={draft} />

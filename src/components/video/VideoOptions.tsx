@@ -13,7 +13,7 @@ import { SegmentedControl } from '../ui/SegmentedControl'
 
 const LABEL_WIDTH = 62
 /** A control moves below its label when its segments would be narrower than this. */
-const MIN_SEGMENT_WIDTH = 73
+const MIN_SEGMENT_WIDTH = 68
 
 interface OptionRowProps<T> {
   label: string
@@ -37,7 +37,7 @@ function OptionRow<T>({ values, formatValue, ...controlProps }: OptionRowProps<T
       >
         {controlProps.label}
       </AppText>
-      <View style={[styles.control, { flexBasis: values.length * MIN_SEGMENT_WIDTH * fontScale }]}>
+      <View style={[styles.control, { flexBasis: values.length * MIN_SEGMENT_WIDTH }]}>
         <SegmentedControl {...controlProps} options={options} />
       </View>
     </View>

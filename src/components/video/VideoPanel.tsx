@@ -12,6 +12,8 @@ import { useAnnouncement } from '../ui/use-announcement'
 const MIN_STAGE_HEIGHT = 160
 
 interface VideoPanelProps {
+  /** Scrolls above the stage. */
+  banner?: ReactNode
   stage: ReactNode
   note: string | null
   /** Scrolls with the stage. */
@@ -34,7 +36,8 @@ function Note({ text }: { text: string }): JSX.Element {
   )
 }
 
-export function VideoPanel({ stage, note, children, actions }: VideoPanelProps): JSX.Element {
+export function VideoPanel(props: VideoPanelProps): JSX.Element {
+  const { banner, stage, note, children, actions } = props
   const { isOverflowing, scrollProps } = useScrollOverflow()
   return (
     <>
@@ -43,6 +46,7 @@ export function VideoPanel({ stage, note, children, actions }: VideoPanelProps):
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
       >
+        {banner}
         <View style={styles.stage}>{stage}</View>
         {note !== null && <Note text={note} />}
         {children}

@@ -38,6 +38,9 @@ function PreviewPlayer({ isSuspended, ...props }: VideoPreviewProps & Size): JSX
   const isPlaying = isFocused && isForeground && !isPaused && !isSuspended
   const picture = usePreviewPicture({ ...props, isPlaying })
   const size = { width: props.width, height: props.height }
+  // Only this layout has text in its bottom left corner.
+  const isSquareFullFrame = props.content.shape === 'square' && props.content.style === 'fullFrame'
+  const badgePosition = isSquareFullFrame ? { top: spacing.xs } : { bottom: spacing.xs }
 
   return (
     <Pressable
@@ -52,7 +55,7 @@ function PreviewPlayer({ isSuspended, ...props }: VideoPreviewProps & Size): JSX
       </View>
       {!picture && <ActivityIndicator aria-hidden color={paperColors.ink} />}
       {isPaused && (
-        <View style={[styles.playBadge, { backgroundColor: primary }]}>
+        <View style={[styles.playBadge, badgePosition, { backgroundColor: primary }]}>
           <Icon name="play" size={16} color="onPrimary" />
         </View>
       )}
@@ -81,7 +84,6 @@ const styles = StyleSheet.create({
   playBadge: {
     position: 'absolute',
     left: spacing.xs,
-    bottom: spacing.xs,
     padding: spacing.xs,
     borderRadius: radii.pill,
   },

@@ -17,7 +17,6 @@ export const camera = {
   hideOverlay: 'Hide overlay',
   showOverlay: 'Show overlay',
   formatPercent: (fraction: number): string => `${Math.round(fraction * 100)}%`,
-  unnamedCat: 'your cat',
   formatOverlayHint: (name: string, dayNumber: number): string =>
     `Line ${name} up with the photo from ${dayNumber < 1 ? 'before Day 1' : `Day ${dayNumber}`}`,
   formatFirstPhotoHint: (name: string): string =>

@@ -13,6 +13,7 @@ export const common = {
   saveOrCancel: 'Save your changes, or tap Cancel to discard them.',
   share: 'Share',
   undo: 'Undo',
+  yourCat: 'your cat',
   hideNotice: 'Hide this notice',
   tryAgain: 'Try again',
   optional: '(optional)',

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import { StyleSheet } from 'react-native'
 
 import { createFakeServices } from '../../../dev/services.fake'
 import { flushAsyncWork, pickDate, pressControl, waitUntilSheetCloses } from '../../../testing/app'
@@ -82,6 +83,14 @@ test('undoes a one-tap log, and the range that it widened', async () => {
 
   expect(await screen.findByText('4 of 5 sightings')).toBeOnTheScreen()
   expect(screen.getByText('Feb 20 – Mar 1')).toBeOnTheScreen()
+})
+
+test('shows the Undo toast at the top, clear of the spot rows', async () => {
+  await showSpots()
+  await pressControl('Log a sighting now: Sofa')
+
+  const { top } = StyleSheet.flatten((await screen.findByTestId('toast')).props.style)
+  expect(top).toBeGreaterThan(0)
 })
 
 test('filters by exact dates', async () => {
