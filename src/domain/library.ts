@@ -58,14 +58,21 @@ export function getCatBooks(library: Library, catId: string): readonly Book[] {
   return library.books[catId] ?? NO_RECORDS
 }
 
-/** Returns every record of `type`, whatever its parent is, including deleted photos. */
+const recordListsByGroups = new WeakMap<object, readonly unknown[]>()
+
+/**
+ * Returns every record of `type`, whatever its parent is, including deleted photos. The list keeps
+ * its identity until one of them changes, which lets `diffRecords` skip the unchanged types.
+ */
 export function listRecordsOfType<Type extends RecordType>(
   library: Library,
   type: Type
 ): readonly RecordsByType[Type][] {
   const groups: RecordGroups<RecordsByType[Type]> = library[type]
-  const noRecords: RecordsByType[Type][] = []
-  return noRecords.concat(...Object.values(groups))
+  const noRecords: unknown[] = []
+  const records = recordListsByGroups.get(groups) ?? noRecords.concat(...Object.values(groups))
+  recordListsByGroups.set(groups, records)
+  return records as readonly RecordsByType[Type][]
 }
 
 export function listRecords(library: Library): RecordSet {

@@ -113,5 +113,6 @@ export function removeDuplicatePhotos(
     })
     books = books.map(book => replaceBookPhoto(book, removed.id, remaining.id))
   }
+  if (photosById.size === next.photos.length) return next
   return { ...next, photos: [...photosById.values()], books }
 }

@@ -2,7 +2,7 @@ import type { Photo } from '@/domain/schemas'
 import type { FileReader, FileStorage } from '@/services/files'
 
 import { getPhotoUri } from './photo-files'
-import { findJpegDataOffset, readImageFile, readText } from './picked-images'
+import { findJpegDataOffset, readHeader, readImageFile, readText } from './picked-images'
 
 /** An encoder writes at most a JFIF header, a few EXIF tags and a color profile. */
 const MAX_STORED_METADATA_BYTE_COUNT = 8192
@@ -27,7 +27,7 @@ async function hasSameImageData(
 
 /**
  * Finds the photo whose stored file equals the file at `uri` apart from metadata, as its copy in
- * the gallery does. It opens only the files whose size fits.
+ * the gallery does. It opens only the files whose pixel count and byte count fit.
  */
 export function findCopiedPhoto(
   files: FileStorage,
@@ -36,8 +36,10 @@ export function findCopiedPhoto(
 ): Promise<Photo | undefined> {
   return readImageFile(files, uri, async copyReader => {
     const copyOffset = await findJpegDataOffset(copyReader)
-    if (copyOffset === null) return undefined
+    const header = await readHeader(copyReader)
+    if (copyOffset === null || header === null) return undefined
     for (const photo of photos) {
+      if (photo.width * photo.height !== header.width * header.height) continue
       const metadataByteCount = photo.byteCount - (copyReader.byteCount - copyOffset)
       if (metadataByteCount < 0 || metadataByteCount > MAX_STORED_METADATA_BYTE_COUNT) continue
       const photoUri = getPhotoUri(files, photo.id)

@@ -69,7 +69,7 @@ export async function findJpegDataOffset(reader: FileReader): Promise<number | n
 }
 
 /** A JPEG's metadata can fill megabytes before its size, so it is skipped. */
-async function readHeader(reader: FileReader): Promise<ImageHeader | null> {
+export async function readHeader(reader: FileReader): Promise<ImageHeader | null> {
   const dataOffset = await findJpegDataOffset(reader)
   const block = await reader.readRange(dataOffset ?? 0, BLOCK_BYTE_COUNT)
   if (dataOffset === null) return imageDimensionsFromData(block) ?? null

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
-import { createId, createPhoto } from '../../../testing/library'
-import { EMPTY_LIBRARY, getCatPhotos, putRecords } from '../library'
+import { createCat, createId, createPhoto } from '../../../testing/library'
+import { EMPTY_LIBRARY, getCatPhotos, listRecordsOfType, putRecords } from '../library'
 
 const catId = createId()
 
@@ -15,6 +15,14 @@ test('sorts the photos of a day by instant, not by their written time', () => {
   const library = putRecords(EMPTY_LIBRARY, { photos: [later, earlier] })
 
   expect(getCatPhotos(library, catId)).toEqual([earlier, later])
+})
+
+test('keeps the list of a record type while only another type changes', () => {
+  const library = putRecords(EMPTY_LIBRARY, { photos: createPhotos('2025-03-01T09:00:00Z') })
+
+  const changedLibrary = putRecords(library, { cats: [createCat()] })
+
+  expect(listRecordsOfType(changedLibrary, 'photos')).toBe(listRecordsOfType(library, 'photos'))
 })
 
 test('merging in batches equals merging the final records at once', () => {

@@ -95,9 +95,9 @@ describe.each(['PNG', 'JPEG', 'WEBP'])('a %s file', formatName => {
 })
 
 describe('a gallery copy', () => {
-  async function seedStoredJpeg(bytes) {
+  async function seedStoredJpeg(bytes, size = { width: 48, height: 64 }) {
     const { cat } = await seedCat(services)
-    return seedPhoto(services, { catId: cat.id }, { bytes, width: 48, height: 64 })
+    return seedPhoto(services, { catId: cat.id }, { bytes, ...size })
   }
 
   async function isImported(bytes, photo) {
@@ -120,9 +120,19 @@ describe('a gallery copy', () => {
     expect(await isImported(await readOriginalImage(services.files, photo), photo)).toBe(true)
   })
 
+  test('is not searched for among photos of another pixel count', async () => {
+    const { bytes } = createSolidFrame(0)
+    const photo = await seedStoredJpeg(bytes, { width: 96, height: 128 })
+    const openReader = jest.spyOn(services.files, 'openReader')
+
+    await inspectBytes(bytes)
+
+    expect(openReader).not.toHaveBeenCalledWith(expect.stringContaining(photo.filePath))
+  })
+
   test('is not mistaken for another picture of the same size', async () => {
     const bytes = encodeStripes('JPEG')
-    const photo = await seedStoredJpeg(Buffer.from(bytes))
+    const photo = await seedStoredJpeg(Buffer.from(bytes), { width: 128, height: 128 })
     bytes[bytes.length - 20] ^= 1
 
     expect(await isImported(bytes, photo)).toBe(false)
