@@ -30,6 +30,17 @@ test('journey: buys the unlock, and keeps it offline after a restart', async ({ 
   await app.saveScreen('settings-unlocked')
 })
 
+test('shows both store buttons without scrolling on the smallest phone', async ({ app, page }) => {
+  await app.setSmallestLayout()
+
+  await openUnlockSheet(page)
+
+  const sheet = page.getByRole('dialog')
+  for (const name of [BUY_BUTTON_NAME, 'Restore purchase']) {
+    await expect(sheet.getByRole('button', { name })).toBeInViewport({ ratio: 1 })
+  }
+})
+
 test('says that the price is loading', async ({ app, page }) => {
   await page.evaluate(() => {
     window.purrlapse.billing.getProduct = () => new Promise(() => {})

@@ -3,7 +3,7 @@ import type { AppDriver } from './app-driver'
 import type { CatSeed, LibrarySeed } from '../../dev/browser/seed-library'
 
 /** Day 316 of `MISO`. */
-export const NOW = '2027-01-10T09:41'
+const NOW = '2027-01-10T09:41'
 export const MISO = { name: 'Miso', startDate: '2026-03-01' }
 /** Has the 40 characters that a cat's name can have. */
 export const LONGEST_NAME = 'Sir Wolfgang Wellington Whiskerworth III'

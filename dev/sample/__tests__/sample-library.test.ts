@@ -22,6 +22,9 @@ describe('the loaded sample library', () => {
 
   test('passes the record schemas', () => {
     expect(library.unreadableKeys).toEqual([])
+  })
+
+  test('has every sample record', () => {
     expect(library.records.cats.map(cat => cat.name)).toEqual(['Miso', 'Biscuit'])
     expect(library.records.photos).toHaveLength(18)
     expect(library.records.rooms).toHaveLength(1)

@@ -77,16 +77,23 @@ describe('backing up', () => {
     expect(await screen.findByText('Backup saved')).toBeOnTheScreen()
   })
 
-  test('a share counts once the user confirms it', async () => {
-    services.directoryPicker = null
-    await startBackup()
-    await pressControl('Save or share')
-    await screen.findByText('Did you save it?')
-    expect(await readLastBackupAt()).toBeNull()
+  describe('a share', () => {
+    beforeEach(async () => {
+      services.directoryPicker = null
+      await startBackup()
+      await pressControl('Save or share')
+      await screen.findByText('Did you save it?')
+    })
 
-    await pressControl('Yes, it’s saved')
+    test('does not count before the user confirms it', async () => {
+      expect(await readLastBackupAt()).toBeNull()
+    })
 
-    expect(await screen.findByText(/^Last backup today/)).toBeOnTheScreen()
+    test('counts once the user confirms it', async () => {
+      await pressControl('Yes, it’s saved')
+
+      expect(await screen.findByText(/^Last backup today/)).toBeOnTheScreen()
+    })
   })
 
   test('a failed copy offers the archive again', async () => {
@@ -231,16 +238,25 @@ describe('recovering', () => {
     expect(await screen.findByRole('button', { name: /^Mochi,.*3 photos/ })).toBeOnTheScreen()
   })
 
-  test('a file that is not an image is deleted only on request', async () => {
-    const uri = getPhotoUri(services.files, createId())
-    services.files.setBytes(uri, strToU8('not an image'))
-    await renderApp(services)
-    await pressControl('Review')
-    await screen.findByText('1 photo can’t be opened')
-    expect(services.files.getInfo(uri)).not.toBeNull()
+  describe('a file that is not an image', () => {
+    let uri
 
-    await pressControl('Delete')
+    beforeEach(async () => {
+      uri = getPhotoUri(services.files, createId())
+      services.files.setBytes(uri, strToU8('not an image'))
+      await renderApp(services)
+      await pressControl('Review')
+      await screen.findByText('1 photo can’t be opened')
+    })
 
-    await waitFor(() => expect(services.files.getInfo(uri)).toBeNull())
+    test('is kept by the review', () => {
+      expect(services.files.getInfo(uri)).not.toBeNull()
+    })
+
+    test('is deleted on request', async () => {
+      await pressControl('Delete')
+
+      await waitFor(() => expect(services.files.getInfo(uri)).toBeNull())
+    })
   })
 })

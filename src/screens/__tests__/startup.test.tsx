@@ -12,16 +12,28 @@ beforeEach(async () => {
   ;({ photos } = await seedCat(services, { photoDates: ['2025-03-02', '2025-03-03'] }))
 })
 
-test('a corrupt photo record is kept and reported, and the rest load', async () => {
-  const key = `photo:${photos[0].id}`
-  services.records.values.set(key, '{"id":')
+describe('a corrupt photo record', () => {
+  const corruptValue = '{"id":'
+  let key
 
-  await renderApp(services)
+  beforeEach(async () => {
+    key = `photo:${photos[0].id}`
+    services.records.values.set(key, corruptValue)
+    await renderApp(services)
+  })
 
-  expect(screen.getByText('1 saved item can’t be read')).toBeOnTheScreen()
-  expect(screen.getByText(/^1 photo · /)).toBeOnTheScreen()
-  expect(services.records.values.get(key)).toBe('{"id":')
-  expect(listPhotoFileNames(services)).toHaveLength(2)
+  test('is reported', () => {
+    expect(screen.getByText('1 saved item can’t be read')).toBeOnTheScreen()
+  })
+
+  test('lets the other records load', () => {
+    expect(screen.getByText(/^1 photo · /)).toBeOnTheScreen()
+  })
+
+  test('is kept, with its file', () => {
+    expect(services.records.values.get(key)).toBe(corruptValue)
+    expect(listPhotoFileNames(services)).toHaveLength(2)
+  })
 })
 
 test('writes nothing after a failed hydration', async () => {

@@ -25,9 +25,14 @@ test('mounts no preview for several frames after a restart', () => {
   const session = renderSession()
   act(() => session.current.restart('front'))
   advanceTime(100)
-  expect(session.current.status).toBe('stopping')
 
-  advanceTime(20)
+  expect(session.current.status).toBe('stopping')
+})
+
+test('starts the other camera 120 ms after a restart', () => {
+  const session = renderSession()
+  act(() => session.current.restart('front'))
+  advanceTime(120)
 
   expect(session.current).toMatchObject({ status: 'starting', facing: 'front' })
 })
