@@ -50,6 +50,7 @@ test('journey: edits a log and finds the habits in the sample room', async ({ ap
   await page.getByRole('checkbox', { name: 'Today' }).click()
   await pressButton(page, 'Log a sighting now: Sofa')
   await expect(getButton(page, /^Sofa, 2 sightings/)).toBeVisible()
+  await app.saveScreen('room-spots-logged')
 
   await pressButton(page, 'Edit room')
   await dragBetween(getEditorCanvas(page), [320, 360], [320, 340])

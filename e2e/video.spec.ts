@@ -109,3 +109,15 @@ test('cancels a square video of the longest name without leaving a file', async 
     .poll(async () => (await app.listFiles('cache')).filter(name => name.endsWith('.mp4')))
     .toEqual([])
 })
+
+test('says that the background interrupted a recording', async ({ app, page }) => {
+  await seedGrowth(app, 'Miso')
+  await openPausedVideo(page, 'Miso')
+  await pressButton(page, 'Make video')
+  await page.getByText(/of \d+ frames/).waitFor()
+
+  await app.setForeground(false)
+
+  await expect(page.getByText('The video was interrupted')).toBeVisible()
+  await app.saveScreen('video-interrupted')
+})
