@@ -15,7 +15,7 @@ import { useProgressTask } from '../ui/use-progress-task'
 
 const TASK_APPEARANCE = { icon: 'archive-arrow-up-outline', unit: 'photo' } as const
 
-/** Writes and saves each part in turn, and records a complete backup once all are saved. */
+/** Writes and saves each part in turn, and then records the backup unless it lacks a photo. */
 export function useBackup(): AsyncAction<[]> {
   const context = useAppContext()
   const { showToast } = useOverlays()
@@ -49,16 +49,19 @@ export function useBackup(): AsyncAction<[]> {
       if (!isSaved) return { ...backupStrings.unfinished, tone: 'info' }
     }
     const { skippedNames, unreadableRecordCount } = omissions
+    // The user cannot delete an unreadable record, so it must not keep the reminder due forever.
+    if (skippedNames.length === 0) {
+      // The archives are saved, so a failure to store the date must not read as a failed backup.
+      await updateSettings(context, { lastBackupAt: createdAt }).catch(
+        createErrorLogger(context.services.logger, 'storeLastBackupAt')
+      )
+    }
     if (skippedNames.length + unreadableRecordCount > 0) {
       return {
         ...backupStrings.formatIncomplete(skippedNames.length, unreadableRecordCount),
         tone: 'error',
       }
     }
-    // The archives are saved, so a failure to store the date must not read as a failed backup.
-    await updateSettings(context, { lastBackupAt: createdAt }).catch(
-      createErrorLogger(context.services.logger, 'storeLastBackupAt')
-    )
     context.services.haptics.play('success')
     return { message: backupStrings.saved }
   }

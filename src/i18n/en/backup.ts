@@ -99,9 +99,10 @@ export const backup = {
         ...(photoCount > 0 ? [formatPhotos(photoCount)] : []),
         ...(itemCount > 0 ? [formatCount(itemCount, 'saved item')] : []),
       ]
+      const consequence = photoCount > 0 ? ', so it doesn’t count as your last backup' : ''
       return {
         message: 'Your backup is incomplete',
-        detail: `It lacks ${formatList(omissions)}, so it doesn’t count as your last backup. Keep your older ones too.`,
+        detail: `It lacks ${formatList(omissions)}${consequence}. Keep your older backups too.`,
       }
     },
     tooLarge: {

@@ -124,7 +124,7 @@ describe('backing up', () => {
     expect(await screen.findByText('• Miso/2025-03-02 Day 2.jpg')).toBeOnTheScreen()
   })
 
-  test('an incomplete backup keeps the date of the last complete one', async () => {
+  test('a backup that lacks a photo keeps the date of the last complete one', async () => {
     const lastBackupAt = '2025-02-04T12:00:00.000Z'
     await writeRecords(services.records, { settings: { ...DEFAULT_SETTINGS, lastBackupAt } })
     await services.files.deleteFile(getPhotoUri(services.files, library.photos[0].id))
@@ -135,6 +135,17 @@ describe('backing up', () => {
 
     await screen.findByText('Your backup is incomplete')
     expect(await readLastBackupAt()).toBe(lastBackupAt)
+  })
+
+  test('a backup that lacks only an unreadable record counts as the last one', async () => {
+    services.records.values.set(`book:${library.book.id}`, '{')
+    services.directoryPicker.queuedResults.push('writable')
+    await startBackup()
+
+    await pressControl('Save to a folder')
+
+    await screen.findByText('It lacks 1 saved item. Keep your older backups too.')
+    expect(screen.getByText(/^Last backup today/)).toBeOnTheScreen()
   })
 
   test('a failed last write shows an error and leaves no file', async () => {
