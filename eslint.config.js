@@ -62,6 +62,16 @@ const SCREEN_READER_RESTRICTIONS = [
     selector: "Program:not(:has([name='onAccessibilityTap'])) Literal[value='activate']",
     message: "VoiceOver's double tap does not send this action; also handle onAccessibilityTap.",
   },
+  {
+    selector:
+      "ObjectExpression[properties.length=1] > Property[key.name='name'][value.value=/^(increment|decrement|activate)$/]",
+    message: 'VoiceOver lists an action without a label by its name; add a label.',
+  },
+  {
+    selector:
+      "JSXOpeningElement:not(:has(JSXAttribute[name.name='accessibilityHint'])) > JSXAttribute[name.name='role'][value.value='radio']",
+    message: "VoiceOver skips a radio group's label; repeat it in accessibilityHint.",
+  },
 ]
 
 function restrictImports(directory, forbiddenDirectories, extraPatterns = []) {

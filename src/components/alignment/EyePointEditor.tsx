@@ -27,8 +27,8 @@ import { ViewportImage } from './ViewportImage'
 const ZOOM_STEP = 2
 const ACCESSIBILITY_ACTIONS = [
   { name: 'activate', label: strings.alignment.addRings },
-  { name: 'zoomIn', label: strings.alignment.zoomIn },
-  { name: 'zoomOut', label: strings.alignment.zoomOut },
+  { name: 'zoomIn', label: strings.common.accessibilityActions.zoomIn },
+  { name: 'zoomOut', label: strings.common.accessibilityActions.zoomOut },
 ]
 
 interface EyePointEditorProps {

@@ -26,6 +26,7 @@ export function ThemeSwatches({ value, onChange }: ThemeSwatchesProps): JSX.Elem
         <ScalingPressable
           key={theme}
           role="radio"
+          accessibilityHint={label}
           aria-label={themeNames[theme]}
           aria-checked={theme === value}
           onPress={() => {

@@ -12,6 +12,10 @@ import { ScalingPressable } from '../ui/ScalingPressable'
 
 /** The scale change of one step of a screen reader. */
 const ACCESSIBILITY_STEP = 1.5
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'increment', label: strings.common.accessibilityActions.zoomIn },
+  { name: 'decrement', label: strings.common.accessibilityActions.zoomOut },
+]
 
 /** Covers the viewfinder with the pinch gesture, and shows the button that zooms out. */
 export function ZoomControls({ zoom }: { zoom: CameraZoom }): JSX.Element {
@@ -32,7 +36,7 @@ export function ZoomControls({ zoom }: { zoom: CameraZoom }): JSX.Element {
           aria-valuemin={0}
           aria-valuemax={100}
           aria-valuenow={Math.round(zoom.value * 100)}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={({ nativeEvent: { actionName } }) =>
             zoom.applyPinch(
               actionName === 'increment' ? ACCESSIBILITY_STEP : 1 / ACCESSIBILITY_STEP

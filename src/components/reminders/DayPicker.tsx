@@ -36,6 +36,7 @@ export function DayPicker({ label, options, value, onChange }: DayPickerProps): 
             <ScalingPressable
               key={option.value}
               role="radio"
+              accessibilityHint={label}
               aria-label={option.accessibilityLabel}
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}

@@ -11,7 +11,6 @@ interface NoticeGroup extends Omit<LicenseNotice, 'name'> {
 
 /** Reads the output of `npm run licenses` on first use, which keeps it out of start-up. */
 export function loadLicenseNotices(): LicenseNotice[] {
-   
   const groups = require('../../../assets/license-notices.json') as NoticeGroup[]
   // A scoped package sorts by its scope's letters.
   const getSortKey = (notice: LicenseNotice): string => notice.name.replace('@', '').toLowerCase()

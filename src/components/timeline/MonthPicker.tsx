@@ -81,6 +81,7 @@ function YearPicker({ years, selectedYear, onSelect }: YearPickerProps): JSX.Ele
         <ScalingPressable
           key={year}
           role="radio"
+          accessibilityHint={strings.timeline.finder.year}
           aria-checked={year === selectedYear}
           onPress={() => onSelect(year)}
           style={styles.year}

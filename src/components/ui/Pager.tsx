@@ -10,8 +10,15 @@ import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated'
 
 import { clampValue } from '@/domain/geometry'
+import { strings } from '@/i18n/strings'
 
 import { usePageSwipe } from './use-page-swipe'
+
+const PAGE_ACTIONS = [
+  { name: 'increment', label: strings.common.accessibilityActions.next },
+  { name: 'decrement', label: strings.common.accessibilityActions.previous },
+]
+const OPEN_ACTION = { name: 'activate', label: strings.common.accessibilityActions.open }
 
 interface PagerAccessibility {
   /** Describes the current page. */
@@ -59,7 +66,6 @@ function getAccessibilityProps(props: PagerProps): ViewProps {
   const { index, pageCount, onIndexChange, accessibility } = props
   if (!accessibility) return {}
   const { label, valueText, onActivate } = accessibility
-  const actionNames = ['increment', 'decrement', ...(onActivate ? ['activate'] : [])]
 
   function performAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
     if (actionName === 'activate') return onActivate?.()
@@ -74,7 +80,7 @@ function getAccessibilityProps(props: PagerProps): ViewProps {
     'aria-valuemax': pageCount,
     'aria-valuenow': index + 1,
     'aria-valuetext': valueText,
-    accessibilityActions: actionNames.map(name => ({ name })),
+    accessibilityActions: onActivate ? [...PAGE_ACTIONS, OPEN_ACTION] : PAGE_ACTIONS,
     onAccessibilityAction: performAction,
     // VoiceOver's double tap sends this event instead of the `activate` action.
     onAccessibilityTap: onActivate,

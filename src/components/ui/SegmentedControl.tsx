@@ -34,6 +34,7 @@ export function SegmentedControl<T>(props: SegmentedControlProps<T>): JSX.Elemen
           <ScalingPressable
             key={option.label}
             role="radio"
+            accessibilityHint={label}
             aria-checked={isSelected}
             onPress={() => {
               haptics.play('selection')

@@ -1,9 +1,10 @@
 import { useRef, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import { Gesture, GestureDetector, State } from 'react-native-gesture-handler'
 
 import { clampValue } from '@/domain/geometry'
 import { useLayoutSize } from '@/hooks/use-layout-size'
+import { strings } from '@/i18n/strings'
 import { paperColors } from '@/theme/colors'
 import { useTheme } from '@/theme/ThemeProvider'
 import { radii, sizes } from '@/theme/tokens'
@@ -29,7 +30,10 @@ interface SliderProps {
   testID?: string
 }
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'increment', label: strings.common.accessibilityActions.increase },
+  { name: 'decrement', label: strings.common.accessibilityActions.decrease },
+]
 
 export function Slider(props: SliderProps): JSX.Element {
   const { thumbs, maxValue, accessibilityStep = 1, onChange, onChangeEnd, testID } = props
@@ -39,6 +43,7 @@ export function Slider(props: SliderProps): JSX.Element {
   const anchorRef = useRef<number | undefined>(undefined)
   // iOS finalizes a tap from the recognizer's reset, when the event has no touch to locate.
   const draggedRangeRef = useRef<[number, number]>([0, 0])
+  const initialRangeRef = useRef<[number, number]>([0, 0])
   const [lowerThumb, upperThumb] = thumbs
 
   const getFraction = (value: number): number => (maxValue === 0 ? 1 : value / maxValue)
@@ -58,10 +63,16 @@ export function Slider(props: SliderProps): JSX.Element {
   function beginDrag({ x }: { x: number }): void {
     const isLowerNearer = upperThumb && getExactValue(x) < (lowerThumb.value + upperThumb.value) / 2
     anchorRef.current = upperThumb && (isLowerNearer ? upperThumb.value : lowerThumb.value)
+    initialRangeRef.current = [lowerThumb.value, (upperThumb ?? lowerThumb).value]
     updateDrag({ x })
   }
 
-  function endDrag(): void {
+  function endDrag({ state }: { state: State }): void {
+    // Android's back swipe starts as a touch, which the system then cancels.
+    if (state === State.CANCELLED) {
+      draggedRangeRef.current = initialRangeRef.current
+      onChange(...draggedRangeRef.current)
+    }
     onChangeEnd?.(...draggedRangeRef.current)
   }
 

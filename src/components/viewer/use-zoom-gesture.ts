@@ -24,8 +24,8 @@ const PAN_DIRECTIONS: Record<string, Point> = {
   showBottom: { x: 0, y: -1 },
 }
 const ACCESSIBILITY_ACTIONS = [
-  { name: 'increment' },
-  { name: 'decrement' },
+  { name: 'increment', label: strings.common.accessibilityActions.zoomIn },
+  { name: 'decrement', label: strings.common.accessibilityActions.zoomOut },
   ...Object.entries(strings.viewer.zoom.panActions).map(([name, label]) => ({ name, label })),
 ]
 
@@ -34,7 +34,7 @@ interface ZoomGestureOptions {
   limits: ZoomLimits
   /** The area that receives touches. The view of `limits` is centered in it. */
   stageSize: Size
-  /** Called at the end of each gesture. */
+  /** Called at the end of each gesture that is not cancelled. */
   onZoomChange: (zoom: Zoom) => void
 }
 
@@ -49,8 +49,22 @@ export function useZoomGesture(options: ZoomGestureOptions): ZoomGesture {
   const { initialZoom, limits, stageSize, onZoomChange } = options
   const { viewSize } = limits
   const zoom = useSharedValue(initialZoom)
+  const committedZoom = useSharedValue(initialZoom)
   const viewLeft = (stageSize.width - viewSize.width) / 2
   const viewTop = (stageSize.height - viewSize.height) / 2
+
+  const commitZoom = (nextZoom: Zoom): void => {
+    'worklet'
+    committedZoom.set(nextZoom)
+    scheduleOnRN(onZoomChange, nextZoom)
+  }
+
+  const endGesture = (_event: unknown, isCompleted: boolean): void => {
+    'worklet'
+    // Android's back swipe starts as a touch, which the system then cancels.
+    if (isCompleted) commitZoom(zoom.get())
+    else zoom.set(committedZoom.get())
+  }
 
   const pan = Gesture.Pan()
     .withTestId('zoom-pan')
@@ -58,7 +72,7 @@ export function useZoomGesture(options: ZoomGestureOptions): ZoomGesture {
     .onChange(({ changeX, changeY }) => {
       zoom.set(applyPan(zoom.get(), { x: changeX, y: changeY }, limits))
     })
-    .onEnd(() => scheduleOnRN(onZoomChange, zoom.get()))
+    .onEnd(endGesture)
 
   const pinch = Gesture.Pinch()
     .withTestId('zoom-pinch')
@@ -66,7 +80,7 @@ export function useZoomGesture(options: ZoomGestureOptions): ZoomGesture {
       const focus = { x: focalX - viewLeft, y: focalY - viewTop }
       zoom.set(applyPinch(zoom.get(), scaleChange, focus, limits))
     })
-    .onEnd(() => scheduleOnRN(onZoomChange, zoom.get()))
+    .onEnd(endGesture)
 
   const doubleTap = Gesture.Tap()
     .withTestId('zoom-double-tap')
@@ -78,7 +92,7 @@ export function useZoomGesture(options: ZoomGestureOptions): ZoomGesture {
       const nextZoom =
         zoom.get().scale > 1 ? NO_ZOOM : applyPinch(zoom.get(), DOUBLE_TAP_SCALE, focus, limits)
       zoom.set(withTiming({ ...nextZoom }, { duration: motion.transitionMs }))
-      scheduleOnRN(onZoomChange, nextZoom)
+      commitZoom(nextZoom)
     })
 
   function performAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
@@ -90,6 +104,7 @@ export function useZoomGesture(options: ZoomGestureOptions): ZoomGesture {
       ? applyPan(zoom.get(), { x: direction.x * distance, y: direction.y * distance }, limits)
       : applyPinch(zoom.get(), factor, { x: width / 2, y: height / 2 }, limits)
     zoom.set(nextZoom)
+    committedZoom.set(nextZoom)
     onZoomChange(nextZoom)
   }
 

@@ -57,8 +57,6 @@ export const alignment = {
   skip: 'Skip',
   previous: 'Previous photo',
   keep: 'Keep as it is',
-  zoomIn: 'Zoom in',
-  zoomOut: 'Zoom out',
   saveAndNext: 'Save and next',
   remove: 'Remove line-up',
   removed: 'Line-up removed',

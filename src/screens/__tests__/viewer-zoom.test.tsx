@@ -1,11 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { State } from 'react-native-gesture-handler'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
 import { getPhotoUri } from '@/storage/photo-files'
 
 import { createSolidFrame } from '../../../dev/camera.fake'
 import { createFakeServices } from '../../../dev/services.fake'
-import { adjustSlider, pressControl } from '../../../testing/app'
+import { adjustSlider, flushAsyncWork, pressControl } from '../../../testing/app'
 import { seedCat, seedPhoto } from '../../../testing/library'
 import { openViewer, performGesture, readStoredPhoto } from '../../../testing/viewer'
 
@@ -32,6 +33,17 @@ async function saveCrop() {
   await pressControl('Save')
   await waitFor(() => expect(screen.queryByRole('heading', { name: 'Crop' })).not.toBeOnTheScreen())
   return readStoredPhoto(services, photo)
+}
+
+function performCancelledDrag() {
+  act(() =>
+    fireGestureHandler(getByGestureTestId('zoom-pan'), [
+      { state: State.BEGAN, translationX: 0 },
+      { state: State.ACTIVE, translationX: 0 },
+      { state: State.ACTIVE, translationX: -40 },
+      { state: State.CANCELLED, translationX: -40 },
+    ])
+  )
 }
 
 const findWholePhoto = () => screen.findByRole('adjustable', { name: 'Whole photo' })
@@ -97,6 +109,26 @@ describe('Crop', () => {
     await performGesture('zoom-pan', { translationX: 5000, translationY: 5000 })
 
     expect((await saveCrop()).crop).toEqual({ center: { x: 0.25, y: 0.5 }, zoom: 1 })
+  })
+
+  test('a cancelled drag leaves nothing to discard', async () => {
+    await openCrop()
+    performCancelledDrag()
+    await flushAsyncWork()
+
+    await pressControl('Close')
+
+    expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen()
+  })
+
+  test('a cancelled drag returns to the end of the previous gesture', async () => {
+    await openCrop()
+    await performGesture('zoom-pan', { translationX: 5000 })
+    performCancelledDrag()
+
+    await performGesture('zoom-pan', { translationX: 0, translationY: 10 })
+
+    expect((await saveCrop()).crop.center.x).toBe(0.25)
   })
 
   test('a pinch sets the zoom', async () => {
