@@ -6,7 +6,7 @@ import {
 } from '@/domain/backup-manifest'
 import { splitIntoParts } from '@/domain/backup-parts'
 import { getDayOneDate } from '@/domain/day-count'
-import { createSafeFileName } from '@/domain/file-names'
+import { createSafeFileName, createUniqueNameGenerator } from '@/domain/file-names'
 import { getCat, getCatPhotos, getCats, listLiveRecords, type Library } from '@/domain/library'
 import { preferencesSchema, type Photo, type Settings } from '@/domain/schemas'
 import { getCalendarDate } from '@/domain/timestamps'
@@ -16,8 +16,6 @@ import type { FileServices } from '@/storage/file-writes'
 import { inspectPhotoFile } from '@/storage/photo-files'
 import { throwIfCancelled, type TaskOptions } from '@/utils/async'
 import { createThrottledYield } from '@/utils/time-slices'
-
-import { createUniqueNameGenerator } from './zip-writer'
 
 export interface BackupSource {
   library: Library

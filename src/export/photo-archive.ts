@@ -1,4 +1,5 @@
 import { UnreadableImageError } from '@/domain/errors'
+import { createUniqueNameGenerator } from '@/domain/file-names'
 import type { Photo } from '@/domain/schemas'
 import type { Services } from '@/services'
 import { createExportUri } from '@/storage/cache-files'
@@ -12,7 +13,7 @@ import {
   type ExportSubject,
   type PhotoEncoder,
 } from './export-files'
-import { createUniqueNameGenerator, writeZipFile } from './zip-writer'
+import { writeZipFile } from './zip-writer'
 
 /** Keeps an archive of the largest stored photos under the zip writer's 4 GiB limit. */
 export const MAX_ARCHIVE_PHOTO_COUNT = 1000

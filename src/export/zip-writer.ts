@@ -17,28 +17,6 @@ export interface ZipEntrySource {
   loadBytes: () => Promise<Uint8Array>
 }
 
-/**
- * Returns a function that appends `extension` to `baseName`, with ` (2)`, ` (3)`… in between when
- * it has returned that name before. Windows and macOS ignore case, so the comparison does too.
- */
-export function createUniqueNameGenerator(): (baseName: string, extension?: string) => string {
-  const usedKeys = new Set<string>()
-  const lastNumbersByKey = new Map<string, number>()
-  const getKey = (name: string): string => name.normalize('NFC').toLowerCase().toUpperCase()
-  return (baseName, extension = '') => {
-    let name = baseName + extension
-    const baseKey = getKey(name)
-    let number = lastNumbersByKey.get(baseKey) ?? 1
-    while (usedKeys.has(getKey(name))) {
-      number += 1
-      name = `${baseName} (${number})${extension}`
-    }
-    lastNumbersByKey.set(baseKey, number)
-    usedKeys.add(getKey(name))
-    return name
-  }
-}
-
 function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
   const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0))
   let offset = 0

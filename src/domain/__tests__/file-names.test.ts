@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 
-import { createSafeFileName } from '../file-names'
+import { createSafeFileName, createUniqueNameGenerator } from '../file-names'
 
 test.each([
   ['みかん 🐈', 'みかん 🐈'],
@@ -23,4 +23,25 @@ test('any text becomes one short, visible path segment', () => {
       expect(Buffer.byteLength(name)).toBeLessThanOrEqual(161)
     })
   )
+})
+
+describe('createUniqueNameGenerator', () => {
+  it('numbers names that differ only in case', () => {
+    const createName = createUniqueNameGenerator()
+
+    const names = ['Miso', 'MISO', 'miso'].map(baseName => createName(baseName, '.jpg'))
+
+    expect(names).toEqual(['Miso.jpg', 'MISO (2).jpg', 'miso (3).jpg'])
+  })
+
+  it('never returns a name twice', () => {
+    const baseNames = fc.array(fc.constantFrom('a', 'A', 'a (2)', 'A (3)', 'b'))
+    fc.assert(
+      fc.property(baseNames, values => {
+        const createName = createUniqueNameGenerator()
+        const keys = values.map(value => createName(value).toLowerCase())
+        expect(new Set(keys).size).toBe(values.length)
+      })
+    )
+  })
 })

@@ -1,10 +1,9 @@
-import fc from 'fast-check'
 import { unzipSync } from 'fflate'
 
 import { CancellationError, StorageFullError, ZipLimitError } from '@/domain/errors'
 
 import { createFakeServices } from '../../../dev/services.fake'
-import { createUniqueNameGenerator, MAX_ZIP_ENTRY_COUNT, writeZipFile } from '../zip-writer'
+import { MAX_ZIP_ENTRY_COUNT, writeZipFile } from '../zip-writer'
 
 function createEntry(name, bytes = Uint8Array.of(1, 2, 3)) {
   return { name, loadBytes: async () => bytes }
@@ -72,26 +71,5 @@ describe('writeZipFile', () => {
     )
 
     await expect(createWriter().writeEntries(entries)).rejects.toThrow(ZipLimitError)
-  })
-})
-
-describe('createUniqueNameGenerator', () => {
-  it('numbers names that differ only in case', () => {
-    const createName = createUniqueNameGenerator()
-
-    const names = ['Miso', 'MISO', 'miso'].map(baseName => createName(baseName, '.jpg'))
-
-    expect(names).toEqual(['Miso.jpg', 'MISO (2).jpg', 'miso (3).jpg'])
-  })
-
-  it('never returns a name twice', () => {
-    const baseNames = fc.array(fc.constantFrom('a', 'A', 'a (2)', 'A (3)', 'b'))
-    fc.assert(
-      fc.property(baseNames, values => {
-        const createName = createUniqueNameGenerator()
-        const keys = values.map(value => createName(value).toLowerCase())
-        expect(new Set(keys).size).toBe(values.length)
-      })
-    )
   })
 })
