@@ -27,16 +27,24 @@ export function useAsyncAction<Arguments extends unknown[]>(
   action: (...args: Arguments) => Promise<unknown>
 ): AsyncAction<Arguments> {
   const reportError = useErrorReporter()
+  const { hideErrorToast } = useOverlays()
   const [isRunning, setIsRunning] = useState(false)
   // A second press can arrive before the state above has rendered.
   const isRunningRef = useRef(false)
+  const hasFailedRef = useRef(false)
 
   function run(...args: Arguments): void {
     if (isRunningRef.current) return
     isRunningRef.current = true
     setIsRunning(true)
+    // The previous failure's toast would outlast a successful retry.
+    if (hasFailedRef.current) hideErrorToast()
+    hasFailedRef.current = false
     action(...args)
-      .catch(reportError)
+      .catch((error: unknown) => {
+        hasFailedRef.current = true
+        reportError(error)
+      })
       .finally(() => {
         isRunningRef.current = false
         setIsRunning(false)

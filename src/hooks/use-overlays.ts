@@ -20,6 +20,8 @@ export interface SheetOptions {
 
 export interface Overlays {
   showToast: (toast: ToastMessage) => void
+  /** Hides the current toast if its `tone` is `error`. */
+  hideErrorToast: () => void
   /** Hides the current toast, and holds later ones back until the returned function is called. */
   suspendToasts: () => () => void
   /** Hides the current toast, and shows later ones under the header until the result is called. */

@@ -53,6 +53,10 @@ export function OverlayProvider({ children }: { children: ReactNode }): JSX.Elem
       }),
     [sheetQueue]
   )
+  const hideErrorToast = useCallback(
+    () => setToast(current => (current?.tone === 'error' ? null : current)),
+    []
+  )
   const suspendToasts = useCallback(() => {
     setToast(null)
     setAreToastsSuspended(true)
@@ -68,8 +72,8 @@ export function OverlayProvider({ children }: { children: ReactNode }): JSX.Elem
     return () => setAnchors(all => all.filter(other => other !== anchor))
   }, [])
   const overlays = useMemo<Overlays>(
-    () => ({ showSheet, showToast: setToast, suspendToasts, raiseToasts }),
-    [showSheet, suspendToasts, raiseToasts]
+    () => ({ showSheet, showToast: setToast, hideErrorToast, suspendToasts, raiseToasts }),
+    [showSheet, hideErrorToast, suspendToasts, raiseToasts]
   )
 
   const screenPlacement = areToastsRaised ? 'belowHeader' : 'bottom'

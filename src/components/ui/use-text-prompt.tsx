@@ -36,6 +36,7 @@ function TextPromptContent(props: TextPrompt & { close: CloseSheet<string> }): J
     isMultiline,
     close,
   } = props
+  const { hideErrorToast } = useOverlays()
   const [text, setText] = useState(initialText)
   const [hint, setHint] = useState<string>()
   const [isSubmitted, setIsSubmitted] = useState(false)
@@ -45,6 +46,8 @@ function TextPromptContent(props: TextPrompt & { close: CloseSheet<string> }): J
   useDismissHandler(text === initialText ? null : () => setHint(strings.common.saveOrCancel))
 
   function submitText(): void {
+    // A prompt that reopens after a failed save still shows that failure.
+    hideErrorToast()
     setIsSubmitted(true)
     if (!isMissing && textError !== 'tooLong') close(textError === 'empty' ? '' : text.trim())
   }

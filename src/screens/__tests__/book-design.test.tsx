@@ -86,3 +86,18 @@ test('lets a screen reader turn the pages of the full-screen preview', async () 
 
   expect(await screen.findByText('Page 2 · 3 of 4')).toBeOnTheScreen()
 })
+
+test('hides the toast of a failed dedication when the retry succeeds', async () => {
+  await seedBook(services, ['2025-03-01'])
+  await openStoredBook(services)
+  services.disk.fault = 'rejectedRecordWrite'
+  await submitDedication('For Mom')
+  await screen.findByText('Not enough storage')
+  await screen.findByDisplayValue('For Mom')
+  services.disk.fault = null
+
+  await pressControl('Save')
+
+  await screen.findByRole('button', { name: 'Dedication, For Mom' })
+  expect(screen.queryByText('Not enough storage')).not.toBeOnTheScreen()
+})

@@ -89,6 +89,20 @@ test('keeps the typed name when saving fails', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Miso')
 })
 
+test('hides the toast of a failed save when the retry succeeds', async () => {
+  await openNewCatForm()
+  await typeText('Name', 'Miso')
+  services.disk.fault = 'full'
+  await pressControl('Save')
+  await screen.findByText('Not enough storage')
+  services.disk.fault = null
+
+  await pressControl('Save')
+
+  await screen.findByText('Take the first photo')
+  expect(screen.queryByText('Not enough storage')).not.toBeOnTheScreen()
+})
+
 test('dismisses the keyboard, which would cover the toast of a failed save', async () => {
   await openNewCatForm()
   await typeText('Name', 'Miso')
