@@ -46,22 +46,33 @@ export function mergeRecords(stored: RecordSet, incoming: RecordSet): MergeResul
   return mergeVersions(redirectCats(stored, redirects), redirectCats(incoming, redirects))
 }
 
-export function diffRecords(previous: RecordSet, next: RecordSet): RecordDifference {
-  const listMissing = (records: RecordSet, others: RecordSet): RecordSet =>
-    createRecordSet(<Type extends RecordType>(type: Type) =>
-      records[type] === others[type]
-        ? []
-        : removeByIds<RecordsByType[Type]>(
-            records[type],
-            new Set(others[type].map(record => record.id))
-          )
-    )
+/** Leaves out each record that `others` holds at the same index, which after one edit is most. */
+function omitSharedRecords(records: RecordSet, others: RecordSet): RecordSet {
+  return createRecordSet(type =>
+    records[type] === others[type]
+      ? []
+      : records[type].filter((record, index) => record !== others[type][index])
+  )
+}
+
+function listMissingRecords(records: RecordSet, others: RecordSet): RecordSet {
+  return createRecordSet(<Type extends RecordType>(type: Type) =>
+    removeByIds<RecordsByType[Type]>(records[type], new Set(others[type].map(record => record.id)))
+  )
+}
+
+export function diffRecords(allPrevious: RecordSet, allNext: RecordSet): RecordDifference {
+  const previous = omitSharedRecords(allPrevious, allNext)
+  const next = omitSharedRecords(allNext, allPrevious)
   const updated = createRecordSet(type => {
-    if (next[type] === previous[type]) return []
     const previousById = indexById(previous[type])
     return next[type].filter(record => !isEqual(record, previousById.get(record.id) ?? record))
   })
-  return { added: listMissing(next, previous), updated, removed: listMissing(previous, next) }
+  return {
+    added: listMissingRecords(next, previous),
+    updated,
+    removed: listMissingRecords(previous, next),
+  }
 }
 
 /** Returns the records that have to be written to apply `difference`. */
